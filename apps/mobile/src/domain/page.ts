@@ -1,0 +1,17 @@
+/** What extraction derives from a page's bytes. All of it can be rebuilt from an intact file. */
+export type PageContent = Readonly<{
+  title: string | null;
+  /** The readable text in order. Joined with nothing between them, the parts are the whole text. */
+  textParts: readonly string[];
+  links: readonly PageLink[];
+  metadata: PageMetadata;
+}>;
+
+export type PageLink = Readonly<{ url: string; anchorText: string }>;
+
+export type PageMetadata = Readonly<{
+  /** Each `<meta>` in document order: its `name` or `property` in lower case, and its `content`. */
+  tags: readonly (readonly [name: string, content: string])[];
+  /** The unparsed body of each JSON-LD script. */
+  jsonLd: readonly string[];
+}>;
