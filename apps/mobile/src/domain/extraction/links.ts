@@ -1,0 +1,70 @@
+import { percentEncodeAfterEncoding } from '@exodus/bytes/whatwg.js';
+
+import type { Pause } from '../pacing';
+import type { PageLink } from '../page';
+import { resolveUrl } from '../urls';
+import type { ScannedMarkup } from './scanMarkup';
+import { detach } from './strings';
+
+/** A longer href is left out. It is four times the longest address that can be captured. */
+export const MAX_HREF_LENGTH = 8192;
+export const MAX_LINKS = 500_000;
+/** For all the URLs together, since a long base can make them far larger than the page. */
+export const MAX_LINKS_LENGTH = 32_000_000;
+
+const REMEMBERED_HREFS = 20_000;
+const CHARACTERS_PER_PAUSE = 2048;
+const EXCLUDED_SCHEME = /^(?:javascript|mailto|tel):/;
+const SAME_PAGE = /^[\0- ]*(?:#|$)/;
+const NON_ASCII = /[^\0-\x7f]+/g;
+const QUERY = /^([^?#]*\?)([^#]*)/;
+
+/** Absolute URLs, each once, at its first position. */
+export async function resolveLinks(
+  { rawLinks, baseHref }: ScannedMarkup,
+  finalUrl: string,
+  encoding: string,
+  pause: Pause
+): Promise<PageLink[]> {
+  const base = baseUrl(baseHref, finalUrl);
+  const links: PageLink[] = [];
+  const urls = new Set<string>();
+  const hrefs = new Set<string>();
+  let spent = 0;
+  let sincePause = 0;
+
+  for (const { href, anchorText } of rawLinks) {
+    sincePause += base.length + href.length;
+    if (sincePause > CHARACTERS_PER_PAUSE) {
+      sincePause = 0;
+      await pause();
+    }
+    if (hrefs.has(href) || href.length > MAX_HREF_LENGTH || SAME_PAGE.test(href)) continue;
+    if (hrefs.size === REMEMBERED_HREFS) hrefs.clear();
+    hrefs.add(href);
+
+    const url = resolveUrl(withQueryIn(encoding, href), base)?.href ?? '';
+    spent += Math.max(url.length, base.length);
+    if (spent > MAX_LINKS_LENGTH || links.length === MAX_LINKS) break;
+    if (url === '' || EXCLUDED_SCHEME.test(url) || urls.has(url)) continue;
+    urls.add(url);
+    links.push({ url, anchorText: detach(anchorText) });
+  }
+  return links;
+}
+
+function baseUrl(baseHref: string | null, finalUrl: string): string {
+  if (baseHref === null || baseHref.length > MAX_HREF_LENGTH) return finalUrl;
+  const base = resolveUrl(baseHref, finalUrl);
+  return base === null || ['data:', 'javascript:'].includes(base.protocol) ? finalUrl : base.href;
+}
+
+/** A browser sends a link's query in the page's own encoding, and the site expects it so. */
+function withQueryIn(encoding: string, href: string): string {
+  if (encoding.startsWith('UTF-')) return href;
+  return href.replace(
+    QUERY,
+    (_match, path: string, query: string) =>
+      path + query.replace(NON_ASCII, (run) => percentEncodeAfterEncoding(encoding, run, ' "#\'<>'))
+  );
+}

@@ -1,0 +1,49 @@
+import { computedMIMEType, MIMEType } from 'whatwg-mimetype';
+
+export type ContentKind = 'html' | 'xhtml' | 'text' | 'binary';
+
+type Declared = Readonly<{ type: MIMEType; charset: string | undefined }>;
+
+const HEADER_VALUES = /(?:[^,"]|"(?:[^"\\]|\\.)*"?)+/g;
+const PLACEHOLDERS = ['*/*', 'unknown/unknown', 'application/unknown'];
+/** Signatures that no text begins with. Plenty of text begins with a bitmap's "BM". */
+const UNMISTAKABLE = ['application/pdf', 'image/png', 'image/jpeg', 'image/gif', 'image/webp'];
+
+/** Reads a header that may have been repeated as Fetch does: the last usable value wins. */
+function declaredType(contentType: string | null): Declared | null {
+  let declared: Declared | null = null;
+  for (const value of contentType?.match(HEADER_VALUES) ?? []) {
+    const type = MIMEType.parse(value);
+    if (type === null || PLACEHOLDERS.includes(type.essence)) continue;
+    const earlier: string | undefined =
+      declared?.type.essence === type.essence ? declared.charset : undefined;
+    declared = { type, charset: type.parameters.get('charset') ?? earlier };
+  }
+  return declared;
+}
+
+function kindOf(type: MIMEType): ContentKind {
+  if (type.essence === 'text/html') return 'html';
+  if (type.essence === 'application/xhtml+xml') return 'xhtml';
+  if (type.type === 'image') return 'binary';
+  const isText =
+    type.type === 'text' || type.isXML() || type.isJavaScript() || /[/+]json$/.test(type.essence);
+  return isText ? 'text' : 'binary';
+}
+
+export function isHtml(contentType: string | null): boolean {
+  const declared = declaredType(contentType);
+  return declared !== null && ['html', 'xhtml'].includes(kindOf(declared.type));
+}
+
+export function declaredCharset(contentType: string | null): string | undefined {
+  return declaredType(contentType)?.charset;
+}
+
+/** How to read a body. Text that comes with no usable type is taken for HTML. */
+export function contentKind(bytes: Uint8Array, contentType: string | null): ContentKind {
+  const declared = declaredType(contentType);
+  const sniffed = computedMIMEType(bytes);
+  if (declared === null) return kindOf(sniffed) === 'binary' ? 'binary' : 'html';
+  return UNMISTAKABLE.includes(sniffed.essence) ? 'binary' : kindOf(declared.type);
+}

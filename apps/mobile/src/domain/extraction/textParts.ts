@@ -1,0 +1,48 @@
+import { detach, splitsPair } from './strings';
+
+export const MAX_PART_LENGTH = 4096;
+export const MIN_PART_LENGTH = 2048;
+
+export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => string[] }>;
+
+/** Combining marks, joiners and skin tones all belong to the character before them. */
+const ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
+/** A cut looks at the character after it, which may be a surrogate pair. */
+const LOOKAHEAD = 2;
+
+/** Cuts text into parts that join back to it exactly, however it was divided among pushes. */
+export function createPartCutter(): PartCutter {
+  const parts: string[] = [];
+  let rest = '';
+
+  function cutWhileLongerThan(length: number): void {
+    while (rest.length > length) {
+      const end = cutPoint(rest);
+      parts.push(detach(rest.slice(0, end)));
+      rest = rest.slice(end);
+    }
+  }
+
+  return {
+    push(text) {
+      rest += text;
+      cutWhileLongerThan(MAX_PART_LENGTH + LOOKAHEAD);
+    },
+    finish() {
+      cutWhileLongerThan(MAX_PART_LENGTH);
+      return rest === '' ? parts : [...parts, detach(rest)];
+    },
+  };
+}
+
+function cutPoint(text: string): number {
+  const range = text.slice(MIN_PART_LENGTH - 1, MAX_PART_LENGTH);
+  for (const separator of ['\n', ' ']) {
+    if (range.includes(separator)) return MIN_PART_LENGTH + range.lastIndexOf(separator);
+  }
+  for (let end = MAX_PART_LENGTH; end >= MIN_PART_LENGTH; end--) {
+    if (!splitsPair(text, end) && !ATTACHED.test(text.slice(end, end + LOOKAHEAD))) return end;
+  }
+  // The whole range is marks, so only a surrogate pair can be kept together.
+  return splitsPair(text, MAX_PART_LENGTH) ? MAX_PART_LENGTH - 1 : MAX_PART_LENGTH;
+}

@@ -1,0 +1,41 @@
+import { collapseWhitespace } from './strings';
+import { createPartCutter } from './textParts';
+
+export type TextWriter = Readonly<{
+  /** Returns what was added, so that a heading or link can keep its own copy. */
+  write: (text: string) => string;
+  space: () => void;
+  breakLine: () => void;
+  finish: () => string[];
+}>;
+
+/** Builds readable text. A gap is written only once there is text on both sides of it. */
+export function createTextWriter(): TextWriter {
+  const cutter = createPartCutter();
+  let started = false;
+  let gap = '';
+
+  return {
+    write(text) {
+      const words = text.trim();
+      if (words === '') {
+        if (gap === '' && text !== '') gap = ' ';
+        return '';
+      }
+      const padded = words.length !== text.length;
+      if (padded && gap === '' && text[0] !== words[0]) gap = ' ';
+      const added = started ? gap + collapseWhitespace(words) : collapseWhitespace(words);
+      cutter.push(added);
+      started = true;
+      gap = padded && text[text.length - 1] !== words[words.length - 1] ? ' ' : '';
+      return added;
+    },
+    space() {
+      if (gap === '') gap = ' ';
+    },
+    breakLine() {
+      gap = '\n';
+    },
+    finish: cutter.finish,
+  };
+}
