@@ -1,0 +1,92 @@
+import { partsOf, type CslItem, type CslName } from '../cslItem';
+import { isoDate } from '../dates';
+import { singleRange } from '../pageRanges';
+import { joinPresent } from '../text';
+
+// BibTeX counts a brace even after a backslash, so braces are written as commands.
+const COMMANDS: Readonly<Record<string, string>> = {
+  '\\': '\\textbackslash{}',
+  '{': '\\textbraceleft{}',
+  '}': '\\textbraceright{}',
+  '~': '\\textasciitilde{}',
+  '^': '\\textasciicircum{}',
+  '`': '\\textasciigrave{}',
+};
+/** The first of two characters that TeX would set as one dash or quotation mark. */
+const LIGATURE = /([-',<>])(?=\1)/g;
+
+export function writeBiblatex(items: readonly CslItem[]): string {
+  const uses = new Map<string, number>();
+  return items
+    .map((item) => {
+      const stem = keyStem(item);
+      const count = (uses.get(stem) ?? 0) + 1;
+      uses.set(stem, count);
+      // No stem holds a hyphen, so a numbered key cannot equal another stem.
+      return entry(item, count === 1 ? stem : `${stem}-${count}`);
+    })
+    .join('\n');
+}
+
+function entry(item: CslItem, key: string): string {
+  const isArticle = item.type === 'article-journal';
+  const container = item['container-title'];
+  const fields: Readonly<Record<string, string | undefined>> = {
+    author: item.author?.map(name).join(' and '),
+    title: item.title && protect(item.title),
+    [isArticle ? 'journaltitle' : 'organization']: container && protect(container),
+    date: item.issued && isoDate(partsOf(item.issued)),
+    volume: item.volume && escape(item.volume),
+    number: item.issue && escape(item.issue),
+    pages: item.page && (singleRange(item.page) ?? [item.page]).map(escape).join('--'),
+    doi: item.DOI && verbatim(item.DOI),
+    url: item.URL && verbatim(item.URL),
+    urldate: isoDate(partsOf(item.accessed)),
+  };
+  const lines = Object.entries(fields)
+    .filter(([, value]) => value)
+    .map(([field, value]) => `  ${field} = {${value}},\n`);
+  return `% ${item.note}\n@${isArticle ? 'article' : 'online'}{${key},\n${lines.join('')}}\n`;
+}
+
+function escape(text: string): string {
+  return text
+    .replace(/[&%$#_\\{}~^`]/g, (character) => COMMANDS[character] ?? `\\${character}`)
+    .replace(LIGATURE, '$1{}');
+}
+
+/** Braces keep the case as it is, and keep "and" or a comma from dividing a name. */
+function protect(text: string): string {
+  // A group that opens with a command counts as one accented letter, whose case may change.
+  return `{${escape(text).replace(/^\\/, '{}\\')}}`;
+}
+
+/** An address is read without escapes. Only what could end the field early is encoded. */
+function verbatim(address: string): string {
+  return address.replace(/[{}\\]/g, encodeURIComponent);
+}
+
+function name(author: CslName): string {
+  if ('literal' in author) return protect(author.literal);
+  if (!author.given) return protect(author.family);
+  const parts = [author.family, author.suffix, author.given].map(
+    (part) => part && (/[,=]|(?:^| )(?:and|others)(?: |$)/i.test(part) ? protect : escape)(part)
+  );
+  return joinPresent(parts, ', ');
+}
+
+/** Such as "doe2020climate": the first author or the site, the year, and a word of the title. */
+function keyStem(item: CslItem): string {
+  const [author] = item.author ?? [];
+  const owner = author && ('literal' in author ? author.literal : author.family);
+  const [year] = partsOf(item.issued ?? item.accessed);
+  return `${keyWord(owner ?? item['container-title']) || 'page'}${year}${keyWord(item.title)}`;
+}
+
+function keyWord(text = ''): string {
+  const plain = text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '');
+  return /\b(?!(?:the|an)\b)[a-z]{2,20}/.exec(plain)?.[0] ?? '';
+}

@@ -1,0 +1,124 @@
+import { decodeHTMLStrict } from 'entities';
+
+import { CITATION_LIMITS } from '../fields';
+import { pageSpan, type Credit, type Source } from './source';
+
+type Node = Readonly<Record<string, unknown>>;
+/** The nodes that a property holds or refers to by `@id`. A bare string stands for a name. */
+type Follow = (value: unknown) => Node[];
+
+/** Parsing cannot pause, so data past this many characters is left unread. */
+const BUDGET = 1_000_000;
+const MOST_TYPES = 8;
+const ARTICLE = /(?:Article|Posting|Report|Recipe|Review)$/;
+const PAGE = /Page$/;
+
+export function jsonLd(scripts: readonly string[]): Source {
+  const nodes = topNodes(scripts);
+  const follow = follower(nodes);
+  const works = [sole(nodes, ARTICLE), sole(nodes, PAGE)].filter((node) => node !== undefined);
+  const read = (from: readonly Node[], ...keys: string[]): string[] =>
+    from.flatMap((node) => keys.map((key) => text(node[key])));
+
+  // An article may sit in an issue, in a volume, in a periodical.
+  const wholes = works.slice(0, 1);
+  for (let depth = 0; depth < 3; depth += 1) {
+    wholes.push(...follow(wholes[depth]?.isPartOf).slice(0, 1));
+  }
+  const publishers = works.flatMap((work) => follow(work.publisher));
+  const authors = works.map((work) => follow(work.author ?? work.creator));
+  return {
+    headline: works.flatMap((work) => read([work], 'headline', 'name')),
+    credits: (authors.find((list) => list.length > 0) ?? []).map(credit),
+    journal: read(ofType(wholes, /Periodical$/), 'name'),
+    site: read([...ofType(nodes, /WebSite$/), ...publishers], 'name'),
+    published: read(works, 'datePublished'),
+    doi: read(works, 'identifier', 'sameAs', '@id'),
+    volume: read(wholes, 'volumeNumber'),
+    issue: read(wholes, 'issueNumber'),
+    pages: works.flatMap((work) => [
+      pageSpan(text(work.pageStart), text(work.pageEnd)),
+      text(work.pagination),
+    ]),
+  };
+}
+
+function topNodes(scripts: readonly string[]): Node[] {
+  let left = BUDGET;
+  return scripts
+    .flatMap((script) => {
+      if (script.length > left) return [];
+      // The least charge bounds the number of failed parses, which are slow.
+      left -= Math.max(script.length, 1000);
+      return list(parse(script));
+    })
+    .filter(isNode)
+    .flatMap((node) => [node, ...list(node['@graph']).filter(isNode)])
+    .flatMap((node) => [node, ...(isNode(node.mainEntity) ? [node.mainEntity] : [])]);
+}
+
+function parse(script: string): unknown {
+  // Pages wrap the JSON in CDATA or a comment, and leave raw line breaks in its strings.
+  const start = script.search(/\{|\[\s*\{/);
+  const end = script.lastIndexOf('}') + 1;
+  const json = script.slice(start, end).replace(/[\t\r\n]/g, ' ');
+  try {
+    return JSON.parse(json.startsWith('[') ? `${json}]` : json);
+  } catch {
+    return null;
+  }
+}
+
+function follower(nodes: readonly Node[]): Follow {
+  const named = nodes.filter((node) => node['@id'] && Object.keys(node).length > 1);
+  const byId = new Map(named.map((node) => [node['@id'], node]));
+  return (value) =>
+    list(value)
+      .slice(0, 10 * CITATION_LIMITS.authors)
+      .map((entry) => (typeof entry === 'string' ? (byId.get(entry) ?? { name: entry }) : entry))
+      .filter(isNode)
+      .map((node) => (node.name ? node : (byId.get(node['@id']) ?? node)));
+}
+
+/** The node that describes this page. Several with different titles make a listing of others. */
+function sole(nodes: readonly Node[], type: RegExp): Node | undefined {
+  const titled = ofType(nodes, type).filter((node) => node.headline ?? node.name ?? node.author);
+  const titles = new Set(titled.map((node) => text(node.headline ?? node.name)));
+  return titles.size === 1 ? titled[0] : undefined;
+}
+
+function credit(node: Node): Credit {
+  const [family, given] = [text(node.familyName), text(node.givenName)];
+  if (family && given) return { name: `${family}, ${given}`, isPerson: true };
+  const name = text(node.name);
+  // In a display name, a comma usually starts a job title or the next author.
+  return {
+    name,
+    isPerson: ofType([node], /Person$/).length > 0 && !/ [^,]*,(?! [JS]r)/.test(name),
+  };
+}
+
+function ofType(nodes: readonly Node[], type: RegExp): Node[] {
+  return nodes.filter((node) =>
+    list(node['@type'])
+      .slice(0, MOST_TYPES)
+      .some((name) => type.test(text(name)))
+  );
+}
+
+function text(value: unknown): string {
+  const [first] = list(value);
+  const plain = isNode(first) ? (first['@value'] ?? first.value) : first;
+  if (typeof plain === 'number') return String(plain);
+  const fits = typeof plain === 'string' && plain.length <= CITATION_LIMITS.title;
+  // Scripts are not entity-decoded, yet many sites escape their JSON as HTML.
+  return fits ? decodeHTMLStrict(plain) : '';
+}
+
+function list(value: unknown): readonly unknown[] {
+  return Array.isArray(value) ? value : [value];
+}
+
+function isNode(value: unknown): value is Node {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}

@@ -1,0 +1,80 @@
+import type { PageMetadata } from '../../page';
+import { pageSpan, type Credit, type Source } from './source';
+
+/** The values of the named tags, in the order of the names. */
+export type Tags = (...names: string[]) => readonly string[];
+
+export function indexTags(tags: PageMetadata['tags']): Tags {
+  const values = new Map<string, string[]>();
+  for (const [name, content] of tags) {
+    if (!content.trim()) continue;
+    const key = name.replace(/^(?:dcterms[.:]|dc:)/, 'dc.').replace(/^bepress_/, '');
+    const known = values.get(key);
+    if (known) known.push(content);
+    else values.set(key, [content]);
+  }
+  return (...names) => names.flatMap((name) => values.get(name) ?? []);
+}
+
+/** The names from the first list that has any, since the later lists repeat them or name others. */
+function credits(
+  ...lists: readonly (readonly [names: readonly string[], isPerson: boolean])[]
+): Credit[] {
+  const [names, isPerson] = lists.find(([list]) => list.length > 0) ?? [[], false];
+  return names.flatMap((list) => list.split(';')).map((name) => ({ name, isPerson }));
+}
+
+export function citationTags(tags: Tags): Source {
+  return {
+    title: tags('citation_title'),
+    credits: credits([tags('citation_author'), true], [tags('citation_authors'), true]),
+    journal: tags('citation_journal_title'),
+    published: tags(
+      'citation_publication_date',
+      'citation_date',
+      'citation_cover_date',
+      'citation_online_date',
+      'citation_year'
+    ),
+    doi: tags('citation_doi'),
+    volume: tags('citation_volume'),
+    issue: tags('citation_issue'),
+    pages: [pageSpan(tags('citation_firstpage')[0], tags('citation_lastpage')[0])],
+  };
+}
+
+/** Dublin Core has no terms for a journal, so publishers add PRISM's beside it. */
+export function dublinCore(tags: Tags): Source {
+  const doi = tags('dc.identifier.doi', 'prism.doi', 'dc.identifier');
+  return {
+    headline: tags('dc.title'),
+    credits: credits(
+      [tags('dc.creator.personalname'), true],
+      [tags('dc.creator', 'dc.creator.corporatename'), false],
+      [tags('dc.contributor'), false]
+    ),
+    journal: tags('prism.publicationname'),
+    published: tags(
+      'dc.date.issued',
+      'dc.issued',
+      'dc.date',
+      'prism.publicationdate',
+      'dc.date.created',
+      'dc.created'
+    ),
+    doi,
+    volume: tags('prism.volume', 'dc.source.volume'),
+    issue: tags('prism.number', 'dc.source.issue'),
+    pages: [pageSpan(tags('prism.startingpage')[0], tags('prism.endingpage')[0])],
+  };
+}
+
+export function openGraph(tags: Tags): Source {
+  return {
+    headline: tags('og:title'),
+    credits: credits([tags('author'), false], [tags('article:author'), false]),
+    // A publisher is often a company and not the site, so it comes last.
+    site: tags('og:site_name', 'application-name', 'dc.publisher'),
+    published: tags('article:published_time', 'og:article:published_time', 'date'),
+  };
+}
