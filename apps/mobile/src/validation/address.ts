@@ -22,6 +22,9 @@ const BAD_START = 'The address must begin with https:// just once.';
 const CREDENTIALS = 'An address with a user name or password cannot be captured.';
 const TOO_LONG = 'The address is too long (limit 2,048 characters).';
 
+/** Direction marks and zero-width spaces, which chat and mail apps put around a link. */
+const INVISIBLE = '[\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff]{1,4}';
+const INVISIBLE_ENDS = new RegExp(`^${INVISIBLE}|${INVISIBLE}$`, 'g');
 const HTTPS_WORD = /^https:\/\//i;
 const HTTP_WORD = /^http:\/\//i;
 const SCHEME = /^[a-z][a-z\d+.-]*:/i;
@@ -29,6 +32,7 @@ const SCHEME = /^[a-z][a-z\d+.-]*:/i;
 const HOST_AND_PORT = /^(?!(?:https?|tel|sms):)(?:[^:/]+:\d+(?:[/?#]|$)|[^:/]*\.[^:/]*:(?!\/\/))/i;
 /** `https//example.org` and `https://https://example.org` would parse, with "https" as the host. */
 const SCHEME_AS_HOST = /^https:\/\/https?\/\//;
+const PATH_ONLY = /^\.*\/(?!\/)/;
 const NOTHING_BEFORE_PATH = /^https:[/\\]*(?:[:?#]|$)/i;
 
 const refuse = (message: string): AddressCheck => ({ ok: false, message });
@@ -38,12 +42,15 @@ export function checkAddress(typed: string): AddressCheck {
   const text = typed.trim();
   if (text === '') return refuse(EMPTY);
 
-  const words = text.split(/\s+/);
+  const words = text.split(/[^\S\ufeff]+/).map((word) => word.replace(INVISIBLE_ENDS, ''));
   const [address, another] = words.filter((word) => HTTPS_WORD.test(word));
   if (another !== undefined) return refuse(SEVERAL);
   if (address !== undefined) return checkWord(address);
-  if (words.length === 1) return checkWord(withScheme(text));
-  return refuse(words.some((word) => HTTP_WORD.test(word)) ? NOT_HTTPS : NO_ADDRESS);
+  const [first = '', second] = words;
+  if (second !== undefined) {
+    return refuse(words.some((word) => HTTP_WORD.test(word)) ? NOT_HTTPS : NO_ADDRESS);
+  }
+  return PATH_ONLY.test(first) ? refuse(NO_HOST) : checkWord(withScheme(first));
 }
 
 function withScheme(word: string): string {

@@ -16,12 +16,14 @@ const REMEMBERED_HREFS = 20_000;
 const CHARACTERS_PER_PAUSE = 2048;
 const EXCLUDED_SCHEME = /^(?:javascript|mailto|tel):/;
 const SAME_PAGE = /^[\0- ]*(?:#|$)/;
+/** No host is this long, and the time that Punycode takes grows with the square of the length. */
+const IMPOSSIBLE_HOST = /^[\0- ]*(?:(?:https?|wss?|ftp|file):|[/\\]{2})[/\\]*[^/\\?#]{512}/i;
 const NON_ASCII = /[^\0-\x7f]+/g;
 const QUERY = /^([^?#]*\?)([^#]*)/;
 
 /** Absolute URLs, each once, at its first position. */
 export async function resolveLinks(
-  { rawLinks, baseHref }: ScannedMarkup,
+  { rawLinks, baseHref }: Pick<ScannedMarkup, 'rawLinks' | 'baseHref'>,
   finalUrl: string,
   encoding: string,
   pause: Pause
@@ -39,7 +41,7 @@ export async function resolveLinks(
       sincePause = 0;
       await pause();
     }
-    if (hrefs.has(href) || href.length > MAX_HREF_LENGTH || SAME_PAGE.test(href)) continue;
+    if (hrefs.has(href) || isOversized(href) || SAME_PAGE.test(href)) continue;
     if (hrefs.size === REMEMBERED_HREFS) hrefs.clear();
     hrefs.add(href);
 
@@ -53,8 +55,12 @@ export async function resolveLinks(
   return links;
 }
 
+function isOversized(href: string): boolean {
+  return href.length > MAX_HREF_LENGTH || IMPOSSIBLE_HOST.test(href);
+}
+
 function baseUrl(baseHref: string | null, finalUrl: string): string {
-  if (baseHref === null || baseHref.length > MAX_HREF_LENGTH) return finalUrl;
+  if (baseHref === null || isOversized(baseHref)) return finalUrl;
   const base = resolveUrl(baseHref, finalUrl);
   return base === null || ['data:', 'javascript:'].includes(base.protocol) ? finalUrl : base.href;
 }

@@ -19,9 +19,13 @@ export type MarkupReader = Readonly<{ write: (slice: string) => void; end: () =>
 
 /** How much of earlier slices stays readable. It is also the longest CDATA section kept. */
 const LOOKBACK = 4096;
+/** Hermes copies a substring, so a restart is handed about this much, up to a ">", at a time. */
+const PIECE = 512;
 /** What may be half an entity or half an end tag waits for the next slice. */
 const UNFINISHED = /(?:&[#\w]*|<\/?[a-z]*)$/i;
 const MAX_UNFINISHED = 40;
+/** Attributes in their usual form, as far as the end of the tag. */
+const USUAL_ATTRIBUTES = /(?:[ \t\r\n]+[\w:-]+="[^"]*")+ ?\/?>/y;
 const NO_ATTRIBUTES: Attributes = {};
 
 const ignore = (): void => {};
@@ -31,9 +35,13 @@ const ignore = (): void => {};
  * positions only, so no string is made of the rest, and with no tree, depth costs nothing.
  */
 export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): MarkupReader {
+  // The text in hand. A position from the tokenizer, less `offset`, is an index into it.
   let source = '';
   let offset = 0;
   let waiting = '';
+  let hasNul = false;
+  // Where in `source` the tokenizer's next piece begins.
+  let position = 0;
 
   let element: Element | undefined;
   let wanted: readonly string[] | null = null;
@@ -56,14 +64,16 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
   function readText(start: number, end: number): void {
     if (rawText !== null) return readRawText(rawText, end);
     const text = source.slice(start - offset, end - offset);
-    handler.text(text.includes('&') ? decodeHTML(text) : text);
+    const decoded = text.includes('&') ? decodeHTML(text) : text;
+    handler.text(hasNul ? withoutNul(decoded) : decoded);
   }
 
   function readRawText({ name }: Element, end: number): void {
     if (end <= textReadTo) return;
     const text = source.slice(textReadTo - offset, end - offset);
     textReadTo = end;
-    handler.text(name === 'title' || name === 'textarea' ? decodeHTML(text) : text);
+    const decoded = name === 'title' || name === 'textarea' ? decodeHTML(text) : text;
+    handler.text(hasNul ? withoutNul(decoded) : decoded);
   }
 
   function openElement(end: number): void {
@@ -90,6 +100,23 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
     handler.close(closed);
   }
 
+  function openSelfClosing(end: number): void {
+    openElement(end);
+    // HTML ignores the slash.
+    if (isXhtml || foreignDepth > islandDepth || element?.role === 'island') closeElement(element);
+  }
+
+  /** Stepping through attributes is much of the tokenizer's time, so it restarts after them. */
+  function skipAttributes(from: number): void {
+    USUAL_ATTRIBUTES.lastIndex = from;
+    if (!USUAL_ATTRIBUTES.test(source)) return;
+    position = USUAL_ATTRIBUTES.lastIndex;
+    tokenizer.reset();
+    offset = -position;
+    if (source[position - 2] === '/') openSelfClosing(-1);
+    else openElement(-1);
+  }
+
   const tokenizer = new Tokenizer(
     { decodeEntities: false, recognizeSelfClosing: isXhtml, recognizeCDATA: isXhtml },
     {
@@ -97,6 +124,7 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
         element = elementAt(start, end);
         wanted = element === undefined ? null : element.attributes;
         if (wanted !== null) attributes = {};
+        else if (source[end - offset] !== '>' && !element?.isRawText) skipAttributes(end - offset);
       },
       onattribname(start, end) {
         if (wanted === null || start < offset) return;
@@ -105,7 +133,9 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
       },
       onattribdata(start, end) {
         if (attribute === null || value.length > MAX_ATTRIBUTE_LENGTH) return;
-        value += source.slice(start - offset, end - offset);
+        const data = source.slice(start - offset, end - offset);
+        // Dropping a NUL, as in text, would turn a broken link into a link to somewhere else.
+        value += hasNul ? data.split('\0').join('\ufffd') : data;
       },
       onattribend() {
         if (attribute === null) return;
@@ -115,18 +145,12 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
         value = '';
       },
       onopentagend: openElement,
-      onselfclosingtag(end) {
-        openElement(end);
-        // HTML ignores the slash.
-        if (isXhtml || foreignDepth > islandDepth || element?.role === 'island') {
-          closeElement(element);
-        }
-      },
+      onselfclosingtag: openSelfClosing,
       onclosetag: (start, end) => closeElement(elementAt(start, end)),
       ontext: readText,
       oncdata(start, end, endOffset) {
         if (end - start > LOOKBACK) return;
-        handler.text(source.slice(start - offset, end - endOffset - offset));
+        handler.text(withoutNul(source.slice(start - offset, end - endOffset - offset)));
       },
       isInForeignContext: () => foreignDepth > islandDepth,
       onattribentity: ignore,
@@ -142,14 +166,19 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
     const kept = source.slice(-LOOKBACK);
     offset += source.length - kept.length;
     source = kept + text;
-    tokenizer.write(text);
+    hasNul = source.includes('\0');
+    for (position = kept.length; position < source.length;) {
+      const start = position;
+      position = source.indexOf('>', start + PIECE) + 1 || source.length;
+      tokenizer.write(source.slice(start, position));
+    }
     // After a "<", the tokenizer holds raw text back for longer than the lookback lasts.
     if (rawText !== null) readRawText(rawText, offset + source.length);
   }
 
   return {
     write(slice) {
-      const text = waiting + withoutNul(slice);
+      const text = waiting + slice;
       waiting = UNFINISHED.exec(text.slice(-MAX_UNFINISHED))?.[0] ?? '';
       feed(text.slice(0, text.length - waiting.length));
     },

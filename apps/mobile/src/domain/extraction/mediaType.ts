@@ -11,15 +11,13 @@ const UNMISTAKABLE = ['application/pdf', 'image/png', 'image/jpeg', 'image/gif',
 
 /** Reads a header that may have been repeated as Fetch does: the last usable value wins. */
 function declaredType(contentType: string | null): Declared | null {
-  let declared: Declared | null = null;
-  for (const value of contentType?.match(HEADER_VALUES) ?? []) {
+  const values: string[] = contentType?.match(HEADER_VALUES) ?? [];
+  return values.reduce<Declared | null>((earlier, value) => {
     const type = MIMEType.parse(value);
-    if (type === null || PLACEHOLDERS.includes(type.essence)) continue;
-    const earlier: string | undefined =
-      declared?.type.essence === type.essence ? declared.charset : undefined;
-    declared = { type, charset: type.parameters.get('charset') ?? earlier };
-  }
-  return declared;
+    if (type === null || PLACEHOLDERS.includes(type.essence)) return earlier;
+    const inherited = earlier?.type.essence === type.essence ? earlier.charset : undefined;
+    return { type, charset: type.parameters.get('charset') ?? inherited };
+  }, null);
 }
 
 function kindOf(type: MIMEType): ContentKind {

@@ -11,7 +11,7 @@ export function withoutNul(text: string): string {
 
 /** A copy. In V8 a substring keeps the whole of the string that it was cut from alive. */
 export function detach(text: string): string {
-  return ` ${text}`.slice(1);
+  return [text.slice(0, 1), text.slice(1)].join('');
 }
 
 export function splitsPair(text: string, index: number): boolean {

@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
+import { detectEncoding } from '../decode';
+import { extractPage } from '../extractPage';
+
+const pause = async () => {};
+const collapse = (text) => text?.replace(/\s+/g, ' ').trim() ?? null;
+
+describeWith(['testdata'], 'real pages', () => {
+  test.each(readTestJson('pages/expected.json'))('$file', async (page) => {
+    const bytes = readFileSync(testDataPath(`pages/${page.file}`));
+    const url = `https://pages.test/${page.file}`;
+    const { title, textParts, links } = await extractPage(bytes, page.contentType, url, pause);
+
+    expect(detectEncoding(bytes, page.contentType)).toBe(page.encoding);
+    expect(title).toBe(collapse(page.title));
+    expect(links).toHaveLength(page.linkCount);
+    for (const link of page.links) {
+      expect(links[link.position]).toEqual({
+        url: link.url,
+        anchorText: collapse(link.anchorText),
+      });
+    }
+    if (page.allLinksSha256) {
+      const urls = links.map((link) => link.url).join('\n');
+      expect(createHash('sha256').update(urls).digest('hex')).toBe(page.allLinksSha256);
+    }
+    const text = textParts.join('');
+    expect(page.phrases.filter((phrase) => !text.includes(collapse(phrase)))).toEqual([]);
+    expect(page.absent.filter((phrase) => text.includes(phrase))).toEqual([]);
+  });
+
+  test.each(['title-svg', 'charset-header-sjis', 'charset-latin1-on-expo'])('%s', async (id) => {
+    const { input, expected } = readTestJson('cases.json').find((each) => each.id === id);
+    const [{ headers, bodyText, bodyBase64 }] = input.responses;
+    const bytes = bodyText ? Buffer.from(bodyText) : Buffer.from(bodyBase64, 'base64');
+    const page = await extractPage(bytes, headers['Content-Type'], input.url, pause);
+
+    expect(page).toMatchObject({ title: expected.title, links: expected.links ?? [] });
+    expected.phrases.forEach((phrase) => expect(page.textParts.join('')).toContain(phrase));
+  });
+});
