@@ -32,7 +32,7 @@ export function readDate(line: string): DateReading {
   const named = words.map(monthNumber).filter(Boolean);
   if (words.length > 3 || named.length > 1) return { problem: 'unreadable' };
   if (yearAt < 0 || 1 + numbers.length + named.length !== words.length) {
-    return { problem: numbers.length === 3 ? 'year' : 'unreadable' };
+    return { problem: numbers.length + named.length === 3 ? 'year' : 'unreadable' };
   }
 
   const year = Number(words[yearAt]);

@@ -1,10 +1,10 @@
 import { wordSet } from './text';
 
 const ENGLISH = wordSet(`the of and to for with from is are was what why how that this your you
-  its by at over about after into not be it`);
-const OTHER = wordSet(`el la los las del y por para una un que se con es de en le les des du et
-  une pour sur est au aux ils der das und im von mit für auf dem den ein eine ist nicht zu zur
-  zum beim bei gab il di della che per è não da dos ao em uma het een van voor och att på og
+  its by at on over about after into not be it`);
+const OTHER = wordSet(`el la los las del y por para una un que se es de en le les des du et
+  une sur est au aux ils der das und im von mit für auf dem ein eine ist nicht zu zur
+  zum beim bei gab il di della che è não da dos ao em uma het een voor och att på og
   av na nie się jak w z je ve bir yang dan`);
 
 /**

@@ -20,10 +20,12 @@ export function takeSuffix(name: string): readonly [rest: string, suffix: string
 /** Reads a whole name as a person's. A suffix goes after the given name: "Martin Luther, Jr." */
 export function splitName(whole: string): Author {
   const [name, suffix] = takeSuffix(oneLine(whole));
-  const [family, given] = familyAndGiven(name);
-  return given
-    ? { family, given: joinPresent([given, suffix], ', ') }
-    : { family: joinPresent([family, suffix], ' '), given };
+  const [family, given] = familyAndGiven(name.trim());
+  return tidyAuthor(
+    given
+      ? { family, given: joinPresent([given, suffix], ', ') }
+      : { family: joinPresent([family, suffix], ' '), given }
+  );
 }
 
 function familyAndGiven(name: string): readonly [family: string, given: string] {
@@ -38,7 +40,11 @@ function familyAndGiven(name: string): readonly [family: string, given: string] 
   if (BARE_INITIALS.test(last) && name !== name.toUpperCase()) {
     return [words.slice(0, -1).join(' '), last.replace(/([A-Z])\.?/g, '$1. ').trim()];
   }
-  const particleAt = words.findIndex((word, index) => index > 0 && PARTICLE.test(word));
+  // With no particle, or with no capitals to show one, the family name is the last word.
+  const particleAt =
+    name === name.toLowerCase()
+      ? -1
+      : words.findIndex((word, index) => index > 0 && PARTICLE.test(word));
   return [words.slice(particleAt).join(' '), words.slice(0, particleAt).join(' ')];
 }
 

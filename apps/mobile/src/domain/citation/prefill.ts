@@ -6,7 +6,7 @@ import { wholeName } from './names';
 import { toAuthors } from './sources/bylines';
 import { jsonLd } from './sources/jsonLd';
 import { citationTags, dublinCore, indexTags, openGraph } from './sources/metaTags';
-import { siteMatcher, trimTitle, withoutSlogan } from './sources/siteNames';
+import { isCompany, siteMatcher, trimTitle, withoutSlogan } from './sources/siteNames';
 import type { Source, SourceField } from './sources/source';
 import { comparable, oneLine } from './text';
 
@@ -23,7 +23,7 @@ export function prefillCitation(
   const sources: readonly Source[] = [
     citationTags(tags),
     dublinCore(tags),
-    jsonLd(page.metadata.jsonLd),
+    jsonLd(page.metadata.jsonLd, page.title ?? ''),
     openGraph(tags),
     { headline: [page.title ?? ''], credits: [] },
   ];
@@ -58,7 +58,8 @@ export function prefillCitation(
     // A home page's only title is the site's name.
     title: titles.find(Boolean) ?? headlines[0] ?? '',
     authors,
-    container: journal ?? sites[0] ?? siteInTitle[0] ?? '',
+    container:
+      journal ?? sites.find((site) => !isCompany(site)) ?? siteInTitle[0] ?? sites[0] ?? '',
     published: values('published', CITATION_LIMITS.published).map(dateIn).find(Boolean) ?? '',
     doi: values('doi', CITATION_LIMITS.doi).map(readDoi).find(Boolean) ?? '',
     url: requestedUrl,

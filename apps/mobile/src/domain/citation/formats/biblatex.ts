@@ -3,14 +3,17 @@ import { isoDate } from '../dates';
 import { singleRange } from '../pageRanges';
 import { joinPresent } from '../text';
 
-// BibTeX counts a brace even after a backslash, so braces are written as commands.
 const COMMANDS: Readonly<Record<string, string>> = {
   '\\': '\\textbackslash{}',
-  '{': '\\textbraceleft{}',
-  '}': '\\textbraceright{}',
   '~': '\\textasciitilde{}',
   '^': '\\textasciicircum{}',
-  '`': '\\textasciigrave{}',
+  '`': '{`}',
+};
+/** BibTeX counts a brace even after a backslash, so a lone one is given an unprinted partner. */
+const WITH_PARTNERS: Readonly<Record<string, string>> = {
+  ...COMMANDS,
+  '{': '\\{\\vphantom{\\}}',
+  '}': '\\vphantom{\\{}\\}',
 };
 /** The first of two characters that TeX would set as one dash or quotation mark. */
 const LIGATURE = /([-',<>])(?=\1)/g;
@@ -49,9 +52,19 @@ function entry(item: CslItem, key: string): string {
   return `% ${item.note}\n@${isArticle ? 'article' : 'online'}{${key},\n${lines.join('')}}\n`;
 }
 
+function bracesBalance(text: string): boolean {
+  let depth = 0;
+  for (const brace of text.match(/[{}]/g) ?? []) {
+    depth += brace === '{' ? 1 : -1;
+    if (depth < 0) return false;
+  }
+  return depth === 0;
+}
+
 function escape(text: string): string {
+  const commands = bracesBalance(text) ? COMMANDS : WITH_PARTNERS;
   return text
-    .replace(/[&%$#_\\{}~^`]/g, (character) => COMMANDS[character] ?? `\\${character}`)
+    .replace(/[&%$#_\\{}~^`]/g, (character) => commands[character] ?? `\\${character}`)
     .replace(LIGATURE, '$1{}');
 }
 

@@ -8,12 +8,15 @@ type Node = Readonly<Record<string, unknown>>;
 type Follow = (value: unknown) => Node[];
 
 /** Parsing cannot pause, so data past this many characters is left unread. */
-const BUDGET = 1_000_000;
+const BUDGET = 500_000;
+const MOST_NODES = 2000;
 const MOST_TYPES = 8;
+/** A type may be a whole address, and only its end is read. */
+const TYPE_ENDING = 20;
 const ARTICLE = /(?:Article|Posting|Report|Recipe|Review)$/;
 const PAGE = /Page$/;
 
-export function jsonLd(scripts: readonly string[]): Source {
+export function jsonLd(scripts: readonly string[], pageTitle: string): Source {
   const nodes = topNodes(scripts);
   const follow = follower(nodes);
   const works = [sole(nodes, ARTICLE), sole(nodes, PAGE)].filter((node) => node !== undefined);
@@ -28,8 +31,8 @@ export function jsonLd(scripts: readonly string[]): Source {
   const publishers = works.flatMap((work) => follow(work.publisher));
   const authors = works.map((work) => follow(work.author ?? work.creator));
   return {
-    headline: works.flatMap((work) => read([work], 'headline', 'name')),
-    credits: (authors.find((list) => list.length > 0) ?? []).map(credit),
+    headline: works.flatMap((work) => titlesOf(work, pageTitle)),
+    credits: [...new Set(authors.find((list) => list.length > 0))].map(credit),
     journal: read(ofType(wholes, /Periodical$/), 'name'),
     site: read([...ofType(nodes, /WebSite$/), ...publishers], 'name'),
     published: read(works, 'datePublished'),
@@ -52,8 +55,11 @@ function topNodes(scripts: readonly string[]): Node[] {
       left -= Math.max(script.length, 1000);
       return list(parse(script));
     })
+    .slice(0, MOST_NODES)
     .filter(isNode)
-    .flatMap((node) => [node, ...list(node['@graph']).filter(isNode)])
+    .flatMap((node) => [node, ...list(node['@graph'])])
+    .slice(0, MOST_NODES)
+    .filter(isNode)
     .flatMap((node) => [node, ...(isNode(node.mainEntity) ? [node.mainEntity] : [])]);
 }
 
@@ -74,7 +80,7 @@ function follower(nodes: readonly Node[]): Follow {
   const byId = new Map(named.map((node) => [node['@id'], node]));
   return (value) =>
     list(value)
-      .slice(0, 10 * CITATION_LIMITS.authors)
+      .slice(0, MOST_NODES)
       .map((entry) => (typeof entry === 'string' ? (byId.get(entry) ?? { name: entry }) : entry))
       .filter(isNode)
       .map((node) => (node.name ? node : (byId.get(node['@id']) ?? node)));
@@ -87,6 +93,13 @@ function sole(nodes: readonly Node[], type: RegExp): Node | undefined {
   return titles.size === 1 ? titled[0] : undefined;
 }
 
+/** Wikipedia and others put a summary in `headline`, and the title in `name`. */
+function titlesOf(work: Node, pageTitle: string): string[] {
+  const [headline, name] = [text(work.headline), text(work.name)];
+  const isSummary = pageTitle.startsWith(name) && !pageTitle.startsWith(headline);
+  return isSummary ? [name, headline] : [headline, name];
+}
+
 function credit(node: Node): Credit {
   const [family, given] = [text(node.familyName), text(node.givenName)];
   if (family && given) return { name: `${family}, ${given}`, isPerson: true };
@@ -94,7 +107,7 @@ function credit(node: Node): Credit {
   // In a display name, a comma usually starts a job title or the next author.
   return {
     name,
-    isPerson: ofType([node], /Person$/).length > 0 && !/ [^,]*,(?! [JS]r)/.test(name),
+    isPerson: ofType([node], /Person$/).length > 0 && !/^[^ ,]* [^,]*,(?! [JS]r)/.test(name),
   };
 }
 
@@ -102,7 +115,7 @@ function ofType(nodes: readonly Node[], type: RegExp): Node[] {
   return nodes.filter((node) =>
     list(node['@type'])
       .slice(0, MOST_TYPES)
-      .some((name) => type.test(text(name)))
+      .some((name) => typeof name === 'string' && type.test(name.slice(-TYPE_ENDING)))
   );
 }
 

@@ -45,7 +45,6 @@ export function citationTags(tags: Tags): Source {
 
 /** Dublin Core has no terms for a journal, so publishers add PRISM's beside it. */
 export function dublinCore(tags: Tags): Source {
-  const doi = tags('dc.identifier.doi', 'prism.doi', 'dc.identifier');
   return {
     headline: tags('dc.title'),
     credits: credits(
@@ -62,7 +61,7 @@ export function dublinCore(tags: Tags): Source {
       'dc.date.created',
       'dc.created'
     ),
-    doi,
+    doi: tags('dc.identifier.doi', 'prism.doi', 'dc.identifier'),
     volume: tags('prism.volume', 'dc.source.volume'),
     issue: tags('prism.number', 'dc.source.issue'),
     pages: [pageSpan(tags('prism.startingpage')[0], tags('prism.endingpage')[0])],

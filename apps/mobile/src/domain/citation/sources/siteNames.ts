@@ -5,18 +5,26 @@ const SEPARATOR = /( ?[|｜] ?| (?:[-–—·•»:]|::) )/;
 /** Separators that prose does not use. */
 const BAR = /[|｜·•»]/;
 
+const PUBLIC_SUFFIX = /(?:\.(?:ac|co|com|edu|gov|ne|net|or|org))?\.[a-z]+$/i;
+const KIND_OF_SITE = / (?:news|magazine|blog|online|docs|documentation)$/i;
+
 /** A site's name without the slogan that follows it. */
 export function withoutSlogan(site: string): string {
   return site.split(SEPARATOR)[0] ?? site;
 }
 
+/** Whether a name is that of the company behind a site, which a reference does not give. */
+export function isCompany(name: string): boolean {
+  return /\b(?:Inc|Ltd|Limited|LLC|GmbH)\.?$/.test(name);
+}
+
 /** Tells the names by which a site goes, its address among them, from other words. */
 export function siteMatcher(names: readonly string[], url: string): (text: string) => boolean {
   const host = /^https?:\/\/(?:www\.)?([^/?#:]{1,253})/i.exec(url)?.[1] ?? '';
-  const labels = host.split('.');
-  const known = new Set([...names, host, ...labels.slice(0, -1)].map(siteKey));
+  const brand = host.replace(PUBLIC_SUFFIX, '').split('.').pop() ?? '';
+  const known = new Set([...names, host, brand].map(siteKey));
   known.delete('');
-  return (text) => known.has(siteKey(text));
+  return (text) => known.has(siteKey(text)) || known.has(siteKey(text.replace(KIND_OF_SITE, '')));
 }
 
 function siteKey(name: string): string {
@@ -30,16 +38,22 @@ export function trimTitle(
   isAuthor: (text: string) => boolean
 ): Readonly<{ title: string; site: string }> {
   const pieces = title.split(SEPARATOR);
-  const longest = Math.max(...pieces.map((piece) => piece.length));
+  const [first = ''] = pieces;
+  const leads = pieces.length > 1 && isSite(first);
   let site = '';
+  // What follows a bar is a section or a site only if it is much the shorter, and not "Part 2".
+  const isSection = (separator: string, text: string): boolean =>
+    !leads &&
+    BAR.test(separator) &&
+    text.length * (site ? 1 : 2) <= first.length &&
+    !/ \d+$/.test(text);
   while (pieces.length > 1) {
     const [separator = '', last = ''] = pieces.slice(-2);
-    const isSection = BAR.test(separator) && pieces[0]?.length === longest;
     if (isSite(last)) site ||= last;
-    else if (last && !isSection && !isAuthor(last)) break;
+    else if (last && !isSection(separator, last) && !isAuthor(last)) break;
     pieces.length -= 2;
   }
-  const [first = ''] = pieces;
-  const leads = pieces.length > 1 && !site && isSite(first);
-  return { title: pieces.slice(leads ? 2 : 0).join(''), site: leads ? first : site };
+  return leads && !site && pieces.length > 1
+    ? { title: pieces.slice(2).join(''), site: first }
+    : { title: pieces.join(''), site };
 }

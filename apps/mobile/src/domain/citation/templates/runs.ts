@@ -5,7 +5,6 @@ export type Runs = readonly Run[];
 export type Part = Runs | string | false | undefined;
 
 const ENDS_A_SENTENCE = /[.?!。？！؟][’”]{0,2}$/;
-/** A closing mark after a plural, as in "the Joneses’", is an apostrophe unless one was opened. */
 const CLOSING_QUOTES = /[’”]{1,2}$/;
 
 export function italic(text: string | undefined): Runs {
@@ -28,6 +27,7 @@ export function sentence(part: Part): Runs {
   const last = runs[runs.length - 1];
   if (!last || ENDS_A_SENTENCE.test(last.text)) return runs;
   const marks = CLOSING_QUOTES.exec(last.text)?.[0] ?? '';
+  // With no single mark open, this one is an apostrophe, as in "the Joneses’".
   const closing = last.text.includes('‘') ? marks : marks.replace(/^’+/, '');
   if (!closing) return join([runs, '.'], '');
   const text = `${last.text.slice(0, -closing.length)}.${closing}`;
