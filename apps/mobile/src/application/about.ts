@@ -1,0 +1,3 @@
+import { appIdentity } from '../device/system';
+
+export const appVersion = (): string => appIdentity().version;

@@ -1,0 +1,69 @@
+import type { Listing } from '../../domain/search/listing';
+import type { SearchQuery } from '../../domain/search/query';
+import type { SqlValue } from '../../domain/sql';
+import { withoutFragment } from '../../domain/urls';
+import { OVERLAP, partsOf } from './parts';
+
+/** A test of the `captures` row `c`. */
+export type Condition = Readonly<{ sql: string; params: readonly SqlValue[] }>;
+
+export function allOf(conditions: readonly Condition[]): Condition {
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(' AND ') || 'TRUE',
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+/** One condition for any number of values, each of which `test` sees as `wanted.value`. */
+function forEvery(values: readonly string[], test: string): Condition[] {
+  if (values.length === 0) return [];
+  const sql = `NOT EXISTS (SELECT 1 FROM json_each(?) wanted WHERE NOT (${test}))`;
+  return [{ sql, params: [JSON.stringify(values)] }];
+}
+
+const TAGGED = 'SELECT capture_seq FROM capture_tags JOIN tags ON tags.id = tag_id';
+
+export function filterConditions(listing: Listing, query: SearchQuery): Condition[] {
+  const conditions = [
+    ...forEvery(
+      query.domains,
+      `substr('.' || c.domain, -1 - length(wanted.value)) = '.' || wanted.value`
+    ),
+    ...forEvery(
+      query.tags,
+      `EXISTS (${TAGGED} WHERE capture_seq = c.seq AND folded = wanted.value)`
+    ),
+  ];
+  if (listing.tagId) {
+    conditions.push({ sql: `c.seq IN (${TAGGED} WHERE tag_id = ?)`, params: [listing.tagId] });
+  }
+  if (listing.url) {
+    const url = withoutFragment(listing.url);
+    conditions.push({ sql: 'c.request_url = ? OR c.final_url = ?', params: [url, url] });
+  }
+  return conditions;
+}
+
+/** Reads a capture's own text, notes and tags for each term, without the index. */
+export function termConditions(terms: readonly string[]): Condition[] {
+  return forEvery(
+    terms,
+    `EXISTS (SELECT 1 FROM search_parts WHERE id ${partsOf('c.seq')} AND instr(folded, wanted.value))
+    OR EXISTS (SELECT 1 FROM notes WHERE capture_seq = c.seq AND instr(folded, wanted.value))
+    OR EXISTS (${TAGGED} WHERE capture_seq = c.seq AND instr(folded, wanted.value))
+    OR (length(wanted.value) > ${OVERLAP} AND instr(
+      (SELECT group_concat(substr(folded, 1, length(folded) - overlap), '' ORDER BY id)
+        FROM search_parts WHERE id ${partsOf('c.seq')}), wanted.value))`
+  );
+}
+
+/** The captures that the index found for a term, with those whose notes or tags hold it. */
+export function foundOrAnnotated(seqs: readonly number[], term: string): Condition {
+  return {
+    sql: `c.seq IN (SELECT value FROM json_each(?)
+      UNION ALL SELECT capture_seq FROM notes WHERE instr(folded, ?)
+      UNION ALL SELECT capture_seq FROM capture_tags
+        WHERE tag_id IN (SELECT id FROM tags WHERE instr(folded, ?)))`,
+    params: [JSON.stringify(seqs), term, term],
+  };
+}

@@ -1,0 +1,8 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { queuedConnection, type SqlConnection } from '../domain/sql';
+
+export async function connectToDatabase(): Promise<SqlConnection> {
+  const database = await openDatabaseAsync('archive.db');
+  return queuedConnection(({ sql, params = [] }) => database.getAllAsync(sql, [...params]));
+}

@@ -1,0 +1,16 @@
+import type { SqlConnection } from '../domain/sql';
+import { ask, call } from './previewCalls';
+
+export async function connectToDatabase(): Promise<SqlConnection> {
+  return {
+    query: (sql, params) => ask('query', {}, JSON.stringify({ sql, params })),
+    async transact(statements, signal) {
+      // One statement a line. A Blob each keeps a long transaction out of the JavaScript heap.
+      const lines: Blob[] = [];
+      for await (const statement of statements) {
+        lines.push(new Blob([JSON.stringify(statement), '\n']));
+      }
+      await call('transact', {}, new Blob(lines), signal);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { format } from 'date-fns/format';
+
+const KB = 1024;
+
+export const groupDigits = (value: number): string =>
+  String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const countOf = (count: number, noun: string): string =>
+  `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export function shortSize(bytes: number): string {
+  if (bytes < KB) return countOf(bytes, 'byte');
+  const power = Math.min(3, Math.floor(Math.log(bytes) / Math.log(KB)));
+  return `${(bytes / KB ** power).toFixed(1)} ${['KB', 'MB', 'GB'][power - 1]}`;
+}
+
+export const localTime = (time: number): string => format(time, 'd MMM yyyy, HH:mm');
+export const exactLocalTime = (time: number): string => format(time, 'd MMM yyyy, HH:mm:ss (xxx)');
+
+export const isoTime = (time: number): string => new Date(time).toISOString();
+export const utcTime = (time: number): string =>
+  `${isoTime(time).slice(0, 19).replace('T', ' ')} UTC`;

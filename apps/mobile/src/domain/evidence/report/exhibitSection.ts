@@ -1,0 +1,87 @@
+import { displayTitle, INTEGRITY_LABELS, type Verification } from '../../capture';
+import { contentCautions, wasRedirected } from '../../cautions';
+import type { CslItem } from '../../citation/cslItem';
+import { formatReference, referenceHtml } from '../../citation/styles';
+import { countOf, utcTime } from '../../display';
+import { faultsOf } from '../../provenance/description';
+import { clockWarning, receiptFacts } from '../../provenance/receiptFacts';
+import { type Exhibit, exhibitPaths } from '../bag';
+import { code, markup, type Markup, quoted, row } from './html';
+
+const LONGEST_LISTED_RUN = 3;
+
+/** Reasons for care that are no fault in the files. */
+export function cautionsOf({ capture, trustedReceipt }: Exhibit): string[] {
+  const clock = trustedReceipt && clockWarning(trustedReceipt);
+  return [...contentCautions(capture), ...(clock ? [clock] : [])];
+}
+
+export function verdictWord({ check, discrepancies }: Exhibit): string {
+  const mismatched = check.result === 'intact' && discrepancies.length > 0;
+  return mismatched ? 'Record mismatch' : INTEGRITY_LABELS[check.result];
+}
+
+/** One line a check, except that a long run of checks that found the same is summed up. */
+function historyLines(history: readonly Verification[]): Markup[] {
+  const runs: Verification[][] = [];
+  for (const check of history) {
+    const run = runs[runs.length - 1];
+    if (run && run[0]?.foundSha256 === check.foundSha256) run.push(check);
+    else runs.push([check]);
+  }
+  return runs.flatMap((run) =>
+    run.flatMap(({ verifiedAt, result, foundSha256 }, index) => {
+      if (run.length > LONGEST_LISTED_RUN && index > 0 && index < run.length - 1) {
+        return index === 1
+          ? markup`<div>… ${run.length - 2} more with the same result …</div>`
+          : [];
+      }
+      const found = result === 'altered' && markup`, found ${code(foundSha256 ?? '')}`;
+      return markup`<div>${utcTime(verifiedAt)}: ${INTEGRITY_LABELS[result]}${found}</div>`;
+    })
+  );
+}
+
+function verdict(exhibit: Exhibit): Markup {
+  const faults = faultsOf(exhibit);
+  const lead = faults.length === 0 && ': the page matches the SHA-256 recorded at capture.';
+  const remarks = [...faults, ...cautionsOf(exhibit)].map((text) => markup`<li>${text}</li>`);
+  return markup`<div class="verdict${faults.length > 0 && ' fault'}"><p>${verdictWord(exhibit)}${lead}</p>${remarks.length > 0 && markup`<ul>${remarks}</ul>`}</div>`;
+}
+
+export function exhibitSection(exhibit: Exhibit, item: CslItem): Markup {
+  const { capture, check, receipt, trustedReceipt, foundFingerprint, withheld, number } = exhibit;
+  const { page, ...others } = exhibitPaths(exhibit);
+  const files = [...(check.result === 'missing' ? [] : [page]), ...Object.values(others)];
+  const annotation = (isWithheld: boolean, text: string): Markup =>
+    isWithheld ? markup`<i>Withheld</i>` : text ? quoted(text) : markup`<i>None</i>`;
+
+  return markup`<section id="c${number}">
+<h2>Capture ${number}: ${quoted(displayTitle(capture))}</h2>
+${verdict(exhibit)}
+<table class="facts">
+${[
+  row('Requested address', capture.requestedUrl),
+  row('Final address', wasRedirected(capture) ? capture.finalUrl : 'The same'),
+  row('Captured', `${utcTime(capture.capturedAt)}, by the device's clock`),
+  row('HTTP status', capture.httpStatus),
+  row('Content type', quoted(capture.contentType ?? 'Not given')),
+  row('Size at capture', countOf(capture.byteCount, 'byte')),
+  trustedReceipt && receiptFacts(trustedReceipt).map(([label, text]) => row(label, quoted(text))),
+  row('SHA-256 at capture', code(capture.sha256)),
+  check.result === 'altered' && row('SHA-256 now', code(check.foundSha256 ?? '')),
+  row('Fingerprint', code(receipt.fingerprint)),
+  !trustedReceipt && row("Receipt's hash now", code(foundFingerprint)),
+  row('Checked at export', `${utcTime(check.verifiedAt)}: ${INTEGRITY_LABELS[check.result]}`),
+  row('Earlier checks', historyLines(exhibit.history)),
+  row(
+    'Citation (APA 7)',
+    markup`<bdi dir="ltr">${{ html: referenceHtml(formatReference(item, 'apa')) }}</bdi>`
+  ),
+  row('Tags', annotation(withheld.tags, exhibit.tags.join('\n'))),
+  row('Notes', annotation(withheld.notes, exhibit.notes)),
+  row('Files', code(files.join('\n'))),
+]}</table>
+</section>
+`;
+}

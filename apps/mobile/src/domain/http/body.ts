@@ -1,0 +1,44 @@
+import type { Exchange, HeaderMap } from './exchange';
+import { CaptureFailure } from './failures';
+
+export const MAX_PAGE_BYTES = 25 * 1024 * 1024;
+
+/** What a platform does with a compressed body before the app sees it. */
+export type Unpacking = 'keeps-headers' | 'strips-headers';
+
+/** Browsers ignore any other `Content-Encoding`, such as "none" or "UTF-8". */
+const CODINGS = /\b(gzip|deflate|br|zstd|compress|dcb|dcz)\b/gi;
+const UNPACKABLE = /^(gzip|deflate|br|zstd)$/i;
+const PACKED_SIGNATURES = [
+  [0x1f, 0x8b, 0x08],
+  [0x28, 0xb5, 0x2f, 0xfd],
+];
+
+const codingsOf = (headers: HeaderMap): string[] =>
+  headers.get('content-encoding')?.match(CODINGS) ?? [];
+
+/** The length that the body must have, where the server gave one that still applies. */
+export function expectedLength(status: number, headers: HeaderMap): number | null {
+  const declared = /^\d+/.exec(headers.get('content-length') ?? '');
+  const hasNoBody = status === 204 || status === 304;
+  return declared && !hasNoBody && codingsOf(headers).length === 0 ? Number(declared[0]) : null;
+}
+
+/** Throws unless the body is whole and unpacked, and says how far that could be checked. */
+export function checkBody(
+  body: Uint8Array,
+  { status, headers }: Pick<Exchange, 'status' | 'headers'>,
+  unpacking: Unpacking
+): Pick<Exchange, 'unpacked' | 'lengthChecked'> {
+  const [coding, ...further] = codingsOf(headers);
+  if (coding) {
+    const looksPacked = PACKED_SIGNATURES.some((bytes) => bytes.every((b, i) => body[i] === b));
+    const handled = unpacking === 'keeps-headers' && UNPACKABLE.test(coding) && !further.length;
+    if (looksPacked || !handled) throw new CaptureFailure('stillPacked');
+    return { unpacked: 'yes', lengthChecked: false };
+  }
+  const expected = expectedLength(status, headers);
+  if (expected !== null && body.length < expected) throw new CaptureFailure('cutShort');
+  const mayBeHidden = unpacking === 'strips-headers' && !headers.has('content-length');
+  return { unpacked: mayBeHidden ? 'unknown' : 'no', lengthChecked: expected === body.length };
+}

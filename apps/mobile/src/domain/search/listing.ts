@@ -1,0 +1,21 @@
+import type { Capture } from '../capture';
+import type { SnippetPiece } from './snippet';
+
+export const SORTS = ['newest', 'oldest', 'title', 'domain'] as const;
+export type Sort = (typeof SORTS)[number];
+
+/** Which captures to list, and in what order. */
+export type Listing = Readonly<{
+  sort: Sort;
+  search?: string;
+  tagId?: string;
+  /** Matches the requested or the final address, without fragments. */
+  url?: string;
+}>;
+
+/** A capture's place in a listing. The next page starts after it. */
+export type ListPosition = Readonly<{ seq: number; sortKey: string }>;
+
+export type ListedCapture = Capture &
+  ListPosition &
+  Readonly<{ sameUrlCount: number; snippet?: readonly SnippetPiece[] }>;

@@ -1,0 +1,33 @@
+import { groupDigits } from '../domain/display';
+import { collapseSpaces } from '../domain/search/fold';
+
+export const MAX_NOTE_LENGTH = 20_000;
+export const MAX_TAG_LENGTH = 40;
+
+export type Checked = Readonly<{ ok: true; value: string } | { ok: false; message: string }>;
+
+export const characterCount = (text: string): number => [...text].length;
+
+/** SQLite on iOS ends a string at a NUL, and UTF-8 cannot hold half a surrogate pair. */
+const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
+
+export const singleLine = (typed: string): string =>
+  storable(collapseSpaces(typed.replace(/\p{Cc}/gu, ' '))).normalize('NFC');
+
+export function checkNote(typed: string): Checked {
+  const excess = characterCount(typed) - MAX_NOTE_LENGTH;
+  if (excess <= 0) return { ok: true, value: storable(typed) };
+  return {
+    ok: false,
+    message: `A note holds ${groupDigits(MAX_NOTE_LENGTH)} characters. Remove ${groupDigits(excess)} to save this one.`,
+  };
+}
+
+export function checkTagName(typed: string): Checked {
+  const name = singleLine(typed);
+  if (!name) return { ok: false, message: 'Enter a name for the tag.' };
+  if (characterCount(name) > MAX_TAG_LENGTH) {
+    return { ok: false, message: `A tag can be at most ${MAX_TAG_LENGTH} characters.` };
+  }
+  return { ok: true, value: name };
+}
