@@ -1,3 +1,5 @@
+const doubles = require('./src/test-utils/phone/modules.json');
+
 const shippedAsModules = [
   '(@?expo|@?react-native|@react-navigation|standard-navigation|@shopify)',
   '(htmlparser2|entities|dom|nanoid|@exodus|html-encoding-sniffer|whatwg-mimetype|fast-check|pure-rand)',
@@ -7,11 +9,20 @@ module.exports = {
   preset: 'jest-expo',
   passWithNoTests: false,
   resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(doubles).map(([name, file]) => [
+      `^${name}$`,
+      `<rootDir>/src/test-utils/phone/${file}`,
+    ])
+  ),
   testMatch: ['**/__tests__/*.test.{ts,tsx}'],
   testTimeout: 60_000,
+  transform: { '\\.mts$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${shippedAsModules})`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/test-utils/**', '!**/*.d.ts'],
+  coverageReporters: ['text-summary', 'json-summary'],
 };

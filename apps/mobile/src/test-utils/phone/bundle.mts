@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+/** Bundles a script that calls the app's use cases, on the doubles, for plain Node. */
+export function bundleOnDoubles(mobileRoot: string, entry: string, outfile: string): void {
+  const folder = join(mobileRoot, 'src/test-utils/phone');
+  const modules: Record<string, string> = {
+    ...JSON.parse(readFileSync(join(folder, 'modules.json'), 'utf8')),
+    'react-native': 'reactNative.ts',
+  };
+  buildSync({
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    logLevel: 'error',
+    alias: Object.fromEntries(Object.entries(modules).map(([n, file]) => [n, join(folder, file)])),
+  });
+}

@@ -1,0 +1,103 @@
+import { createHash } from 'node:crypto';
+import * as fs from 'node:fs';
+import { basename, dirname, join } from 'node:path';
+
+import { phone } from './state';
+
+export const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
+const uriOf = (path) => `file://${encodeURI(path)}`;
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+class Entry {
+  constructor(uri) {
+    this.uri = uri;
+    this.path = pathOf(uri);
+    this.name = basename(this.path);
+  }
+
+  /** Throws for an absent entry, as the real one does. */
+  delete() {
+    phone.beforeStep('delete', this.path);
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (!fs.existsSync(this.path)) fs.mkdirSync(this.path, { recursive: intermediates });
+    else if (!idempotent) throw new Error('Unable to create directory: it already exists');
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((e) => new (e.isDirectory() ? Directory : File)(uriOf(join(this.path, e.name))));
+  }
+}
+
+export class File extends Entry {
+  get parentDirectory() {
+    return new Directory(uriOf(dirname(this.path)));
+  }
+
+  create({ intermediates = false } = {}) {
+    phone.beforeStep('create', this.path);
+    if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
+    fs.writeFileSync(this.path, '', { flag: 'wx' });
+  }
+
+  open() {
+    const descriptor = fs.openSync(this.path, 'r+');
+    const write = (bytes) =>
+      new Promise((resolve, reject) =>
+        fs.writeFile(descriptor, bytes, (error) => (error ? reject(error) : resolve()))
+      );
+    return {
+      writeBytes: async (bytes) => {
+        phone.beforeStep('write', this.path);
+        await write(bytes);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
+  async bytes() {
+    phone.beforeStep('read', this.path);
+    const bytes = await fs.promises.readFile(this.path);
+    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+  }
+
+  async digest(algorithm) {
+    phone.beforeStep('digest', this.path);
+    const hash = createHash(algorithm.replace('-', ''));
+    for await (const chunk of fs.createReadStream(this.path, { highWaterMark: 256 * 1024 })) {
+      hash.update(chunk);
+    }
+    return hash.digest('hex');
+  }
+
+  async move(target) {
+    phone.beforeStep('move', this.path);
+    if (fs.existsSync(target.path)) throw new Error('Destination already exists');
+    await fs.promises.rename(this.path, target.path);
+  }
+}
+
+export const Paths = {
+  get document() {
+    return new Directory(uriOf(join(phone.root, 'documents')));
+  },
+  get cache() {
+    return new Directory(uriOf(join(phone.root, 'cache')));
+  },
+  get availableDiskSpace() {
+    const { bavail, bsize } = fs.statfsSync(phone.root);
+    return phone.freeBytes ?? bavail * bsize;
+  },
+  join: (folder, ...names) => [folder.uri, ...names.map(encodeURIComponent)].join('/'),
+  info(uri) {
+    const found = fs.statSync(pathOf(uri), { throwIfNoEntry: false });
+    return { exists: Boolean(found), isDirectory: found?.isDirectory() ?? null };
+  },
+};

@@ -1,0 +1,47 @@
+import { createHash, randomFillSync } from 'node:crypto';
+import { statSync } from 'node:fs';
+
+import { version } from '../../../../../package.json';
+import { pathOf } from './fileSystem';
+import { phone } from './state';
+
+/** expo-crypto */
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+export const getRandomValues = (bytes) => randomFillSync(bytes);
+export const digest = async (algorithm, bytes) =>
+  Uint8Array.from(createHash(algorithm.replace('-', '')).update(bytes).digest()).buffer;
+
+/** expo-network, as on a VPN */
+export const getNetworkStateAsync = async () => ({
+  isConnected: phone.online,
+  isInternetReachable: false,
+});
+
+/** expo-localization */
+export const getLocales = () => [{ languageTag: 'en-GB' }];
+
+function openShareSheet(uris) {
+  const paths = uris.map(pathOf);
+  for (const path of paths) {
+    if (!path.startsWith(`${phone.root}/cache/`) || !statSync(path).isFile()) {
+      throw new Error(`Not a file in the cache directory: ${path}`);
+    }
+  }
+  phone.shareSheets.push(paths);
+}
+
+/** expo-sharing */
+export const shareAsync = async (uri) => openShareSheet([uri]);
+
+export default {
+  /** react-native-share, with a user who then cancels */
+  async open({ urls, failOnCancel = true }) {
+    openShareSheet(urls);
+    if (failOnCancel) throw new Error('User did not share');
+  },
+  /** expo-constants */
+  expoConfig: { version },
+  /** @react-native-async-storage/async-storage */
+  getItem: async (key) => phone.preferences.get(key) ?? null,
+  setItem: async (key, value) => void phone.preferences.set(key, value),
+};

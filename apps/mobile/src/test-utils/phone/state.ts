@@ -1,0 +1,23 @@
+/**
+ * The phone that the doubles in this folder stand in for. They do real I/O through Node, so the
+ * app's own `device` files run unchanged on them, in Jest and in bundles made for Node.
+ */
+export const phone = {
+  /** Holds `documents` and `cache`. */
+  root: '',
+  online: true,
+  /** The certificate that the phone trusts, and the loopback port that `*.test` leads to. */
+  trustedCertificate: undefined,
+  testServerPort: 0,
+  /** Overrides the disk's real figure when set. */
+  freeBytes: undefined,
+  /** The paths in each share sheet that was opened. */
+  shareSheets: [],
+  preferences: new Map(),
+  openDatabases: [],
+  /**
+   * Called before each step that touches storage, with its name ('create', 'write', 'move',
+   * 'delete', 'read', 'digest' or 'sql') and its path or SQL. A test throws or kills from here.
+   */
+  beforeStep: (_step, _subject) => {},
+};
