@@ -1,0 +1,4 @@
+#!/usr/bin/env node
+import { runOnNode } from './runtime.mjs';
+
+runOnNode('dist/preview.mjs');

@@ -1,0 +1,67 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { root } from './runtime.mjs';
+import { buildPreview, installCheckers, installPackages } from './setUp.ts';
+import { mobile, preview, run } from './shell.ts';
+
+const [name = '', ...args] = process.argv.slice(2);
+
+function bundleForPhones(): void {
+  const output = mkdtempSync(join(tmpdir(), 'page-archive-'));
+  process.on('exit', () => rmSync(output, { recursive: true, force: true }));
+  // Hermes's compiler is not built for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  run(['expo', 'export', ...platforms, ...bytecode, '--output-dir', output], { cwd: mobile });
+}
+
+function inChromium(project: string): void {
+  run(['playwright', 'test', `--project=${project}`], { cwd: preview });
+}
+
+const tasks: Record<string, () => void | Promise<void>> = {
+  prepare: buildPreview,
+  async start() {
+    buildPreview();
+    await import(pathToFileURL(join(root, 'dist/preview.mjs')).href);
+  },
+  test() {
+    installCheckers();
+    run(['prettier', '--check', '.']);
+    run(['eslint', '--max-warnings=0', '.']);
+    for (const cwd of [mobile, preview]) run(['tsc'], { cwd });
+    buildPreview();
+    run(['jest', '--ci', '--coverage'], { cwd: mobile });
+    bundleForPhones();
+    inChromium('tests');
+  },
+  fuzz() {
+    const { FUZZ_SCALE = '50', FUZZ_SEED = String(Date.now() % 2 ** 31) } = process.env;
+    console.log(`FUZZ_SEED=${FUZZ_SEED} FUZZ_SCALE=${FUZZ_SCALE}`);
+    const env = { FUZZ_SCALE, FUZZ_SEED };
+    run(['jest', '--testNamePattern=fuzz', '--testTimeout=3600000'], { cwd: mobile, env });
+  },
+  bench() {
+    installCheckers();
+    buildPreview();
+    const from = process.env.INIT_CWD ?? process.cwd();
+    const paths = args.map((arg) => (arg.startsWith('-') ? arg : resolve(from, arg)));
+    run(['node', '--disable-warning=ExperimentalWarning', 'bench/run.mts', ...paths], {
+      cwd: mobile,
+    });
+  },
+  pictures() {
+    installCheckers();
+    buildPreview();
+    inChromium('pictures');
+  },
+  format: () => run(['prettier', '--write', '--log-level=warn', '.']),
+  ios: () => run(['expo', 'run:ios', ...args], { cwd: mobile }),
+  android: () => run(['expo', 'run:android', ...args], { cwd: mobile }),
+};
+
+installPackages();
+await tasks[name]?.();
