@@ -1,15 +1,19 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createServer } from 'node:https';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+type Route = (response: ServerResponse, request: IncomingMessage) => void;
 
 const NAMES = ['localhost', 'pages.test', '*.pages.test', 'other.test', 'xn--bcher-kva.test'];
 
 function makeCertificate() {
   const folder = mkdtempSync(join(tmpdir(), 'certificate-'));
-  const [key, cert] = ['key.pem', 'cert.pem'].map((name) => join(folder, name));
+  const [key, cert] = [join(folder, 'key.pem'), join(folder, 'cert.pem')];
   const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 2';
   const names = `subjectAltName=${NAMES.map((name) => `DNS:${name}`).join()}`;
   const files = ['-keyout', key, '-out', cert];
@@ -29,7 +33,7 @@ function makeCertificate() {
 export async function startServer() {
   const pair = makeCertificate();
   const routes = new Map();
-  const requests = [];
+  const requests: object[] = [];
   const server = createServer(pair, (request, response) => {
     requests.push({ path: request.url, method: request.method, headers: request.headers });
     const route = routes.get(request.url);
@@ -39,16 +43,16 @@ export async function startServer() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   /** Answers a path with a handler, and gives its address on the host `pages.test`. */
-  function handle(path, handler) {
+  function handle(path: string, handler: Route) {
     routes.set(path, handler);
     return `https://pages.test${path}`;
   }
   return {
-    port: server.address().port,
+    port: (server.address() as AddressInfo).port,
     certificate: pair.cert,
     requests,
     handle,
-    serve: (path, body, headers = {}, status = 200) =>
+    serve: (path: string, body: string | Uint8Array, headers = {}, status = 200) =>
       handle(path, (response) => {
         const length = { 'Content-Length': Buffer.byteLength(body) };
         response
@@ -68,5 +72,5 @@ export async function startServer() {
 }
 
 /** A page with enough text not to be flagged as nearly empty. */
-export const article = (title, body = '') =>
+export const article = (title: string, body = '') =>
   `<!doctype html><meta charset="utf-8"><title>${title}</title>${body}<p>${'The river rose and fell with the seasons. '.repeat(6)}</p>`;

@@ -1,14 +1,20 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
 /** Bundles a script that calls the app's use cases, on the doubles, for plain Node. */
-export function bundleOnDoubles(mobileRoot: string, entry: string, outfile: string): void {
+export function bundleOnDoubles(
+  mobileRoot: string,
+  entry: string,
+  outfile: string,
+  overrides: Readonly<Record<string, string>> = {}
+): void {
   const folder = join(mobileRoot, 'src/test-utils/phone');
   const modules: Record<string, string> = {
     ...JSON.parse(readFileSync(join(folder, 'modules.json'), 'utf8')),
     'react-native': 'reactNative.ts',
+    ...overrides,
   };
   buildSync({
     entryPoints: [entry],
@@ -17,6 +23,8 @@ export function bundleOnDoubles(mobileRoot: string, entry: string, outfile: stri
     platform: 'node',
     format: 'cjs',
     logLevel: 'error',
-    alias: Object.fromEntries(Object.entries(modules).map(([n, file]) => [n, join(folder, file)])),
+    alias: Object.fromEntries(
+      Object.entries(modules).map(([n, file]) => [n, resolve(folder, file)])
+    ),
   });
 }

@@ -2,19 +2,20 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
+import type { SqlValue } from '../../domain/sql';
 import { phone } from './state';
 
 /** iOS ends a bound string at a NUL. Like iOS, Node binds every number as a real. */
-const asOnIos = (value) => (typeof value === 'string' ? value.split('\0', 1)[0] : value);
+const asOnIos = (value: SqlValue) => (typeof value === 'string' ? value.split('\0', 1)[0] : value);
 
-export async function openDatabaseAsync(name) {
+export async function openDatabaseAsync(name: string) {
   const folder = join(phone.root, 'documents', 'SQLite');
   mkdirSync(folder, { recursive: true });
   // Node turns foreign keys on by default, and expo-sqlite does not.
   const database = new DatabaseSync(join(folder, name), { enableForeignKeyConstraints: false });
   phone.openDatabases.push(database);
   return {
-    async getAllAsync(sql, params) {
+    async getAllAsync(sql: string, params: SqlValue[]) {
       phone.beforeStep('sql', sql);
       const rows = database.prepare(sql).all(...params.map(asOnIos));
       return Array.from(rows, (row) => ({ ...row }));

@@ -1,3 +1,5 @@
+import type { DatabaseSync } from 'node:sqlite';
+
 /**
  * The phone that the doubles in this folder stand in for. They do real I/O through Node, so the
  * app's own `device` files run unchanged on them, in Jest and in bundles made for Node.
@@ -14,10 +16,10 @@ export const phone = {
   /** The paths in each share sheet that was opened. */
   shareSheets: [],
   preferences: new Map(),
-  openDatabases: [],
+  openDatabases: [] as DatabaseSync[],
   /**
    * Called before each step that touches storage, with its name ('create', 'write', 'move',
    * 'delete', 'read', 'digest' or 'sql') and its path or SQL. A test throws or kills from here.
    */
-  beforeStep: (_step, _subject) => {},
+  beforeStep: (_step: string, _subject: string) => {},
 };
