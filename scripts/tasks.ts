@@ -39,7 +39,8 @@ const tasks: Record<string, () => void | Promise<void>> = {
     inChromium('tests');
   },
   fuzz() {
-    const { FUZZ_SCALE = '50', FUZZ_SEED = String(Date.now() % 2 ** 31) } = process.env;
+    const FUZZ_SCALE = process.env.FUZZ_SCALE ?? '50';
+    const FUZZ_SEED = process.env.FUZZ_SEED ?? String(Date.now() % 2 ** 31);
     console.log(`FUZZ_SEED=${FUZZ_SEED} FUZZ_SCALE=${FUZZ_SCALE}`);
     const env = { FUZZ_SCALE, FUZZ_SEED };
     run(['jest', '--testNamePattern=fuzz', '--testTimeout=3600000'], { cwd: mobile, env });

@@ -8,6 +8,11 @@ export type Preference<Value> = Readonly<{
 }>;
 
 export const SORT = { key: 'sort', choices: SORTS, initial: 'newest' } as const;
+export const CITATION_STYLE = {
+  key: 'citationStyle',
+  choices: ['apa', 'mla', 'chicago'],
+  initial: 'apa',
+} as const;
 export const TEXT_SIZE = { key: 'textSize', choices: [13, 15, 17, 20, 24, 28], initial: 17 };
 
 export async function loadPreference<Value>(preference: Preference<Value>): Promise<Value> {

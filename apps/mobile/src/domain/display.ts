@@ -10,11 +10,13 @@ export const countOf = (count: number, noun: string): string =>
 
 export function shortSize(bytes: number): string {
   if (bytes < KB) return countOf(bytes, 'byte');
-  const power = Math.min(3, Math.floor(Math.log(bytes) / Math.log(KB)));
+  // Just under a megabyte is "1.0 MB", not "1024.0 KB".
+  const power = [1, 2].find((each) => bytes / KB ** each < KB - 0.05) ?? 3;
   return `${(bytes / KB ** power).toFixed(1)} ${['KB', 'MB', 'GB'][power - 1]}`;
 }
 
 export const localTime = (time: number): string => format(time, 'd MMM yyyy, HH:mm');
+export const localSecond = (time: number): string => format(time, 'd MMM yyyy, HH:mm:ss');
 export const exactLocalTime = (time: number): string => format(time, 'd MMM yyyy, HH:mm:ss (xxx)');
 
 export const isoTime = (time: number): string => new Date(time).toISOString();

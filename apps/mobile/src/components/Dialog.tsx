@@ -1,0 +1,77 @@
+import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { layout, MARGIN } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+import { Button } from './Button';
+import { Panel } from './Panel';
+import { Words } from './Words';
+
+export type Answer = 'confirm' | 'alternative' | 'cancel';
+
+/** With no `confirm`, it is a message with an OK button. */
+export type Question = Readonly<{
+  title: string;
+  message?: string;
+  confirm?: string;
+  alternative?: string;
+  destructive?: boolean;
+}>;
+
+type Props = Readonly<{ question: Question; onAnswer: (answer: Answer) => void }>;
+
+export function Dialog({ question, onAnswer }: Props): ReactElement {
+  const { title, message, confirm, alternative, destructive } = question;
+  const box = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => box.current?.focus(), [question]);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: usePalette().scrim }]}>
+      <View
+        ref={box}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        style={styles.box}
+      >
+        <Panel style={styles.panel}>
+          <ScrollView tabIndex={0} contentContainerStyle={[layout.stack, styles.text]}>
+            <Words kind="heading" role="heading">
+              {title}
+            </Words>
+            {Boolean(message) && <Words colour="muted">{message}</Words>}
+          </ScrollView>
+          {confirm !== undefined && (
+            <Button
+              label={confirm}
+              look={destructive ? 'alarm' : 'brand'}
+              onPress={() => onAnswer('confirm')}
+              testID="dialog-confirm"
+            />
+          )}
+          {alternative !== undefined && (
+            <Button
+              label={alternative}
+              look="outline"
+              onPress={() => onAnswer('alternative')}
+              testID="dialog-alternative"
+            />
+          )}
+          <Button
+            label={confirm ? 'Cancel' : 'OK'}
+            look="outline"
+            onPress={() => onAnswer('cancel')}
+            testID="dialog-cancel"
+          />
+        </Panel>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'center', padding: MARGIN * 1.5 },
+  box: { width: '100%', maxWidth: 400, maxHeight: '85%', outlineWidth: 0, outlineStyle: 'solid' },
+  panel: { flexShrink: 1, padding: 20 },
+  text: { paddingBottom: 8 },
+});

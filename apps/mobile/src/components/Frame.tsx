@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
+import { Button } from './Button';
+import { Words } from './Words';
+
+type FrameProps = Readonly<{
+  title: string;
+  /** A main tab has a large title and no way back. */
+  main?: boolean;
+  /** A tab bar keeps the content clear of the home bar by itself. */
+  hasTabBar?: boolean;
+  actions?: ReactNode;
+  children: ReactNode;
+}>;
+
+/** A screen's title bar and margins. */
+export function Frame({
+  title,
+  main,
+  hasTabBar = main,
+  actions,
+  children,
+}: FrameProps): ReactElement {
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clear = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  return (
+    <View style={[styles.frame, clear, !hasTabBar && { paddingBottom: bottom }]}>
+      <View style={[layout.row, main ? styles.mainBar : styles.bar]}>
+        {!main && (
+          <Button
+            label="Back"
+            icon="arrow-left"
+            iconOnly
+            onPress={() => navigation.goBack()}
+            testID="back"
+          />
+        )}
+        <Words
+          kind={main ? 'title' : 'heading'}
+          role="heading"
+          numberOfLines={1}
+          style={layout.fill}
+        >
+          {title}
+        </Words>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Scrolling content that keeps the focused field above the keyboard. */
+export function Scrolling({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={72}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      style={layout.fill}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
+  mainBar: { minHeight: 68, paddingHorizontal: MARGIN, paddingTop: 8 },
+  bar: { minHeight: 56, paddingHorizontal: 6, gap: 4 },
+  content: { padding: MARGIN, paddingTop: 8, gap: MARGIN },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Integrity, INTEGRITY_LABELS } from '../domain/capture';
+import { layout } from '../theme/metrics';
+import { type Colour, usePalette } from '../theme/palette';
+import { Glyph, type GlyphName } from './Glyph';
+import { Words } from './Words';
+
+const LOOKS: Readonly<Record<Integrity, readonly [GlyphName, text: Colour, ground: Colour]>> = {
+  intact: ['shield-check', 'brand', 'brandWash'],
+  altered: ['shield-alert', 'alarm', 'alarmWash'],
+  missing: ['file-question', 'caution', 'cautionWash'],
+  unverified: ['shield-outline', 'ink', 'rule'],
+};
+
+type Props = Readonly<{ integrity: Integrity; testID?: string }>;
+
+export function IntegrityBadge({ integrity, testID }: Props): ReactElement {
+  const [icon, colour, ground] = LOOKS[integrity];
+  return (
+    <View style={[layout.row, styles.badge, { backgroundColor: usePalette()[ground] }]}>
+      <Glyph name={icon} size={15} colour={colour} />
+      <Words kind="label" colour={colour} testID={testID}>
+        {INTEGRITY_LABELS[integrity]}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignSelf: 'flex-start',
+    gap: 4,
+    borderRadius: 999,
+    paddingLeft: 8,
+    paddingRight: 10,
+    paddingVertical: 3,
+  },
+});

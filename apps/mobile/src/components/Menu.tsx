@@ -1,0 +1,91 @@
+import { BottomSheet, BottomSheetScrollView } from '@expo/ui/community/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+import { Button } from './Button';
+import { Glyph, type GlyphName } from './Glyph';
+import { Tappable } from './Tappable';
+import { Words } from './Words';
+
+export type MenuItem = Readonly<{
+  label: string;
+  icon: GlyphName;
+  testID: string;
+  destructive?: boolean;
+  run: () => void;
+}>;
+
+type Props = Readonly<{
+  title: string;
+  items: readonly MenuItem[];
+  onClosed: () => void;
+  /** Shown above the items. */
+  children?: ReactNode;
+}>;
+
+/** An action sheet, open while it is mounted. */
+export function Menu({ title, items, onClosed, children }: Props): ReactElement {
+  const palette = usePalette();
+  const { height } = useWindowDimensions();
+  const [open, setOpen] = useState(true);
+  const chosen = useRef<MenuItem>(undefined);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // iOS cannot present a share sheet while this one is closing, so the choice runs afterwards.
+  function close(item?: MenuItem): void {
+    chosen.current ??= item;
+    setOpen(false);
+  }
+  function closed(): void {
+    onClosed();
+    chosen.current?.run();
+  }
+
+  return (
+    <BottomSheet
+      index={open ? 0 : -1}
+      enablePanDownToClose
+      onClose={closed}
+      backgroundStyle={{ backgroundColor: palette.panel, paddingHorizontal: 0 }}
+    >
+      <BottomSheetScrollView style={{ maxHeight: height * 0.85 }}>
+        <SafeAreaView edges={['bottom']} style={styles.sheet}>
+          <Words kind="heading" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Words>
+          {children}
+          {items.map((item) => (
+            <Tappable
+              key={item.testID}
+              aria-label={item.label}
+              testID={item.testID}
+              onPress={() => close(item)}
+              style={[layout.row, styles.item, { borderTopColor: palette.rule }]}
+            >
+              <Glyph name={item.icon} size={22} colour={item.destructive ? 'alarm' : 'ink'} />
+              <Words kind="strong" colour={item.destructive ? 'alarm' : 'ink'} style={layout.fill}>
+                {item.label}
+              </Words>
+            </Tappable>
+          ))}
+          <Button label="Cancel" look="outline" onPress={() => close()} testID="menu-cancel" />
+        </SafeAreaView>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    padding: MARGIN,
+    paddingTop: 0,
+  },
+  title: { textAlign: 'center', paddingBottom: 12 },
+  item: { minHeight: 52, gap: 14, borderTopWidth: 1 },
+});

@@ -1,0 +1,52 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MARGIN } from '../theme/metrics';
+import { Awaiting, type Read } from './States';
+
+export type RowSource<Row> = Read &
+  Readonly<{
+    rows: readonly Row[] | undefined;
+    loadMore?: () => void;
+    /** Names what the rows answer. The rows of a new question start from the top. */
+    resultOf?: string;
+  }>;
+
+type Props<Row> = Pick<FlashListProps<Row>, 'keyExtractor' | 'testID'> &
+  Readonly<{
+    source: RowSource<Row>;
+    renderRow: (row: Row) => ReactElement;
+    header?: ReactElement;
+    empty?: ReactElement;
+  }>;
+
+/** A virtualised list with its loading, empty and error states. */
+export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<Row>): ReactElement {
+  const unsettled = !source.rows || Boolean(source.error);
+  const ref = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    if (source.resultOf) ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [source.resultOf]);
+  return (
+    <FlashList
+      ref={ref}
+      data={source.rows ?? []}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={unsettled ? null : empty}
+      ListFooterComponent={unsettled ? <Awaiting read={source} /> : null}
+      onEndReached={source.loadMore}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+
+import { TOUCH_SIZE } from '../theme/metrics';
+
+type Props = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+
+/** A control that is large enough for a thumb and shows that it was pressed. */
+export function Tappable({ style, disabled, ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, (pressed || disabled) && dimmed]}
+      {...rest}
+    />
+  );
+}
+
+export const dimmed = { opacity: 0.5 } as const;
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+});

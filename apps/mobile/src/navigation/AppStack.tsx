@@ -1,0 +1,63 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { watchCaptureLinks } from '../application/captureLinks';
+import { CiteScreen } from '../screens/cite/CiteScreen';
+import { DetailScreen } from '../screens/detail/DetailScreen';
+import { PackageScreen } from '../screens/evidence/PackageScreen';
+import { SameAddressScreen } from '../screens/library/SameAddressScreen';
+import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
+import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
+import { SourceScreen } from '../screens/source/SourceScreen';
+import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
+import { usePalette } from '../theme/palette';
+import { HomeTabs } from './HomeTabs';
+import type { StackRoutes } from './routes';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+function useNavigationTheme(): Theme {
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { brand, ground, panel, ink, rule } = usePalette();
+  const colors = { primary: brand, background: ground, card: panel, text: ink, border: rule };
+  return { ...base, colors: { ...base.colors, ...colors } };
+}
+
+export function AppStack(): ReactElement {
+  const container = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    if (!ready) return undefined;
+    return watchCaptureLinks((url) => container.dispatch(StackActions.push('NewCapture', { url })));
+  }, [ready, container]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="Home" component={HomeTabs} />
+        <Screen name="NewCapture" component={NewCaptureScreen} />
+        <Screen name="Detail" component={DetailScreen} />
+        <Screen name="Receipt" component={ReceiptScreen} />
+        <Screen name="Source" component={SourceScreen} />
+        <Screen name="Cite" component={CiteScreen} />
+        <Screen name="Package" component={PackageScreen} />
+        <Screen name="SameAddress" component={SameAddressScreen} />
+        <Screen name="RenameTag" component={RenameTagScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { ExportScope } from '../application/exports/dossiers';
+import type { Tag } from '../domain/capture';
+
+export type HomeRoutes = {
+  /** A new `visit` clears the search, so that a tag opens on all of its captures. */
+  Library: { tagId?: string; visit?: number } | undefined;
+  Tags: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Home: NavigatorScreenParams<HomeRoutes> | undefined;
+  NewCapture: { url?: string; startAtOnce?: boolean } | undefined;
+  Detail: { id: string };
+  Receipt: { id: string };
+  Source: { id: string };
+  Cite: { id: string };
+  Package: { scope: ExportScope };
+  SameAddress: { url: string };
+  RenameTag: { tag: Tag };
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+
+export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type HomeProps<Name extends keyof HomeRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<HomeRoutes, Name>,
+  StackProps<'Home'>
+>;

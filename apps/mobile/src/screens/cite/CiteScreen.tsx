@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { saveCitation } from '../../application/annotate';
+import { exportBibliography } from '../../application/exports/exportBibliography';
+import { Button } from '../../components/Button';
+import { Frame, Scrolling } from '../../components/Frame';
+import { Notice } from '../../components/Notice';
+import { Awaiting } from '../../components/States';
+import { Token } from '../../components/Token';
+import { Words } from '../../components/Words';
+import { BIBLIOGRAPHY_FORMATS, type BibliographyFormat } from '../../domain/citation/bibliography';
+import { toCslItem } from '../../domain/citation/cslItem';
+import type { Dossier } from '../../domain/provenance/dossier';
+import type { StackProps } from '../../navigation/routes';
+import { layout } from '../../theme/metrics';
+import { checkCitation } from '../../validation/citationForm';
+import { useArchive } from '../shared/archiveContext';
+import { Cautions } from '../shared/Cautions';
+import { useAutosave } from '../shared/useAutosave';
+import { useDossier } from '../shared/useDossier';
+import { useJob } from '../shared/useJob';
+import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
+import { CitationForm } from './CitationForm';
+import { Reference } from './Reference';
+
+function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
+  const { capture, citation, prefilledCitation } = dossier;
+  const archive = useArchive();
+  const share = useSharing();
+  const job = useJob('Nothing was exported');
+  const form = useAutosave(citation, async (typed) => {
+    const result = checkCitation(typed);
+    if (!result.ok) throw new Error(Object.values(result.errors).join(' '));
+    await saveCitation(archive, capture.id, result.fields);
+  });
+  const checked = checkCitation(form.value);
+
+  const exportAs = (format: BibliographyFormat): Promise<void> =>
+    job.start(async () => {
+      if (!(await form.flush())) throw new Error('Your edits could not be saved. See why below.');
+      await share(await exportBibliography(archive, { id: capture.id }, format));
+    });
+
+  return (
+    <Scrolling>
+      <Cautions capture={capture} />
+      <Reference
+        item={toCslItem(checked.ok ? checked.fields : citation, capture)}
+        outdated={!checked.ok}
+      />
+      <View>
+        <Words kind="label" colour="muted">
+          Export for a reference manager
+        </Words>
+        <View style={layout.wrap}>
+          {FORMAT_KEYS.map((format) => (
+            <Token
+              key={format}
+              label={BIBLIOGRAPHY_FORMATS[format].name}
+              aria-label={`Export ${BIBLIOGRAPHY_FORMATS[format].name}`}
+              icon="export-variant"
+              onPress={() => exportAs(format)}
+              testID={`export-${format}`}
+            />
+          ))}
+        </View>
+      </View>
+      {checked.ok && form.problem !== null && <Notice tone="alarm" text={form.problem} />}
+      <CitationForm
+        capture={capture}
+        fields={form.value}
+        errors={checked.ok ? {} : checked.errors}
+        onChange={form.change}
+      />
+      <Button
+        label="Restore the page's details"
+        look="outline"
+        onPress={() => form.change(prefilledCitation)}
+        testID="cite-restore"
+      />
+    </Scrolling>
+  );
+}
+
+export function CiteScreen({ route }: StackProps<'Cite'>): ReactElement {
+  const read = useDossier(route.params.id);
+  return (
+    <Frame title="Cite">
+      {read.data ? <Citation dossier={read.data} /> : <Awaiting read={read} />}
+    </Frame>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { readText } from '../../application/browse';
+import { TEXT_SIZE } from '../../application/preferences';
+import { Button } from '../../components/Button';
+import { Rows } from '../../components/Rows';
+import { Empty } from '../../components/States';
+import { Words } from '../../components/Words';
+import type { Capture } from '../../domain/capture';
+import { layout } from '../../theme/metrics';
+import { FIXED, usePagedRead } from '../shared/reads';
+import { usePreference } from '../shared/usePreference';
+import { CaptureHeader } from './CaptureHeader';
+
+const PARAGRAPH_LENGTH = 100;
+
+/** Sets paragraphs apart, and leaves short lines, such as a menu's, together. */
+function spaced(part: string): string {
+  const lines = part.split('\n');
+  return lines
+    .map((line, i) => (line.length > PARAGRAPH_LENGTH && i < lines.length - 1 ? `${line}\n` : line))
+    .join('\n')
+    .replace(/\n$/, '');
+}
+
+export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
+  const source = usePagedRead<string, number>([FIXED, 'text', capture.id], (archive, start) =>
+    readText(archive, capture.id, start)
+  );
+  const [size = TEXT_SIZE.initial, setSize] = usePreference(TEXT_SIZE);
+
+  function sizeButton(step: 1 | -1): ReactElement {
+    const next = TEXT_SIZE.choices[TEXT_SIZE.choices.indexOf(size) + step];
+    return (
+      <Button
+        label={step > 0 ? 'Larger text' : 'Smaller text'}
+        icon={step > 0 ? 'format-font-size-increase' : 'format-font-size-decrease'}
+        iconOnly
+        disabled={!next}
+        onPress={() => next && setSize(next)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <CaptureHeader capture={capture} />
+      {capture.textByteCount > 0 && (
+        <View style={[layout.row, styles.sizes]}>
+          <Words kind="heading" role="heading" style={layout.fill}>
+            Page text
+          </Words>
+          {sizeButton(-1)}
+          {sizeButton(1)}
+        </View>
+      )}
+    </>
+  );
+  return (
+    <Rows
+      testID="text-list"
+      source={source}
+      header={header}
+      renderRow={(part) => (
+        <Words selectable style={{ fontSize: size, lineHeight: size * 1.5 }} testID="text-part">
+          {spaced(part)}
+        </Words>
+      )}
+      empty={
+        <Empty
+          icon="text-box-remove-outline"
+          title="No readable text"
+          text="The stored file can still be verified, viewed as source and exported."
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ sizes: { marginTop: 8 } });

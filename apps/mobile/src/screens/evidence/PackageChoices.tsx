@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from '../../components/Field';
+import { Panel } from '../../components/Panel';
+import { Toggle } from '../../components/Toggle';
+import { Words } from '../../components/Words';
+import type { Capture } from '../../domain/capture';
+import { countOf, shortSize } from '../../domain/display';
+import { estimatePackageBytes } from '../../domain/evidence/limits';
+import { layout } from '../../theme/metrics';
+
+/** `name` is null while the "collected by" name is switched off. */
+export type Choices = Readonly<{ notes: boolean; tags: boolean; name: string | null }>;
+
+type Props = Readonly<{
+  captures: readonly Capture[];
+  choices: Choices;
+  onChange: (choices: Choices) => void;
+  locked: boolean;
+}>;
+
+export function PackageChoices({ captures, choices, onChange, locked }: Props): ReactElement {
+  const choose = (change: Partial<Choices>): void => onChange({ ...choices, ...change });
+  const size = shortSize(estimatePackageBytes(captures));
+  return (
+    <View style={[layout.stack, styles.choices]}>
+      <View>
+        <Toggle
+          label="Include notes"
+          value={choices.notes}
+          onChange={(notes) => choose({ notes })}
+          disabled={locked}
+          testID="include-notes"
+        />
+        <Toggle
+          label="Include tags"
+          value={choices.tags}
+          onChange={(tags) => choose({ tags })}
+          disabled={locked}
+          testID="include-tags"
+        />
+        <Toggle
+          label="Say who collected it"
+          value={choices.name !== null}
+          onChange={(on) => choose({ name: on ? '' : null })}
+          disabled={locked}
+          testID="include-name"
+        />
+      </View>
+      {choices.name !== null && (
+        <Field
+          label="Collected by"
+          value={choices.name}
+          onChangeText={(name) => choose({ name })}
+          readOnly={locked}
+          autoFocus
+          autoCapitalize="words"
+          testID="collected-by"
+        />
+      )}
+      <Panel heading="What the reader always gets">
+        <Words colour="muted">
+          One ZIP file with a printable report. For each capture it discloses the page and its text,
+          its addresses, times and hashes, the server&apos;s main headers, its verification history
+          and its citation. It also shows this device&apos;s language and system version.
+        </Words>
+      </Panel>
+      <Words kind="heading" role="heading" testID="package-summary">
+        {countOf(captures.length, 'capture')}, about {size}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ choices: { paddingBottom: 10 } });

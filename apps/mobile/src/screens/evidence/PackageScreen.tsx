@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { exportPackage, planPackage } from '../../application/exports/exportPackage';
+import { Button } from '../../components/Button';
+import { Frame } from '../../components/Frame';
+import { Progress } from '../../components/Progress';
+import { Rows } from '../../components/Rows';
+import { Awaiting, Empty } from '../../components/States';
+import type { Capture } from '../../domain/capture';
+import { groupDigits } from '../../domain/display';
+import type { StackProps } from '../../navigation/routes';
+import { layout } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
+import { CaptureSummary } from '../library/CaptureSummary';
+import { useArchive } from '../shared/archiveContext';
+import { LIVE, useRead } from '../shared/reads';
+import { useJob } from '../shared/useJob';
+import { useSharing } from '../shared/useSharing';
+import { type Choices, PackageChoices } from './PackageChoices';
+
+export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
+  const { scope } = route.params;
+  const archive = useArchive();
+  const share = useSharing();
+  const { rule } = usePalette();
+  const job = useJob<number>('The package was not made');
+  const [choices, setChoices] = useState<Choices>({ notes: false, tags: false, name: null });
+  const plan = useRead([LIVE, 'package', scope], () => planPackage(archive, scope));
+
+  const pack = (captures: readonly Capture[]): Promise<void> =>
+    job.start(async (signal, onProgress) => {
+      const options = { notes: choices.notes, tags: choices.tags, collectedBy: choices.name ?? '' };
+      await share(await exportPackage(archive, captures, options, { signal, onProgress }));
+    });
+
+  const { data: captures, error, refetch } = plan;
+  if (!captures || error) {
+    return (
+      <Frame title="Evidence package">
+        {error ? (
+          <Empty
+            icon="package-variant-remove"
+            title="No package can be made"
+            text={error.message}
+          />
+        ) : (
+          <Awaiting read={plan} />
+        )}
+      </Frame>
+    );
+  }
+  const done = job.progress ?? 0;
+  return (
+    <Frame title="Evidence package">
+      <Rows
+        source={{ rows: captures, error, refetch }}
+        header={
+          <PackageChoices
+            captures={captures}
+            choices={choices}
+            onChange={setChoices}
+            locked={job.running}
+          />
+        }
+        keyExtractor={(capture) => capture.id}
+        renderRow={(capture) => (
+          <View style={styles.capture}>
+            <CaptureSummary capture={capture} />
+          </View>
+        )}
+      />
+      <View style={[layout.padded, styles.foot, { borderTopColor: rule }]}>
+        {job.running ? (
+          <Progress
+            label={`Packed ${groupDigits(done)} of ${groupDigits(captures.length)}`}
+            fraction={done / captures.length}
+            onCancel={job.cancel}
+            cancelTestID="package-cancel"
+          />
+        ) : (
+          <Button
+            label="Share package"
+            icon="export-variant"
+            look="brand"
+            onPress={() => pack(captures)}
+            testID="package-share"
+          />
+        )}
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ capture: { marginBottom: 10 }, foot: { borderTopWidth: 1 } });

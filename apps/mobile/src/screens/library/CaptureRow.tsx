@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Glyph } from '../../components/Glyph';
+import { dimmed } from '../../components/Tappable';
+import { Words } from '../../components/Words';
+import type { ListedCapture } from '../../domain/search/listing';
+import type { StackNavigation } from '../../navigation/routes';
+import { useDelete } from '../shared/useDelete';
+import { CaptureSummary } from './CaptureSummary';
+
+function DeleteHint(): ReactElement {
+  return (
+    <View aria-hidden style={styles.hint}>
+      <Glyph name="delete-outline" size={24} colour="alarm" />
+      <Words kind="label" colour="alarm">
+        Delete
+      </Words>
+    </View>
+  );
+}
+
+export const CaptureRow = memo(function CaptureRow({
+  capture,
+}: Readonly<{ capture: ListedCapture }>): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const { deletingId, askToDelete } = useDelete();
+  const deleting = deletingId === capture.id;
+  const repeats = capture.sameUrlCount > 1 && `captured ${capture.sameUrlCount}×`;
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.row}
+      overshootRight={false}
+      renderRightActions={() => <DeleteHint />}
+      onSwipeableOpen={() => {
+        swipeable.current?.close();
+        askToDelete(capture);
+      }}
+    >
+      {/* React Native's own Pressable would also fire at the end of a swipe. */}
+      <Pressable
+        role="button"
+        testID="capture-row"
+        disabled={deleting}
+        onPress={() => navigation.navigate('Detail', { id: capture.id })}
+        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+        onAccessibilityAction={() => askToDelete(capture)}
+        style={({ pressed }) => (pressed || deleting) && dimmed}
+      >
+        <CaptureSummary
+          capture={capture}
+          snippet={capture.snippet}
+          remark={deleting ? 'deleting…' : repeats}
+        />
+      </Pressable>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginBottom: 10 },
+  hint: { width: 88, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { deleteCapture } from '../../application/deleteCapture';
+import { useAsk } from '../../components/Dialogs';
+import { type Capture, displayTitle } from '../../domain/capture';
+import { messageOf } from '../../domain/errors';
+import { useArchive } from './archiveContext';
+
+type Deleting = Readonly<{ deletingId: string | null; askToDelete(capture: Capture): void }>;
+
+export function useDelete(): Deleting {
+  const archive = useArchive();
+  const ask = useAsk();
+  const [deletingId, setDeletingId] = useState<string | null>(null);
+
+  async function askToDelete(capture: Capture): Promise<void> {
+    const answer = await ask({
+      title: 'Delete this capture?',
+      message: `“${displayTitle(capture)}” and its notes will be removed from this device. This cannot be undone.`,
+      confirm: 'Delete',
+      destructive: true,
+    });
+    if (answer !== 'confirm') return;
+    setDeletingId(capture.id);
+    await deleteCapture(archive, capture.id).catch((error: unknown) => {
+      setDeletingId(null);
+      return ask({ title: 'The delete did not finish', message: messageOf(error) });
+    });
+  }
+
+  return { deletingId, askToDelete };
+}

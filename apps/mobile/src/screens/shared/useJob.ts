@@ -1,0 +1,53 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useAsk } from '../../components/Dialogs';
+import { messageOf } from '../../domain/errors';
+import { Cancelled } from '../../domain/pacing';
+
+type Work<Progress> = (signal: AbortSignal, report: (progress: Progress) => void) => Promise<void>;
+
+export type Job<Progress = never> = Readonly<{
+  running: boolean;
+  progress: Progress | null;
+  /** Does nothing while the job is running, so a double tap does the work once. */
+  start(work: Work<Progress>): Promise<void>;
+  cancel(): void;
+}>;
+
+const REPORT_EVERY_MS = 100;
+
+/**
+ * Work that the user starts and may cancel, and that stops when its screen closes. A failure goes
+ * to `onFailure`, or where that is a title, into a dialog.
+ */
+export function useJob<Progress = never>(
+  onFailure: string | ((error: unknown) => void)
+): Job<Progress> {
+  const ask = useAsk();
+  const controller = useRef<AbortController>(null);
+  const [running, setRunning] = useState(false);
+  const [progress, setProgress] = useState<Progress | null>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+
+  async function start(work: Work<Progress>): Promise<void> {
+    if (controller.current) return;
+    controller.current = new AbortController();
+    setRunning(true);
+    let latest: Progress | null = null;
+    const reporter = setInterval(() => setProgress(latest), REPORT_EVERY_MS);
+    try {
+      await work(controller.current.signal, (reported) => (latest = reported));
+    } catch (error) {
+      if (typeof onFailure !== 'string') onFailure(error);
+      else if (!(error instanceof Cancelled))
+        void ask({ title: onFailure, message: messageOf(error) });
+    } finally {
+      clearInterval(reporter);
+      controller.current = null;
+      setRunning(false);
+      setProgress(null);
+    }
+  }
+
+  return { running, progress, start, cancel: () => controller.current?.abort() };
+}

@@ -1,0 +1,42 @@
+import { useColorScheme } from 'react-native';
+
+const light = {
+  ground: '#faf9f6',
+  panel: '#f0eee9',
+  ink: '#1d1c1a',
+  muted: '#605d57',
+  rule: '#dedbd4',
+  outline: '#8c8880',
+  brand: '#066a4b',
+  brandWash: '#d9ece3',
+  alarm: '#b3261e',
+  alarmWash: '#fae2df',
+  caution: '#7d4e00',
+  cautionWash: '#f9ebcb',
+  highlight: '#f7dd8b',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+};
+
+export type Palette = Readonly<typeof light>;
+export type Colour = keyof Palette;
+
+const dark: Palette = {
+  ground: '#131312',
+  panel: '#242321',
+  ink: '#eceae6',
+  muted: '#aaa69f',
+  rule: '#373532',
+  outline: '#7a766f',
+  brand: '#52d3a2',
+  brandWash: '#173a2d',
+  alarm: '#ff9a8f',
+  alarmWash: '#46201c',
+  caution: '#f0bd62',
+  cautionWash: '#3b2d10',
+  highlight: '#5f4b0e',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};
+
+export function usePalette(): Palette {
+  return useColorScheme() === 'dark' ? dark : light;
+}
