@@ -2,7 +2,7 @@ import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { appIdentity } from '../../device/system';
 import type { AppPath } from '../../device/types';
-import { type Bytes, joinBytes, utf8 } from '../../domain/bytes';
+import { utf8 } from '../../domain/bytes';
 import type { Capture } from '../../domain/capture';
 import { BIBLIOGRAPHY_FORMATS } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
@@ -22,11 +22,10 @@ import { timeStamp } from '../../domain/provenance/fileNames';
 import { writeRecord } from '../../domain/provenance/record';
 import { singleLine } from '../../validation/annotations';
 import type { Archive } from '../archive';
-import { readText } from '../browse';
-import { storedPath, unreadable } from '../pageFiles';
 import { BagWriter } from './bagWriter';
-import { capturesIn, eachDossier, type ExportScope, findingsFor } from './dossiers';
+import { capturesIn, type ExportScope, findingsFor } from './dossiers';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
+import { eachSource } from './packageSources';
 import { ZipWriter } from './zipWriter';
 
 export type PackageOptions = Disclosure & Readonly<{ collectedBy: string }>;
@@ -46,16 +45,6 @@ export async function planPackage(
   return captures;
 }
 
-async function wholeText(archive: Archive, id: string): Promise<Bytes> {
-  const pieces: Bytes[] = [];
-  for (let start: number | null = 0; start !== null;) {
-    const { rows, next } = await readText(archive, id, start);
-    pieces.push(utf8(rows.join('')));
-    start = next;
-  }
-  return joinBytes(pieces);
-}
-
 async function fillBag(
   archive: Archive,
   bag: BagWriter,
@@ -66,12 +55,8 @@ async function fillBag(
   const items: CslItem[] = [];
   const recorded: HashedFile[] = [];
   const findings: Finding[] = [];
-  for await (const dossier of eachDossier(archive, ids)) {
+  for await (const { dossier, page, text } of eachSource(archive, ids)) {
     const { capture, citation, receipt, foundFingerprint } = dossier;
-    const [page, text] = await Promise.all([
-      files.read(storedPath(capture)).catch(unreadable),
-      wholeText(archive, capture.id),
-    ]);
     const found = page && (await sha256(page));
     const number = exhibitNumber(items.length, ids.length);
     const exhibit: Exhibit = { ...describeCapture(dossier, found, disclose), number };
@@ -112,16 +97,16 @@ export function exportPackage(
   };
   return prepareExport(archive, ids, async (folder) => {
     const path: AppPath = `${folder}/${facts.name}.zip`;
-    const file = await files.create(path);
+    const zip = new ZipWriter(await files.create(path), madeAt, createPause(signal));
     try {
-      const bag = new BagWriter(new ZipWriter(file, createPause(signal)), facts);
+      const bag = new BagWriter(zip, facts);
       const findings = await fillBag(archive, bag, new Report(facts), ids, {
         ...disclose,
         onProgress,
       });
       return { files: [{ path, mimeType: 'application/zip' }], findings };
     } finally {
-      await file.close();
+      await zip.close();
     }
   });
 }

@@ -27,11 +27,13 @@ export type HashedFile = Readonly<{ path: string; sha256: string }>;
 export const exhibitNumber = (index: number, total: number): string =>
   String(index + 1).padStart(Math.max(3, String(total).length), '0');
 
-export function exhibitPaths({
-  number,
-  fileStem,
-}: Exhibit): Readonly<Record<'page' | 'record' | 'receipt' | 'text', string>> {
-  const folder = `data/${number}`;
+export const exhibitFolder = ({ number }: Exhibit): string => `data/${number}`;
+
+export function exhibitPaths(
+  exhibit: Exhibit
+): Readonly<Record<'page' | 'record' | 'receipt' | 'text', string>> {
+  const { fileStem } = exhibit;
+  const folder = exhibitFolder(exhibit);
   return {
     page: `${folder}/${pageFileName(fileStem)}`,
     record: `${folder}/${recordFileName(fileStem)}`,
@@ -40,11 +42,15 @@ export function exhibitPaths({
   };
 }
 
+/** `sha256sum -c` passes over a line with no hash, so a lost hash becomes one that must fail. */
+const listable = (sha256: string): string =>
+  /^[0-9a-f]{64}$/.test(sha256) ? sha256 : '0'.repeat(64);
+
 export function hashesAtCapture(exhibit: Exhibit): HashedFile[] {
   const { page, receipt } = exhibitPaths(exhibit);
   return [
-    { path: page, sha256: exhibit.capture.sha256 },
-    { path: receipt, sha256: exhibit.receipt.fingerprint },
+    { path: page, sha256: listable(exhibit.capture.sha256) },
+    { path: receipt, sha256: listable(exhibit.receipt.fingerprint) },
   ];
 }
 

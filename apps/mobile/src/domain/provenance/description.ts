@@ -33,7 +33,7 @@ export function describeCapture(
 const FILE_FAULTS = {
   intact: [],
   altered: ['The stored page is altered: it no longer matches the SHA-256 recorded at capture.'],
-  missing: ['The stored page is missing, so only its provenance is exported.'],
+  missing: ['The stored page is missing, so this export holds its record but not the page.'],
 } as const;
 
 /** What the user and the reader must be told before they rely on an export. */

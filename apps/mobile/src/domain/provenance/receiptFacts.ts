@@ -1,4 +1,6 @@
-import { countOf, utcTime } from '../display';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import { utcTime } from '../display';
 import type { Receipt } from './receipt';
 
 /** A label and its text, as both the report and the app show them. */
@@ -12,7 +14,13 @@ const UNPACKED = {
   unknown: 'If the server compressed the page, the stored bytes are the unpacked body.',
 } as const;
 
-const serverTime = (receipt: Receipt): number => Date.parse(receipt.response.headers.date ?? '');
+/** `Date.parse` guesses at any other form, and reads one with no zone as the user's local time. */
+const HTTP_DATE = /^\w{3}, \d\d? \w{3} \d{4} \d\d:\d\d:\d\d (GMT|UTC)$/;
+
+function serverTime(receipt: Receipt): number {
+  const { date = '' } = receipt.response.headers;
+  return HTTP_DATE.test(date) ? Date.parse(date) : NaN;
+}
 
 /** A warning where the two clocks differ by more than the time spent in a cache explains. */
 export function clockWarning(receipt: Receipt): string | null {
@@ -20,8 +28,10 @@ export function clockWarning(receipt: Receipt): string | null {
   const cached = Math.max(0, Number.parseInt(receipt.response.headers.age ?? '', 10) || 0) * 1000;
   const gap = ahead > 0 ? ahead - cached : -ahead;
   if (!(gap > CLOCK_TOLERANCE_MS)) return null;
-  const minutes = countOf(Math.round(gap / 60_000), 'minute');
-  return `The device's clock was ${minutes} ${ahead > 0 ? 'ahead of' : 'behind'} the server's, which no reported caching explains.`;
+  const amount = `about ${formatDistanceStrict(gap, 0)}`;
+  return ahead > 0
+    ? `The device's clock was ${amount} ahead of the server's, beyond any caching that the server reported.`
+    : `The device's clock was ${amount} behind the server's.`;
 }
 
 function serverTimeText(receipt: Receipt): string {
@@ -36,11 +46,13 @@ export function receiptFacts(receipt: Receipt): Fact[] {
   const length = body.lengthChecked
     ? 'Its length matched the length that the server declared.'
     : 'Its length could not be checked against a declared length.';
-  const hops = redirects.map(({ url, status, location }) => `${url} → ${status} → ${location}`);
+  const hops = redirects.map(
+    ({ url, status, location }) => `${url} answered ${status}, to ${location}`
+  );
   const system = `${operatingSystem.name} ${operatingSystem.version ?? ''}`.trim();
   return [
-    ['Redirects', hops.join('\n') || 'None'],
     ["Server's time", serverTimeText(receipt)],
+    ['Redirects', hops.join('\n') || 'None'],
     ['Transfer', `${UNPACKED[body.unpacked]} ${length}`],
     ['Accepted warnings', acceptedWarnings.join('\n') || 'None'],
     ['Captured with', `${app.name} ${app.version}, ${system}`],

@@ -5,8 +5,8 @@ import { formatReference, referenceHtml } from '../../citation/styles';
 import { countOf, utcTime } from '../../display';
 import { faultsOf } from '../../provenance/description';
 import { clockWarning, receiptFacts } from '../../provenance/receiptFacts';
-import { type Exhibit, exhibitPaths } from '../bag';
-import { code, markup, type Markup, quoted, row } from './html';
+import { type Exhibit, exhibitFolder, exhibitPaths } from '../bag';
+import { address, code, markup, type Markup, quoted, row } from './html';
 
 const LONGEST_LISTED_RUN = 3;
 
@@ -45,7 +45,10 @@ function historyLines(history: readonly Verification[]): Markup[] {
 function verdict(exhibit: Exhibit): Markup {
   const faults = faultsOf(exhibit);
   const lead = faults.length === 0 && ': the page matches the SHA-256 recorded at capture.';
-  const remarks = [...faults, ...cautionsOf(exhibit)].map((text) => markup`<li>${text}</li>`);
+  const remarks = [
+    ...faults.map((fault) => markup`<li>${fault}</li>`),
+    ...cautionsOf(exhibit).map((caution) => markup`<li><b>Caution.</b> ${caution}</li>`),
+  ];
   return markup`<div class="verdict${faults.length > 0 && ' fault'}"><p>${verdictWord(exhibit)}${lead}</p>${remarks.length > 0 && markup`<ul>${remarks}</ul>`}</div>`;
 }
 
@@ -53,25 +56,26 @@ export function exhibitSection(exhibit: Exhibit, item: CslItem): Markup {
   const { capture, check, receipt, trustedReceipt, foundFingerprint, withheld, number } = exhibit;
   const { page, ...others } = exhibitPaths(exhibit);
   const files = [...(check.result === 'missing' ? [] : [page]), ...Object.values(others)];
-  const annotation = (isWithheld: boolean, text: string): Markup =>
-    isWithheld ? markup`<i>Withheld</i>` : text ? quoted(text) : markup`<i>None</i>`;
+  const names = files.map((path) => path.slice(path.lastIndexOf('/') + 1));
+  const annotation = (isWithheld: boolean, text: string): Markup | string =>
+    isWithheld ? markup`<i>Withheld</i>` : text ? markup`<div class="typed">${text}</div>` : 'None';
 
   return markup`<section id="c${number}">
-<h2>Capture ${number}: ${quoted(displayTitle(capture))}</h2>
-${verdict(exhibit)}
-<table class="facts">
+<header><h2>Capture ${number}: ${quoted(displayTitle(capture))}</h2>
+${verdict(exhibit)}</header>
+<table class="facts"><thead><tr><th colspan="2">Record of capture ${number}</th></tr></thead>
 ${[
-  row('Requested address', capture.requestedUrl),
-  row('Final address', wasRedirected(capture) ? capture.finalUrl : 'The same'),
-  row('Captured', `${utcTime(capture.capturedAt)}, by the device's clock`),
+  row('Requested address', address(capture.requestedUrl)),
+  row('Final address', wasRedirected(capture) ? address(capture.finalUrl) : 'The same'),
   row('HTTP status', capture.httpStatus),
   row('Content type', quoted(capture.contentType ?? 'Not given')),
   row('Size at capture', countOf(capture.byteCount, 'byte')),
+  row('Captured', `${utcTime(capture.capturedAt)}, by the device's clock`),
   trustedReceipt && receiptFacts(trustedReceipt).map(([label, text]) => row(label, quoted(text))),
   row('SHA-256 at capture', code(capture.sha256)),
-  check.result === 'altered' && row('SHA-256 now', code(check.foundSha256 ?? '')),
-  row('Fingerprint', code(receipt.fingerprint)),
-  !trustedReceipt && row("Receipt's hash now", code(foundFingerprint)),
+  check.result === 'altered' && row('SHA-256 at export', code(check.foundSha256 ?? '')),
+  row('Fingerprint', receipt.fingerprint ? code(receipt.fingerprint) : 'Lost'),
+  !trustedReceipt && row('Receipt at export', code(foundFingerprint)),
   row('Checked at export', `${utcTime(check.verifiedAt)}: ${INTEGRITY_LABELS[check.result]}`),
   row('Earlier checks', historyLines(exhibit.history)),
   row(
@@ -80,7 +84,10 @@ ${[
   ),
   row('Tags', annotation(withheld.tags, exhibit.tags.join('\n'))),
   row('Notes', annotation(withheld.notes, exhibit.notes)),
-  row('Files', code(files.join('\n'))),
+  row(
+    `Files in ${exhibitFolder(exhibit)}`,
+    names.map((name) => markup`<code class="name">${name}</code> `)
+  ),
 ]}</table>
 </section>
 `;

@@ -23,4 +23,7 @@ export const row = (label: string, value: Filling): Markup =>
 /** Text from a page or a user, isolated so that its direction cannot reorder its neighbours. */
 export const quoted = (text: string): Markup => markup`<bdi>${text}</bdi>`;
 
+/** An address fills its lines, so that a break after a hyphen is not mistaken for hyphenation. */
+export const address = (url: string): Markup => markup`<span class="address">${url}</span>`;
+
 export const code = (text: string): Markup => markup`<code>${text}</code>`;

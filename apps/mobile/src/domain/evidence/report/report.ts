@@ -2,12 +2,19 @@ import { type Bytes, joinBytes, utf8 } from '../../bytes';
 import { displayTitle } from '../../capture';
 import type { CslItem } from '../../citation/cslItem';
 import { countOf, groupDigits, utcTime } from '../../display';
+import { clip } from '../../extraction/strings';
 import { faultsOf } from '../../provenance/description';
 import type { Exhibit, PackageFacts } from '../bag';
 import { closingSection } from './closing';
 import { cautionsOf, exhibitSection, verdictWord } from './exhibitSection';
-import { code, markup, type Markup, quoted, row } from './html';
-import { STYLESHEET } from './stylesheet';
+import { address, code, markup, type Markup, quoted, row } from './html';
+import { stylesheet } from './stylesheet';
+
+const LONGEST_IN_INDEX = 160;
+
+/** The index only points to a capture, whose own section has its title and address in full. */
+const shortened = (text: string): string =>
+  text.length > LONGEST_IN_INDEX ? `${clip(text, LONGEST_IN_INDEX)}…` : text;
 
 /** Builds `report.html` a capture at a time, holding only finished text. */
 export class Report {
@@ -25,7 +32,7 @@ export class Report {
     if (faults.length > 0) {
       const hashes =
         check.result === 'altered' &&
-        markup`<div>At capture: ${code(capture.sha256)}</div><div>Now: ${code(check.foundSha256 ?? '')}</div>`;
+        markup`<div>At capture: ${code(capture.sha256)}</div><div>At export: ${code(check.foundSha256 ?? '')}</div>`;
       this.faults.push(markup`<li><b>Capture ${number}.</b> ${faults.join(' ')}${hashes}</li>`);
     }
     for (const caution of cautions) {
@@ -34,7 +41,7 @@ export class Report {
       this.cautioned.set(caution, numbers);
     }
     const word = faults.length > 0 ? markup`<b>${verdictWord(exhibit)}</b>` : verdictWord(exhibit);
-    const indexRow = markup`<tr><td><a href="#c${number}">${number}</a></td><td>${quoted(displayTitle(capture))}<small>${capture.requestedUrl}</small></td><td>${utcTime(capture.capturedAt).slice(0, 16)}</td><td>${word}${cautions.length > 0 && markup`<small><b>See caution</b></small>`}</td></tr>\n`;
+    const indexRow = markup`<tr><td><a href="#c${number}">${number}</a></td><td>${quoted(shortened(displayTitle(capture)))}<small>${address(shortened(capture.requestedUrl))}</small></td><td>${utcTime(capture.capturedAt).slice(0, 16)}</td><td>${word}${cautions.length > 0 && markup`<small><b>See caution</b></small>`}</td></tr>\n`;
     this.indexRows.push(utf8(indexRow.html));
     this.sections.push(utf8(exhibitSection(exhibit, item).html));
   }
@@ -73,7 +80,7 @@ export class Report {
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Web page capture report, ${name}</title>
-<style>${STYLESHEET}</style></head><body>
+<style>${stylesheet(name)}</style></head><body>
 <h1>Web page capture report</h1>
 <div class="verdict${this.faults.length > 0 && ' fault'}" id="verdict"><p>${this.headline()}</p>${remarks.length > 0 && markup`<ul>${remarks}</ul>`}</div>
 <table class="facts">

@@ -1,0 +1,57 @@
+import { files } from '../../device/files';
+import { type Bytes, joinBytes, utf8 } from '../../domain/bytes';
+import { displayTitle } from '../../domain/capture';
+import { messageOf } from '../../domain/errors';
+import type { AuditedDossier } from '../../domain/provenance/audit';
+import type { Archive } from '../archive';
+import { readText } from '../browse';
+import { storedPath } from '../pageFiles';
+import { eachDossier } from './dossiers';
+
+/** All that a package takes from storage for one capture. `page` is null where it is missing. */
+export type PackageSource = Readonly<{ dossier: AuditedDossier; page: Bytes | null; text: Bytes }>;
+
+const AHEAD_CAPTURES = 8;
+const AHEAD_BYTES = 4 * 1024 * 1024;
+
+async function wholeText(archive: Archive, id: string): Promise<Bytes> {
+  const pieces: Bytes[] = [];
+  for (let start: number | null = 0; start !== null;) {
+    const { rows, next } = await readText(archive, id, start);
+    pieces.push(utf8(rows.join('')));
+    start = next;
+  }
+  return joinBytes(pieces);
+}
+
+async function readSource(archive: Archive, dossier: AuditedDossier): Promise<PackageSource> {
+  const { capture } = dossier;
+  const [page, text] = await Promise.all([
+    files.read(storedPath(capture)).catch((error: unknown) => {
+      const title = displayTitle(capture);
+      throw new Error(`The stored file of “${title}” could not be read: ${messageOf(error)}`);
+    }),
+    wholeText(archive, capture.id),
+  ]);
+  return { dossier, page, text };
+}
+
+/** Gives the captures in order. A few small ones are read ahead, so that packing seldom waits. */
+export async function* eachSource(
+  archive: Archive,
+  ids: readonly string[]
+): AsyncGenerator<PackageSource> {
+  const ahead: Readonly<{ source: Promise<PackageSource>; byteCount: number }>[] = [];
+  const isFull = (): boolean =>
+    ahead.length >= AHEAD_CAPTURES ||
+    ahead.reduce((sum, { byteCount }) => sum + byteCount, 0) >= AHEAD_BYTES;
+
+  for await (const dossier of eachDossier(archive, ids)) {
+    const source = readSource(archive, dossier);
+    // A failure is thrown when its turn comes.
+    source.catch(() => undefined);
+    ahead.push({ source, byteCount: dossier.capture.byteCount });
+    while (isFull()) for (const oldest of ahead.splice(0, 1)) yield oldest.source;
+  }
+  for (const { source } of ahead) yield source;
+}
