@@ -46,9 +46,7 @@ export function receiptFacts(receipt: Receipt): Fact[] {
   const length = body.lengthChecked
     ? 'Its length matched the length that the server declared.'
     : 'Its length could not be checked against a declared length.';
-  const hops = redirects.map(
-    ({ url, status, location }) => `${url} answered ${status}, to ${location}`
-  );
+  const hops = redirects.map(({ url, status, location }) => `${url} → ${status} → ${location}`);
   const system = `${operatingSystem.name} ${operatingSystem.version ?? ''}`.trim();
   return [
     ["Server's time", serverTimeText(receipt)],
