@@ -10,6 +10,9 @@ export type StoredFile = Pick<Capture, 'id' | 'filePath' | 'sha256'>;
 
 const WANTED = 'SELECT value FROM json_each(?)';
 
+/** A phone rewrites its database in memory, and nothing else can be read meanwhile. */
+const MAX_REWRITTEN_BYTES = 32 * 1024 * 1024;
+
 export class CaptureRepository {
   constructor(private readonly db: SqlConnection) {}
 
@@ -75,7 +78,17 @@ export class CaptureRepository {
       ...deleteParts(id),
       { sql: 'DELETE FROM captures WHERE id = ?', params: [id] },
     ]);
+    // On a full disk the capture is still deleted, and the next Delete rewrites the file.
+    await this.dropStaleCopies().catch(() => undefined);
     await this.emptyLog();
+  }
+
+  /** A row that SQLite moved between pages can leave a copy that `secure_delete` never clears. */
+  private async dropStaleCopies(): Promise<void> {
+    const [size] = await this.db.query<{ bytes: number }>(
+      'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size'
+    );
+    if (size && size.bytes <= MAX_REWRITTEN_BYTES) await this.db.query('VACUUM');
   }
 
   /** Deleted rows stay in the write-ahead log until it is emptied. */
