@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -17,6 +16,9 @@ function unlessAbsent<Result>(action: Promise<Result>): Promise<Result | null> {
     error.code === 'ENOENT' ? null : Promise.reject(error)
   );
 }
+
+const exists = async (path: string): Promise<boolean> =>
+  (await unlessAbsent(fs.stat(path))) !== null;
 
 async function digest(path: string): Promise<string> {
   const hash = createHash('sha256');
@@ -62,10 +64,10 @@ export function fileHandlers(root: string): Record<string, Handler> {
     },
     read: async (call) => send(pathIn(call), call),
     digest: async (call) => unlessAbsent(digest(pathIn(call))),
-    exists: async (call) => existsSync(pathIn(call)),
+    exists: async (call) => exists(pathIn(call)),
     async move(call) {
       const [from, to] = [pathIn(call), pathIn(call, 'to')];
-      if (existsSync(to)) throw new Error('A file of that name already exists.');
+      if (await exists(to)) throw new Error('A file of that name already exists.');
       await fs.rename(from, await withFolder(to));
     },
     remove: async (call) => fs.rm(pathIn(call), { recursive: true, force: true }),

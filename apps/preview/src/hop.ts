@@ -1,17 +1,18 @@
-import type { IncomingMessage } from 'node:http';
+import { randomUUID } from 'node:crypto';
+import { type IncomingMessage, validateHeaderName } from 'node:http';
 import { get } from 'node:https';
 import type { Transform } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { createBrotliDecompress, createUnzip, createZstdDecompress } from 'node:zlib';
+import { createBrotliDecompress, createUnzip, createZstdDecompress, type Zlib } from 'node:zlib';
 
-import type { Handler } from './calls';
+import type { Call, Handler } from './calls';
 
 type HopRequest = Readonly<{ url: string; headers: Record<string, string> }>;
 
 const MAX_HEADER_BYTES = 64 * 1024;
 
-const UNPACKERS = new Map<string, () => Transform>([
+const UNPACKERS = new Map<string, () => Transform & Zlib>([
   ['gzip', createUnzip],
   ['x-gzip', createUnzip],
   ['deflate', createUnzip],
@@ -19,29 +20,71 @@ const UNPACKERS = new Map<string, () => Transform>([
   ['zstd', createZstdDecompress],
 ]);
 
+const worded = (error: NodeJS.ErrnoException): string => `${error.code}: ${error.message}`;
+
 function request({ url, headers }: HopRequest, signal: AbortSignal): Promise<IncomingMessage> {
+  // Phones and browsers put up with sloppy responses, such as lines that end in a bare LF.
+  const parsing = { insecureHTTPParser: true, maxHeaderSize: MAX_HEADER_BYTES };
   return new Promise((resolve, reject) => {
-    get(url, { headers, signal, agent: false, maxHeaderSize: MAX_HEADER_BYTES }, resolve).on(
-      'error',
-      (error: NodeJS.ErrnoException) => reject(new Error(`${error.code}: ${error.message}`))
-    );
+    get(url, { headers, signal, agent: false, ...parsing }, resolve).on('error', reject);
   });
 }
 
-/** One HTTPS request, as iOS makes it: the body is unpacked and the headers are kept. */
-export const hop: Handler = async (call) => {
-  const upstream = await request((await json(call.request)) as HopRequest, call.signal);
-  const headers = Object.entries(upstream.headersDistinct).map(([name, values = []]) => [
-    name,
-    values.join(', '),
-  ]);
-  call.response.writeHead(200, {
-    'Content-Type': 'application/octet-stream',
-    'Content-Disposition': 'attachment',
-    'X-Hop': encodeURIComponent(JSON.stringify({ status: upstream.statusCode, headers })),
+function headersOf(upstream: IncomingMessage): [string, string][] {
+  return Object.entries(upstream.headersDistinct).map(([name, values = []]) => {
+    validateHeaderName(name);
+    return [name, values.join(', ')];
   });
-  call.response.flushHeaders();
+}
+
+async function* bodyOf(upstream: IncomingMessage): AsyncGenerator<Buffer> {
   const codings = (upstream.headers['content-encoding'] ?? '').toLowerCase().split(/\s*,\s*/);
-  const unpackers = codings.flatMap((coding) => UNPACKERS.get(coding)?.() ?? []).slice(-1);
-  await pipeline([upstream, ...unpackers, call.response]);
-};
+  const unpacker = codings.flatMap((coding) => UNPACKERS.get(coding) ?? []).at(-1)?.();
+  if (!unpacker) return yield* upstream;
+  // A failure of either stream comes out of the read below.
+  pipeline(upstream, unpacker).catch(() => undefined);
+  try {
+    yield* unpacker;
+  } catch (error) {
+    const labelledButEmpty =
+      (error as NodeJS.ErrnoException).code === 'Z_BUF_ERROR' && unpacker.bytesWritten === 0;
+    if (!labelledButEmpty) throw error;
+  }
+}
+
+export function hopHandlers(): Record<string, Handler> {
+  /** Why a body broke off, which its own response can no longer say. */
+  const failures = new Map<string, string>();
+
+  /** One HTTPS request, as iOS makes it: the body is unpacked and the headers are kept. */
+  async function hop({ request: asked, response, signal }: Call): Promise<void> {
+    const upstream = await request((await json(asked)) as HopRequest, signal);
+    const id = randomUUID();
+    try {
+      const head = { id, status: upstream.statusCode, headers: headersOf(upstream) };
+      response.writeHead(200, {
+        'Content-Type': 'application/octet-stream',
+        'Content-Disposition': 'attachment',
+        'X-Hop': encodeURIComponent(JSON.stringify(head)),
+      });
+      response.flushHeaders();
+      await pipeline(bodyOf(upstream), response, { end: false });
+      response.end();
+    } catch (error) {
+      if (response.headersSent && !signal.aborted) failures.set(id, worded(error as Error));
+      throw error;
+    } finally {
+      upstream.destroy();
+    }
+  }
+
+  return {
+    hop: (call) => hop(call).catch((error: Error) => Promise.reject(new Error(worded(error)))),
+    async hopFailure({ args }) {
+      const id = args.get('id') ?? '';
+      const reason = failures.get(id) ?? '';
+      failures.delete(id);
+      return reason;
+    },
+  };
+}

@@ -9,7 +9,7 @@ import sirv from 'sirv';
 import { messageOf } from '../../mobile/src/domain/errors';
 import { type Call, type Handler, Refusal } from './calls';
 import { fileHandlers } from './files';
-import { hop } from './hop';
+import { hopHandlers } from './hop';
 import { sqlHandlers } from './sql';
 
 export type PreviewSettings = Readonly<{ archiveDir: string; webDir: string; port: number }>;
@@ -59,7 +59,7 @@ export async function startPreview({ archiveDir, webDir, port }: PreviewSettings
   const token = Buffer.from(randomBytes(24).toString('hex'));
   const serveApp = sirv(webDir, { dev: true });
   const handlers = new Map(
-    Object.entries({ ...fileHandlers(archiveDir), ...sqlHandlers(archiveDir), hop })
+    Object.entries({ ...fileHandlers(archiveDir), ...sqlHandlers(archiveDir), ...hopHandlers() })
   );
 
   async function route(request: IncomingMessage, response: ServerResponse): Promise<void> {

@@ -1,19 +1,20 @@
 import { files } from '../device/files';
 import type { Archive } from './archive';
 import { clearExports } from './exports/exportFolders';
-import { incomingPath, storedPath } from './pageFiles';
+import { filePathFor, incomingPath, storedPath } from './pageFiles';
 import { explainingFullDisk } from './storageSpace';
 
-/** Removes the file, then the rows. Cut short between them, it shows as missing and can be redone. */
+/** Removes the file, then the rows. Cut short at any point, it can be run again to finish. */
 export function deleteCapture(archive: Archive, id: string): Promise<void> {
-  return archive.exclusively(async () => {
-    const capture = await archive.store.captures.get(id);
-    if (!capture) return;
-    await clearExports(archive, id);
-    await files.remove(incomingPath(id));
-    await files.remove(storedPath(capture));
-    await explainingFullDisk('finish deleting this capture', () =>
-      archive.store.captures.delete(id)
-    );
-  });
+  const { captures } = archive.store;
+  return archive.exclusively(() =>
+    explainingFullDisk('finish deleting this capture', async () => {
+      if (!(await captures.get(id))) return captures.emptyLog();
+      await clearExports(archive, id);
+      await files.remove(incomingPath(id));
+      // The path comes from the id, so that a damaged row cannot point Delete at other pages.
+      await files.remove(storedPath({ filePath: filePathFor(id) }));
+      await captures.delete(id);
+    })
+  );
 }

@@ -3,25 +3,28 @@ import { createStore } from '../db/store';
 import { connectToDatabase } from '../device/database';
 import { files } from '../device/files';
 import { createQueue } from '../domain/queue';
+import { explainingDamage, type SqlConnection } from '../domain/sql';
 import type { Archive } from './archive';
 import { clearExports } from './exports/exportFolders';
 import { CAPTURES, INCOMING, incomingPath, storedPath } from './pageFiles';
 import { explainingFullDisk } from './storageSpace';
 
 /** A capture cut off after its commit is finished. One cut off before it is removed. */
-async function settleIncoming({ store }: Archive): Promise<void> {
-  for (const name of await files.list(INCOMING)) {
-    const id = /^([\w-]{21})\.html$/.exec(name)?.[1];
-    if (!id) continue;
-    const capture = await store.captures.get(id);
-    if (capture) await files.move(incomingPath(id), storedPath(capture));
-    else await files.remove(incomingPath(id));
-  }
+async function settle({ store }: Archive, id: string): Promise<void> {
+  const capture = await store.captures.get(id);
+  if (capture) await files.move(incomingPath(id), storedPath(capture));
+  else await files.remove(incomingPath(id));
 }
 
-/** Opens the library. A database that cannot be used is reported, and nothing is touched. */
-export async function openArchive(onChange: () => void = () => undefined): Promise<Archive> {
-  const connection = await connectToDatabase();
+async function settleIncoming(archive: Archive): Promise<void> {
+  const ids = (await files.list(INCOMING)).flatMap(
+    (name) => /^[\w-]{21}(?=\.html$)/.exec(name) ?? []
+  );
+  await Promise.allSettled(ids.map((id) => settle(archive, id)));
+}
+
+async function connectAndMigrate(): Promise<SqlConnection> {
+  const connection = explainingDamage(await connectToDatabase());
   const version = await readFormatVersion(connection);
   if (version > FORMAT_VERSION) {
     throw new Error('It was saved by a newer version of the app. Update the app to open it.');
@@ -29,8 +32,14 @@ export async function openArchive(onChange: () => void = () => undefined): Promi
   if (version === 0 && (await files.list(CAPTURES)).length > 0) {
     throw new Error('Its pages are there, but its database is empty or absent.');
   }
-  await explainingFullDisk('open the archive', () => migrateFrom(version, connection));
+  await migrateFrom(version, connection);
+  return connection;
+}
 
+/** Opens the library. A database that cannot be used is reported, and nothing is touched. */
+export async function openArchive(onChange: () => void = () => undefined): Promise<Archive> {
+  // Even the first read writes, to set up the log's index.
+  const connection = await explainingFullDisk('open the archive', connectAndMigrate);
   const store = createStore(connection, onChange);
   const archive: Archive = { store, exclusively: createQueue(), exports: new Map() };
   // Reading a row shows up a damaged schema before any file is moved on the database's word.

@@ -1,17 +1,22 @@
-import { call } from './previewCalls';
+import { ask, call } from './previewCalls';
 import type { HttpClient } from './types';
 
-type Head = Readonly<{ status: number; headers: [string, string][] }>;
+type Head = Readonly<{ id: string; status: number; headers: [string, string][] }>;
 
 export const http: HttpClient = {
   unpacking: 'keeps-headers',
   async get(url, headers, signal) {
     const response = await call('hop', {}, JSON.stringify({ url, headers }), signal);
     const head = JSON.parse(decodeURIComponent(response.headers.get('x-hop') ?? '')) as Head;
+    const reader = response.body?.getReader();
+    // A browser sees only that the body broke off. The preview knows why.
+    const explain = async (error: unknown): Promise<never> => {
+      throw signal.aborted ? error : new Error(await ask<string>('hopFailure', { id: head.id }));
+    };
     return {
       status: head.status,
       headers: new Map(head.headers),
-      body: response.body?.getReader(),
+      body: reader && { read: () => reader.read().catch(explain) },
     };
   },
 };

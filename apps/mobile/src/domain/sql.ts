@@ -1,3 +1,4 @@
+import { messageOf } from './errors';
 import { createQueue } from './queue';
 
 export type SqlValue = string | number | null;
@@ -34,5 +35,26 @@ export function queuedConnection(
           throw error;
         }
       }),
+  };
+}
+
+/** SQLite's words for a file that it cannot make sense of, or a schema that is not the app's. */
+const DAMAGE =
+  /image is malformed|malformed database schema|not a database|unsupported file format|corrupt|vtable constructor failed|invalid fts5 file format|no such table|table \w+ already exists/i;
+
+function explainDamage(error: unknown): never {
+  if (!DAMAGE.test(messageOf(error))) throw error;
+  throw new Error(
+    "The archive's database is damaged. The saved pages are separate files, and are not affected.",
+    { cause: error }
+  );
+}
+
+/** Damage can lie anywhere in the file, so any call may be the first to meet it. */
+export function explainingDamage(connection: SqlConnection): SqlConnection {
+  return {
+    query: <Row>(sql: string, params?: readonly SqlValue[]) =>
+      connection.query<Row>(sql, params).catch(explainDamage),
+    transact: (statements, signal) => connection.transact(statements, signal).catch(explainDamage),
   };
 }

@@ -2,7 +2,6 @@ import { warningsBeforeSaving } from '../../domain/cautions';
 import { Cancelled } from '../../domain/pacing';
 import { checkAddress } from '../../validation/address';
 import type { Archive } from '../archive';
-import { explainingFullDisk } from '../storageSpace';
 import { download } from './download';
 import { savePage } from './savePage';
 
@@ -42,5 +41,5 @@ export async function capturePage(
 
   onProgress({ step: 'saving' });
   const page = { body, exchange, requestedUrl: address.requestedUrl, acceptedWarnings };
-  return explainingFullDisk('save this capture', () => savePage(archive, page, signal));
+  return savePage(archive, page, signal);
 }

@@ -5,7 +5,7 @@ import type { Bytes } from '../../domain/bytes';
 import { messageOf } from '../../domain/errors';
 import { checkBody, expectedLength, MAX_PAGE_BYTES } from '../../domain/http/body';
 import type { Exchange, Redirect } from '../../domain/http/exchange';
-import { CaptureFailure, explainNetworkError } from '../../domain/http/failures';
+import { CaptureFailure, explainBodyError, explainNetworkError } from '../../domain/http/failures';
 import { isRedirect, MAX_REDIRECTS, redirectTarget } from '../../domain/http/redirects';
 import { Cancelled } from '../../domain/pacing';
 
@@ -32,7 +32,9 @@ async function readBody({ status, headers, body }: HttpResponse, onBytes: OnByte
   let buffer = new Uint8Array(total ?? FIRST_BUFFER_BYTES);
   let length = 0;
   for (;;) {
-    const next = await body?.read().catch(() => Promise.reject(new CaptureFailure('cutShort')));
+    const next = await body
+      ?.read()
+      .catch((error: unknown) => Promise.reject(explainBodyError(messageOf(error))));
     if (!next || next.done) return buffer.subarray(0, length);
     const needed = length + next.value.length;
     if (needed > MAX_PAGE_BYTES) throw new CaptureFailure('tooLarge');

@@ -11,6 +11,7 @@ import type { PageContent } from '../../domain/page';
 import { writeReceipt } from '../../domain/provenance/receipt';
 import type { Archive } from '../archive';
 import { filePathFor, incomingPath, storedPath, writeAndReadBack } from '../pageFiles';
+import { explainingFullDisk } from '../storageSpace';
 import type { Download } from './download';
 
 export type AcceptedPage = Download &
@@ -78,6 +79,14 @@ async function commit({ store }: Archive, capture: NewCapture, signal: AbortSign
   });
 }
 
+async function clearUp({ store }: Archive, id: string): Promise<void> {
+  // A file whose rows could not be taken back stays, for the next launch to put in place.
+  if (await store.captures.get(id)) return;
+  await files.remove(incomingPath(id));
+  // Rows that were rolled back can still lie in the log, and take up space there.
+  await store.captures.emptyLog();
+}
+
 /** Stores a page whole or not at all, and gives its id. */
 export async function savePage(
   archive: Archive,
@@ -86,12 +95,15 @@ export async function savePage(
 ): Promise<string> {
   const id = newId();
   try {
-    const capture = await prepare(id, page, signal);
-    await archive.exclusively(() => commit(archive, capture, signal));
+    // A full disk has to be recognised before the partial file gives its space back.
+    await explainingFullDisk('save this capture', async () => {
+      const capture = await prepare(id, page, signal);
+      await archive.exclusively(() => commit(archive, capture, signal));
+    });
     return id;
   } catch (error) {
-    // A file whose rows could not be taken back stays, for the next launch to put in place.
-    if (!(await archive.store.captures.get(id))) await files.remove(incomingPath(id));
+    // The next launch clears up whatever cannot be cleared now.
+    await clearUp(archive, id).catch(() => undefined);
     throw error;
   }
 }

@@ -1,3 +1,4 @@
+import { isHtml } from '../extraction/mediaType';
 import type { Exchange, HeaderMap } from './exchange';
 import { CaptureFailure } from './failures';
 
@@ -14,14 +15,20 @@ const PACKED_SIGNATURES = [
   [0x28, 0xb5, 0x2f, 0xfd],
 ];
 
-const codingsOf = (headers: HeaderMap): string[] =>
-  headers.get('content-encoding')?.match(CODINGS) ?? [];
+const hasNoBody = (status: number): boolean => status === 204 || status === 304;
+
+/** A body of no bytes is not packed, whatever its label. */
+function codingsOf(status: number, headers: HeaderMap): string[] {
+  if (hasNoBody(status) || headers.get('content-length') === '0') return [];
+  return headers.get('content-encoding')?.match(CODINGS) ?? [];
+}
 
 /** The length that the body must have, where the server gave one that still applies. */
 export function expectedLength(status: number, headers: HeaderMap): number | null {
   const declared = /^\d+/.exec(headers.get('content-length') ?? '');
-  const hasNoBody = status === 204 || status === 304;
-  return declared && !hasNoBody && codingsOf(headers).length === 0 ? Number(declared[0]) : null;
+  const chunked = /chunked/i.test(headers.get('transfer-encoding') ?? '');
+  const applies = !chunked && !hasNoBody(status) && codingsOf(status, headers).length === 0;
+  return declared && applies ? Number(declared[0]) : null;
 }
 
 /** Throws unless the body is whole and unpacked, and says how far that could be checked. */
@@ -30,9 +37,9 @@ export function checkBody(
   { status, headers }: Pick<Exchange, 'status' | 'headers'>,
   unpacking: Unpacking
 ): Pick<Exchange, 'unpacked' | 'lengthChecked'> {
-  const [coding, ...further] = codingsOf(headers);
+  const looksPacked = PACKED_SIGNATURES.some((bytes) => bytes.every((b, i) => body[i] === b));
+  const [coding, ...further] = codingsOf(status, headers);
   if (coding) {
-    const looksPacked = PACKED_SIGNATURES.some((bytes) => bytes.every((b, i) => body[i] === b));
     const handled = unpacking === 'keeps-headers' && UNPACKABLE.test(coding) && !further.length;
     if (looksPacked || !handled) throw new CaptureFailure('stillPacked');
     return { unpacked: 'yes', lengthChecked: false };
@@ -40,5 +47,9 @@ export function checkBody(
   const expected = expectedLength(status, headers);
   if (expected !== null && body.length < expected) throw new CaptureFailure('cutShort');
   const mayBeHidden = unpacking === 'strips-headers' && !headers.has('content-length');
+  // A page that was packed twice has lost one layer, and the label with it.
+  if (mayBeHidden && looksPacked && isHtml(headers.get('content-type') ?? null)) {
+    throw new CaptureFailure('stillPacked');
+  }
   return { unpacked: mayBeHidden ? 'unknown' : 'no', lengthChecked: expected === body.length };
 }

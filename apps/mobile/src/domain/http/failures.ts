@@ -15,7 +15,7 @@ const MESSAGES = {
   handshake: 'A secure connection to the site could not be made.',
   unknownHost: 'No site was found at this address. Check the spelling.',
   refused: 'The server refused the connection or could not be reached.',
-  malformed: 'The server sent a malformed header.',
+  malformed: 'The server sent a malformed response.',
   readBack: 'The file did not read back as it was written, so it was removed.',
 } as const;
 
@@ -35,13 +35,22 @@ const PLATFORM_WORDING: readonly (readonly [FailureKind, RegExp])[] = [
   ['handshake', /\b(SSL|TLS)|secure connection|EPROTO/i],
   ['offline', /appears to be offline/i],
   ['timeout', /timed out|timeout|ETIMEDOUT/i],
-  ['malformed', /header field name|cannot parse response|HPE_/i],
+  ['malformed', /header field name|cannot parse response|status line|HPE_|HTTP_TOKEN/i],
   ['cutShort', /end of stream|connection (was lost|reset)|stream was reset|ECONNRESET/i],
 ];
 
 export function explainNetworkError(message: string, url: string): Error {
   // A host such as "ssl.example.org" is quoted in the message, and must not decide the kind.
-  const wording = message.split(new URL(url).hostname).join('');
+  const { hostname } = new URL(url);
+  const wording = hostname.includes('.') ? message.split(hostname).join('') : message;
   const kind = PLATFORM_WORDING.find(([, pattern]) => pattern.test(wording))?.[0];
   return kind ? new CaptureFailure(kind) : new Error(`The request failed: ${message}`);
+}
+
+/** Packed data that is wrong, as against data that ends early. */
+const UNPACKING_FAILED =
+  /cannot decode|ID1ID2|CRC:|DataFormatException|brotli|zstd|Z_DATA_ERROR|ERROR_FORMAT/i;
+
+export function explainBodyError(message: string): CaptureFailure {
+  return new CaptureFailure(UNPACKING_FAILED.test(message) ? 'stillPacked' : 'cutShort');
 }

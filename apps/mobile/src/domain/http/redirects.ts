@@ -6,7 +6,8 @@ export const MAX_REDIRECTS = 20;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 
 /** Raw UTF-8 in a header, as it looks on a platform that reads headers as Latin-1. */
-const UTF8_AS_LATIN1 = /[\xC2-\xF4][\x80-\xBF]+/g;
+const UTF8_AS_LATIN1 =
+  /[\xC2-\xDF][\x80-\xBF]|[\xE0-\xEF][\x80-\xBF]{2}|[\xF0-\xF4][\x80-\xBF]{3}/g;
 
 export const isRedirect = (status: number): boolean => REDIRECT_STATUSES.includes(status);
 
@@ -14,9 +15,16 @@ function percentEncodeBytes(run: string): string {
   return [...run].map((byte) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`).join('');
 }
 
+/** A header that was sent twice arrives joined. Browsers follow it if the copies agree. */
+function withoutRepeats(location: string): string {
+  const [first = '', ...copies] = location.split(', ');
+  return copies.every((copy) => copy === first) ? first : location;
+}
+
 /** The address to request next. Throws for one that must not be requested. */
 export function redirectTarget(location: string, from: string): string {
-  const target = resolveUrl(location.replace(UTF8_AS_LATIN1, percentEncodeBytes), from);
+  const reference = withoutRepeats(location).replace(UTF8_AS_LATIN1, percentEncodeBytes);
+  const target = resolveUrl(reference, from);
   if (!target) throw new CaptureFailure('invalidRedirect');
   if (target.protocol !== 'https:') throw new CaptureFailure('insecureRedirect');
   if (target.username || target.password) throw new CaptureFailure('credentialsInRedirect');

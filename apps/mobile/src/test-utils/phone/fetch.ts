@@ -24,7 +24,8 @@ const WORDING = [
   ],
   [/ABORT/, 'Fetch request has been canceled', 'Fetch request has been canceled'],
   [/EPROTO|SSL/, 'A TLS error caused the secure connection to fail.', 'Unable to parse TLS packet'],
-  [/HPE_/, 'cannot parse response', 'Invalid character in header field name'],
+  [/HPE_/, 'cannot parse response', 'ProtocolException: Unexpected status line:'],
+  [/Z_DATA|FORMAT|ZSTD/, 'cannot decode raw data', 'java.util.zip.DataFormatException'],
   [/./, 'The network connection was lost.', 'unexpected end of stream on'],
 ];
 
@@ -44,8 +45,12 @@ function send(url, headers, signal) {
   return new Promise((resolve, reject) => {
     if (!/(\.test|^localhost)$/.test(hostname)) return reject(platformError('ENOTFOUND', hostname));
     const target = { host: '127.0.0.1', port: port || phone.testServerPort, servername: hostname };
+    const lenient = { insecureHTTPParser: true, maxHeaderSize: 64 * 1024 };
     const options = { ...target, path: pathname + search, headers: { Host: host, ...headers } };
-    const request = get({ ...options, secureContext: contexts.get(ca), agent: false }, resolve);
+    const request = get(
+      { ...options, ...lenient, secureContext: contexts.get(ca), agent: false },
+      resolve
+    );
     request.on('error', (error) => reject(platformError(error.code, hostname)));
     signal.addEventListener('abort', () =>
       request.destroy(Object.assign(new Error('Aborted'), { code: 'ABORT' }))
@@ -57,7 +62,7 @@ function send(url, headers, signal) {
 export async function fetch(address, init) {
   const { headers, signal, credentials = 'include', redirect = 'follow' } = init;
   const android = Platform.OS === 'android';
-  const reencode = !android && /[[\]{}|^`]|%(?![\da-f]{2})/i.test(address);
+  const reencode = !android && /[[\]{}|^`\\]|%(?![\da-f]{2})/i.test(address);
   const url = reencode ? encodeURI(address) : address;
   const { host } = new URL(url);
   const cookie = credentials === 'include' &&
@@ -75,15 +80,27 @@ export async function fetch(address, init) {
     return fetch(new URL(received.get('location'), url).href, init);
   }
 
-  const coding = received.get('content-encoding');
+  const coding = received.get('content-encoding')?.toLowerCase();
   const unpacker = UNPACKERS[coding] ?? (!android && coding === 'deflate' ? createUnzip : null);
   if (unpacker && android)
     ['content-encoding', 'content-length'].forEach((h) => received.delete(h));
   response.on('error', () => {});
-  const chunks = (unpacker ? pipeline(response, unpacker(), () => {}) : response)[
-    Symbol.asyncIterator
-  ]();
+  const source = unpacker ? pipeline(response, unpacker(), () => {}) : response;
+  const chunks = source[Symbol.asyncIterator]();
+  // Android's unpackers fail on an empty body unless its status rules a body out.
+  const mayBeEmpty = !android || [204, 304].includes(response.statusCode);
   const read = () =>
-    chunks.next().catch((error) => Promise.reject(platformError(error.code, host)));
-  return { status: response.statusCode, headers: received, body: { getReader: () => ({ read }) } };
+    chunks.next().catch((error) => {
+      if (mayBeEmpty && error.code === 'Z_BUF_ERROR' && !source.bytesWritten) return { done: true };
+      throw platformError(error.code, host);
+    });
+  return {
+    status: response.statusCode,
+    get headers() {
+      const name = [...received.keys()].find((each) => /[^\w#$%&'*+.^`|~!-]/.test(each));
+      if (name) throw new TypeError(`Invalid character in header field name: "${name}"`);
+      return received;
+    },
+    body: { getReader: () => ({ read }) },
+  };
 }

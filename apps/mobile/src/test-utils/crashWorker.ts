@@ -1,0 +1,63 @@
+/** The app as a process that can be killed. `crashes.ts` bundles it and reads what it reports. */
+import { writeSync } from 'node:fs';
+
+import { saveNotes } from '../application/annotate';
+import { deleteCapture } from '../application/deleteCapture';
+import { exportCapture } from '../application/exports/exportCapture';
+import { exportPackage, planPackage } from '../application/exports/exportPackage';
+import { openArchive } from '../application/openArchive';
+import { verifyAll } from '../application/verify';
+import { phone } from './phone/state';
+import { capture } from './testPhone';
+
+const { task, url, id, dieAt, announceAt, ...settings } = JSON.parse(process.argv[2]);
+const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
+const controls = { signal: new AbortController().signal, onProgress: () => {} };
+
+function countSteps() {
+  let steps = 0;
+  phone.beforeStep = () => {
+    if (++steps === dieAt) process.kill(process.pid, 'SIGKILL');
+    if (steps === announceAt) report('now');
+  };
+}
+
+const TASKS = {
+  async capture(archive) {
+    const saved = await capture(archive, url);
+    report('saved', saved);
+    return saved;
+  },
+  async delete(archive, which = id) {
+    report('deleting', which);
+    await deleteCapture(archive, which);
+    report('deleted', which);
+  },
+  async export(archive, which = id) {
+    await exportCapture(archive, which, 'both', true);
+    const captures = await planPackage(archive, { id: which });
+    await exportPackage(archive, captures, { notes: true, tags: true, collectedBy: '' }, controls);
+  },
+  async everything(archive) {
+    for (;;) {
+      const saved = await TASKS.capture(archive);
+      await saveNotes(archive, saved, `Note on ${saved}`);
+      report('noted', saved);
+      await TASKS.export(archive, saved);
+      await verifyAll(archive, controls.signal, controls.onProgress);
+      const [oldest, , third] = await archive.store.captures.ids();
+      if (third) await TASKS.delete(archive, oldest);
+    }
+  },
+};
+
+async function main() {
+  Object.assign(phone, settings);
+  if (task === 'open' || task === 'everything') countSteps();
+  const archive = await openArchive();
+  if (task === 'open') return;
+  if (task !== 'everything') countSteps();
+  await TASKS[task](archive);
+}
+
+void main();
