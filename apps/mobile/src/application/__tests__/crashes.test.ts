@@ -138,7 +138,7 @@ test(
   'killed at 200 random moments, on libraries that live on from one crash to the next',
   async () => {
     const moment = fc.record({
-      announceAt: fc.integer({ min: 1, max: 70 }),
+      announceAt: fc.integer({ min: 1, max: 100 }),
       delay: fc.integer({ min: 0, max: 5 }),
     });
     const moments = await fc.sample(moment, { ...seeded(200), unbiased: true });
