@@ -6,7 +6,8 @@ import type { SqlValue } from '../../domain/sql';
 import { phone } from './state';
 
 /** iOS ends a bound string at a NUL. Like iOS, Node binds every number as a real. */
-const asOnIos = (value: SqlValue) => (typeof value === 'string' ? value.split('\0', 1)[0] : value);
+const asOnIos = (value: SqlValue) =>
+  typeof value === 'string' ? value.replace(/\0.*/s, '') : value;
 
 export async function openDatabaseAsync(name: string) {
   const folder = join(phone.root, 'documents', 'SQLite');
