@@ -3,6 +3,7 @@ import { createPause } from '../../domain/pacing';
 import type { SqlConnection, Statement } from '../../domain/sql';
 import { CAPTURE_COLUMNS } from '../fragments';
 import { deleteParts } from '../search/parts';
+import { isQuickerToRewrite, rewritingIndex } from '../search/unindexing';
 import { type NewCapture, newCaptureStatements } from './newCapture';
 
 export type Totals = Readonly<{ captureCount: number; byteCount: number }>;
@@ -74,10 +75,12 @@ export class CaptureRepository {
   }
 
   async delete(id: string): Promise<void> {
-    await this.db.transact([
-      ...deleteParts(id),
-      { sql: 'DELETE FROM captures WHERE id = ?', params: [id] },
-    ]);
+    const rows = [...deleteParts(id), { sql: 'DELETE FROM captures WHERE id = ?', params: [id] }];
+    const inPlace = (): Promise<void> => this.db.transact(rows);
+    // Rewriting needs room for a second index, which a full disk may not have.
+    if (await isQuickerToRewrite(this.db, id))
+      await this.db.transact(rewritingIndex(rows)).catch(inPlace);
+    else await inPlace();
     // On a full disk the capture is still deleted, and the next Delete rewrites the file.
     await this.dropStaleCopies().catch(() => undefined);
     await this.emptyLog();

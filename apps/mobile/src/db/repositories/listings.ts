@@ -9,8 +9,9 @@ import {
   foundOrAnnotated,
   termConditions,
 } from '../search/conditions';
+import { commonTerms } from '../search/commonTerms';
 import { withSnippets } from '../search/excerpts';
-import { probe, probeRarest, type SeqRange } from '../search/probe';
+import { isShort, probe, probeRarest, type SeqRange, UNLIMITED } from '../search/probe';
 
 /** The column that a sort goes by, if any, and the direction of `seq` within it. */
 const ORDERS: Readonly<Record<Sort, Readonly<{ key?: string; ascending: boolean }>>> = {
@@ -24,9 +25,6 @@ const LAST_SEQ = 2 ** 38;
 
 /** Filters that leave fewer captures than this are quicker to read than the index is to ask. */
 const FEW_CAPTURES = 100;
-
-/** Sorted by title or domain, a term in more captures than this is found sooner by reading. */
-const MANY_CAPTURES = 1000;
 
 function following(position: ListPosition | null, sort: Sort): Condition[] {
   if (!position) return [];
@@ -69,10 +67,11 @@ export class ListingRepository {
     const wanted = [...filters, ...following(after, sort)];
 
     let range = rangeAfter(key ? undefined : after?.seq, ascending);
-    let batchSize = key ? MANY_CAPTURES : limit;
-    const useIndex = query.terms.length > 0 && !(await this.leavesFew(filters));
-    let found = useIndex ? await probeRarest(this.db, query.terms, range, batchSize) : null;
-    if (!found || (key && found.stoppedAt !== null)) {
+    // By title or domain any capture may come first, so the index must list them all.
+    let batchSize = key ? UNLIMITED : limit;
+    const indexed = await this.worthLookingUp(query.terms, filters, sort);
+    let found = await probeRarest(this.db, indexed, range, batchSize);
+    if (!found) {
       return this.select([...wanted, ...termConditions(query.terms)], sort, limit);
     }
 
@@ -94,6 +93,17 @@ export class ListingRepository {
       found = await probe(this.db, term, range, batchSize);
     }
     return hits;
+  }
+
+  /** The index can stop early only for a term of trigram length, and only in order of capture. */
+  private async worthLookingUp(
+    terms: readonly string[],
+    filters: readonly Condition[],
+    sort: Sort
+  ): Promise<readonly string[]> {
+    if (terms.length === 0 || (await this.leavesFew(filters))) return [];
+    const common = await commonTerms(this.db, ORDERS[sort].key ? terms : terms.filter(isShort));
+    return terms.filter((term) => !common.includes(term));
   }
 
   private async leavesFew(filters: readonly Condition[]): Promise<boolean> {

@@ -20,8 +20,8 @@ const PARTS_PER_STATEMENT = 16;
 
 export const firstPartId = (seq: string): string => `(${seq} << ${PART_BITS})`;
 export const lastPartId = (seq: string): string => `(${firstPartId(seq)} + ${2 ** PART_BITS - 1})`;
-export const partsOf = (seq: string): string =>
-  `BETWEEN ${firstPartId(seq)} AND ${lastPartId(seq)}`;
+export const partsOf = (seq: string, count = 2 ** PART_BITS): string =>
+  `BETWEEN ${firstPartId(seq)} AND ${firstPartId(seq)} + ${count - 1}`;
 
 export const leadingCharacters = (text: string, count: number): string[] =>
   [...text.slice(0, count * 2)].slice(0, count);

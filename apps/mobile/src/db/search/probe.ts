@@ -16,17 +16,23 @@ export type Probe = Readonly<{
 }>;
 
 const TRIGRAM_LENGTH = 3;
-const MAX_SHORT_TERM_OCCURRENCES = 10_000;
+const MAX_SHORT_TERM_OCCURRENCES = 25_000;
+
+/** As SQLite's LIMIT takes it. */
+export const UNLIMITED = -1;
+
+export const isShort = (term: string): boolean =>
+  leadingCharacters(term, TRIGRAM_LENGTH).length < TRIGRAM_LENGTH;
 
 /** A short term begins the trigrams in one range. Null where it is too common to list that way. */
-async function probeShortTerm(db: SqlConnection, term: string): Promise<Probe | null> {
+async function probeShortTerm(db: SqlConnection, term: string, cap: number): Promise<Probe | null> {
   const [row] = await db.query<{ occurrences: number; seqs: string }>(
     `SELECT count(*) AS occurrences, json_group_array(DISTINCT doc >> ${PART_BITS}) AS seqs
     FROM (SELECT doc FROM search_trigrams WHERE term >= ? AND term <= ?
-      LIMIT ${MAX_SHORT_TERM_OCCURRENCES})`,
+      LIMIT ${cap})`,
     [term, `${term}\u{10ffff}\u{10ffff}`]
   );
-  if (!row || row.occurrences === MAX_SHORT_TERM_OCCURRENCES) return null;
+  if (!row || row.occurrences === cap) return null;
   return { term, seqs: JSON.parse(row.seqs) as number[], stoppedAt: null, exact: true };
 }
 
@@ -37,9 +43,10 @@ export async function probe(
   range: SeqRange,
   limit: number
 ): Promise<Probe | null> {
-  const characters = leadingCharacters(term, OVERLAP);
-  if (characters.length < TRIGRAM_LENGTH) return probeShortTerm(db, term);
-  const start = characters.join('');
+  if (isShort(term)) {
+    return probeShortTerm(db, term, limit === UNLIMITED ? limit : MAX_SHORT_TERM_OCCURRENCES);
+  }
+  const start = leadingCharacters(term, OVERLAP).join('');
   const rows = await db.query<{ seq: number }>(
     `SELECT DISTINCT rowid >> ${PART_BITS} AS seq FROM search_index
     WHERE search_index MATCH ? AND rowid BETWEEN ${firstPartId(INTEGER)} AND ${lastPartId(INTEGER)}
@@ -51,6 +58,8 @@ export async function probe(
 }
 
 const MAX_TERMS_PROBED = 4;
+/** Reading this many captures costs less than another probe. */
+const FEW_HITS = 100;
 
 /** Probes the longest terms and keeps the one that rules out the most captures. */
 export async function probeRarest(
@@ -59,12 +68,15 @@ export async function probeRarest(
   range: SeqRange,
   limit: number
 ): Promise<Probe | null> {
-  const reach = (found: Probe | null): number =>
-    found?.stoppedAt ? found.stoppedAt * (range.ascending ? 1 : -1) : -Infinity;
+  function reach(found: Probe | null): number {
+    if (!found) return -Infinity;
+    if (found.stoppedAt === null) return Number.MAX_SAFE_INTEGER - found.seqs.length;
+    return range.ascending ? found.stoppedAt : -found.stoppedAt;
+  }
   let rarest: Probe | null = null;
   for (const term of terms.slice(0, MAX_TERMS_PROBED)) {
     const found = await probe(db, term, range, limit);
-    if (found?.stoppedAt === null) return found;
+    if (found?.stoppedAt === null && found.seqs.length < FEW_HITS) return found;
     if (reach(found) > reach(rarest)) rarest = found;
   }
   return rarest;

@@ -8,7 +8,7 @@ import { detach } from './strings';
 
 /** A longer href is left out. It is four times the longest address that can be captured. */
 export const MAX_HREF_LENGTH = 8192;
-export const MAX_LINKS = 500_000;
+export const MAX_LINKS = 100_000;
 /** For all the URLs together, since a long base can make them far larger than the page. */
 export const MAX_LINKS_LENGTH = 32_000_000;
 

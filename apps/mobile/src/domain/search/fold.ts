@@ -34,8 +34,8 @@ const IGNORED =
 const SPACES = /[\u1680\u2028\u2029]/g;
 const UNSTORABLE = /[\ud800-\udfff\ufffe\uffff]/gu;
 
-/** From a character that needs more than lower-casing to the next long stretch of ASCII. */
-const NON_ASCII_RUN = /[^\0-\x7f][^]*?(?=[\0-\x7f]{4}|$)/g;
+/** From a character that needs more than lower-casing to the next stretch of ASCII or ideographs. */
+const RUN_TO_FOLD = /[^\0-\x7f\u4e00-\u9fff][^]*?(?=[\0-\x7f\u4e00-\u9fff]{4}|$)/g;
 const ASCII_CONTROL = /[\0-\x1f]/g;
 
 function foldRun(run: string): string {
@@ -54,7 +54,7 @@ function foldRun(run: string): string {
  * break. Stored text is folded, so a change here needs a migration that folds it again.
  */
 export function fold(text: string): string {
-  return text.replace(NON_ASCII_RUN, foldRun).toLowerCase().replace(ASCII_CONTROL, ' ');
+  return text.replace(RUN_TO_FOLD, foldRun).toLowerCase().replace(ASCII_CONTROL, ' ');
 }
 
 export const collapseSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();

@@ -6,6 +6,8 @@ type Span = readonly [start: number, end: number];
 
 const LEAD = 36;
 const TAIL = 110;
+/** How far folding usually moves a match from its place in the written text. */
+const DRIFT = 32;
 
 /** What belongs to the character before it: marks, a low surrogate, kana voicing, Hangul jamo. */
 const CONTINUATION = /[\p{M}\uff9e\uff9f\u1160-\u11ff]|[\udc00-\udfff]/u;
@@ -47,9 +49,20 @@ function matchesIn(text: string, terms: readonly string[]): Span[] {
     );
 }
 
-function windowAround(text: string, term: string): Span {
-  const at = fold(text).indexOf(term);
-  const [matchStart] = at < 0 ? [0] : characterAt(text, at);
+/** Where a term starts in the written text. Folding is slow, so it looks near `guess` first. */
+function locate(text: string, term: string, guess: number): number {
+  const near: Span = [Math.max(0, guess - DRIFT), guess + term.length + DRIFT];
+  for (const [from, to] of [near, [0, text.length]] as const) {
+    const start = boundaryFrom(text, from);
+    const stretch = text.slice(start, boundaryFrom(text, to));
+    const at = fold(stretch).indexOf(term);
+    if (at >= 0) return start + characterAt(stretch, at)[0];
+  }
+  return 0;
+}
+
+function windowAround(text: string, term: string, guess: number): Span {
+  const matchStart = locate(text, term, guess);
   const rest = text.slice(matchStart, matchStart + term.length * 4 + TAIL);
   const matchEnd = matchStart + characterAt(rest, term.length - 1)[1];
   let start = boundaryFrom(text, Math.max(0, matchStart - LEAD));
@@ -59,8 +72,8 @@ function windowAround(text: string, term: string): Span {
 }
 
 /** An excerpt around the first term, with every term marked as the source wrote it. */
-export function buildSnippet(source: string, terms: readonly string[]): SnippetPiece[] {
-  const [start, end] = windowAround(source, terms[0] ?? '');
+export function buildSnippet(source: string, terms: readonly string[], guess = 0): SnippetPiece[] {
+  const [start, end] = windowAround(source, terms[0] ?? '', guess);
   const text = source.slice(start, end).replace(/\n/g, ' ');
   const pieces: SnippetPiece[] = [{ text: start > 0 ? '…' : '', matched: false }];
   let at = 0;
