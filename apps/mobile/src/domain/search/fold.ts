@@ -27,7 +27,6 @@ const RESPELLED = new RegExp(`[${Object.keys(SPELLINGS).join('')}]`, 'g');
  * signs stay, since they make different words.
  */
 const IGNORED =
-  // eslint-disable-next-line no-misleading-character-class -- each mark is meant by itself
   /[\u0300-\u036f\u0483-\u0489\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe00-\ufe0f\ufe20-\ufe2f\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
 /** Spaces that NFKD leaves alone, and what SQLite or UTF-8 cannot hold as it is. */
