@@ -5,6 +5,16 @@ const shippedAsModules = [
   '(htmlparser2|entities|dom|nanoid|@exodus|html-encoding-sniffer|whatwg-mimetype|fast-check|pure-rand)',
 ].join('|');
 
+const branchFloors = {
+  application: 85,
+  components: 75,
+  db: 85,
+  device: 75,
+  domain: 90,
+  screens: 75,
+  validation: 90,
+};
+
 module.exports = {
   preset: 'jest-expo',
   passWithNoTests: false,
@@ -25,4 +35,7 @@ module.exports = {
   ],
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/test-utils/**', '!**/*.d.ts'],
   coverageReporters: ['text-summary', 'json-summary'],
+  coverageThreshold: Object.fromEntries(
+    Object.entries(branchFloors).map(([layer, branches]) => [`./src/${layer}/`, { branches }])
+  ),
 };

@@ -20,6 +20,7 @@ import { Cautions } from '../shared/Cautions';
 import { useAutosave } from '../shared/useAutosave';
 import { useDossier } from '../shared/useDossier';
 import { useJob } from '../shared/useJob';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
 import { CitationForm } from './CitationForm';
 import { Reference } from './Reference';
@@ -34,9 +35,10 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
     if (!result.ok) throw new Error(Object.values(result.errors).join(' '));
     await saveCitation(archive, capture.id, result.fields);
   });
+  useLeaveGuard(form.status === 'unsaved', form.flush);
   const checked = checkCitation(form.value);
 
-  const exportAs = (format: BibliographyFormat): Promise<void> =>
+  const exportAs = (format: BibliographyFormat): void =>
     job.start(async () => {
       if (!(await form.flush())) throw new Error('Your edits could not be saved. See why below.');
       await share(await exportBibliography(archive, { id: capture.id }, format));

@@ -1,58 +1,37 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { addTag, removeTag } from '../../application/annotate';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Token } from '../../components/Token';
 import type { Tag } from '../../domain/capture';
-import { messageOf } from '../../domain/errors';
 import { layout } from '../../theme/metrics';
-import { checkTagName } from '../../validation/annotations';
-import { useArchive } from '../shared/archiveContext';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import type { TagEntry } from './useTagEntry';
 
-export function TagEditor({
-  id,
-  tags,
-}: Readonly<{ id: string; tags: readonly Tag[] }>): ReactElement {
-  const archive = useArchive();
-  const [typed, setTyped] = useState('');
-  const [failure, setFailure] = useState<string | null>(null);
-  const name = checkTagName(typed);
-  const hasText = typed.trim() !== '';
+type Props = Readonly<{ entry: TagEntry; tags: readonly Tag[] }>;
 
-  async function add(): Promise<boolean> {
-    if (!name.ok) return !hasText;
-    // Cleared at once, so that the next tag can be typed while this one is saved.
-    setTyped('');
-    setFailure(null);
-    try {
-      await addTag(archive, id, typed);
-      return true;
-    } catch (error) {
-      setTyped((now) => now || typed);
-      setFailure(messageOf(error));
-      return false;
-    }
-  }
-  useLeaveGuard(hasText, add);
-
+export function TagEditor({ entry, tags }: Props): ReactElement {
   return (
     <View style={layout.tight}>
       <Field
         label="Tags"
         placeholder="Add a tag"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={add}
+        value={entry.typed}
+        onChangeText={entry.type}
+        onSubmitEditing={entry.add}
         submitBehavior="submit"
         blurOnSubmit={false}
         autoCapitalize="none"
         enterKeyHint="done"
-        error={!name.ok && hasText ? name.message : failure}
+        error={entry.error}
         beside={
-          <Button label="Add" look="outline" disabled={!name.ok} onPress={add} testID="tag-add" />
+          <Button
+            label="Add"
+            look="outline"
+            disabled={!entry.canAdd}
+            onPress={entry.add}
+            testID="tag-add"
+          />
         }
         testID="tag-input"
       />
@@ -63,9 +42,7 @@ export function TagEditor({
             label={tag.name}
             aria-label={`Remove tag ${tag.name}`}
             icon="close"
-            onPress={() =>
-              removeTag(archive, id, tag.id).catch((e: unknown) => setFailure(messageOf(e)))
-            }
+            onPress={() => entry.remove(tag.id)}
             testID="tag-chip"
           />
         ))}

@@ -12,17 +12,7 @@ import { layout } from '../../theme/metrics';
 import { FIXED, usePagedRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
 import { CaptureHeader } from './CaptureHeader';
-
-const PARAGRAPH_LENGTH = 100;
-
-/** Sets paragraphs apart, and leaves short lines, such as a menu's, together. */
-function spaced(part: string): string {
-  const lines = part.split('\n');
-  return lines
-    .map((line, i) => (line.length > PARAGRAPH_LENGTH && i < lines.length - 1 ? `${line}\n` : line))
-    .join('\n')
-    .replace(/\n$/, '');
-}
+import { TextPart } from './TextPart';
 
 export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
   const source = usePagedRead<string, number>([FIXED, 'text', capture.id], (archive, start) =>
@@ -62,11 +52,7 @@ export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactEleme
       testID="text-list"
       source={source}
       header={header}
-      renderRow={(part) => (
-        <Words selectable style={{ fontSize: size, lineHeight: size * 1.5 }} testID="text-part">
-          {spaced(part)}
-        </Words>
-      )}
+      renderRow={(part) => <TextPart part={part} size={size} />}
       empty={
         <Empty
           icon="text-box-remove-outline"

@@ -28,7 +28,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
   const [choices, setChoices] = useState<Choices>({ notes: false, tags: false, name: null });
   const plan = useRead([LIVE, 'package', scope], () => planPackage(archive, scope));
 
-  const pack = (captures: readonly Capture[]): Promise<void> =>
+  const pack = (captures: readonly Capture[]): void =>
     job.start(async (signal, onProgress) => {
       const options = { notes: choices.notes, tags: choices.tags, collectedBy: choices.name ?? '' };
       await share(await exportPackage(archive, captures, options, { signal, onProgress }));

@@ -25,7 +25,7 @@ export function useCapture(onSaved: (id: string) => void): Capturing {
   }
 
   function capture(typed: string): void {
-    void start(async (signal, onProgress) => {
+    start(async (signal, onProgress) => {
       setFailure(null);
       onSaved(await capturePage(archive, typed, { signal, onProgress, acceptWarnings }));
     });

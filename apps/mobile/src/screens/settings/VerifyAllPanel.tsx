@@ -50,7 +50,7 @@ export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const { done, total } = job.progress ?? { done: 0, total: captureCount };
 
-  const run = (): Promise<void> =>
+  const run = (): void =>
     job.start(async (signal, report) => {
       setOutcome(null);
       setOutcome({ tally: await verifyAll(archive, signal, report), cancelled: signal.aborted });

@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { messageOf } from '../../domain/errors';
-import { useLeaveGuard } from './useLeaveGuard';
 
 export type Autosaved<Value> = Readonly<{
   value: Value;
@@ -17,7 +16,7 @@ export type Autosaved<Value> = Readonly<{
 
 const PAUSE_MS = 500;
 
-/** Saves after a pause in typing, on leaving and in the background. What cannot be saved is kept. */
+/** Saves after a pause in typing, when covered and in the background. What cannot be saved is kept. */
 export function useAutosave<Value extends NonNullable<unknown>>(
   stored: Value,
   save: (value: Value) => Promise<void>
@@ -69,8 +68,6 @@ export function useAutosave<Value extends NonNullable<unknown>>(
       stopListening();
     };
   }, [navigation]);
-
-  useLeaveGuard(status === 'unsaved', flush);
 
   return { value: draft ?? stored, change, status, problem, flush };
 }

@@ -13,7 +13,7 @@ export function useDelete(): Deleting {
   const ask = useAsk();
   const [deletingId, setDeletingId] = useState<string | null>(null);
 
-  async function askToDelete(capture: Capture): Promise<void> {
+  async function confirmAndDelete(capture: Capture): Promise<void> {
     const answer = await ask({
       title: 'Delete this capture?',
       message: `“${displayTitle(capture)}” and its notes will be removed from this device. This cannot be undone.`,
@@ -28,5 +28,5 @@ export function useDelete(): Deleting {
     });
   }
 
-  return { deletingId, askToDelete };
+  return { deletingId, askToDelete: (capture) => void confirmAndDelete(capture) };
 }

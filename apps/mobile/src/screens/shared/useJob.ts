@@ -10,7 +10,7 @@ export type Job<Progress = never> = Readonly<{
   running: boolean;
   progress: Progress | null;
   /** Does nothing while the job is running, so a double tap does the work once. */
-  start(work: Work<Progress>): Promise<void>;
+  start(work: Work<Progress>): void;
   cancel(): void;
 }>;
 
@@ -29,7 +29,7 @@ export function useJob<Progress = never>(
   const [progress, setProgress] = useState<Progress | null>(null);
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function start(work: Work<Progress>): Promise<void> {
+  async function run(work: Work<Progress>): Promise<void> {
     if (controller.current) return;
     controller.current = new AbortController();
     setRunning(true);
@@ -49,5 +49,10 @@ export function useJob<Progress = never>(
     }
   }
 
-  return { running, progress, start, cancel: () => controller.current?.abort() };
+  return {
+    running,
+    progress,
+    start: (work) => void run(work),
+    cancel: () => controller.current?.abort(),
+  };
 }

@@ -1,18 +1,29 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
 
 import { useAsk } from '../../components/Dialogs';
 
-/** Saves before the screen closes. If that fails, it asks before the edit is lost. */
-export function useLeaveGuard(unsaved: boolean, save: () => Promise<boolean>): void {
+const DISCARD = {
+  title: 'Your last edit could not be saved',
+  message: 'Cancel to go back to it and see why.',
+  confirm: 'Discard it',
+  destructive: true,
+};
+
+/**
+ * Saves before the screen closes. If a save fails, it asks before the edit is lost. A screen has
+ * one guard, since each would close it.
+ */
+export function useLeaveGuard(unsaved: boolean, ...saves: (() => Promise<boolean>)[]): void {
   const navigation = useNavigation();
   const ask = useAsk();
+  const leaving = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: 'Your last edit could not be saved',
-      message: 'Cancel to go back to it and see why.',
-      confirm: 'Discard it',
-      destructive: true,
-    };
-    if ((await save()) || (await ask(question)) === 'confirm') navigation.dispatch(data.action);
+    if (leaving.current) return;
+    leaving.current = true;
+    const saved = await Promise.all(saves.map((save) => save()));
+    if (saved.every(Boolean) || (await ask(DISCARD)) === 'confirm')
+      navigation.dispatch(data.action);
+    leaving.current = false;
   });
 }

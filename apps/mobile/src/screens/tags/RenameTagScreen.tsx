@@ -29,7 +29,7 @@ export function RenameTagScreen({ navigation, route }: StackProps<'RenameTag'>):
     return answer === 'confirm';
   }
 
-  const rename = (): Promise<void> =>
+  const rename = (): void =>
     job.start(async (signal) => {
       const renamed = name.ok && (await renameTag(archive, tag.id, typed, acceptMerge));
       if (renamed && !signal.aborted) navigation.goBack();

@@ -1,0 +1,145 @@
+import { appendFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
+
+import {
+  annotate,
+  captureOnScreen,
+  eventually,
+  find,
+  launch,
+  pageFiles,
+  press,
+  see,
+  share,
+  shows,
+  tap,
+  type,
+} from '../../test-utils/app';
+import { phone } from '../../test-utils/phone/state';
+import { article } from '../../test-utils/server';
+import { filesUnder, withPhoneAndServer } from '../../test-utils/testPhone';
+
+const server = withPhoneAndServer();
+const PAPER = article(
+  'Tides',
+  `<meta name="citation_title" content="Tides of the north"><meta name="author" content="Ana Silva">
+  <meta name="citation_date" content="2020/09/01">`
+);
+
+const only = (shared) => {
+  expect(Object.keys(shared)).toHaveLength(1);
+  return Object.values(shared)[0];
+};
+const unpacked = (shared) =>
+  Object.values(unzipSync(only(shared)))
+    .map((bytes) => strFromU8(bytes))
+    .join('\n');
+
+beforeEach(async () => {
+  await launch();
+  server.serve('/paper', PAPER);
+  await captureOnScreen(server.serve('/doi', '', { Location: '/paper' }, 302));
+});
+
+test('the menu says that the record holds notes and tags, and can leave them out', async () => {
+  await annotate('Privileged', 'case-7');
+  await tap('detail-menu');
+  await see(/will hold your notes and tags/);
+  const record = async (...taps) => JSON.parse(only(await share(...taps)));
+  expect(await record('export-provenance')).toMatchObject({
+    notes: 'Privileged',
+    tags: ['case-7'],
+  });
+  expect(await record('detail-menu', 'include-annotations', 'export-provenance')).toMatchObject({
+    notes: '',
+    tags: [],
+  });
+});
+
+test('an altered page is shared only after a question, which also offers Verify now', async () => {
+  appendFileSync(pageFiles()[0], 'x');
+  await tap('detail-menu', 'export-html');
+  await see(/The stored page is altered/);
+  await tap('dialog-cancel');
+  await eventually(() => expect(filesUnder(join(phone.root, 'cache'))).toEqual([]));
+
+  const record = only(await share('detail-menu', 'export-provenance', 'dialog-confirm'));
+  expect(JSON.parse(record).integrity).toBe('altered');
+  await shows('detail-integrity', 'Intact');
+
+  await tap('detail-menu', 'export-both', 'dialog-alternative');
+  await shows('detail-integrity', 'Altered');
+  expect(phone.shareSheets).toHaveLength(1);
+});
+
+test('for a missing page only the record goes out', async () => {
+  rmSync(pageFiles()[0]);
+  const record = only(await share('detail-menu', 'export-both', 'dialog-confirm'));
+  expect(JSON.parse(record).integrity).toBe('missing');
+});
+
+test('a package discloses notes, tags and a name only when they are switched on', async () => {
+  await annotate('Privileged', 'case-7');
+  await tap('detail-menu', 'export-package');
+  await shows('package-summary', /^1 capture, about/);
+  expect(unpacked(await share('package-share'))).not.toMatch(/Privileged|case-7/);
+  await tap('include-notes', 'include-tags', 'include-name');
+  await type('collected-by', 'Records office');
+  const contents = unpacked(await share('package-share'));
+  for (const text of ['Privileged', 'case-7', 'Records office']) expect(contents).toContain(text);
+});
+
+test("the Library's exports follow its search", async () => {
+  await tap('back');
+  await captureOnScreen(server.serve('/b', article('Glaciers')));
+  await tap('back');
+  await type('search-input', 'glacier');
+  const items = JSON.parse(only(await share('export-listed', 'export-csl-json')));
+  expect(items.map(({ title }) => title)).toEqual(['Glaciers']);
+  expect(unpacked(await share('export-listed', 'export-package', 'package-share'))).not.toMatch(
+    /Tides/
+  );
+
+  await tap('back');
+  await type('search-input', 'nothing-has-this');
+  await tap('export-listed', 'export-package');
+  await see(/No capture matches/);
+});
+
+test('a citation is prefilled, edited, copied with its italics and exported', async () => {
+  const { setStringAsync } = jest.requireMock('expo-clipboard');
+  await tap('detail-menu', 'cite');
+  await shows('reference', /^Ana Silva\. \(2020, September 1\)\. Tides of the north\./);
+  await tap('author-switch', 'author-add');
+  await fireEvent.changeText(screen.getByLabelText('Author 2 family name'), 'Berg');
+  await press('Use the final address');
+  await shows('reference', /^Silva, A\., & Berg\..*\/paper$/);
+  await tap('copy-reference');
+  expect(setStringAsync).toHaveBeenLastCalledWith(
+    expect.stringContaining('<i>Tides of the north</i>'),
+    { inputFormat: 'html' }
+  );
+
+  await press('Remove author 2');
+  await press('Journal article');
+  await type('cite-container', 'Estuaries');
+  await type('cite-volume', '12');
+  expect(only(await share('export-ris')).toString()).toMatch(/^TY {2}- JOUR[^]*VL {2}- 12/);
+  await tap('style-mla', 'back');
+  await tap('detail-menu', 'cite');
+  await shows('reference', /^Silva, Ana\. “Tides of the North\.”/);
+  await tap('cite-restore');
+  await shows('reference', /^Ana Silva\./);
+});
+
+test('an impossible date is explained beside its field, and nothing wrong is copied', async () => {
+  await tap('detail-menu', 'cite');
+  await type('cite-published', '2020-02-31');
+  await screen.findByRole('alert');
+  expect(await find('copy-reference')).toBeDisabled();
+  await tap('export-ris');
+  await see('Nothing was exported');
+});

@@ -1,0 +1,161 @@
+import { appendFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addTag } from '../../application/annotate';
+import { openArchive } from '../../application/openArchive';
+import {
+  count,
+  eventually,
+  find,
+  launch,
+  pageFiles,
+  press,
+  relaunch,
+  see,
+  shows,
+  tap,
+  type,
+} from '../../test-utils/app';
+import { article } from '../../test-utils/server';
+import {
+  capture,
+  closeDatabases,
+  documentsPath,
+  pagePath,
+  withPhoneAndServer,
+} from '../../test-utils/testPhone';
+
+const server = withPhoneAndServer();
+
+/** Three captures, oldest first: Birch (tagged law), Alder (law, Rivers) and Cedar. */
+async function plantLibrary() {
+  const archive = await openArchive();
+  const ids = [];
+  for (const [title, host, ...tags] of [
+    ['Birch', 'pages.test', 'law'],
+    ['Alder', 'other.test', 'law', 'Rivers'],
+    ['Cedar', 'pages.test'],
+  ]) {
+    server.serve('/tree', article(title, `<p>Écorce of ${title}</p>`));
+    ids.push(await capture(archive, `https://${host}/tree`));
+    for (const tag of tags) await addTag(archive, ids.at(-1), tag);
+  }
+  closeDatabases();
+  return ids;
+}
+
+/** FlashList recycles rows, so their order is where they are placed, not where they are in the tree. */
+function top(element) {
+  return element.props.style?.top ?? top(element.parent);
+}
+const lists = (...titles) =>
+  eventually(() => {
+    const rows = screen.queryAllByTestId('capture-row').sort((a, b) => top(a) - top(b));
+    expect(rows).toHaveLength(titles.length);
+    rows.forEach((row, index) => expect(row).toHaveTextContent(new RegExp(`^${titles[index]}`)));
+  });
+
+describe('with three captures', () => {
+  let ids;
+  beforeEach(async () => {
+    ids = await plantLibrary();
+    await launch();
+  });
+
+  test('each sort orders the list, and the last one is remembered', async () => {
+    await lists('Cedar', 'Alder', 'Birch');
+    expect(screen.getAllByText(/captured 2×/)).toHaveLength(2);
+    await tap('sort', 'sort-oldest');
+    await lists('Birch', 'Alder', 'Cedar');
+    await tap('sort', 'sort-domain');
+    await lists('Alder', 'Cedar', 'Birch');
+    await tap('sort', 'sort-title');
+    await lists('Alder', 'Birch', 'Cedar');
+    await relaunch();
+    await lists('Alder', 'Birch', 'Cedar');
+  });
+
+  test('search, filters and tag chips combine', async () => {
+    await type('search-input', 'ECORCE domain:pages.test');
+    await lists('Cedar', 'Birch');
+    expect(screen.getAllByTestId('highlight')[0]).toHaveTextContent('Écorce');
+    await press('law');
+    await lists('Birch');
+    await press('Clear search');
+    await lists('Alder', 'Birch');
+    await press('law');
+    await lists('Cedar', 'Alder', 'Birch');
+  });
+
+  test('a screen reader deletes a row without the swipe, after a confirmation', async () => {
+    await lists('Cedar', 'Alder', 'Birch');
+    const askToDelete = () =>
+      fireEvent(screen.getAllByTestId('capture-row')[0], 'accessibilityAction');
+    await askToDelete();
+    await tap('dialog-cancel');
+    expect(pageFiles()).toHaveLength(3);
+    await askToDelete();
+    await tap('dialog-confirm');
+    await lists('Alder', 'Birch');
+  });
+
+  test('a tag opens on all of its captures', async () => {
+    await type('search-input', 'cedar');
+    await lists('Cedar');
+    await tap('tab-tags');
+    await see('2 captures');
+    await tap('tag-row');
+    await lists('Alder', 'Birch');
+  });
+
+  test('renaming a tag to an existing name merges the two, after a confirmation', async () => {
+    await tap('tab-tags', 'tag-menu', 'rename-tag');
+    await type('tag-name', 'x'.repeat(41));
+    await see('A tag can be at most 40 characters.');
+    await type('tag-name', 'RIVERS');
+    await tap('tag-rename');
+    await see('Merge “law” into “Rivers”?');
+    await tap('dialog-confirm');
+    await shows('tag-row', 'Rivers2 captures');
+  });
+
+  test('deleting the tag in use keeps its captures and lifts the filter', async () => {
+    await press('law');
+    await lists('Alder', 'Birch');
+    await tap('tab-tags', 'tag-menu', 'delete-tag', 'dialog-confirm');
+    await count('tag-row', 1);
+    await tap('tab-library');
+    await lists('Cedar', 'Alder', 'Birch');
+  });
+
+  test('Settings gives the totals, and Verify all a count for each result', async () => {
+    const bytes = ids.reduce((sum, id) => sum + readFileSync(pagePath(id)).length, 0);
+    appendFileSync(pagePath(ids[0]), 'x');
+    rmSync(pagePath(ids[1]));
+    await tap('tab-settings');
+    await shows('total-captures', '3');
+    await shows('total-bytes', new RegExp(`^${bytes.toLocaleString('en')} bytes`));
+    await tap('verify-all');
+    for (const result of ['intact', 'altered', 'missing']) await shows(`count-${result}`, '1');
+    await tap('tab-library');
+    await see('Altered');
+    await see('Missing');
+  });
+});
+
+test('a damaged database gives a clear screen, and the pages are left alone', async () => {
+  await plantLibrary();
+  const path = documentsPath('SQLite', 'archive.db');
+  const whole = readFileSync(path);
+  writeFileSync(path, 'not a database'.repeat(100));
+  await launch(null);
+  await see('Your archive could not be opened');
+  expect(pageFiles()).toHaveLength(3);
+
+  closeDatabases();
+  writeFileSync(path, whole);
+  await press('Try again');
+  await find('new-capture');
+  await count('capture-row', 3);
+});

@@ -1,0 +1,116 @@
+import { rmSync } from 'node:fs';
+
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import {
+  annotate,
+  captureOnScreen,
+  count,
+  eventually,
+  find,
+  launch,
+  pageFiles,
+  press,
+  relaunch,
+  see,
+  shows,
+  tap,
+  type,
+} from '../../test-utils/app';
+import { phone } from '../../test-utils/phone/state';
+import { article } from '../../test-utils/server';
+import { withPhoneAndServer } from '../../test-utils/testPhone';
+
+const server = withPhoneAndServer();
+const PAGE = article(
+  'Notebook',
+  '<p>a &lt;b&gt;</p><a href="http://pages.test/plain">Plain</a><a href="/a#self">Self</a>'
+);
+const storedNotes = () => phone.openDatabases.at(-1).prepare('SELECT text FROM notes').get()?.text;
+
+beforeEach(async () => {
+  await launch();
+  await captureOnScreen(server.serve('/a', PAGE));
+});
+
+test('the text size is remembered', async () => {
+  expect(await see(/^a <b>/)).toHaveStyle({ fontSize: 17 });
+  await press('Larger text');
+  await relaunch();
+  await tap('capture-row');
+  await eventually(() => expect(screen.getByText(/^a <b>/)).toHaveStyle({ fontSize: 20 }));
+});
+
+test('only an HTTPS link has a capture button', async () => {
+  await tap('tab-links');
+  await shows('link-count', '2 links');
+  await count('link-row', 2);
+  await count('link-capture', 1);
+});
+
+test('View source shows the markup as text, or says that the file is missing', async () => {
+  await tap('detail-menu', 'view-source');
+  await shows('source-part', PAGE);
+  await tap('back');
+  rmSync(pageFiles()[0]);
+  await tap('detail-menu', 'view-source');
+  await see(/The stored file is missing/);
+});
+
+test('a note and a half-typed tag are saved on leaving at once', async () => {
+  await tap('tab-notes');
+  await type('notes-input', 'Last words');
+  await type('tag-input', 'unfinished');
+  await tap('back');
+  await shows('tag-filter', 'unfinished');
+  expect(storedNotes()).toBe('Last words');
+});
+
+test('a note is saved as the app goes to the background', async () => {
+  await tap('tab-notes');
+  await type('notes-input', 'Phone rang');
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  await act(async () => onChange('background'));
+  expect(storedNotes()).toBe('Phone rang');
+});
+
+test('a paste past the limit is kept and explained, and leaving asks first', async () => {
+  await annotate('Short');
+  await type('notes-input', 'x'.repeat(20_005));
+  await see('A note holds 20,000 characters. Remove 5 to save this one.');
+  await tap('back', 'dialog-cancel');
+  expect(await find('notes-input')).toHaveDisplayValue('x'.repeat(20_005));
+  await tap('back', 'dialog-confirm');
+  await find('capture-row');
+  expect(storedNotes()).toBe('Short');
+});
+
+test('a note that a full disk refused is shown as unsaved, and saved once there is room', async () => {
+  await tap('tab-notes');
+  phone.beforeStep = (_, sql) => {
+    if (sql === 'COMMIT') throw new Error('database or disk is full');
+  };
+  await type('notes-input', 'Precious');
+  await see('Not enough storage to save this change.');
+  phone.beforeStep = () => {};
+  await tap('back');
+  await find('capture-row');
+  expect(storedNotes()).toBe('Precious');
+});
+
+test('a note edited on a second screen of the same capture is not overwritten', async () => {
+  await annotate('First');
+  await tap('tab-links', 'link-captured', 'capture-row');
+  await annotate('Second');
+  await tap('back');
+  await see('Captures of this address');
+  await tap('back', 'tab-notes');
+  await eventually(() => expect(screen.getByTestId('notes-input')).toHaveDisplayValue('Second'));
+});
+
+test('a tag chip can be removed', async () => {
+  await annotate('Note', 'law');
+  await press('Remove tag law');
+  await count('tag-chip', 0);
+});

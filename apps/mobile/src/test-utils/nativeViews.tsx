@@ -1,0 +1,34 @@
+/** Stand-ins for the native views and effects that the screens use. Import it before the app. */
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+jest.mock('expo-clipboard', () => ({
+  StringFormat: { HTML: 'html', PLAIN_TEXT: 'plainText' },
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('@expo/ui/community/bottom-sheet', () => {
+  const { useEffect, useEffectEvent } = jest.requireActual('react');
+  return {
+    BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+    BottomSheet({ index, onClose, children }) {
+      const closed = useEffectEvent(onClose);
+      useEffect(() => void (index < 0 && closed()), [index]);
+      return index < 0 ? null : children;
+    },
+  };
+});

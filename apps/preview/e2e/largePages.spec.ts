@@ -1,0 +1,51 @@
+import { expect, test } from './support/fixtures';
+
+const MB = 1024 * 1024;
+const numbered = (count, each) => Array.from({ length: count }, (_, n) => each(n)).join('');
+
+const PAGES = {
+  'a 25 MB page': () =>
+    numbered(
+      200_000,
+      (n) => `<div class="${'c'.repeat(80)}"><p>Paragraph ${n} of the record.</p></div>\n`
+    ).slice(0, 25 * MB),
+  'a page of 50,000 links': () => numbered(50_000, (n) => `<li><a href="/p/${n}">Link ${n}</a>\n`),
+  'a page that is one line': () => `<p>${numbered(400_000, (n) => `word${n}`)}`,
+};
+
+/** Scrolls far past the first page of rows, and checks that only a screenful is ever drawn. */
+async function scrollsOn(page, user, row) {
+  const first = await user.id(row).first().textContent();
+  await page.mouse.move(200, 500);
+  const scrolled = () =>
+    user
+      .id(row)
+      .first()
+      .evaluate((node) => {
+        let parent = node;
+        while (parent && parent.scrollTop === 0) parent = parent.parentElement;
+        return parent?.scrollTop ?? 0;
+      });
+  await expect(async () => {
+    await page.mouse.wheel(0, 30_000);
+    expect(await scrolled()).toBeGreaterThan(100_000);
+  }).toPass({ intervals: [50] });
+  await expect.poll(() => user.id(row).allTextContents()).not.toContain(first);
+  expect(await user.id(row).count()).toBeLessThan(100);
+}
+
+for (const [name, build] of Object.entries(PAGES)) {
+  test(`Text, Links and View source scroll on ${name}`, async ({ page, user, site }) => {
+    test.slow();
+    await user.submit(site.serve('/large', build()));
+    await user.id('detail-title').waitFor();
+    await scrollsOn(page, user, 'text-part');
+    await user.tap('tab-links');
+    if (name.includes('links')) {
+      await expect(user.id('link-count')).toHaveText('50,000 links');
+      await scrollsOn(page, user, 'link-row');
+    }
+    await user.tap('detail-menu', 'view-source');
+    await scrollsOn(page, user, 'source-part');
+  });
+}
