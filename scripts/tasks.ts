@@ -18,8 +18,10 @@ function bundleForPhones(): void {
   run(['expo', 'export', ...platforms, ...bytecode, '--output-dir', output], { cwd: mobile });
 }
 
-function inChromium(project: string): void {
-  run(['playwright', 'test', `--project=${project}`], { cwd: preview });
+const fromUser = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
+
+function inChromium(project: string, env?: NodeJS.ProcessEnv): void {
+  run(['playwright', 'test', `--project=${project}`], { cwd: preview, env });
 }
 
 const tasks: Record<string, () => void | Promise<void>> = {
@@ -48,11 +50,16 @@ const tasks: Record<string, () => void | Promise<void>> = {
   bench() {
     installCheckers();
     buildPreview();
-    const from = process.env.INIT_CWD ?? process.cwd();
-    const paths = args.map((arg) => (arg.startsWith('-') ? arg : resolve(from, arg)));
+    const paths = args.map((arg) => (arg.startsWith('-') ? arg : fromUser(arg)));
     run(['node', '--disable-warning=ExperimentalWarning', 'bench/run.mts', ...paths], {
       cwd: mobile,
     });
+  },
+  timings() {
+    if (!args[0]) throw new Error('Name the folder that `npm run bench -- --library=DIR` built.');
+    installCheckers();
+    buildPreview();
+    inChromium('timings', { LIBRARY: fromUser(args[0]) });
   },
   pictures() {
     installCheckers();

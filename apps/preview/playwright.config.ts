@@ -36,6 +36,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'timings', testMatch: 'timings.ts' },
     { name: 'pictures', testMatch: 'pictures.ts', use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -13,7 +13,7 @@ export { expect };
 export const root = resolve(__dirname, '../../../..');
 
 /** Runs a command that starts the preview, on a folder of its own, trusting the test's server. */
-export async function launchPreview(site, [program, ...args], cwd = root) {
+export async function launchPreview(site, [program, ...args], cwd = root, settings = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'preview-'));
   const archiveDir = join(folder, 'archive');
   writeFileSync(join(folder, 'ca.pem'), site.certificate);
@@ -28,6 +28,7 @@ export async function launchPreview(site, [program, ...args], cwd = root) {
       NODE_EXTRA_CA_CERTS: join(folder, 'ca.pem'),
       NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'loopbackOnly.cjs'))}`,
       TEST_SERVER_PORT: String(site.port),
+      ...settings,
     },
   });
   const exited = once(child, 'exit');
