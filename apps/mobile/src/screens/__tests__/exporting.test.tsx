@@ -131,7 +131,7 @@ test('a citation is prefilled, edited, copied with its italics and exported', as
   await tap('style-mla', 'back');
   await tap('detail-menu', 'cite');
   await shows('reference', /^Silva, Ana\. “Tides of the North\.”/);
-  await tap('cite-restore');
+  await tap('cite-restore', 'dialog-confirm');
   await shows('reference', /^Ana Silva\./);
 });
 
@@ -142,4 +142,9 @@ test('an impossible date is explained beside its field, and nothing wrong is cop
   expect(await find('copy-reference')).toBeDisabled();
   await tap('export-ris');
   await see('Nothing was exported');
+
+  await tap('dialog-cancel');
+  await type('cite-title', 'A valid edit');
+  await tap('back', 'dialog-confirm', 'detail-menu', 'cite');
+  await shows('reference', /2020, September 1.*A valid edit/);
 });

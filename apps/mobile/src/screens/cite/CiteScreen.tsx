@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { saveCitation } from '../../application/annotate';
 import { exportBibliography } from '../../application/exports/exportBibliography';
 import { Button } from '../../components/Button';
+import { useAsk } from '../../components/Dialogs';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Awaiting } from '../../components/States';
@@ -29,14 +30,29 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
   const { capture, citation, prefilledCitation } = dossier;
   const archive = useArchive();
   const share = useSharing();
+  const ask = useAsk();
   const job = useJob('Nothing was exported');
   const form = useAutosave(citation, async (typed) => {
     const result = checkCitation(typed);
-    if (!result.ok) throw new Error(Object.values(result.errors).join(' '));
-    await saveCitation(archive, capture.id, result.fields);
+    const errors = result.ok ? {} : result.errors;
+    // A field in error keeps its stored value, so that the other edits are still saved.
+    const kept = Object.entries(citation).filter(([key]) => key in errors);
+    const valid = checkCitation({ ...typed, ...Object.fromEntries(kept) });
+    if (valid.ok) await saveCitation(archive, capture.id, valid.fields);
+    if (!result.ok) throw new Error(Object.values(errors).join(' '));
   });
   useLeaveGuard(form.status === 'unsaved', form.flush);
   const checked = checkCitation(form.value);
+
+  async function restore(): Promise<void> {
+    const answer = await ask({
+      title: "Restore the page's details?",
+      message: 'Your edits to this citation will be lost.',
+      confirm: 'Restore',
+      destructive: true,
+    });
+    if (answer === 'confirm') form.change(prefilledCitation);
+  }
 
   const exportAs = (format: BibliographyFormat): void =>
     job.start(async () => {
@@ -78,7 +94,7 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
       <Button
         label="Restore the page's details"
         look="outline"
-        onPress={() => form.change(prefilledCitation)}
+        onPress={() => void restore()}
         testID="cite-restore"
       />
     </Scrolling>

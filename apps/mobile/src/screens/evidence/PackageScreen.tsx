@@ -70,23 +70,24 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
           </View>
         )}
       />
-      <View style={[layout.padded, styles.foot, { borderTopColor: rule }]}>
-        {job.running ? (
+      <View style={[layout.padded, layout.stack, styles.foot, { borderTopColor: rule }]}>
+        {job.running && (
           <Progress
             label={`Packed ${groupDigits(done)} of ${groupDigits(captures.length)}`}
             fraction={done / captures.length}
             onCancel={job.cancel}
             cancelTestID="package-cancel"
           />
-        ) : (
-          <Button
-            label="Share package"
-            icon="export-variant"
-            look="brand"
-            onPress={() => pack(captures)}
-            testID="package-share"
-          />
         )}
+        {/* It stays in place, so that a double tap does not land on Cancel. */}
+        <Button
+          label="Share package"
+          icon="export-variant"
+          look="brand"
+          disabled={job.running}
+          onPress={() => pack(captures)}
+          testID="package-share"
+        />
       </View>
     </Frame>
   );
