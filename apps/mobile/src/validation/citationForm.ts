@@ -21,6 +21,21 @@ const DATE_MESSAGES: Record<Extract<DateReading, { problem: string }>['problem']
 
 /** Tidies what was typed into the citation form, or says what is wrong with each field. */
 export function checkCitation(typed: CitationFields): CitationCheck {
+  const { fields, errors } = readFields(typed);
+  return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, fields };
+}
+
+/** A field in error keeps its stored value, so that the other edits are still saved. */
+export function citationToSave(
+  typed: CitationFields,
+  stored: CitationFields
+): Readonly<{ fields: CitationFields; problem: string | null }> {
+  const { fields, errors } = readFields(typed);
+  const kept = Object.fromEntries(Object.entries(stored).filter(([key]) => key in errors));
+  return { fields: { ...fields, ...kept }, problem: Object.values(errors).join(' ') || null };
+}
+
+function readFields(typed: CitationFields): { fields: CitationFields; errors: CitationErrors } {
   const errors: CitationErrors = {};
   const refuse = (field: keyof CitationFields, message: string): string => {
     errors[field] = message;
@@ -66,7 +81,7 @@ export function checkCitation(typed: CitationFields): CitationCheck {
     issue: journalLine('issue'),
     pages: journalLine('pages'),
   };
-  return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, fields };
+  return { fields, errors };
 }
 
 function count(number: number): string {

@@ -15,7 +15,7 @@ import { toCslItem } from '../../domain/citation/cslItem';
 import type { Dossier } from '../../domain/provenance/dossier';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
-import { checkCitation } from '../../validation/citationForm';
+import { checkCitation, citationToSave } from '../../validation/citationForm';
 import { useArchive } from '../shared/archiveContext';
 import { Cautions } from '../shared/Cautions';
 import { useAutosave } from '../shared/useAutosave';
@@ -33,13 +33,9 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
   const ask = useAsk();
   const job = useJob('Nothing was exported');
   const form = useAutosave(citation, async (typed) => {
-    const result = checkCitation(typed);
-    const errors = result.ok ? {} : result.errors;
-    // A field in error keeps its stored value, so that the other edits are still saved.
-    const kept = Object.entries(citation).filter(([key]) => key in errors);
-    const valid = checkCitation({ ...typed, ...Object.fromEntries(kept) });
-    if (valid.ok) await saveCitation(archive, capture.id, valid.fields);
-    if (!result.ok) throw new Error(Object.values(errors).join(' '));
+    const { fields, problem } = citationToSave(typed, citation);
+    await saveCitation(archive, capture.id, fields);
+    if (problem) throw new Error(problem);
   });
   useLeaveGuard(form.status === 'unsaved', form.flush);
   const checked = checkCitation(form.value);

@@ -1,6 +1,6 @@
 import { CITATION_LIMITS } from '../../domain/citation/fields';
 import { articleFields, pageFields, people, person } from '../../test-utils/citations';
-import { checkCitation } from '../citationForm';
+import { checkCitation, citationToSave } from '../citationForm';
 
 const check = (changes) => checkCitation(articleFields(changes));
 
@@ -95,4 +95,16 @@ test('a length limit is stated, and every error is reported at once', () => {
 
 test('the journal fields never hold up a web page', () => {
   expect(check({ kind: 'webpage', pages: 'x'.repeat(41) }).ok).toBe(true);
+});
+
+test('a field in error keeps its stored value, and the other edits are saved tidied', () => {
+  const typed = articleFields({ title: ' New  title', published: '2020-02-31', doi: '' });
+  expect(citationToSave(typed, articleFields({ published: '1999' }))).toEqual({
+    fields: articleFields({ title: 'New title', published: '1999', doi: '' }),
+    problem: 'That month has no such day.',
+  });
+  expect(citationToSave(articleFields(), pageFields())).toEqual({
+    fields: articleFields(),
+    problem: null,
+  });
 });
