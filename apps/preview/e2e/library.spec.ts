@@ -81,3 +81,20 @@ test('a reference is copied with its italics, and a package downloads', async ({
   expect(name).toMatch(/^evidence-\d{8}-\d{6}\.zip$/);
   expect(zip.includes('data/report.html')).toBe(true);
 });
+
+test('a double tap on Share does not cancel the package', async ({ page, user, site }) => {
+  await user.capture(site.serve('/a', article('Tapped twice')));
+  await user.tap('detail-menu', 'export-package');
+  await expect(user.id('package-share')).toBeVisible();
+  const release = Promise.withResolvers();
+  await page.route('**/device/*', (route) => release.promise.then(() => route.continue()));
+  const { x, y, width, height } = await user.id('package-share').boundingBox();
+  const tapThere = () => page.mouse.click(x + width / 2, y + height / 2);
+
+  await user.tap('package-share');
+  await expect(user.id('package-cancel')).toBeVisible();
+  await tapThere();
+  const download = page.waitForEvent('download', { timeout: 20_000 });
+  release.resolve();
+  expect((await download).suggestedFilename()).toMatch(/\.zip$/);
+});
