@@ -3,8 +3,10 @@ import { appendFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addTag } from '../../application/annotate';
+import * as browse from '../../application/browse';
 import { openArchive } from '../../application/openArchive';
 import {
+  annotate,
   count,
   eventually,
   find,
@@ -86,6 +88,21 @@ describe('with three captures', () => {
     await lists('Alder', 'Birch');
     await press('law');
     await lists('Cedar', 'Alder', 'Birch');
+  });
+
+  test('a covered list is not read again until it is back in view', async () => {
+    await type('search-input', 'tag:rivers');
+    await lists('Alder');
+    const listCaptures = jest.spyOn(browse, 'listCaptures');
+    await tap('capture-row');
+    await annotate('Tall');
+    await press('Remove tag Rivers');
+    await count('tag-chip', 1);
+    expect(listCaptures).not.toHaveBeenCalled();
+
+    await tap('back');
+    await see('No matching captures');
+    expect(listCaptures).toHaveBeenCalledTimes(1);
   });
 
   test('a screen reader deletes a row without the swipe, after a confirmation', async () => {

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   QueryClient,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -12,7 +14,10 @@ import type { Page } from '../../application/browse';
 import type { RowSource } from '../../components/Rows';
 import { useArchive } from './archiveContext';
 
-/** A `LIVE` read is made again after every change to the archive. A `FIXED` one is made once. */
+/**
+ * A `LIVE` read is made again after every change to the archive, or if its screen is covered, when
+ * that comes back into view. A `FIXED` one is made once.
+ */
 export const LIVE = 'live';
 export const FIXED = 'fixed';
 
@@ -35,7 +40,8 @@ export function useRead<Result>(
   read: (archive: Archive, signal: AbortSignal) => Promise<Result>
 ): UseQueryResult<Result> {
   const archive = useArchive();
-  return useQuery({ queryKey, queryFn: ({ signal }) => read(archive, signal) });
+  const enabled = useIsFocused();
+  return useQuery({ queryKey, queryFn: ({ signal }) => read(archive, signal), enabled });
 }
 
 /** A long list, a page at a time. When the key changes, the old rows stay until the new ones come. */
@@ -44,15 +50,22 @@ export function usePagedRead<Row, Cursor>(
   read: (archive: Archive, cursor?: Cursor) => Promise<Page<Row, Cursor>>
 ): RowSource<Row> {
   const archive = useArchive();
+  const cache = useQueryClient();
+  const enabled = useIsFocused();
   const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => read(archive, pageParam as Cursor | undefined),
     initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
+    enabled,
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
-  const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
+  function loadMore(): void {
+    // Adding a page would mark the outdated pages before it as fresh.
+    if (cache.getQueryState(queryKey)?.isInvalidated) return;
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
   return {
     rows,
     error,
