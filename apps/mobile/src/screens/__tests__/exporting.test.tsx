@@ -59,6 +59,34 @@ test('the menu says that the record holds notes and tags, and can leave them out
   });
 });
 
+test('a note that was only just typed is saved before it is exported', async () => {
+  await tap('tab-notes');
+  for (const notes of ['First words', 'Second thoughts']) {
+    await type('notes-input', notes);
+    const record = only(await share('detail-menu', 'export-provenance'));
+    expect(JSON.parse(record).notes).toBe(notes);
+  }
+});
+
+test('an export that would hold an older note asks first', async () => {
+  const question = 'Your last edit to the note could not be saved';
+  await annotate('Short');
+  await type('notes-input', 'x'.repeat(20_001));
+  for (const choice of ['export-both', 'export-package']) {
+    await tap('detail-menu', choice);
+    await see(question);
+    await tap('dialog-cancel');
+  }
+  expect(phone.shareSheets).toEqual([]);
+  expect(screen.queryByText('Evidence package')).toBeNull();
+
+  const record = only(await share('detail-menu', 'export-provenance', 'dialog-confirm'));
+  expect(JSON.parse(record).notes).toBe('Short');
+  // These hold no note, so they ask nothing.
+  await share('detail-menu', 'export-html');
+  await share('detail-menu', 'include-annotations', 'export-provenance');
+});
+
 test('an altered page is shared only after a question, which also offers Verify now', async () => {
   appendFileSync(pageFiles()[0], 'x');
   await tap('detail-menu', 'export-html');
@@ -102,11 +130,15 @@ test("the Library's exports follow its search", async () => {
   expect(unpacked(await share('export-listed', 'export-package', 'package-share'))).not.toMatch(
     /Tides/
   );
+});
 
+test('the Library offers no export while it lists nothing', async () => {
   await tap('back');
   await type('search-input', 'nothing-has-this');
-  await tap('export-listed', 'export-package');
-  await see(/No capture matches/);
+  await see('No matching captures');
+  expect(await find('export-listed')).toBeDisabled();
+  await press('Clear search');
+  await share('export-listed', 'export-ris');
 });
 
 test('a citation is prefilled, edited, copied with its italics and exported', async () => {

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { exportCapture, type ExportKind } from '../../application/exports/exportCapture';
 import { Button } from '../../components/Button';
+import { useAsk } from '../../components/Dialogs';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Toggle } from '../../components/Toggle';
 import { type Capture, displayTitle } from '../../domain/capture';
@@ -10,28 +11,52 @@ import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
 import { useSharing } from '../shared/useSharing';
+import type { NoteEditorRef } from './NotesTab';
 import { useAnnotations } from './useAnnotations';
 
-type Props = Readonly<{ capture: Capture; onDelete: () => void }>;
+type Props = Readonly<{ capture: Capture; noteEditor: NoteEditorRef; onDelete: () => void }>;
 
-export function DetailMenu({ capture, onDelete }: Props): ReactElement {
+const UNSAVED_NOTE = {
+  title: 'Your last edit to the note could not be saved',
+  message:
+    'An export holds the note as it was last saved. The Notes & Tags tab says what is wrong.',
+  confirm: 'Export without the edit',
+};
+
+export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactElement {
   const { id } = capture;
   const navigation = useNavigation<StackNavigation>();
   const archive = useArchive();
   const share = useSharing();
+  const ask = useAsk();
   const job = useJob('Nothing was exported');
   const [open, setOpen] = useState(false);
+  const [noteTyped, setNoteTyped] = useState(false);
   const [withAnnotations, setWithAnnotations] = useState(true);
   const annotations = useAnnotations(id).data;
-  const annotated = Boolean(annotations?.notes || annotations?.tags.length);
+  const annotated = noteTyped || Boolean(annotations?.notes || annotations?.tags.length);
+
+  function openMenu(): void {
+    setNoteTyped(Boolean(noteEditor.current?.value));
+    setOpen(true);
+  }
+
+  /** Saves the note, or asks whether the one that was last saved will do. */
+  async function settleNote(): Promise<boolean> {
+    if (!noteEditor.current || (await noteEditor.current.flush())) return true;
+    return (await ask(UNSAVED_NOTE)) === 'confirm';
+  }
 
   const exporting = (kind: ExportKind): Pick<MenuItem, 'testID' | 'run'> => ({
     testID: `export-${kind}`,
-    // Notes go out only if the menu said so.
     run: () =>
-      job.start(async () =>
-        share(await exportCapture(archive, id, kind, annotated && withAnnotations))
-      ),
+      job.start(async () => {
+        // Notes go out only if the menu said so.
+        const withNotes = annotated && withAnnotations;
+        const hasRecord = kind !== 'html' || capture.integrity === 'missing';
+        if (withNotes && hasRecord && !(await settleNote())) return;
+        await share(await exportCapture(archive, id, kind, withNotes));
+      }),
   });
   const items: MenuItem[] = [
     { label: 'Export HTML', icon: 'file-code-outline', ...exporting('html') },
@@ -41,7 +66,11 @@ export function DetailMenu({ capture, onDelete }: Props): ReactElement {
       label: 'Evidence package',
       icon: 'package-variant-closed',
       testID: 'export-package',
-      run: () => navigation.navigate('Package', { scope: { id } }),
+      run: () =>
+        job.start(async (signal) => {
+          if ((await settleNote()) && !signal.aborted)
+            navigation.navigate('Package', { scope: { id } });
+        }),
     },
     {
       label: 'Cite',
@@ -71,7 +100,7 @@ export function DetailMenu({ capture, onDelete }: Props): ReactElement {
         icon="dots-horizontal"
         iconOnly
         disabled={job.running}
-        onPress={() => setOpen(true)}
+        onPress={openMenu}
         testID="detail-menu"
       />
       {open && (

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openCapture } from '../../application/verify';
@@ -14,7 +14,7 @@ import { useDelete } from '../shared/useDelete';
 import { DetailMenu } from './DetailMenu';
 import { IntegrityBar } from './IntegrityBar';
 import { LinksTab } from './LinksTab';
-import { NotesTab } from './NotesTab';
+import { type NoteEditorRef, NotesTab } from './NotesTab';
 import { TextTab } from './TextTab';
 
 const { Navigator, Screen } =
@@ -26,6 +26,7 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
   const { deletingId, askToDelete } = useDelete();
   const screenOptions = tabBarOptions(usePalette(), useSafeAreaInsets().bottom);
   const focused = useIsFocused();
+  const noteEditor: NoteEditorRef = useRef(null);
   const capture = read.data;
 
   useEffect(() => {
@@ -43,7 +44,13 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
     <Frame
       title={capture.domain}
       hasTabBar
-      actions={<DetailMenu capture={capture} onDelete={() => askToDelete(capture)} />}
+      actions={
+        <DetailMenu
+          capture={capture}
+          noteEditor={noteEditor}
+          onDelete={() => askToDelete(capture)}
+        />
+      }
     >
       <IntegrityBar capture={capture} />
       <Navigator backBehavior="none" screenOptions={screenOptions}>
@@ -54,7 +61,7 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
           {() => <LinksTab capture={capture} />}
         </Screen>
         <Screen name="Notes" options={tab('Notes & Tags', 'note-edit-outline', 'tab-notes')}>
-          {() => <NotesTab id={id} />}
+          {() => <NotesTab id={id} editorRef={noteEditor} />}
         </Screen>
       </Navigator>
     </Frame>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type RefObject, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Annotations, saveNotes } from '../../application/annotate';
@@ -6,17 +6,27 @@ import { Field } from '../../components/Field';
 import { Scrolling } from '../../components/Frame';
 import { Awaiting } from '../../components/States';
 import { useArchive } from '../shared/archiveContext';
-import { useAutosave } from '../shared/useAutosave';
+import { type Autosaved, useAutosave } from '../shared/useAutosave';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { TagEditor } from './TagEditor';
 import { useAnnotations } from './useAnnotations';
 import { useTagEntry } from './useTagEntry';
 
+/** Holds the note's editor once the tab has been opened. */
+export type NoteEditorRef = RefObject<Autosaved<string> | null>;
+
+type Props = Readonly<{ id: string; editorRef: NoteEditorRef }>;
+
 const HINTS = { untouched: 'Notes save as you type.', unsaved: 'Saving…', saved: 'Saved' } as const;
 
-function Editors({ id, stored }: Readonly<{ id: string; stored: Annotations }>): ReactElement {
+function Editors({
+  id,
+  editorRef,
+  stored,
+}: Props & Readonly<{ stored: Annotations }>): ReactElement {
   const archive = useArchive();
   const notes = useAutosave(stored.notes, (text) => saveNotes(archive, id, text));
+  useImperativeHandle(editorRef, () => notes);
   const tagEntry = useTagEntry(id);
   useLeaveGuard(notes.status === 'unsaved' || tagEntry.hasText, notes.flush, tagEntry.add);
   return (
@@ -38,9 +48,9 @@ function Editors({ id, stored }: Readonly<{ id: string; stored: Annotations }>):
   );
 }
 
-export function NotesTab({ id }: Readonly<{ id: string }>): ReactElement {
-  const read = useAnnotations(id);
-  return read.data ? <Editors id={id} stored={read.data} /> : <Awaiting read={read} />;
+export function NotesTab(props: Props): ReactElement {
+  const read = useAnnotations(props.id);
+  return read.data ? <Editors {...props} stored={read.data} /> : <Awaiting read={read} />;
 }
 
 const styles = StyleSheet.create({ notes: { height: 220, textAlignVertical: 'top' } });

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { listCaptures } from '../../application/browse';
 import { Rows } from '../../components/Rows';
-import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
-import { LIVE, usePagedRead } from '../shared/reads';
+import type { Listing } from '../../domain/search/listing';
 import { CaptureRow } from './CaptureRow';
+import { useListedCaptures } from './useListedCaptures';
 
 type Props = Readonly<{ listing: Listing; empty: ReactElement }>;
 
 export function CaptureList({ listing, empty }: Props): ReactElement {
-  const source = usePagedRead<ListedCapture, ListPosition>(
-    [LIVE, 'captures', listing],
-    (archive, after) => listCaptures(archive, listing, after)
-  );
+  const source = useListedCaptures(listing);
   return (
     <Rows
       testID="capture-list"

@@ -10,15 +10,23 @@ import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
 import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
+import { useListedCaptures } from './useListedCaptures';
+
+type Props = Readonly<{
+  listing: Listing;
+  /** The search as typed, which the list follows only after a pause. */
+  search: string;
+}>;
 
 /** Exports every capture that matches the Library's search and filter. */
-export function ExportListed({ listing }: Readonly<{ listing: Listing }>): ReactElement {
+export function ExportListed({ listing, search }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const archive = useArchive();
   const share = useSharing();
   const job = useJob('Nothing was exported');
   const [open, setOpen] = useState(false);
-  const scope = { listing };
+  const nothingListed = useListedCaptures(listing).rows?.length === 0;
+  const scope = { listing: { ...listing, search } };
 
   const items: MenuItem[] = [
     {
@@ -40,7 +48,7 @@ export function ExportListed({ listing }: Readonly<{ listing: Listing }>): React
         label="Export listed captures"
         icon="export-variant"
         iconOnly
-        disabled={job.running}
+        disabled={job.running || nothingListed}
         onPress={() => setOpen(true)}
         testID="export-listed"
       />

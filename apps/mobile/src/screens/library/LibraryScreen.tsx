@@ -29,7 +29,7 @@ export function LibraryScreen({ navigation, route }: HomeProps<'Library'>): Reac
 
   const actions = (
     <>
-      <ExportListed listing={{ ...listing, search: search.typed }} />
+      <ExportListed listing={listing} search={search.typed} />
       <Button
         label="New capture"
         icon="plus"
