@@ -53,6 +53,13 @@ export function Dialogs({ children }: Readonly<{ children: ReactNode }>): ReactE
     return () => subscription.remove();
   }, [current, answer]);
 
+  useEffect(() => {
+    if (!current || Platform.OS !== 'web') return undefined;
+    const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && answer('cancel'));
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [current, answer]);
+
   // `inert` keeps a browser's Tab key out of the screen behind.
   const behind = { 'aria-hidden': Boolean(current), inert: Boolean(current) };
   return (

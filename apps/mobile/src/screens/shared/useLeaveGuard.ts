@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { useAsk } from '../../components/Dialogs';
 
@@ -26,4 +27,12 @@ export function useLeaveGuard(unsaved: boolean, ...saves: (() => Promise<boolean
       navigation.dispatch(data.action);
     leaving.current = false;
   });
+
+  // A browser does not wait for a save, but it can ask before the page closes.
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return undefined;
+    const askFirst = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', askFirst);
+    return () => window.removeEventListener('beforeunload', askFirst);
+  }, [unsaved]);
 }
