@@ -28,3 +28,11 @@ test('the packed command, installed outside the checkout, captures a page', asyn
     rmSync(folder, { recursive: true });
   }
 });
+
+test('the preview ends when npm alone is told to stop', async ({ site }) => {
+  const preview = await launchPreview(site, ['npm', 'start']);
+  const answers = () => fetch(preview.address).then(Boolean, () => false);
+  expect(await answers()).toBe(true);
+  await preview.stop();
+  await expect.poll(answers).toBe(false);
+});
