@@ -4,7 +4,7 @@ import { get } from 'node:https';
 import type { Transform } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { createBrotliDecompress, createUnzip, createZstdDecompress, type Zlib } from 'node:zlib';
+import { createBrotliDecompress, createUnzip, type Zlib } from 'node:zlib';
 
 import type { Call, Handler } from './calls';
 
@@ -17,7 +17,6 @@ const UNPACKERS = new Map<string, () => Transform & Zlib>([
   ['x-gzip', createUnzip],
   ['deflate', createUnzip],
   ['br', createBrotliDecompress],
-  ['zstd', createZstdDecompress],
 ]);
 
 const worded = (error: NodeJS.ErrnoException): string => `${error.code}: ${error.message}`;
@@ -39,6 +38,11 @@ function headersOf(upstream: IncomingMessage): [string, string][] {
 
 async function* bodyOf(upstream: IncomingMessage): AsyncGenerator<Buffer> {
   const codings = (upstream.headers['content-encoding'] ?? '').toLowerCase().split(/\s*,\s*/);
+  if (codings.includes('zstd')) {
+    // Node's unpacker takes a cut frame for a whole one, so part of a page would be saved.
+    if (await upstream.some((bytes: Buffer) => bytes.length > 0)) throw new Error('Packed as zstd');
+    return;
+  }
   const unpacker = codings.flatMap((coding) => UNPACKERS.get(coding) ?? []).at(-1)?.();
   if (!unpacker) return yield* upstream;
   // A failure of either stream comes out of the read below.

@@ -6,7 +6,7 @@ const PAGE = Buffer.from(article('Tide table'));
 const GZIP = gzipSync(PAGE);
 const EMPTY = Buffer.alloc(0);
 
-export const CUT_SHORT = 'The connection closed before the whole page arrived.';
+const CUT_SHORT = 'The connection closed before the whole page arrived.';
 export const STILL_PACKED =
   'The server sent the page compressed in a form that could not be unpacked.';
 export const TOO_LARGE = 'Page too large (limit 25 MB).';
@@ -26,7 +26,7 @@ const LAST_CHUNK = '0\r\n\r\n';
 
 /**
  * Awkward responses as they are on the wire, each with the bytes that a capture gets or the message
- * with which it fails, and then the outcome on Android where that differs.
+ * with which it fails, and then the outcomes on Android and in the preview where those differ.
  */
 export const AWKWARD_RESPONSES = [
   ['a body that ends when the connection closes', wire([], PAGE), PAGE],
@@ -42,7 +42,7 @@ export const AWKWARD_RESPONSES = [
   ],
   ['gzip', packed('GZIP', GZIP), PAGE],
   ['brotli', packed('br', brotliCompressSync(PAGE)), PAGE],
-  ['zstd', packed('zstd', zstdCompressSync(PAGE)), PAGE],
+  ['zstd', packed('zstd', zstdCompressSync(PAGE)), PAGE, PAGE, STILL_PACKED],
   ['deflate', packed('deflate', deflateSync(PAGE)), PAGE, STILL_PACKED],
   ['gzip cut short', packed('gzip', GZIP).subarray(0, -20), CUT_SHORT],
   ['gzip that stops early within its length', packed('gzip', GZIP.subarray(0, -20)), CUT_SHORT],
@@ -75,7 +75,13 @@ export const AWKWARD_RESPONSES = [
   ['a control character in a header value', sized(PAGE, 'Set-Cookie: a=\x01b'), PAGE],
   ['lines that end in a bare LF', `HTTP/1.1 200 OK\nContent-Type: text/html\n\n${PAGE}`, PAGE],
   ['something that is not HTTP', 'Hello there\r\n\r\n', MALFORMED],
-].map(([name, bytes, outcome, onAndroid = outcome]) => ({ name, bytes, outcome, onAndroid }));
+].map(([name, bytes, outcome, onAndroid = outcome, inPreview = outcome]) => ({
+  name,
+  bytes,
+  outcome,
+  onAndroid,
+  inPreview,
+}));
 
 /** A handler that sends exactly these bytes and closes the connection. */
 export const sendRaw = (bytes) => (response) => response.socket.end(bytes);

@@ -1,11 +1,18 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { zstdCompressSync } from 'node:zlib';
 
 import { download } from '../../application/capture/download';
 import { failureOf } from '../../test-utils/library';
 import { asBrowserTab, withPreview } from '../../test-utils/preview';
-import { AWKWARD_RESPONSES, sendEndlessly, sendRaw, TOO_LARGE } from '../../test-utils/responses';
-import { startServer } from '../../test-utils/server';
+import {
+  AWKWARD_RESPONSES,
+  sendEndlessly,
+  sendRaw,
+  STILL_PACKED,
+  TOO_LARGE,
+} from '../../test-utils/responses';
+import { article, startServer } from '../../test-utils/server';
 import { documentsPath, sha256Of, withPhoneAndServer } from '../../test-utils/testPhone';
 import * as phoneDatabase from '../database.ts';
 import * as browserDatabase from '../database.web';
@@ -164,14 +171,22 @@ describe.each([
       expect(server.requests).toEqual(Array(2).fill({ method: 'GET', path: '/a', headers: sent }));
     });
 
-    test.each(AWKWARD_RESPONSES)('$name', async ({ bytes, outcome }) => {
+    test.each(AWKWARD_RESPONSES)('$name', async ({ bytes, outcome, inPreview }) => {
       server.handle('/a', sendRaw(bytes));
       const result = await downloadFrom(at('/a')).then(
         ({ body }) => Buffer.from(body),
         (error) => error.message
       );
-      expect(result).toEqual(outcome);
+      expect(result).toEqual(name === 'the browser' ? inPreview : outcome);
     });
+
+    if (name === 'the browser') {
+      test.each([2, -20])('zstd that the server cut at byte %i is refused', async (end) => {
+        const body = zstdCompressSync(article('Tide table')).subarray(0, end);
+        server.serve('/a', body, { 'Content-Encoding': 'zstd' });
+        expect(await failureOf(downloadFrom(at('/a')))).toBe(STILL_PACKED);
+      });
+    }
 
     test('a redirect in raw UTF-8 is followed, even with a broken body', async () => {
       const head =
