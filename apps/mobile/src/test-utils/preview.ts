@@ -11,7 +11,7 @@ import { buildSync } from 'esbuild';
 import { repoRoot } from './outside';
 
 /** Node's own web classes, which jest-expo replaces with stubs inside a test. */
-export const webGlobals = runInThisContext('({ fetch, Blob, AbortController })');
+const webGlobals = runInThisContext('({ fetch, Blob, AbortController })');
 
 /** Runs the preview's real command for the tests in a file, trusting their server. */
 export function withPreview(server) {

@@ -1,12 +1,12 @@
 import { groupDigits } from '../domain/display';
 import { collapseSpaces } from '../domain/search/fold';
 
-export const MAX_NOTE_LENGTH = 20_000;
-export const MAX_TAG_LENGTH = 40;
+const MAX_NOTE_LENGTH = 20_000;
+const MAX_TAG_LENGTH = 40;
 
 export type Checked = Readonly<{ ok: true; value: string } | { ok: false; message: string }>;
 
-export const characterCount = (text: string): number => [...text].length;
+const characterCount = (text: string): number => [...text].length;
 
 /** SQLite on iOS ends a string at a NUL, and UTF-8 cannot hold half a surrogate pair. */
 const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');

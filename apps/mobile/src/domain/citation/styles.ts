@@ -5,8 +5,6 @@ import { chicago } from './templates/chicago';
 import { mla } from './templates/mla';
 import type { Runs } from './templates/runs';
 
-export type { Run, Runs } from './templates/runs';
-
 export type CitationStyle = 'apa' | 'mla' | 'chicago';
 
 export const STYLE_NAMES: Record<CitationStyle, string> = {
@@ -20,10 +18,6 @@ const TEMPLATES: Record<CitationStyle, (item: CslItem) => Runs> = { apa, mla, ch
 /** The item's entry in a reference list, as stretches of upright and italic text. */
 export function formatReference(item: CslItem, style: CitationStyle): Runs {
   return TEMPLATES[style](item);
-}
-
-export function referenceText(runs: Runs): string {
-  return runs.map((run) => run.text).join('');
 }
 
 export function referenceHtml(runs: Runs): string {

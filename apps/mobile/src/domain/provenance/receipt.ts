@@ -2,7 +2,7 @@ import type { CaptureFacts } from '../capture';
 import { isoTime } from '../display';
 import type { Exchange, Redirect, Unpacked } from '../http/exchange';
 
-export const RECEIPT_FORMAT = 'page-capture-receipt/1';
+const RECEIPT_FORMAT = 'page-capture-receipt/1';
 
 export type Named = Readonly<{ name: string; version: string | null }>;
 

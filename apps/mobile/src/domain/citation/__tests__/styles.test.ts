@@ -9,7 +9,7 @@ import {
   person,
   starred,
 } from '../../../test-utils/citations';
-import { formatReference, referenceHtml, referenceText, STYLE_NAMES } from '../styles';
+import { formatReference, referenceHtml, STYLE_NAMES } from '../styles';
 
 const cite = (fields, style) => starred(formatReference(itemOf(fields), style));
 const URL = 'https://pages.test/tides';
@@ -124,10 +124,11 @@ test.each(AWKWARD_TEXT)('%j stays text, on one line', (text) => {
     const runs = formatReference(item, style);
     const document = parseDocument(referenceHtml(runs));
     const elements = DomUtils.findAll(() => true, document.children);
-    expect(DomUtils.textContent(document)).toBe(referenceText(runs));
+    const text = runs.map((run) => run.text).join('');
+    expect(DomUtils.textContent(document)).toBe(text);
     expect(elements.map((element) => [element.name, DomUtils.textContent(element)])).toEqual(
       runs.filter((run) => run.italic).map((run) => ['i', run.text])
     );
-    expect(referenceText(runs)).not.toMatch(/[\r\n\u0085\u2028\u202e]/);
+    expect(text).not.toMatch(/[\r\n\u0085\u2028\u202e]/);
   }
 });

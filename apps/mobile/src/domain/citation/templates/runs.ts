@@ -1,4 +1,4 @@
-export type Run = Readonly<{ text: string; italic: boolean }>;
+type Run = Readonly<{ text: string; italic: boolean }>;
 export type Runs = readonly Run[];
 
 /** A piece of a reference. A piece with no text drops out, and its separator with it. */
@@ -22,7 +22,7 @@ export function join(parts: readonly Part[], separator: string): Runs {
 }
 
 /** Ends a part with a period, unless it has its own stop. The period goes inside quotation marks. */
-export function sentence(part: Part): Runs {
+function sentence(part: Part): Runs {
   const runs = toRuns(part);
   const last = runs[runs.length - 1];
   if (!last || ENDS_A_SENTENCE.test(last.text)) return runs;
