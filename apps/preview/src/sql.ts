@@ -8,7 +8,7 @@ import { queuedConnection, type Statement } from '../../mobile/src/domain/sql';
 import { type Handler, Refusal } from './calls';
 
 /** All that lets SQL name another file. Values are bound, so no text of a page is ever tested. */
-const REACHES_OUTSIDE = /attach|vacuum(?!$)|load_extension|store_directory/i;
+const REACHES_OUTSIDE = /attach|vacuum|load_extension|store_directory/i;
 
 async function* statementsIn(lines: Buffer): AsyncGenerator<Statement> {
   for (let start = 0, end; (end = lines.indexOf('\n', start)) >= 0; start = end + 1) {

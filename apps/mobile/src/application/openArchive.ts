@@ -3,7 +3,7 @@ import { createStore } from '../db/store';
 import { connectToDatabase } from '../device/database';
 import { files } from '../device/files';
 import { createQueue } from '../domain/queue';
-import { explainingDamage, type SqlConnection } from '../domain/sql';
+import { explainingDamage, type OnMigrating, type SqlConnection } from '../domain/sql';
 import type { Archive } from './archive';
 import { clearExports } from './exports/exportFolders';
 import { CAPTURES, INCOMING, incomingPath, storedPath } from './pageFiles';
@@ -23,7 +23,7 @@ async function settleIncoming(archive: Archive): Promise<void> {
   await Promise.allSettled(ids.map((id) => settle(archive, id)));
 }
 
-async function connectAndMigrate(): Promise<SqlConnection> {
+async function connectAndMigrate(onMigrating: OnMigrating): Promise<SqlConnection> {
   const connection = explainingDamage(await connectToDatabase());
   const version = await readFormatVersion(connection);
   if (version > FORMAT_VERSION) {
@@ -32,14 +32,19 @@ async function connectAndMigrate(): Promise<SqlConnection> {
   if (version === 0 && (await files.list(CAPTURES)).length > 0) {
     throw new Error('Its pages are there, but its database is empty or absent.');
   }
-  await migrateFrom(version, connection);
+  await migrateFrom(version, connection, onMigrating);
   return connection;
 }
 
 /** Opens the library. A database that cannot be used is reported, and nothing is touched. */
-export async function openArchive(onChange: () => void = () => undefined): Promise<Archive> {
+export async function openArchive(
+  onChange: () => void = () => undefined,
+  onMigrating: OnMigrating = () => undefined
+): Promise<Archive> {
   // Even the first read writes, to set up the log's index.
-  const connection = await explainingFullDisk('open the archive', connectAndMigrate);
+  const connection = await explainingFullDisk('open the archive', () =>
+    connectAndMigrate(onMigrating)
+  );
   const store = createStore(connection, onChange);
   const archive: Archive = { store, exclusively: createQueue(), exports: new Map() };
   // Reading a row shows up a damaged schema before any file is moved on the database's word.

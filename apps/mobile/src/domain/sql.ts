@@ -5,12 +5,15 @@ export type SqlValue = string | number | null;
 export type Statement = Readonly<{ sql: string; params?: readonly SqlValue[] }>;
 
 /** A transaction. A long one is produced lazily, and is rolled back if producing it throws. */
-export type Statements = Iterable<Statement> | AsyncIterable<Statement>;
+type Statements = Iterable<Statement> | AsyncIterable<Statement>;
 
 export type SqlConnection = Readonly<{
   query<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   transact(statements: Statements, signal?: AbortSignal): Promise<void>;
 }>;
+
+/** Hears how many of a library's captures a migration has dealt with. */
+export type OnMigrating = (done: number, total: number) => void;
 
 /** One connection behind a queue, so that no query ever runs inside another's transaction. */
 export function queuedConnection(
@@ -40,7 +43,7 @@ export function queuedConnection(
 
 /** SQLite's words for a file that it cannot make sense of, or a schema that is not the app's. */
 const DAMAGE =
-  /image is malformed|malformed database schema|not a database|unsupported file format|corrupt|vtable constructor failed|invalid fts5 file format|no such table|table \w+ already exists/i;
+  /image is malformed|malformed database schema|malformed JSON|not a database|unsupported file format|corrupt|vtable constructor failed|invalid fts5 file format|no such table|table \w+ already exists/i;
 
 function explainDamage(error: unknown): never {
   if (!DAMAGE.test(messageOf(error))) throw error;

@@ -82,11 +82,27 @@ export const failureOf = (work) =>
     (error) => error.message
   );
 
-/** Checks the database, its index and the files against each other, and gives the captures. */
-export async function expectConsistent(archive) {
+/** Every `seq` that has an entry in the index or a block. */
+export function capturesWithContent() {
+  const database = new DatabaseSync(databasePath());
+  database.exec("CREATE VIRTUAL TABLE temp.entries USING fts5vocab (main, gram_index, 'instance')");
+  const sql = `SELECT doc AS seq FROM entries UNION SELECT id >> 14 FROM text_blocks
+    UNION SELECT id >> 14 FROM link_blocks ORDER BY seq`;
+  const rows = Array.from(database.prepare(sql).all(), (row) => ({ ...row }));
+  database.close();
+  return rows;
+}
+
+export function expectSoundDatabase() {
   expect(inspect('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   expect(inspect('PRAGMA foreign_key_check')).toEqual([]);
-  inspect("INSERT INTO search_index (search_index, rank) VALUES ('integrity-check', 1)");
+  inspect("INSERT INTO gram_index (gram_index) VALUES ('integrity-check')");
+  expect(capturesWithContent()).toEqual(inspect('SELECT seq FROM captures ORDER BY seq'));
+}
+
+/** Checks the database, its index and the files against each other, and gives the captures. */
+export async function expectConsistent(archive) {
+  expectSoundDatabase();
   const captures = await allCaptures(archive);
   const found = filesOnPhone();
   const pages = captures.map((row) => [`documents/${row.filePath}`, row.sha256]);

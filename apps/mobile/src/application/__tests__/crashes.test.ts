@@ -15,6 +15,7 @@ import {
 import { seeded } from '../../test-utils/outside';
 import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
+import { everythingShown, installLibrary } from '../../test-utils/storedLibraries';
 import { capture, closeDatabases, withPhoneAndServer } from '../../test-utils/testPhone';
 import { loadAnnotations } from '../annotate';
 import { deleteCapture } from '../deleteCapture';
@@ -90,7 +91,7 @@ async function inLanes(work) {
 }
 
 /** Kills a task before each of its steps, on copies of this phone. Gives the states that it left. */
-async function killAtEveryStep(orders, earlier = []) {
+async function killAtEveryStep(orders, check) {
   closeDatabases();
   const original = phone.root;
   const states = [];
@@ -99,7 +100,7 @@ async function killAtEveryStep(orders, earlier = []) {
       const root = mkdtempSync(join(worker.folder, 'phone-'));
       cpSync(original, root, { recursive: true });
       const run = await worker.run({ ...orders, url, root, dieAt: step + 1 });
-      const state = await restartAndCheck(root, [...earlier, ...run.reports]);
+      const state = await check(root, run.reports);
       rmSync(root, { recursive: true });
       killed = run.killed;
       if (killed) states[step] = state;
@@ -110,9 +111,22 @@ async function killAtEveryStep(orders, earlier = []) {
 
 describe('killed before each step', () => {
   test(
-    'of the first launch, which migrates',
+    'of the first launch',
     async () => {
-      expect(await killAtEveryStep({ task: 'open' })).toEqual(['']);
+      expect(await killAtEveryStep({ task: 'open' }, restartAndCheck)).toEqual(['']);
+    },
+    TIME_LIMIT
+  );
+
+  test(
+    'of an upgrade from the first format',
+    async () => {
+      installLibrary(1);
+      const undisturbed = JSON.stringify(await everythingShown(await openArchive()));
+      installLibrary(1);
+      const check = (root) => onPhone(root, everythingShown).then(JSON.stringify);
+
+      expect(await killAtEveryStep({ task: 'open' }, check)).toEqual([undisturbed]);
     },
     TIME_LIMIT
   );
@@ -127,8 +141,9 @@ describe('killed before each step', () => {
       const archive = await openArchive();
       const ids = [await capture(archive, url), await capture(archive, url)];
       const saved = ids.map((id) => `saved ${id}`);
+      const check = (root, reports) => restartAndCheck(root, [...saved, ...reports]);
 
-      expect(await killAtEveryStep({ task, id: ids[0] }, saved)).toEqual(states);
+      expect(await killAtEveryStep({ task, id: ids[0] }, check)).toEqual(states);
     },
     TIME_LIMIT
   );

@@ -1,10 +1,14 @@
-import { existsSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
+import { tokensToFind } from '../../domain/search/grams';
 import {
   allLinks,
   allText,
+  capturesWithContent,
+  databasePath,
+  expectConsistent,
   expectNothingStored,
   filesHolding,
   filesOnPhone,
@@ -53,7 +57,6 @@ const everythingAbout = (id) =>
 
 test('nothing of a deleted capture is left in any file, and the others are unharmed', async () => {
   const before = await captureAbout('heron');
-  // Three letters are one term of the index, which a longer word is never stored as.
   const id = await captureAbout('zqx', 500);
   const after = await captureAbout('dipper');
   const { sha256 } = await openCapture(archive, id);
@@ -65,11 +68,14 @@ test('nothing of a deleted capture is left in any file, and the others are unhar
   const controls = { signal: new AbortController().signal, onProgress: () => {} };
   await exportPackage(archive, await planPackage(archive, EVERYTHING), options, controls);
   expect(filesHolding('/old/zqx').filter((path) => path.startsWith('cache'))).toHaveLength(3);
+  // The index leaves out the digits that a token shares with the one before it.
+  expect(tokensToFind('zqx').flatMap((token) => filesHolding(token.slice(2)))).not.toEqual([]);
 
   await deleteCapture(archive, id);
 
   expect([' zqx', '/zqx', 'zqx ', id, sha256].flatMap(filesHolding)).toEqual([]);
-  expect(inspect("SELECT * FROM search_trigrams WHERE term = 'zqx'")).toEqual([]);
+  expect(capturesWithContent()).toEqual([{ seq: 1 }, { seq: 3 }]);
+  expect(tokensToFind('zqx').flatMap((token) => filesHolding(token.slice(2)))).toEqual([]);
   expect(Object.keys(filesOnPhone()).sort()).toEqual(
     [
       ...kept.files.map((file) => file.path),
@@ -82,20 +88,74 @@ test('nothing of a deleted capture is left in any file, and the others are unhar
   expect(await verifyCapture(archive, before)).toBe('intact');
 });
 
-test('nor is anything left when rows have moved between database pages', async () => {
-  const plan = await fc.sample(fc.tuple(fc.integer({ min: 1, max: 60 }), fc.nat()), seeded(80));
-  const captures = [];
-  for (const [index, [paragraphs, order]] of plan.entries()) {
-    const word = `wader${index}bird`;
-    captures.push({ word, order, id: await captureAbout(word, paragraphs) });
-  }
-  const left = [];
-  for (const { word, id } of captures.sort((a, b) => a.order - b.order)) {
-    expect(filesHolding(word)).not.toEqual([]);
-    await deleteCapture(archive, id);
-    if (filesHolding(word).length > 0) left.push(word);
-  }
-  expect(left).toEqual([]);
+test(
+  'fuzz: nor is anything left when rows have moved between database pages',
+  async () => {
+    phone.openDatabases[0].exec('PRAGMA synchronous = OFF');
+    const step = fc.tuple(fc.integer({ min: 0, max: 120 }), fc.nat(), fc.boolean());
+    const plan = await fc.sample(step, { ...seeded(160), unbiased: true });
+    const [captures, left] = [[], []];
+    async function deleteOne(pick) {
+      const [{ word, id }] = captures.splice(pick % captures.length, 1);
+      expect(filesHolding(word)).not.toEqual([]);
+      await deleteCapture(archive, id);
+      if ([word, id].flatMap(filesHolding).length > 0) left.push(word);
+    }
+    for (const [index, [paragraphs, pick, deletes]] of plan.entries()) {
+      const word = `wader${index}bird`;
+      captures.push({ word, id: await captureAbout(word, paragraphs) });
+      if (captures.length > 60 || (deletes && captures.length > 40)) await deleteOne(pick);
+    }
+    for (const [, pick] of plan.slice(0, captures.length)) await deleteOne(pick);
+    expect(left).toEqual([]);
+    expect(await expectConsistent(archive)).toEqual([]);
+  },
+  60_000 * seeded(1).numRuns
+);
+
+test('text and links never lie in the kind of page from which SQLite copies rows', async () => {
+  for (const paragraphs of [1, 7, 30, 55, 400, 3000]) await captureAbout('zqx', paragraphs);
+  await archive.store.captures.emptyLog();
+  const file = readFileSync(databasePath());
+  const holding = inspect("SELECT * FROM dbstat WHERE name IN ('text_blocks', 'link_blocks')")
+    .filter(({ pgoffset, pgsize }) => file.subarray(pgoffset, pgoffset + pgsize).includes('zqx'))
+    .map((page) => page.pagetype);
+
+  expect(new Set(holding)).toEqual(new Set(['overflow']));
+});
+
+test('a page with too many grams to index is still found, and is deleted whole', async () => {
+  const kept = await captureAbout('heron');
+  const ideograph = (n) => String.fromCharCode(0x4e00 + n);
+  const pairs = Array.from(
+    { length: 250_000 },
+    (_, n) => ideograph(n % 500) + ideograph(500 + Math.floor(n / 500))
+  );
+  const id = await capture(archive, server.serve('/', `<p>${pairs.join('')} The ouzel nests.`));
+  expect(inspect("SELECT rowid FROM gram_index('all')")).toEqual([{ rowid: 2 }]);
+  const searches = ['ouzel', pairs.at(-1), 'nests', 'heron', 'dipper'];
+  expect(await Promise.all(searches.map((search) => idsFound(archive, search)))).toEqual([
+    [id],
+    [id],
+    [kept, id],
+    [kept],
+    [],
+  ]);
+
+  await deleteCapture(archive, id);
+  expect(['ouzel', pairs[7]].flatMap(filesHolding)).toEqual([]);
+  expect(await expectConsistent(archive)).toMatchObject([{ id: kept }]);
+});
+
+test('Delete leaves the schema as it was, and never frees a place in the order of capture', async () => {
+  const schema = () => inspect('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  const [, last] = [await captureAbout('heron'), await captureAbout('dipper')];
+  const before = schema();
+
+  await deleteCapture(archive, last);
+  await captureAbout('ouzel');
+  expect(schema()).toEqual(before);
+  expect(inspect('SELECT seq FROM captures ORDER BY seq')).toEqual([{ seq: 1 }, { seq: 3 }]);
 });
 
 test('a capture whose file is absent can be deleted, twice over', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../../test-utils/library';
 import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
+import { everythingShown, installLibrary } from '../../test-utils/storedLibraries';
 import {
   capture,
   documentsPath,
@@ -54,7 +55,7 @@ beforeEach(async () => {
   );
 });
 
-const WRITING_SQL = /^\s*(BEGIN|INSERT|UPDATE|DELETE|CREATE|COMMIT|PRAGMA \w+ ?[=(])/;
+const WRITING_SQL = /^\s*(BEGIN|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT|PRAGMA \w+ ?[=(])/;
 
 /** Fails the nth write, and every later one if the disk `stays` full. Tells whether it came to that. */
 function fillDiskAt(nth, { stays = true } = {}) {
@@ -187,6 +188,17 @@ test('a first launch that fails at any write can be repeated', async () => {
     resetPhone();
   });
 });
+
+test('an upgrade that fails at any write can be finished', async () => {
+  installLibrary(1);
+  const undisturbed = await everythingShown(await openArchive());
+  installLibrary(1);
+  await atEveryWrite(openArchive, async (failure) => {
+    expect(['Not enough storage to open the archive.', null]).toContain(failure);
+    expect(await everythingShown(await relaunch())).toEqual(undisturbed);
+    installLibrary(1);
+  });
+}, 180_000);
 
 test('on a full disk, captures can still be searched and a lost file is still shown', async () => {
   rmSync(pagePath(id));

@@ -101,16 +101,31 @@ test('a match in a note, a tag or the title is shown from there', async () => {
   ]);
 });
 
-test('a phrase is found across two stored parts, however long it is', async () => {
-  const id = await page(`<p>${Array.from({ length: 3000 }, (_, n) => `wé${n}`).join(' ')}`);
-  const [first, second, third] = (await readText(archive, id)).rows;
-  const short = first.slice(-10) + second.slice(0, 10);
-  const long = first.slice(-300) + second + third.slice(0, 300);
-  for (const phrase of [short, first.slice(-10) + second.slice(0, 300), long]) {
+test.each([
+  ['parts', 0],
+  ['blocks', 15],
+])('a phrase is found across two stored %s, however long it is', async (_, start) => {
+  const id = await page(`<p>${Array.from({ length: 14_000 }, (_, n) => `wé😀ß${n}`).join(' ')}`);
+  const [first, second, third] = (await readText(archive, id, start)).rows.map((part) => [...part]);
+  const phraseOf = (...pieces) => pieces.flat().join('');
+  const short = phraseOf(first.slice(-10), second.slice(0, 10));
+  const long = phraseOf(first.slice(-300), second, third.slice(0, 300));
+  for (const phrase of [short, phraseOf(first.slice(-10), second.slice(0, 300)), long]) {
     expect(await idsFound(archive, `"${phrase}"`)).toEqual([id]);
     expect(await idsFound(archive, `"${phrase}x"`)).toEqual([]);
   }
-  expect(await highlights(`"${short}"`)).toEqual([short.trim()]);
+  for (const phrase of [short, phraseOf(second.slice(0, 20)), phraseOf(third.slice(900, 920))]) {
+    expect(await highlights(`"${phrase}"`)).toEqual([phrase.trim()]);
+  }
+});
+
+test('a word that many notes hold is found with one that few pages hold', async () => {
+  const ids = [];
+  for (let n = 0; n < 40; n++) {
+    ids.push(await page(`<p>${n % 10 === 0 ? 'Heron' : 'Dipper'}`));
+    if (n > 0) await saveNotes(archive, ids[n], n === 7 ? 'Reread the heron' : 'Reread');
+  }
+  expect(await idsFound(archive, 'reread heron')).toEqual([7, 10, 20, 30].map((n) => ids[n]));
 });
 
 test('words may be in different fields, but a phrase may not', async () => {

@@ -25,9 +25,9 @@ const server = withPhoneAndServer();
 const HOSTS = ['pages.test', 'news.pages.test', 'other.test'];
 const TAGS = ['Law', 'läw', 'sea law', 'Ü', '法'];
 const WORDS = `river Río STRAßE strasse tide ebb 日本語 本 한국어 λόγος don’t C++ 50% a_b "x" 😀 NOT
-  heron dipper ouzel weir ford ﬁn cafe\u0301 qi zo`.split(/\s+/);
-/** Stored across parts, and so full of one letter that the index gives up listing it. */
-const LONG_TEXT = `${'ж'.repeat(27_000)} ${WORDS.join(' ').repeat(40)}`;
+  heron dipper ouzel weir ford ﬁn cafe\u0301 qi zo a*b [1] why? 日本law tides`.split(/\s+/);
+/** Its words lie where one block of stored text ends and the next begins. */
+const LONG_TEXT = `${'ж'.repeat(61_440)} ${WORDS.join(' ').repeat(60)}`;
 
 const word = fc.constantFrom(...WORDS);
 const words = (maxLength) => fc.array(word, { maxLength }).map((list) => list.join(' '));
@@ -55,12 +55,14 @@ const token = fc.oneof(
   { arbitrary: fc.oneof(word, fragment), weight: 10 },
   ...[
     words(2).map((text) => `"${text}"`),
-    fc.nat(200).map((start) => `"${LONG_TEXT.slice(26_900 + start, 27_200).replaceAll('"', '')}"`),
-    fc.nat(40).map((start) => `"${LONG_TEXT.slice(26_800 + start, 27_020)}"`),
+    fc
+      .tuple(fc.integer({ min: 61_200, max: 66_000 }), fc.integer({ min: 3, max: 400 }))
+      .map(([start, length]) => `"${LONG_TEXT.slice(start, start + length).replaceAll('"', '')}"`),
+    fc.nat(40).map((start) => `"${LONG_TEXT.slice(61_240 + start, 61_460)}"`),
     fc.constantFrom('ж', 'law', 'news', 'domain:test', ...HOSTS.map((host) => `domain:${host}`)),
     tag.map((name) => `tag:"${name}"`),
     fc.string({ unit: 'binary', maxLength: 4 }),
-    fc.string({ unit: fc.constantFrom(...'"*^:()\\%_\0 a', '\ud800', 'tag:', 'domain:') }),
+    fc.string({ unit: fc.constantFrom(...'"*?[]^:()\\%_\0 a', '\ud800', 'tag:', 'domain:') }),
   ].map((arbitrary) => ({ arbitrary, weight: 1 }))
 );
 const question = fc.record({
@@ -125,7 +127,7 @@ async function compare(questions) {
     const tagId = tagPick === null ? undefined : tags[tagPick % tags.length]?.id;
     const listing = { search, sort, tagId, url: host ? `https://${host}/` : undefined };
     const expected = scan(captures, listing);
-    // Pages smaller than the Library's make a library of this size need several probes.
+    // Pages smaller than the Library's make a library of this size need several batches.
     const found = [];
     for (let asked = 0; found.length === asked; asked += limit) {
       found.push(...(await archive.store.listings.find(listing, found.at(-1) ?? null, limit)));

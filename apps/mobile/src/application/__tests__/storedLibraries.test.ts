@@ -1,20 +1,14 @@
-import { cpSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
 import { FORMAT_VERSION } from '../../db/migrate';
 import { allCaptures, allLinks, allText, inspect } from '../../test-utils/library';
-import { repoRoot } from '../../test-utils/outside';
 import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
-import {
-  capture,
-  documentsPath,
-  resetPhone,
-  sha256Of,
-  withPhoneAndServer,
-} from '../../test-utils/testPhone';
+import { installLibrary } from '../../test-utils/storedLibraries';
+import { capture, resetPhone, sha256Of, withPhoneAndServer } from '../../test-utils/testPhone';
 import { listTags, loadAnnotations } from '../annotate';
 import { deleteCapture } from '../deleteCapture';
 import { exportBibliography } from '../exports/exportBibliography';
@@ -34,8 +28,7 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
     (await allCaptures(archive, search)).map((row) => row.title);
 
   beforeEach(async () => {
-    const fixture = join(repoRoot, `apps/mobile/fixtures/library-v${version}`);
-    cpSync(fixture, documentsPath(), { recursive: true });
+    installLibrary(version);
     [{ user_version: storedVersion }] = inspect('PRAGMA user_version');
     archive = await openArchive();
     [weirs, ferries, tolls, locks, maree] = await allCaptures(archive);

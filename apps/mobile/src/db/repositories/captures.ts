@@ -1,9 +1,9 @@
 import type { Capture, Verification } from '../../domain/capture';
 import { createPause } from '../../domain/pacing';
-import type { SqlConnection, Statement } from '../../domain/sql';
+import type { SqlConnection } from '../../domain/sql';
+import { deleteContent } from '../content/deleteContent';
 import { CAPTURE_COLUMNS } from '../fragments';
-import { deleteParts } from '../search/parts';
-import { isQuickerToRewrite, rewritingIndex } from '../search/unindexing';
+import { renewCaptureTables } from '../renewTables';
 import { type NewCapture, newCaptureStatements } from './newCapture';
 
 export type Totals = Readonly<{ captureCount: number; byteCount: number }>;
@@ -11,21 +11,11 @@ export type StoredFile = Pick<Capture, 'id' | 'filePath' | 'sha256'>;
 
 const WANTED = 'SELECT value FROM json_each(?)';
 
-/** A phone rewrites its database in memory, and nothing else can be read meanwhile. */
-const MAX_REWRITTEN_BYTES = 32 * 1024 * 1024;
-
 export class CaptureRepository {
   constructor(private readonly db: SqlConnection) {}
 
   insert(capture: NewCapture, signal?: AbortSignal): Promise<void> {
-    const pause = createPause(signal);
-    async function* paced(): AsyncGenerator<Statement> {
-      for (const statement of newCaptureStatements(capture)) {
-        await pause();
-        yield statement;
-      }
-    }
-    return this.db.transact(paced(), signal);
+    return this.db.transact(newCaptureStatements(capture, createPause(signal)), signal);
   }
 
   async get(id: string): Promise<Capture | null> {
@@ -75,23 +65,12 @@ export class CaptureRepository {
   }
 
   async delete(id: string): Promise<void> {
-    const rows = [...deleteParts(id), { sql: 'DELETE FROM captures WHERE id = ?', params: [id] }];
-    const inPlace = (): Promise<void> => this.db.transact(rows);
-    // Rewriting needs room for a second index, which a full disk may not have.
-    if (await isQuickerToRewrite(this.db, id))
-      await this.db.transact(rewritingIndex(rows)).catch(inPlace);
-    else await inPlace();
-    // On a full disk the capture is still deleted, and the next Delete rewrites the file.
-    await this.dropStaleCopies().catch(() => undefined);
+    await this.db.transact([
+      ...(await deleteContent(this.db, id)),
+      { sql: 'DELETE FROM captures WHERE id = ?', params: [id] },
+      ...(await renewCaptureTables(this.db)),
+    ]);
     await this.emptyLog();
-  }
-
-  /** A row that SQLite moved between pages can leave a copy that `secure_delete` never clears. */
-  private async dropStaleCopies(): Promise<void> {
-    const [size] = await this.db.query<{ bytes: number }>(
-      'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size'
-    );
-    if (size && size.bytes <= MAX_REWRITTEN_BYTES) await this.db.query('VACUUM');
   }
 
   /** Deleted rows stay in the write-ahead log until it is emptied. */

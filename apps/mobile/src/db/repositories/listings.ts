@@ -1,17 +1,11 @@
 import type { ListedCapture, Listing, ListPosition, Sort } from '../../domain/search/listing';
 import { parseQuery } from '../../domain/search/query';
 import type { SqlConnection } from '../../domain/sql';
-import { CAPTURE_COLUMNS, INTEGER } from '../fragments';
-import {
-  allOf,
-  type Condition,
-  filterConditions,
-  foundOrAnnotated,
-  termConditions,
-} from '../search/conditions';
-import { commonTerms } from '../search/commonTerms';
+import { CAPTURE_COLUMNS } from '../fragments';
+import { candidateBatches } from '../search/candidates';
+import { allOf, type Condition, filterConditions, termConditions } from '../search/conditions';
 import { withSnippets } from '../search/excerpts';
-import { isShort, probe, probeRarest, type SeqRange, UNLIMITED } from '../search/probe';
+import { WHOLE_LIBRARY } from '../search/gramIndex';
 
 /** The column that a sort goes by, if any, and the direction of `seq` within it. */
 const ORDERS: Readonly<Record<Sort, Readonly<{ key?: string; ascending: boolean }>>> = {
@@ -21,11 +15,6 @@ const ORDERS: Readonly<Record<Sort, Readonly<{ key?: string; ascending: boolean 
   domain: { key: 'c.domain', ascending: false },
 };
 
-const LAST_SEQ = 2 ** 38;
-
-/** Filters that leave fewer captures than this are quicker to read than the index is to ask. */
-const FEW_CAPTURES = 100;
-
 function following(position: ListPosition | null, sort: Sort): Condition[] {
   if (!position) return [];
   const { key, ascending } = ORDERS[sort];
@@ -33,12 +22,6 @@ function following(position: ListPosition | null, sort: Sort): Condition[] {
   if (!key) return [{ sql: bySeq, params: [position.seq] }];
   const params = [position.sortKey, position.sortKey, position.seq];
   return [{ sql: `${key} >= ? AND (${key} > ? OR ${bySeq})`, params }];
-}
-
-function rangeAfter(seq: number | undefined, ascending: boolean): SeqRange {
-  return ascending
-    ? { ascending, low: (seq ?? 0) + 1, high: LAST_SEQ }
-    : { ascending, low: 0, high: (seq ?? LAST_SEQ) - 1 };
 }
 
 export class ListingRepository {
@@ -54,7 +37,7 @@ export class ListingRepository {
     return terms.length > 0 && hits.length > 0 ? withSnippets(this.db, hits, terms) : hits;
   }
 
-  /** The index lists the captures that hold the rarest term. Those are read for the others. */
+  /** The index names the captures that may hold every term, and those are read in order. */
   async find(
     listing: Listing,
     after: ListPosition | null,
@@ -63,57 +46,24 @@ export class ListingRepository {
     const { sort } = listing;
     const { key, ascending } = ORDERS[sort];
     const query = parseQuery(listing.search ?? '');
-    const filters = filterConditions(listing, query);
-    const wanted = [...filters, ...following(after, sort)];
+    const wanted = [
+      ...filterConditions(listing, query),
+      ...following(after, sort),
+      ...termConditions(query.terms),
+    ];
+    if (query.terms.length === 0) return this.select(wanted, sort, limit);
 
-    let range = rangeAfter(key ? undefined : after?.seq, ascending);
-    // By title or domain any capture may come first, so the index must list them all.
-    let batchSize = key ? UNLIMITED : limit;
-    const indexed = await this.worthLookingUp(query.terms, filters, sort);
-    let found = await probeRarest(this.db, indexed, range, batchSize);
-    if (!found) {
-      return this.select([...wanted, ...termConditions(query.terms)], sort, limit);
-    }
-
-    const settled = found.exact ? found.term : null;
-    wanted.push(...termConditions(query.terms.filter((term) => term !== settled)));
+    // By title or domain any capture may come first, so the index must name them all. The "+" then
+    // has SQLite walk that order, where it would read every candidate and sort them afterwards.
+    const stretch = key ? WHOLE_LIBRARY : { ascending, after: after?.seq, limit: limit * 2 };
+    const sql = `${key ? '+' : ''}c.seq IN (SELECT value FROM json_each(?))`;
     let hits: ListedCapture[] = [];
-    while (found) {
-      const { stoppedAt, seqs, term } = found;
-      const [low, high] = ascending
-        ? [range.low, stoppedAt ?? range.high]
-        : [stoppedAt ?? range.low, range.high];
-      // The "+" keeps SQLite to the listed captures, where it might have walked the whole range.
-      const within = { sql: '+c.seq BETWEEN ? AND ?', params: [low, high] };
-      const conditions = [foundOrAnnotated(seqs, term), within, ...wanted];
+    for await (const seqs of candidateBatches(this.db, query.terms, stretch)) {
+      const conditions = [{ sql, params: [JSON.stringify(seqs)] }, ...wanted];
       hits = hits.concat(await this.select(conditions, sort, limit - hits.length));
-      if (stoppedAt === null || hits.length === limit) break;
-      range = rangeAfter(stoppedAt, ascending);
-      batchSize *= 2;
-      found = await probe(this.db, term, range, batchSize);
+      if (hits.length === limit) break;
     }
     return hits;
-  }
-
-  /** The index can stop early only for a term of trigram length, and only in order of capture. */
-  private async worthLookingUp(
-    terms: readonly string[],
-    filters: readonly Condition[],
-    sort: Sort
-  ): Promise<readonly string[]> {
-    if (terms.length === 0 || (await this.leavesFew(filters))) return [];
-    const common = await commonTerms(this.db, ORDERS[sort].key ? terms : terms.filter(isShort));
-    return terms.filter((term) => !common.includes(term));
-  }
-
-  private async leavesFew(filters: readonly Condition[]): Promise<boolean> {
-    if (filters.length === 0) return false;
-    const { sql, params } = allOf(filters);
-    const further = await this.db.query(
-      `SELECT 1 FROM captures c WHERE ${sql} LIMIT 1 OFFSET ${FEW_CAPTURES}`,
-      params
-    );
-    return further.length === 0;
   }
 
   private select(
@@ -127,7 +77,7 @@ export class ListingRepository {
     return this.db.query(
       `SELECT ${CAPTURE_COLUMNS}, c.seq, ${key ?? "''"} AS sortKey,
         (SELECT count(*) FROM captures WHERE request_url = c.request_url) AS sameUrlCount
-      FROM captures c WHERE ${sql} ORDER BY ${order} LIMIT ${INTEGER}`,
+      FROM captures c WHERE ${sql} ORDER BY ${order} LIMIT ?`,
       [...params, limit]
     );
   }

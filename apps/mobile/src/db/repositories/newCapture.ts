@@ -1,13 +1,13 @@
-import { batches } from '../../domain/batches';
 import type { CaptureFacts } from '../../domain/capture';
 import type { CitationFields } from '../../domain/citation/fields';
+import type { Pause } from '../../domain/pacing';
 import type { PageContent } from '../../domain/page';
 import type { SealedReceipt } from '../../domain/provenance/receipt';
 import { fold } from '../../domain/search/fold';
 import type { Statement } from '../../domain/sql';
 import { hostOf, withoutFragment } from '../../domain/urls';
+import { insertContent } from '../content/insertContent';
 import { SEQ } from '../fragments';
-import { insertParts } from '../search/parts';
 
 export type NewCapture = Readonly<{
   facts: CaptureFacts;
@@ -21,7 +21,6 @@ export type NewCapture = Readonly<{
   citation: CitationFields;
 }>;
 
-const LINKS_PER_STATEMENT = 1000;
 const SORT_TITLE_LENGTH = 80;
 
 function captureRow({ facts, content, ...capture }: NewCapture): Statement {
@@ -56,7 +55,10 @@ function captureRow({ facts, content, ...capture }: NewCapture): Statement {
 }
 
 /** Every row of a new capture, produced as the transaction asks for it. */
-export function* newCaptureStatements(capture: NewCapture): Generator<Statement> {
+export async function* newCaptureStatements(
+  capture: NewCapture,
+  pause: Pause
+): AsyncGenerator<Statement> {
   const { facts, receipt, content } = capture;
   const { id } = facts;
   yield captureRow(capture);
@@ -73,12 +75,5 @@ export function* newCaptureStatements(capture: NewCapture): Generator<Statement>
     sql: `INSERT INTO citations (capture_seq, prefilled) VALUES (${SEQ}, ?2)`,
     params: [id, JSON.stringify(capture.citation)],
   };
-  for (const [links, start] of batches(content.links, LINKS_PER_STATEMENT)) {
-    yield {
-      sql: `INSERT INTO links (capture_seq, position, url, anchor_text)
-        SELECT ${SEQ}, ?2 + key, value ->> 0, value ->> 1 FROM json_each(?3)`,
-      params: [id, start, JSON.stringify(links.map((link) => [link.url, link.anchorText]))],
-    };
-  }
-  yield* insertParts(id, [content.title ?? '', hostOf(facts.finalUrl)], content.textParts);
+  yield* insertContent(id, hostOf(facts.finalUrl), content, pause);
 }

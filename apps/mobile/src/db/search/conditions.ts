@@ -2,7 +2,7 @@ import type { Listing } from '../../domain/search/listing';
 import type { SearchQuery } from '../../domain/search/query';
 import type { SqlValue } from '../../domain/sql';
 import { withoutFragment } from '../../domain/urls';
-import { OVERLAP, partsOf } from './parts';
+import { blocksOf, OVERLAP } from '../content/blocks';
 
 /** A test of the `captures` row `c`. */
 export type Condition = Readonly<{ sql: string; params: readonly SqlValue[] }>;
@@ -44,26 +44,20 @@ export function filterConditions(listing: Listing, query: SearchQuery): Conditio
   return conditions;
 }
 
-/** Reads a capture's own text, notes and tags for each term, without the index. */
+const OWN_BLOCKS = `FROM text_blocks WHERE id ${blocksOf('c.seq')}`;
+/** GLOB reads long text a third faster than `instr`. In brackets its wildcards are plain. */
+const PATTERN = `'*' || replace(replace(replace(wanted.value, '[', '[[]'), '*', '[*]'), '?', '[?]') || '*'`;
+const WHOLE_TEXT = `SELECT coalesce(
+  group_concat(substr(folded, 1, length(folded) - overlap), '' ORDER BY id), '') ${OWN_BLOCKS}`;
+
+/** Reads a capture's own title, domain, text, notes and tags for each term. */
 export function termConditions(terms: readonly string[]): Condition[] {
   return forEvery(
     terms,
-    `EXISTS (SELECT 1 FROM search_parts WHERE id ${partsOf('c.seq')} AND instr(folded, wanted.value))
+    `instr(c.folded_title, wanted.value) OR instr(c.domain, wanted.value)
+    OR iif(length(wanted.value) > ${OVERLAP}, instr((${WHOLE_TEXT}), wanted.value),
+      EXISTS (SELECT 1 ${OWN_BLOCKS} AND folded GLOB ${PATTERN}))
     OR EXISTS (SELECT 1 FROM notes WHERE capture_seq = c.seq AND instr(folded, wanted.value))
-    OR EXISTS (${TAGGED} WHERE capture_seq = c.seq AND instr(folded, wanted.value))
-    OR (length(wanted.value) > ${OVERLAP} AND instr(
-      (SELECT group_concat(substr(folded, 1, length(folded) - overlap), '' ORDER BY id)
-        FROM search_parts WHERE id ${partsOf('c.seq')}), wanted.value))`
+    OR EXISTS (${TAGGED} WHERE capture_seq = c.seq AND instr(folded, wanted.value))`
   );
-}
-
-/** The captures that the index found for a term, with those whose notes or tags hold it. */
-export function foundOrAnnotated(seqs: readonly number[], term: string): Condition {
-  return {
-    sql: `c.seq IN (SELECT value FROM json_each(?)
-      UNION ALL SELECT capture_seq FROM notes WHERE instr(folded, ?)
-      UNION ALL SELECT capture_seq FROM capture_tags
-        WHERE tag_id IN (SELECT id FROM tags WHERE instr(folded, ?)))`,
-    params: [JSON.stringify(seqs), term, term],
-  };
 }

@@ -4,7 +4,7 @@ import { clip, collapseWhitespace, detach } from './strings';
 
 export const MAX_TAGS = 20_000;
 export const MAX_TAG_LENGTH = 2000;
-export const MAX_JSON_LD_SCRIPTS = 100;
+const MAX_JSON_LD_SCRIPTS = 100;
 /** For the tags together, and again for the JSON-LD scripts together. */
 export const MAX_METADATA_LENGTH = 1_000_000;
 const MAX_NAME_LENGTH = 100;

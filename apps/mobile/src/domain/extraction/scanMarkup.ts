@@ -7,8 +7,8 @@ import { createRawLinkList, type RawLink } from './rawLinks';
 import { clip, collapseWhitespace, detach } from './strings';
 import { createTextWriter } from './textWriter';
 
-export const MAX_TITLE_LENGTH = 1000;
-export const MAX_ANCHOR_LENGTH = 500;
+const MAX_TITLE_LENGTH = 1000;
+const MAX_ANCHOR_LENGTH = 500;
 
 export type ScannedMarkup = Readonly<{
   title: string | null;

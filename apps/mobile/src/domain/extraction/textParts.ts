@@ -1,7 +1,7 @@
 import { detach, splitsPair } from './strings';
 
-export const MAX_PART_LENGTH = 4096;
-export const MIN_PART_LENGTH = 2048;
+const MAX_PART_LENGTH = 4096;
+const MIN_PART_LENGTH = 2048;
 
 export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => string[] }>;
 

@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { Archive } from '../../application/archive';
 import { openArchive } from '../../application/openArchive';
 import { Button } from '../../components/Button';
 import { Awaiting, Empty } from '../../components/States';
@@ -13,10 +14,13 @@ import { createReadCache, refreshLiveReads } from '../shared/reads';
 /** Opens the archive and shows its children, or says why it cannot be opened. */
 export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): ReactElement {
   const [cache] = useState(createReadCache);
-  const opening = useQuery(
-    { queryKey: ['archive'], queryFn: () => openArchive(() => void refreshLiveReads(cache)) },
-    cache
-  );
+  const [{ moved, toMove }, setMigration] = useState({ moved: 0, toMove: 0 });
+  const open = (): Promise<Archive> =>
+    openArchive(
+      () => void refreshLiveReads(cache),
+      (done, total) => setMigration({ moved: done, toMove: total })
+    );
+  const opening = useQuery({ queryKey: ['archive'], queryFn: open }, cache);
   if (opening.data) {
     return (
       <QueryClientProvider client={cache}>
@@ -36,6 +40,14 @@ export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): Re
             Your saved pages have not been touched. Removing the app would delete them.
           </Words>
           <Button label="Try again" look="outline" onPress={() => opening.refetch()} />
+        </Empty>
+      ) : toMove > 0 ? (
+        <Empty
+          icon="database-sync-outline"
+          title="Updating your archive"
+          text="This happens once. If you close the app, it goes on from there at the next launch."
+        >
+          <Words>{`${moved.toLocaleString()} of ${toMove.toLocaleString()}`}</Words>
         </Empty>
       ) : (
         <Awaiting read={opening} />
