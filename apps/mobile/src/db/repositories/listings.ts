@@ -55,7 +55,9 @@ export class ListingRepository {
 
     // By title or domain any capture may come first, so the index must name them all. The "+" then
     // has SQLite walk that order, where it would read every candidate and sort them afterwards.
-    const stretch = key ? WHOLE_LIBRARY : { ascending, after: after?.seq, limit: limit * 2 };
+    const stretch = key
+      ? WHOLE_LIBRARY
+      : { ascending, after: after?.seq, limit: Math.ceil(limit * 1.25) };
     const sql = `${key ? '+' : ''}c.seq IN (SELECT value FROM json_each(?))`;
     let hits: ListedCapture[] = [];
     for await (const seqs of candidateBatches(this.db, query.terms, stretch)) {

@@ -1,31 +1,38 @@
 import type { SqlConnection } from '../../domain/sql';
+import { leadingCharacters, OVERLAP } from '../content/blocks';
+import { holds } from './conditions';
 import { lookUp, type Stretch, WHOLE_LIBRARY } from './gramIndex';
 
 const MAX_TERMS_ASKED = 8;
 /** Reading this many captures costs about as much as asking the index. */
-const FEW_CAPTURES = 25;
+const FEW_CAPTURES = 30;
 const GROWTH = 4;
 
-async function annotatedWith(db: SqlConnection, term: string): Promise<number[]> {
+/** The captures that have a term in a note or a tag. */
+type Annotated = Readonly<{ term: string; holders: readonly number[] }>;
+
+async function annotatedWith(db: SqlConnection, term: string): Promise<Annotated> {
   const [row] = await db.query<{ seqs: string }>(
     `SELECT json_group_array(capture_seq) AS seqs FROM (
-      SELECT capture_seq FROM notes WHERE instr(folded, ?1) UNION ALL
+      SELECT capture_seq FROM notes WHERE ${holds('folded', '?1')} UNION ALL
       SELECT capture_seq FROM capture_tags
         WHERE tag_id IN (SELECT id FROM tags WHERE instr(folded, ?1)))`,
-    [term]
+    [leadingCharacters(term, OVERLAP).join('')]
   );
-  return JSON.parse(row?.seqs ?? '[]') as number[];
+  return { term, holders: JSON.parse(row?.seqs ?? '[]') as number[] };
 }
 
-/** The captures that have a term in a note or a tag, and may have the others anywhere. */
-async function annotatedCandidates(db: SqlConnection, terms: readonly string[]): Promise<number[]> {
-  const annotated = await Promise.all(
-    terms.map(async (term) => ({ term, holders: await annotatedWith(db, term) }))
-  );
-  let seqs = annotated.flatMap(({ holders }) => holders);
+/** Of the captures that have one term in a note or a tag, those that may have the others anywhere. */
+async function annotatedCandidates(
+  db: SqlConnection,
+  annotated: readonly Annotated[],
+  isWanted: (seq: number) => boolean
+): Promise<number[]> {
+  let seqs = annotated.flatMap(({ holders }) => holders.filter(isWanted));
   // The term that the fewest notes hold is likely to rule out the most pages.
-  for (const { term, holders } of annotated.sort((a, b) => a.holders.length - b.holders.length)) {
-    if (terms.length === 1 || seqs.length <= FEW_CAPTURES) break;
+  const rarestFirst = [...annotated].sort((a, b) => a.holders.length - b.holders.length);
+  for (const { term, holders } of rarestFirst) {
+    if (annotated.length === 1 || seqs.length <= FEW_CAPTURES) break;
     const holding = new Set(holders.concat(await lookUp(db, [term], WHOLE_LIBRARY)));
     seqs = seqs.filter((seq) => holding.has(seq));
   }
@@ -42,7 +49,7 @@ export async function* candidateBatches(
   first: Stretch
 ): AsyncGenerator<number[]> {
   const terms = allTerms.slice(0, MAX_TERMS_ASKED);
-  const annotated = await annotatedCandidates(db, terms);
+  const annotated = await Promise.all(terms.map((term) => annotatedWith(db, term)));
   const isPast = (seq: number, mark: number): boolean =>
     first.ascending ? seq > mark : seq < mark;
   for (let stretch = first; ;) {
@@ -51,7 +58,7 @@ export async function* candidateBatches(
     const last = indexed.length === limit ? indexed[limit - 1] : undefined;
     const inBatch = (seq: number): boolean =>
       (after === undefined || isPast(seq, after)) && (last === undefined || !isPast(seq, last));
-    yield indexed.concat(annotated.filter(inBatch));
+    yield indexed.concat(await annotatedCandidates(db, annotated, inBatch));
     if (last === undefined) return;
     stretch = { ...stretch, after: last, limit: limit * GROWTH };
   }

@@ -44,9 +44,11 @@ export function filterConditions(listing: Listing, query: SearchQuery): Conditio
   return conditions;
 }
 
+/** For a term of limited length, a third faster than `instr`. In brackets a wildcard is plain. */
+export const holds = (text: string, term: string): string =>
+  `${text} GLOB '*' || replace(replace(replace(${term}, '[', '[[]'), '*', '[*]'), '?', '[?]') || '*'`;
+
 const OWN_BLOCKS = `FROM text_blocks WHERE id ${blocksOf('c.seq')}`;
-/** GLOB reads long text a third faster than `instr`. In brackets its wildcards are plain. */
-const PATTERN = `'*' || replace(replace(replace(wanted.value, '[', '[[]'), '*', '[*]'), '?', '[?]') || '*'`;
 const WHOLE_TEXT = `SELECT coalesce(
   group_concat(substr(folded, 1, length(folded) - overlap), '' ORDER BY id), '') ${OWN_BLOCKS}`;
 
@@ -56,7 +58,7 @@ export function termConditions(terms: readonly string[]): Condition[] {
     terms,
     `instr(c.folded_title, wanted.value) OR instr(c.domain, wanted.value)
     OR iif(length(wanted.value) > ${OVERLAP}, instr((${WHOLE_TEXT}), wanted.value),
-      EXISTS (SELECT 1 ${OWN_BLOCKS} AND folded GLOB ${PATTERN}))
+      EXISTS (SELECT 1 ${OWN_BLOCKS} AND ${holds('folded', 'wanted.value')}))
     OR EXISTS (SELECT 1 FROM notes WHERE capture_seq = c.seq AND instr(folded, wanted.value))
     OR EXISTS (${TAGGED} WHERE capture_seq = c.seq AND instr(folded, wanted.value))`
   );

@@ -1,5 +1,6 @@
-import { LONGEST_GRAM, tokenOf, tokensToFind, visitGrams } from '../../domain/search/grams';
+import { batches } from '../../domain/batches';
 import type { Pause } from '../../domain/pacing';
+import { LONGEST_GRAM, tokenOf, tokensToFind, visitGrams } from '../../domain/search/grams';
 import type { SqlConnection, Statement } from '../../domain/sql';
 import { INTEGER, SEQ } from '../fragments';
 
@@ -11,6 +12,7 @@ const MAX_GRAMS = 200_000;
 const MATCHES_ALL = 'all';
 
 const SLICE_LENGTH = 32_768;
+const GRAMS_PER_PAUSE = 16_384;
 
 /** More of a query's tokens than this take longer to look up than they save. */
 const MAX_TOKENS_ASKED = 12;
@@ -18,7 +20,6 @@ const MAX_TOKENS_ASKED = 12;
 /** A capture's row in `gram_index`. Removing it takes the very tokens that were added. */
 export class IndexEntry {
   private readonly grams = new Set<number>();
-  private readonly tokens: string[] = [];
 
   constructor(
     private readonly id: string,
@@ -31,26 +32,29 @@ export class IndexEntry {
 
   async take(folded: string): Promise<void> {
     for (let start = 0; start < folded.length && !this.isFull; start += SLICE_LENGTH) {
-      visitGrams(folded.slice(start, start + SLICE_LENGTH + LONGEST_GRAM), (gram) => {
-        if (this.grams.has(gram)) return;
-        this.grams.add(gram);
-        this.tokens.push(tokenOf(gram));
-      });
+      const slice = folded.slice(start, start + SLICE_LENGTH + LONGEST_GRAM);
+      visitGrams(slice, (gram) => this.grams.add(gram));
       await this.pause();
     }
   }
 
-  insertion(): Statement {
+  insertion(): Promise<Statement> {
     return this.statement(`INSERT INTO gram_index (rowid, tokens) VALUES (${SEQ}, ?2)`);
   }
 
-  removal(): Statement {
+  removal(): Promise<Statement> {
     return this.statement(`INSERT INTO gram_index (gram_index, rowid, tokens)
       SELECT 'delete', seq, ?2 FROM captures WHERE id = ?1`);
   }
 
-  private statement(sql: string): Statement {
-    return { sql, params: [this.id, this.isFull ? MATCHES_ALL : this.tokens.join(' ')] };
+  private async statement(sql: string): Promise<Statement> {
+    if (this.isFull) return { sql, params: [this.id, MATCHES_ALL] };
+    const tokens: string[] = [];
+    for (const [grams] of batches(this.grams, GRAMS_PER_PAUSE)) {
+      tokens.push(grams.map(tokenOf).join(' '));
+      await this.pause();
+    }
+    return { sql, params: [this.id, tokens.join(' ')] };
   }
 }
 
