@@ -62,7 +62,7 @@ export async function readSource(
     cutter.push(slice);
     await pause();
   }
-  return cutter.finish();
+  return [...cutter.finish()];
 }
 
 export const loadTotals = ({ store }: Archive): Promise<Totals> => store.captures.totals();

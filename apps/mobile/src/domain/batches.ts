@@ -1,9 +1,14 @@
-/** Cuts a list into runs of at most `size`, each with the index at which it starts. */
-export function* batches<Item>(
-  items: readonly Item[],
-  size: number
-): Generator<readonly [batch: Item[], start: number]> {
-  for (let start = 0; start < items.length; start += size) {
-    yield [items.slice(start, start + size), start];
+type Batch<Item> = readonly [batch: Item[], start: number, following?: Item];
+
+/** Cuts a list into runs of at most `size`, each with its first index and the item after it. */
+export function* batches<Item>(items: Iterable<Item>, size: number): Generator<Batch<Item>> {
+  let [batch, start]: [Item[], number] = [[], 0];
+  for (const item of items) {
+    if (batch.length === size) {
+      yield [batch, start, item];
+      [batch, start] = [[], start + size];
+    }
+    batch.push(item);
   }
+  if (batch.length > 0) yield [batch, start];
 }

@@ -1,9 +1,11 @@
+import type { List } from './compactList';
+
 /** What extraction derives from a page's bytes. All of it can be rebuilt from an intact file. */
 export type PageContent = Readonly<{
   title: string | null;
   /** The readable text in order. Joined with nothing between them, the parts are the whole text. */
-  textParts: readonly string[];
-  links: readonly PageLink[];
+  textParts: List<string>;
+  links: List<PageLink>;
   metadata: PageMetadata;
 }>;
 

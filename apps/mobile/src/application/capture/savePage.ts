@@ -5,7 +5,7 @@ import { appIdentity, operatingSystem } from '../../device/system';
 import { type Bytes, utf8 } from '../../domain/bytes';
 import type { CaptureFacts } from '../../domain/capture';
 import { prefillCitation } from '../../domain/citation/prefill';
-import { EXTRACTOR_VERSION, extractPage } from '../../domain/extraction/extractPage';
+import { EXTRACTOR_VERSION, extractPage, NO_CONTENT } from '../../domain/extraction/extractPage';
 import { Cancelled, createPause } from '../../domain/pacing';
 import type { PageContent } from '../../domain/page';
 import { writeReceipt } from '../../domain/provenance/receipt';
@@ -16,13 +16,6 @@ import type { Download } from './download';
 
 export type AcceptedPage = Download &
   Readonly<{ requestedUrl: string; acceptedWarnings: readonly string[] }>;
-
-const NO_CONTENT: PageContent = {
-  title: null,
-  textParts: [],
-  links: [],
-  metadata: { tags: [], jsonLd: [] },
-};
 
 /** A page that extraction cannot read is still saved. Cancel is noticed again at the commit. */
 function readContent(body: Bytes, facts: CaptureFacts, signal: AbortSignal): Promise<PageContent> {

@@ -29,5 +29,6 @@ export async function deleteContent(db: SqlConnection, id: string): Promise<Stat
     sql: `DELETE FROM ${table} WHERE id ${blocksOf(SEQ)}`,
     params: [id],
   }));
-  return [(await storedEntry(db, id)).removal(), ...blocks];
+  const entry = await storedEntry(db, id);
+  return [await entry.removal(), ...blocks];
 }

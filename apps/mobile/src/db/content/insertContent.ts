@@ -48,10 +48,10 @@ export async function* insertContent(
   const foldedTitle = fold(title ?? '');
   await entry.take(foldedTitle);
   await entry.take(domain);
-  for (const [parts, start] of batches(textParts, PARTS_PER_BLOCK)) {
+  for (const [parts, start, next = ''] of batches(textParts, PARTS_PER_BLOCK)) {
     await pause();
     const foldedParts = parts.map(fold);
-    const overlap = leadingCharacters(fold(textParts[start + parts.length] ?? ''), OVERLAP);
+    const overlap = leadingCharacters(fold(next), OVERLAP);
     const folded = [...foldedParts, ...overlap].join('');
     await entry.take(folded);
     yield {
@@ -67,7 +67,7 @@ export async function* insertContent(
       ],
     };
   }
-  yield entry.insertion();
+  yield await entry.insertion();
   yield {
     sql: `UPDATE captures SET folded_title = ?2, text_byte_count = (
       SELECT total(octet_length(value)) FROM text_blocks b, json_each(parts)

@@ -1,3 +1,4 @@
+import type { List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageContent } from '../page';
 import { decodeAs, detectEncoding } from './decode';
@@ -10,7 +11,7 @@ import { createTextWriter } from './textWriter';
 /** Raise it whenever the same bytes would give other content, so that stored text is rebuilt. */
 export const EXTRACTOR_VERSION = 1;
 
-const NO_CONTENT: PageContent = {
+export const NO_CONTENT: PageContent = {
   title: null,
   textParts: [],
   links: [],
@@ -38,7 +39,7 @@ export async function extractPage(
 }
 
 /** In plain text, each line is a block. */
-async function readLines(slices: Iterable<string>, pause: Pause): Promise<string[]> {
+async function readLines(slices: Iterable<string>, pause: Pause): Promise<List<string>> {
   const writer = createTextWriter();
   for (const slice of slices) {
     withoutNul(slice)

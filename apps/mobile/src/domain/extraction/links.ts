@@ -1,10 +1,10 @@
 import { percentEncodeAfterEncoding } from '@exodus/bytes/whatwg.js';
 
+import { CompactList, type List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageLink } from '../page';
 import { resolveUrl } from '../urls';
-import type { ScannedMarkup } from './scanMarkup';
-import { detach } from './strings';
+import { LINKS_PER_PACK, type ScannedMarkup } from './scanMarkup';
 
 /** A longer href is left out. It is four times the longest address that can be captured. */
 export const MAX_HREF_LENGTH = 8192;
@@ -12,7 +12,7 @@ export const MAX_LINKS = 100_000;
 /** For all the URLs together, since a long base can make them far larger than the page. */
 export const MAX_LINKS_LENGTH = 32_000_000;
 
-const REMEMBERED_HREFS = 20_000;
+const REMEMBERED_HREFS = 2048;
 const CHARACTERS_PER_PAUSE = 2048;
 const EXCLUDED_SCHEME = /^(?:javascript|mailto|tel):/;
 const SAME_PAGE = /^[\0- ]*(?:#|$)/;
@@ -27,15 +27,15 @@ export async function resolveLinks(
   finalUrl: string,
   encoding: string,
   pause: Pause
-): Promise<PageLink[]> {
+): Promise<List<PageLink>> {
   const base = baseUrl(baseHref, finalUrl);
-  const links: PageLink[] = [];
+  const links = new CompactList<PageLink>(LINKS_PER_PACK);
   const urls = new Set<string>();
   const hrefs = new Set<string>();
   let spent = 0;
   let sincePause = 0;
 
-  for (const { href, anchorText } of rawLinks) {
+  for (const [href, anchorText] of rawLinks) {
     sincePause += base.length + href.length;
     if (sincePause > CHARACTERS_PER_PAUSE) {
       sincePause = 0;
@@ -50,7 +50,7 @@ export async function resolveLinks(
     if (spent > MAX_LINKS_LENGTH || links.length === MAX_LINKS) break;
     if (url === '' || EXCLUDED_SCHEME.test(url) || urls.has(url)) continue;
     urls.add(url);
-    links.push({ url, anchorText: detach(anchorText) });
+    links.push({ url, anchorText });
   }
   return links;
 }

@@ -1,20 +1,24 @@
+import { CompactList, type List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageMetadata } from '../page';
 import type { Element } from './elements';
 import { createMarkupReader, type Attributes } from './markupReader';
 import { createMetadataCollector } from './metadata';
-import { createRawLinkList, type RawLink } from './rawLinks';
 import { clip, collapseWhitespace, detach } from './strings';
 import { createTextWriter } from './textWriter';
 
 const MAX_TITLE_LENGTH = 1000;
 const MAX_ANCHOR_LENGTH = 500;
+export const LINKS_PER_PACK = 256;
+
+/** An `<a href>` as the page wrote it. */
+type RawLink = readonly [href: string, anchorText: string];
 
 export type ScannedMarkup = Readonly<{
   title: string | null;
-  textParts: readonly string[];
-  /** Every `<a href>` in order, unresolved and with repeats. It can be read once. */
-  rawLinks: Iterable<RawLink>;
+  textParts: List<string>;
+  /** In order, with repeats, and unresolved, since a late `<base>` applies to earlier links too. */
+  rawLinks: List<RawLink>;
   baseHref: string | null;
   metadata: PageMetadata;
 }>;
@@ -26,7 +30,7 @@ export async function scanMarkup(
   isXhtml = false
 ): Promise<ScannedMarkup> {
   const writer = createTextWriter();
-  const links = createRawLinkList();
+  const links = new CompactList<RawLink>(LINKS_PER_PACK);
   const collector = createMetadataCollector();
   let baseHref: string | null = null;
 
@@ -45,7 +49,7 @@ export async function scanMarkup(
   let hiddenInForeign = false;
 
   function endLink(): void {
-    if (href !== null) links.add(href, oneLine(anchorText, MAX_ANCHOR_LENGTH));
+    if (href !== null) links.push([href, oneLine(anchorText, MAX_ANCHOR_LENGTH)]);
     href = null;
     anchorText = '';
   }
@@ -144,18 +148,16 @@ export async function scanMarkup(
   const reader = createMarkupReader({ open, close, text }, isXhtml);
   for (const slice of slices) {
     reader.write(slice);
-    links.pack();
     await pause();
   }
   reader.end();
   endLink();
-  links.pack();
 
   const name = oneLine(title ?? '', MAX_TITLE_LENGTH) || oneLine(heading ?? '', MAX_TITLE_LENGTH);
   return {
     title: name === '' ? null : detach(name),
     textParts: writer.finish(),
-    rawLinks: links.drain(),
+    rawLinks: links,
     baseHref,
     metadata: collector.metadata,
   };

@@ -1,9 +1,11 @@
-import { detach, splitsPair } from './strings';
+import { CompactList, type List } from '../compactList';
+import { splitsPair } from './strings';
 
 const MAX_PART_LENGTH = 4096;
 const MIN_PART_LENGTH = 2048;
+const PARTS_PER_PACK = 8;
 
-export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => string[] }>;
+export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => List<string> }>;
 
 /** Combining marks, joiners and skin tones all belong to the character before them. */
 const ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
@@ -12,13 +14,13 @@ const LOOKAHEAD = 2;
 
 /** Cuts text into parts that join back to it exactly, however it was divided among pushes. */
 export function createPartCutter(): PartCutter {
-  const parts: string[] = [];
+  const parts = new CompactList<string>(PARTS_PER_PACK);
   let rest = '';
 
   function cutWhileLongerThan(length: number): void {
     while (rest.length > length) {
       const end = cutPoint(rest);
-      parts.push(detach(rest.slice(0, end)));
+      parts.push(rest.slice(0, end));
       rest = rest.slice(end);
     }
   }
@@ -30,7 +32,8 @@ export function createPartCutter(): PartCutter {
     },
     finish() {
       cutWhileLongerThan(MAX_PART_LENGTH);
-      return rest === '' ? parts : [...parts, detach(rest)];
+      if (rest !== '') parts.push(rest);
+      return parts;
     },
   };
 }

@@ -1,12 +1,12 @@
 import { collapseWhitespace } from './strings';
-import { createPartCutter } from './textParts';
+import { createPartCutter, type PartCutter } from './textParts';
 
 export type TextWriter = Readonly<{
   /** Returns what was added, so that a heading or link can keep its own copy. */
   write: (text: string) => string;
   space: () => void;
   breakLine: () => void;
-  finish: () => string[];
+  finish: PartCutter['finish'];
 }>;
 
 /** Builds readable text. A gap is written only once there is text on both sides of it. */

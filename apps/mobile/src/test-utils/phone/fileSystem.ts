@@ -71,8 +71,15 @@ export class File extends Entry {
   async digest(algorithm) {
     phone.beforeStep('digest', this.path);
     const hash = createHash(algorithm.replace('-', ''));
-    for await (const chunk of fs.createReadStream(this.path, { highWaterMark: 256 * 1024 })) {
-      hash.update(chunk);
+    // Like the native code, it reads through one buffer and so leaves no garbage.
+    const buffer = Buffer.allocUnsafe(256 * 1024);
+    const file = await fs.promises.open(this.path);
+    try {
+      for (let read; (read = await file.read(buffer)).bytesRead > 0;) {
+        hash.update(buffer.subarray(0, read.bytesRead));
+      }
+    } finally {
+      await file.close();
     }
     return hash.digest('hex');
   }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { extracted } from '../../../test-utils/extraction';
 import { seeded } from '../../../test-utils/outside';
 import { extractPage } from '../extractPage';
 import { MAX_METADATA_LENGTH, MAX_TAG_LENGTH, MAX_TAGS } from '../metadata';
@@ -7,7 +8,7 @@ import { scanMarkup } from '../scanMarkup';
 
 const pause = async () => {};
 const extract = (body, type = 'text/html') =>
-  extractPage(Buffer.from(body), type, 'https://pages.test/', pause);
+  extracted(Buffer.from(body), type, 'https://pages.test/');
 const textOf = async (...response) => (await extract(...response)).textParts.join('');
 
 describe('text', () => {
@@ -161,7 +162,7 @@ describe('fuzz', () => {
 
   async function scan(slices, isXhtml) {
     const scanned = await scanMarkup(slices, pause, isXhtml);
-    return { ...scanned, rawLinks: [...scanned.rawLinks] };
+    return { ...scanned, textParts: [...scanned.textParts], rawLinks: [...scanned.rawLinks] };
   }
 
   // Slices of one character also keep every tag on the tokenizer's own path.

@@ -1,11 +1,11 @@
+import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { extractPage } from '../extractPage';
 import { MAX_HREF_LENGTH, MAX_LINKS_LENGTH, resolveLinks } from '../links';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 
 async function linksOf(html, finalUrl = FINAL_URL, type = 'text/html; charset=utf-8') {
-  return (await extractPage(Buffer.from(html), type, finalUrl, async () => {})).links;
+  return (await extracted(Buffer.from(html), type, finalUrl)).links;
 }
 const urlsOf = async (...page) => (await linksOf(...page)).map(({ url }) => url);
 
@@ -76,7 +76,7 @@ describeWith(['testdata'], 'WPT URLs as links', () => {
     const inputs = [];
     for (const { input, base, href, failure } of cases) {
       const unlisted = failure || /^\s*(#|$)/.test(input) || /^(javascript|mailto|tel):/.test(href);
-      const scanned = { rawLinks: [{ href: input, anchorText: '' }], baseHref: null };
+      const scanned = { rawLinks: [[input, '']], baseHref: null };
       const [link] = await resolveLinks(scanned, base ?? 'about:blank', 'UTF-8', async () => {});
       if (link?.url !== (unlisted ? undefined : href)) inputs.push(input);
     }

@@ -1,18 +1,17 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { detectEncoding } from '../decode';
-import { extractPage } from '../extractPage';
 
-const pause = async () => {};
 const collapse = (text) => text?.replace(/\s+/g, ' ').trim() ?? null;
 
 describeWith(['testdata'], 'real pages', () => {
   test.each(readTestJson('pages/expected.json'))('$file', async (page) => {
     const bytes = readFileSync(testDataPath(`pages/${page.file}`));
     const url = `https://pages.test/${page.file}`;
-    const { title, textParts, links } = await extractPage(bytes, page.contentType, url, pause);
+    const { title, textParts, links } = await extracted(bytes, page.contentType, url);
 
     expect(detectEncoding(bytes, page.contentType)).toBe(page.encoding);
     expect(title).toBe(collapse(page.title));
@@ -36,7 +35,7 @@ describeWith(['testdata'], 'real pages', () => {
     const { input, expected } = readTestJson('cases.json').find((each) => each.id === id);
     const [{ headers, bodyText, bodyBase64 }] = input.responses;
     const bytes = bodyText ? Buffer.from(bodyText) : Buffer.from(bodyBase64, 'base64');
-    const page = await extractPage(bytes, headers['Content-Type'], input.url, pause);
+    const page = await extracted(bytes, headers['Content-Type'], input.url);
 
     expect(page).toMatchObject({ title: expected.title, links: expected.links ?? [] });
     expected.phrases.forEach((phrase) => expect(page.textParts.join('')).toContain(phrase));

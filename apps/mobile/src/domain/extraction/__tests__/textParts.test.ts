@@ -6,7 +6,7 @@ import { createPartCutter } from '../textParts';
 function cut(...pushes) {
   const cutter = createPartCutter();
   pushes.forEach((text) => cutter.push(text));
-  return cutter.finish();
+  return [...cutter.finish()];
 }
 const x = (count) => 'x'.repeat(count);
 
