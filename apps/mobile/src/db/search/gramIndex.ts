@@ -15,7 +15,7 @@ const SLICE_LENGTH = 32_768;
 const GRAMS_PER_PAUSE = 16_384;
 
 /** More of a query's tokens than this take longer to look up than they save. */
-const MAX_TOKENS_ASKED = 12;
+const MAX_TOKENS_ASKED = 8;
 
 /** A capture's row in `gram_index`. Removing it takes the very tokens that were added. */
 export class IndexEntry {

@@ -1,10 +1,10 @@
 /**
- * A gram is a few neighbouring characters of folded text, hashed to a token of six digits. Text
+ * A gram is a few neighbouring characters of folded text, hashed to a token of seven digits. Text
  * can hold a term only if it holds all of the term's grams. The tokens are stored, so a change
  * here needs a migration that indexes every capture again.
  *
- * - In a word, each run of one to four characters is a gram. The last digit of a run of four
- *   stands for the character after it, so its one token answers for both lengths.
+ * - In a word, each run of one to four characters is a gram. The last two digits of a run of four
+ *   stand for the two characters after it, so its one token answers for four, five and six.
  * - Ideographs, kana and Hangul say more with each character, so their runs stop at two.
  * - A space with the three characters on each side of it is a gram, for phrases.
  */
@@ -19,12 +19,13 @@ export const LONGEST_GRAM = BESIDE_SPACE * 2 + 1;
 const SEED = 0x811c9dc5;
 const MULTIPLIER = 0x9e3779b1;
 const RADIX = 32;
-const DIGITS = 6;
-/** Keeps the hash's best 25 bits, and leaves the last digit free. */
-const DROPPED_BITS = 2;
-const STEM_MASK = -RADIX;
+const TAIL = 2;
+const DIGITS = 5 + TAIL;
 
 export const tokenOf = (gram: number): string => gram.toString(RADIX).padStart(DIGITS, '0');
+
+/** The hash's best 25 bits, which make five digits. */
+const stemOf = (hash: number): number => hash >>> 7;
 
 function visitWord(word: string, visit: Visit): void {
   for (let start = 0; start < word.length; start++) {
@@ -32,9 +33,12 @@ function visitWord(word: string, visit: Visit): void {
     const last = Math.min(start + run, word.length);
     for (let end = start + 1, hash = SEED; end <= last; end++) {
       hash = Math.imul(hash ^ word.charCodeAt(end - 1), MULTIPLIER);
-      const stem = (hash >>> DROPPED_BITS) & STEM_MASK;
-      if (end - start < RUN || end === word.length) visit(stem, start, end);
-      else visit(stem + 1 + (word.charCodeAt(end) % (RADIX - 1)), start, end + 1);
+      const reach = end - start < RUN ? end : Math.min(end + TAIL, word.length);
+      let gram = stemOf(hash);
+      for (let at = end; at < end + TAIL; at++) {
+        gram = gram * RADIX + (at < reach ? 1 + (word.charCodeAt(at) % (RADIX - 1)) : 0);
+      }
+      visit(gram, start, reach);
     }
   }
 }
@@ -46,7 +50,7 @@ function visitSpaces(text: string, visit: (gram: number) => void): void {
     for (let at = space - BESIDE_SPACE; at <= space + BESIDE_SPACE; at++) {
       hash = Math.imul(hash ^ text.charCodeAt(at), MULTIPLIER);
     }
-    visit((hash >>> DROPPED_BITS) & STEM_MASK);
+    visit(stemOf(hash) * RADIX ** TAIL);
   }
 }
 
@@ -56,7 +60,7 @@ export function visitGrams(text: string, visit: (gram: number) => void): void {
   visitSpaces(text, visit);
 }
 
-/** The tokens of the grams that no longer one implies. A `*` stands for any last digit. */
+/** The tokens of the grams that no longer one implies. A `*` stands for any last digits. */
 export function tokensToFind(term: string): string[] {
   const tokens: string[] = [];
   for (const word of term.split(' ')) {
@@ -66,7 +70,8 @@ export function tokensToFind(term: string): string[] {
       if (end <= reached) return;
       reached = end;
       const token = tokenOf(gram);
-      byStart.set(start, end - start === RUN ? `${token.slice(0, -1)}*` : token);
+      const unknown = end - start < RUN ? 0 : RUN + TAIL - (end - start);
+      byStart.set(start, unknown > 0 ? `${token.slice(0, -unknown)}*` : token);
     });
     for (const token of byStart.values()) tokens.push(token);
   }

@@ -26,6 +26,7 @@ test.each([
   ['nation senator', 'nato', true],
   ['nation atom', 'nato', false],
   ['heroic baron eron', 'heron', false],
+  ['teess eesse esser', 'teesser', false],
   ['本日', '日本', false],
   ['water under', 'under water', false],
 ])('"%s" may hold "%s": %s', (text, term, expected) => {
@@ -34,6 +35,6 @@ test.each([
 
 test('tokens stay as stored libraries hold them', () => {
   expect(tokensToFind('the weir sluice 日本').join(' ')).toBe(
-    '726o50 v2geb* uhove7 ug9oj9 9fpqq0 fs74g0 0knia0'
+    '726o500 v2geb* uhove79 9fpqq00 fs74g00 0knia00'
   );
 });
