@@ -56,7 +56,10 @@ const tasks: Record<string, () => void | Promise<void>> = {
     });
   },
   timings() {
-    if (!args[0]) throw new Error('Name the folder that `npm run bench -- --library=DIR` built.');
+    if (!args[0]) {
+      console.error('Name the folder that `npm run bench -- --library=DIR` built.');
+      process.exit(2);
+    }
     installCheckers();
     buildPreview();
     inChromium('timings', { LIBRARY: fromUser(args[0]) });
