@@ -5,7 +5,7 @@ export type Call = Readonly<{
   request: IncomingMessage;
   response: ServerResponse;
   args: URLSearchParams;
-  /** Aborted when the browser gives up on the call. */
+  /** Aborted when the browser gives up on the call, or another tab takes over. */
   signal: AbortSignal;
 }>;
 

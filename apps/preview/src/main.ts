@@ -17,7 +17,11 @@ function portSetting(): number {
   return Number(typed);
 }
 
+const USAGE = `Offline Web Page Archive takes no arguments. Its settings are in the environment:
+PORT, ARCHIVE_DIR, BROWSER and NODE_EXTRA_CA_CERTS. The README describes them.`;
+
 try {
+  if (process.argv.some((word) => word.startsWith('-'))) throw new Error(USAGE);
   const archiveDir = resolve(
     process.env.ARCHIVE_DIR || envPaths('offline-web-page-archive', { suffix: '' }).data
   );

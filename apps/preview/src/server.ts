@@ -1,6 +1,5 @@
 import { randomBytes, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
@@ -9,8 +8,10 @@ import sirv from 'sirv';
 import { messageOf } from '../../mobile/src/domain/errors';
 import { type Call, type Handler, Refusal } from './calls';
 import { fileHandlers } from './files';
+import { takeFolder } from './folder';
 import { hopHandlers } from './hop';
 import { sqlHandlers } from './sql';
+import { oneTabAtATime } from './tabs';
 
 export type PreviewSettings = Readonly<{ archiveDir: string; webDir: string; port: number }>;
 
@@ -55,11 +56,17 @@ function fail(response: ServerResponse, error: unknown): void {
 
 /** Serves the app and its device calls on loopback, and gives the address to open. */
 export async function startPreview({ archiveDir, webDir, port }: PreviewSettings): Promise<string> {
-  await mkdir(archiveDir, { recursive: true, mode: 0o700 });
+  takeFolder(archiveDir);
+  const { takeOver, admit } = oneTabAtATime();
   const token = Buffer.from(randomBytes(24).toString('hex'));
   const serveApp = sirv(webDir, { dev: true });
   const handlers = new Map(
-    Object.entries({ ...fileHandlers(archiveDir), ...sqlHandlers(archiveDir), ...hopHandlers() })
+    Object.entries({
+      ...fileHandlers(archiveDir),
+      ...sqlHandlers(archiveDir),
+      ...hopHandlers(),
+      takeOver,
+    })
   );
 
   async function route(request: IncomingMessage, response: ServerResponse): Promise<void> {
@@ -70,7 +77,9 @@ export async function startPreview({ archiveDir, webDir, port }: PreviewSettings
     if (!handler) return serveApp(request, response);
     const gone = new AbortController();
     response.on('close', () => response.writableFinished || gone.abort());
-    await answer(handler, { request, response, args: url.searchParams, signal: gone.signal });
+    const args = url.searchParams;
+    const signal = handler === takeOver ? gone.signal : AbortSignal.any([gone.signal, admit(args)]);
+    await answer(handler, { request, response, args, signal });
   }
 
   const server = createServer((request, response) => {

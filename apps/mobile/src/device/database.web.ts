@@ -2,6 +2,7 @@ import type { SqlConnection } from '../domain/sql';
 import { ask, call } from './previewCalls';
 
 export async function connectToDatabase(): Promise<SqlConnection> {
+  await call('takeOver');
   return {
     query: (sql, params) => ask('query', {}, JSON.stringify({ sql, params })),
     async transact(statements, signal) {

@@ -1,10 +1,14 @@
 /** The browser's line to the preview process, which stands in for the phone's operating system. */
 
+import { newId } from './hashing';
+
+const tab = newId();
+
 type Arguments = Readonly<Record<string, string>>;
 
 export function callAddress(name: string, args: Arguments = {}): string {
   const token = new URLSearchParams(window.location.search).get('token') ?? '';
-  return `/device/${name}?${new URLSearchParams({ ...args, token })}`;
+  return `/device/${name}?${new URLSearchParams({ ...args, token, tab })}`;
 }
 
 export async function call(
