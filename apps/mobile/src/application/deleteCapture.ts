@@ -1,4 +1,5 @@
 import { files } from '../device/files';
+import { messageOf } from '../domain/errors';
 import type { Archive } from './archive';
 import { clearExports } from './exports/exportFolders';
 import { filePathFor, incomingPath, storedPath } from './pageFiles';
@@ -14,7 +15,10 @@ export function deleteCapture(archive: Archive, id: string): Promise<void> {
       await files.remove(incomingPath(id));
       // The path comes from the id, so that a damaged row cannot point Delete at other pages.
       await files.remove(storedPath({ filePath: filePathFor(id) }));
-      await captures.delete(id);
+      await captures.delete(id).catch((cause: unknown) => {
+        const state = "This capture's file is removed, but its text and details are not.";
+        throw new Error(`${state} ${messageOf(cause)}`, { cause });
+      });
     })
   );
 }

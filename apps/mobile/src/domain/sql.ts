@@ -48,7 +48,7 @@ const DAMAGE =
 function explainDamage(error: unknown): never {
   if (!DAMAGE.test(messageOf(error))) throw error;
   throw new Error(
-    "The archive's database is damaged. The saved pages are separate files, and are not affected.",
+    "The archive's database is damaged. The saved pages are separate files, which this does not affect.",
     { cause: error }
   );
 }

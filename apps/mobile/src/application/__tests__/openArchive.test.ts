@@ -1,4 +1,13 @@
-import { readFileSync, renameSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
 
 import { FORMAT_VERSION } from '../../db/migrate';
 import {
@@ -11,6 +20,7 @@ import {
   inspect,
   relaunch,
 } from '../../test-utils/library';
+import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
 import {
   capture,
@@ -20,12 +30,13 @@ import {
   withPhoneAndServer,
 } from '../../test-utils/testPhone';
 import { addTag, saveNotes } from '../annotate';
+import { deleteCapture } from '../deleteCapture';
 import { exportCapture } from '../exports/exportCapture';
 import { openArchive } from '../openArchive';
 import { verifyCapture } from '../verify';
 
 const DAMAGED =
-  "The archive's database is damaged. The saved pages are separate files, and are not affected.";
+  "The archive's database is damaged. The saved pages are separate files, which this does not affect.";
 const EMPTY = 'Its pages are there, but its database is empty or absent.';
 
 const server = withPhoneAndServer();
@@ -124,4 +135,24 @@ test('whichever page of the database is ruined, each use case works or says that
     expect(filesOnPhone()).toMatchObject(files);
   }
   expect(failures).toEqual(new Set([null, DAMAGED, `opening: ${DAMAGED}`]));
+});
+
+test('a Delete that meets damage says what it has removed, and touches no other page', async () => {
+  const [{ start }] = inspect(
+    "SELECT (rootpage - 1) * 4096 AS start FROM sqlite_schema WHERE name = 'citations'"
+  );
+  overwrite(start, start + 4096);
+
+  expect(await failureOf(deleteCapture(await openArchive(), first))).toBe(
+    `This capture's file is removed, but its text and details are not. ${DAMAGED}`
+  );
+  expect(Object.keys(filesOnPhone())).toEqual([`documents/captures/${second}.html`]);
+});
+
+test('a launch removes its old exports, and nothing else that lies beside them', async () => {
+  for (const name of ['a'.repeat(21), 'mine']) {
+    mkdirSync(join(phone.root, 'cache/exports', name), { recursive: true });
+  }
+  await openArchive();
+  expect(readdirSync(join(phone.root, 'cache/exports'))).toEqual(['mine']);
 });

@@ -6,6 +6,8 @@ import type { Archive } from '../archive';
 import { explainingFullDisk } from '../storageSpace';
 
 const EXPORTS: AppPath = 'cache/exports';
+/** The preview's folder is one that the user chose, and may hold things of their own. */
+const FOLDER_NAME = /^[\w-]{21}$/;
 
 /** What is wrong with one capture in an export. */
 export type Finding = Readonly<{ id: string; title: string; faults: readonly string[] }>;
@@ -35,7 +37,8 @@ export async function clearExports(archive: Archive, captureId?: string): Promis
     if (captureId && ids.has(captureId)) archive.exports.delete(folderName);
   }
   for (const folderName of await files.list(EXPORTS)) {
-    if (!archive.exports.has(folderName)) await discardExport(archive, { folderName });
+    const isStale = FOLDER_NAME.test(folderName) && !archive.exports.has(folderName);
+    if (isStale) await discardExport(archive, { folderName });
   }
 }
 

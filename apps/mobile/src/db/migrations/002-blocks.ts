@@ -83,6 +83,7 @@ async function moveContent(db: SqlConnection, { seq, id, domain, title }: Unmove
 /**
  * Moves text and links into blocks, and replaces the trigram index with one of grams. Each capture
  * moves in its own transaction, so that little free space is needed and a later launch can go on.
+ * It shares `insertContent` with new captures: a format that changes blocks must first copy it here.
  */
 export async function moveIntoBlocks(
   db: SqlConnection,
