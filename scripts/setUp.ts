@@ -11,7 +11,7 @@ const SOURCES = [
   ...LOCKED,
   'package.json',
   'scripts/setUp.ts',
-  'apps/*/*.{ts,tsx,js}',
+  'apps/*/*.{ts,tsx,js,css}',
   'apps/*/{src,assets,plugins}/**/*.{ts,tsx,png}',
 ];
 

@@ -98,3 +98,22 @@ test('a double tap on Share does not cancel the package', async ({ page, user, s
   release.resolve();
   expect((await download).suggestedFilename()).toMatch(/\.zip$/);
 });
+
+test('a list keeps its place under another screen', async ({ page, user, site }) => {
+  const links = Array.from({ length: 3000 }, (_, n) => `<p><a href="/${n}">Link ${n}</a>`);
+  await user.capture(site.serve('/', links.join('')));
+  await user.tap('tab-links');
+  const scrollTo = (text) =>
+    expect(async () => {
+      await page.mouse.move(200, 500);
+      await page.mouse.wheel(0, 1_000_000);
+      await expect(user.text(text)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  await scrollTo('Link 2999');
+
+  site.serve('/2999', article('Last'));
+  await user.button('Capture Link 2999').click();
+  await expect(user.id('detail-title')).toHaveText('Last');
+  await user.tap('back');
+  await expect(user.button('Capture Link 2999')).toBeInViewport();
+});

@@ -4,10 +4,9 @@ import {
   QueryClient,
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Archive } from '../../application/archive';
 import type { Page } from '../../application/browse';
@@ -50,9 +49,8 @@ export function usePagedRead<Row, Cursor>(
   read: (archive: Archive, cursor?: Cursor) => Promise<Page<Row, Cursor>>
 ): RowSource<Row> {
   const archive = useArchive();
-  const cache = useQueryClient();
   const enabled = useIsFocused();
-  const { data, error, refetch, hasNextPage, fetchNextPage, isPlaceholderData } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => read(archive, pageParam as Cursor | undefined),
     initialPageParam: undefined as Cursor | undefined,
@@ -60,17 +58,19 @@ export function usePagedRead<Row, Cursor>(
     placeholderData: keepPreviousData,
     enabled,
   });
+  const { data, error, refetch, fetchNextPage } = query;
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
-  function loadMore(): void {
-    // Adding a page would mark the outdated pages before it as fresh.
-    if (cache.getQueryState(queryKey)?.isInvalidated) return;
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
-  return {
-    rows,
-    error,
-    refetch,
-    loadMore,
-    resultOf: isPlaceholderData ? undefined : JSON.stringify(queryKey),
-  };
+  const resultOf = query.isPlaceholderData ? undefined : JSON.stringify(queryKey);
+
+  // A list asks for more only once at its end, so the wish stands until a page has been added.
+  const end = `${resultOf} ${data?.pages.length}`;
+  const [reachedEnd, setReachedEnd] = useState<string>();
+  // Adding a page to outdated ones would mark them as fresh.
+  const isSettled = enabled && !query.isStale && !query.isFetching && !error;
+  const owesPage = reachedEnd === end && query.hasNextPage && isSettled;
+  useEffect(() => {
+    if (owesPage) void fetchNextPage({ cancelRefetch: false });
+  }, [owesPage, end, fetchNextPage]);
+
+  return { rows, error, refetch, resultOf, loadMore: () => setReachedEnd(end) };
 }

@@ -7,7 +7,7 @@ import { createReadCache, LIVE, refreshLiveReads, usePagedRead } from '../reads'
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
 jest.mock('../archiveContext', () => ({ useArchive: () => ({}) }));
 
-test('a covered list that reaches its end still shows a change when it is back in view', async () => {
+test('a covered list that reaches its end shows a change and the next page when back in view', async () => {
   const cache = createReadCache();
   let stored = ['old', 'second'];
   const read = async (_, index = 0) => ({ rows: [stored[index]], next: index ? undefined : 1 });
@@ -25,5 +25,5 @@ test('a covered list that reaches its end still shows a change when it is back i
 
   useIsFocused.mockReturnValue(true);
   await rerender();
-  await waitFor(() => expect(result.current.rows[0]).toBe('new'));
+  await waitFor(() => expect(result.current.rows).toEqual(['new', 'second']));
 });
