@@ -15,7 +15,8 @@ export function deleteCapture(archive: Archive, id: string): Promise<void> {
       await files.remove(incomingPath(id));
       // The path comes from the id, so that a damaged row cannot point Delete at other pages.
       await files.remove(storedPath({ filePath: filePathFor(id) }));
-      await captures.delete(id).catch((cause: unknown) => {
+      await captures.delete(id).catch(async (cause: unknown) => {
+        await captures.markMissing(id).catch(() => undefined);
         const state = "This capture's file is removed, but its text and details are not.";
         throw new Error(`${state} ${messageOf(cause)}`, { cause });
       });

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 
 import { tokensToFind } from '../../domain/search/grams';
 import {
+  allCaptures,
   allLinks,
   allText,
   capturesWithContent,
@@ -174,6 +175,16 @@ test('if the file cannot be removed, the capture stays and the failure is report
 
   await expect(deleteCapture(archive, id)).rejects.toThrow('Permission denied');
   expect(await verifyCapture(archive, id)).toBe('intact');
+});
+
+test('if the rows cannot be removed, the Library lists the capture as missing', async () => {
+  const id = await captureAbout('heron');
+  phone.beforeStep = (_step, sql) => {
+    if (sql.startsWith('ALTER')) throw new Error('database or disk is full');
+  };
+
+  await expect(deleteCapture(archive, id)).rejects.toThrow('Not enough storage');
+  expect(await allCaptures(archive)).toMatchObject([{ id, integrity: 'missing' }]);
 });
 
 test('a damaged path in one row cannot make Delete remove other pages', async () => {

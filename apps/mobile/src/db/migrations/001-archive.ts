@@ -72,7 +72,7 @@ export const archiveSchema: readonly string[] = [
     PRIMARY KEY (capture_seq, tag_id)
   ) WITHOUT ROWID`,
   'CREATE INDEX capture_tags_by_tag ON capture_tags (tag_id)',
-  // The ids of both kinds of part are described in db/search/parts.ts.
+  // A part's id is its capture's `seq`, shifted left by 14, plus its number.
   'CREATE TABLE text_parts (id INTEGER PRIMARY KEY, text TEXT NOT NULL)',
   'CREATE TABLE search_parts (id INTEGER PRIMARY KEY, overlap INTEGER NOT NULL, folded TEXT NOT NULL)',
   `CREATE VIRTUAL TABLE search_index USING fts5 (

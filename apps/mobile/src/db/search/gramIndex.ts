@@ -5,7 +5,7 @@ import type { SqlConnection, Statement } from '../../domain/sql';
 import { INTEGER, SEQ } from '../fragments';
 
 /**
- * A page with more grams than this, which takes megabytes of text, would match almost any word. It
+ * A page with more grams than this, about a megabyte of prose, would match almost any word. It
  * is indexed under one token that every search asks for, which bounds its cost to save and delete.
  */
 const MAX_GRAMS = 200_000;
