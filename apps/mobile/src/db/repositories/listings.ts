@@ -15,6 +15,9 @@ const ORDERS: Readonly<Record<Sort, Readonly<{ key?: string; ascending: boolean 
   domain: { key: 'c.domain', ascending: false },
 };
 
+/** A few candidates turn out not to match, so the first batch has some to spare. */
+const CANDIDATES_PER_HIT = 1.25;
+
 function following(position: ListPosition | null, sort: Sort): Condition[] {
   if (!position) return [];
   const { key, ascending } = ORDERS[sort];
@@ -57,7 +60,7 @@ export class ListingRepository {
     // has SQLite walk that order, where it would read every candidate and sort them afterwards.
     const stretch = key
       ? WHOLE_LIBRARY
-      : { ascending, after: after?.seq, limit: Math.ceil(limit * 1.25) };
+      : { ascending, after: after?.seq, limit: Math.ceil(limit * CANDIDATES_PER_HIT) };
     const sql = `${key ? '+' : ''}c.seq IN (SELECT value FROM json_each(?))`;
     let hits: ListedCapture[] = [];
     for await (const seqs of candidateBatches(this.db, query.terms, stretch)) {

@@ -11,8 +11,9 @@ import { INTEGER, SEQ } from '../fragments';
 const MAX_GRAMS = 200_000;
 const MATCHES_ALL = 'all';
 
-const SLICE_LENGTH = 32_768;
-const GRAMS_PER_PAUSE = 16_384;
+/** Like `MAX_GRAMS`, it decides which tokens are stored, so changing it needs a migration. */
+const SLICE_LENGTH = 8192;
+const GRAMS_PER_PAUSE = 8192;
 
 /** More of a query's tokens than this take longer to look up than they save. */
 const MAX_TOKENS_ASKED = 8;
