@@ -20,3 +20,6 @@ export const blocksOf = (seq: string): string =>
 /** Counted as SQLite counts characters, in code points. */
 export const leadingCharacters = (text: string, count: number): string[] =>
   [...text.slice(0, count * 2)].slice(0, count);
+
+/** As much of a term as is sure to lie whole in one block. */
+export const termStart = (term: string): string => leadingCharacters(term, OVERLAP).join('');

@@ -14,7 +14,7 @@ import {
   PARTS_PER_BLOCK,
 } from './blocks';
 
-export type StoredContent = Pick<PageContent, 'title' | 'textParts' | 'links'>;
+type StoredContent = Pick<PageContent, 'title' | 'textParts' | 'links'>;
 
 const LOW_SURROGATES = /[\udc00-\udfff]/g;
 

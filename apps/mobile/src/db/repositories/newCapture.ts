@@ -6,6 +6,7 @@ import type { SealedReceipt } from '../../domain/provenance/receipt';
 import { fold } from '../../domain/search/fold';
 import type { Statement } from '../../domain/sql';
 import { hostOf, withoutFragment } from '../../domain/urls';
+import { leadingCharacters } from '../content/blocks';
 import { insertContent } from '../content/insertContent';
 import { SEQ } from '../fragments';
 
@@ -24,7 +25,7 @@ export type NewCapture = Readonly<{
 const SORT_TITLE_LENGTH = 80;
 
 function captureRow({ facts, content, ...capture }: NewCapture): Statement {
-  const sortTitle = [...fold(content.title ?? facts.requestedUrl)].slice(0, SORT_TITLE_LENGTH);
+  const sortTitle = leadingCharacters(fold(content.title ?? facts.requestedUrl), SORT_TITLE_LENGTH);
   const row = {
     id: facts.id,
     requested_url: facts.requestedUrl,

@@ -1,5 +1,5 @@
 import type { SqlConnection } from '../../domain/sql';
-import { leadingCharacters, OVERLAP } from '../content/blocks';
+import { termStart } from '../content/blocks';
 import { holds } from './conditions';
 import { lookUp, type Stretch, WHOLE_LIBRARY } from './gramIndex';
 
@@ -17,7 +17,7 @@ async function annotatedWith(db: SqlConnection, term: string): Promise<Annotated
       SELECT capture_seq FROM notes WHERE ${holds('folded', '?1')} UNION ALL
       SELECT capture_seq FROM capture_tags
         WHERE tag_id IN (SELECT id FROM tags WHERE instr(folded, ?1)))`,
-    [leadingCharacters(term, OVERLAP).join('')]
+    [termStart(term)]
   );
   return { term, holders: JSON.parse(row?.seqs ?? '[]') as number[] };
 }

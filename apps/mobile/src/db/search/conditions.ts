@@ -21,7 +21,13 @@ function forEvery(values: readonly string[], test: string): Condition[] {
   return [{ sql, params: [JSON.stringify(values)] }];
 }
 
-const TAGGED = 'SELECT capture_seq FROM capture_tags JOIN tags ON tags.id = tag_id';
+const FROM_TAGS = 'FROM capture_tags JOIN tags ON tags.id = tag_id';
+const TAGGED = `SELECT capture_seq ${FROM_TAGS}`;
+
+export const noteHolding = (seq: string, term: string): string =>
+  `FROM notes WHERE capture_seq = ${seq} AND instr(folded, ${term})`;
+export const tagsHolding = (seq: string, term: string): string =>
+  `${FROM_TAGS} WHERE capture_seq = ${seq} AND instr(folded, ${term})`;
 
 export function filterConditions(listing: Listing, query: SearchQuery): Condition[] {
   const conditions = [
@@ -59,7 +65,7 @@ export function termConditions(terms: readonly string[]): Condition[] {
     `instr(c.folded_title, wanted.value) OR instr(c.domain, wanted.value)
     OR iif(length(wanted.value) > ${OVERLAP}, instr((${WHOLE_TEXT}), wanted.value),
       EXISTS (SELECT 1 ${OWN_BLOCKS} AND ${holds('folded', 'wanted.value')}))
-    OR EXISTS (SELECT 1 FROM notes WHERE capture_seq = c.seq AND instr(folded, wanted.value))
-    OR EXISTS (${TAGGED} WHERE capture_seq = c.seq AND instr(folded, wanted.value))`
+    OR EXISTS (SELECT 1 ${noteHolding('c.seq', 'wanted.value')})
+    OR EXISTS (SELECT 1 ${tagsHolding('c.seq', 'wanted.value')})`
   );
 }

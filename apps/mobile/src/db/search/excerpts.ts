@@ -2,7 +2,8 @@ import { collapseSpaces } from '../../domain/search/fold';
 import type { ListedCapture } from '../../domain/search/listing';
 import { buildSnippet } from '../../domain/search/snippet';
 import type { SqlConnection } from '../../domain/sql';
-import { blocksOf, leadingCharacters, OVERLAP } from '../content/blocks';
+import { blocksOf, OVERLAP, termStart } from '../content/blocks';
+import { noteHolding, tagsHolding } from './conditions';
 
 type Source = Readonly<{ text: string | null; at: number | null; annotation: string | null }>;
 
@@ -25,9 +26,8 @@ const SOURCES = `WITH matches AS MATERIALIZED (
       '', substr(${NEXT_PART}, 1, ${RUN_ON})) AS text,
     (found ->> 1) - part.value AS at,
     coalesce(
-      (SELECT text FROM notes WHERE capture_seq = seq AND instr(folded, ?2)),
-      (SELECT 'Tag: ' || name FROM capture_tags JOIN tags ON tags.id = tag_id
-        WHERE capture_seq = seq AND instr(folded, ?2))) AS annotation
+      (SELECT text ${noteHolding('seq', '?2')}),
+      (SELECT 'Tag: ' || name ${tagsHolding('seq', '?2')})) AS annotation
   FROM matches LEFT JOIN text_blocks b ON b.id = found ->> 0
     LEFT JOIN json_each(b.starts) part ON part.value <= found ->> 1
       AND coalesce(b.starts ->> (part.key + 1) > found ->> 1, TRUE)
@@ -39,7 +39,7 @@ export async function withSnippets(
   hits: readonly ListedCapture[],
   terms: readonly string[]
 ): Promise<ListedCapture[]> {
-  const term = leadingCharacters(terms[0] ?? '', OVERLAP).join('');
+  const term = termStart(terms[0] ?? '');
   const sources = await db.query<Source>(SOURCES, [
     JSON.stringify(hits.map((hit) => hit.seq)),
     term,
