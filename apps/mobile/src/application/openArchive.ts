@@ -2,6 +2,7 @@ import { FORMAT_VERSION, migrateFrom, readFormatVersion } from '../db/migrate';
 import { createStore } from '../db/store';
 import { connectToDatabase } from '../device/database';
 import { files } from '../device/files';
+import { isId } from '../device/hashing';
 import { createQueue } from '../domain/queue';
 import { explainingDamage, type OnMigrating, type SqlConnection } from '../domain/sql';
 import type { Archive } from './archive';
@@ -17,9 +18,8 @@ async function settle({ store }: Archive, id: string): Promise<void> {
 }
 
 async function settleIncoming(archive: Archive): Promise<void> {
-  const ids = (await files.list(INCOMING)).flatMap(
-    (name) => /^[\w-]{21}(?=\.html$)/.exec(name) ?? []
-  );
+  const names = await files.list(INCOMING);
+  const ids = names.flatMap((name) => /^.*(?=\.html$)/.exec(name) ?? []).filter(isId);
   await Promise.allSettled(ids.map((id) => settle(archive, id)));
 }
 

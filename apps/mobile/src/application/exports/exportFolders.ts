@@ -1,13 +1,11 @@
 import { files } from '../../device/files';
-import { newId } from '../../device/hashing';
+import { isId, newId } from '../../device/hashing';
 import { shareFiles } from '../../device/share';
 import type { AppPath, SharedFile } from '../../device/types';
 import type { Archive } from '../archive';
 import { explainingFullDisk } from '../storageSpace';
 
 const EXPORTS: AppPath = 'cache/exports';
-/** The preview's folder is one that the user chose, and may hold things of their own. */
-const FOLDER_NAME = /^[\w-]{21}$/;
 
 /** What is wrong with one capture in an export. */
 export type Finding = Readonly<{ id: string; title: string; faults: readonly string[] }>;
@@ -37,7 +35,8 @@ export async function clearExports(archive: Archive, captureId?: string): Promis
     if (captureId && ids.has(captureId)) archive.exports.delete(folderName);
   }
   for (const folderName of await files.list(EXPORTS)) {
-    const isStale = FOLDER_NAME.test(folderName) && !archive.exports.has(folderName);
+    // The preview's folder is one that the user chose, and may hold things of their own.
+    const isStale = isId(folderName) && !archive.exports.has(folderName);
     if (isStale) await discardExport(archive, { folderName });
   }
 }
