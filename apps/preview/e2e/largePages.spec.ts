@@ -13,25 +13,24 @@ const PAGES = {
   'a page that is one line': () => `<p>${numbered(400_000, (n) => `word${n}`)}`,
 };
 
-/** Scrolls far past the first page of rows, and checks that only a screenful is ever drawn. */
-async function scrollsOn(page, user, row) {
+/** Scrolls far past the first page of rows, flings back, and checks that few rows stay drawn. */
+async function scrollsOn(page, user, list, row) {
   const first = await user.id(row).first().textContent();
   await page.mouse.move(200, 500);
-  const scrolled = () =>
-    user
-      .id(row)
-      .first()
-      .evaluate((node) => {
-        let parent = node;
-        while (parent && parent.scrollTop === 0) parent = parent.parentElement;
-        return parent?.scrollTop ?? 0;
-      });
   await expect(async () => {
     await page.mouse.wheel(0, 30_000);
-    expect(await scrolled()).toBeGreaterThan(100_000);
+    expect(await user.id(list).evaluate((node) => node.scrollTop)).toBeGreaterThan(100_000);
   }).toPass({ intervals: [50] });
   await expect.poll(() => user.id(row).allTextContents()).not.toContain(first);
-  expect(await user.id(row).count()).toBeLessThan(100);
+
+  // The list draws ahead of a fast scroll, and must let those rows go when it comes to rest.
+  await user.id(list).evaluate(async (node) => {
+    for (let frame = 0; frame < 8; frame++) {
+      node.scrollTop -= 10_000;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await expect.poll(() => user.id(row).count()).toBeLessThan(100);
 }
 
 for (const [name, build] of Object.entries(PAGES)) {
@@ -39,13 +38,13 @@ for (const [name, build] of Object.entries(PAGES)) {
     test.slow();
     await user.submit(site.serve('/large', build()));
     await user.id('detail-title').waitFor();
-    await scrollsOn(page, user, 'text-part');
+    await scrollsOn(page, user, 'text-list', 'text-part');
     await user.tap('tab-links');
     if (name.includes('links')) {
       await expect(user.id('link-count')).toHaveText('50,000 links');
-      await scrollsOn(page, user, 'link-row');
+      await scrollsOn(page, user, 'link-list', 'link-row');
     }
     await user.tap('detail-menu', 'view-source');
-    await scrollsOn(page, user, 'source-part');
+    await scrollsOn(page, user, 'source-list', 'source-part');
   });
 }

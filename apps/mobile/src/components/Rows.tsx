@@ -21,6 +21,9 @@ type Props<Row> = Pick<FlashListProps<Row>, 'keyExtractor' | 'testID'> &
     empty?: ReactElement;
   }>;
 
+/** A fling draws hundreds of rows ahead. Without a limit, they all stay mounted for reuse. */
+const SPARE_ROWS = 20;
+
 /** A virtualised list with its loading, empty and error states. */
 export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<Row>): ReactElement {
   const unsettled = !source.rows || Boolean(source.error);
@@ -39,6 +42,7 @@ export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<R
       onEndReached={source.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
+      maxItemsInRecyclePool={SPARE_ROWS}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.content}
