@@ -2,9 +2,9 @@ import type { List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageContent } from '../page';
 import { decodeAs, detectEncoding } from './decode';
-import { resolveLinks } from './links';
+import { createLinkResolver, type LinkResolver } from './links';
 import { contentKind } from './mediaType';
-import { scanMarkup } from './scanMarkup';
+import { scanMarkup, type TakeLinks } from './scanMarkup';
 import { withoutNul } from './strings';
 import { createTextWriter } from './textWriter';
 
@@ -30,12 +30,23 @@ export async function extractPage(
 
   const encoding = detectEncoding(bytes, contentType);
   await pause();
-  const slices = decodeAs(bytes, encoding);
-  if (kind === 'text') return { ...NO_CONTENT, textParts: await readLines(slices, pause) };
+  const slices = (): Iterable<string> => decodeAs(bytes, encoding);
+  if (kind === 'text') return { ...NO_CONTENT, textParts: await readLines(slices(), pause) };
 
-  const scanned = await scanMarkup(slices, pause, kind === 'xhtml');
-  const links = await resolveLinks(scanned, finalUrl, encoding, pause);
-  return { title: scanned.title, textParts: scanned.textParts, links, metadata: scanned.metadata };
+  // Links are resolved as they come, so that those past the limit are never held.
+  async function readMarkup(knownBase: string | null): Promise<PageContent> {
+    let resolver: LinkResolver | undefined;
+    const takeLinks: TakeLinks = async (rawLinks, baseSoFar) => {
+      if (rawLinks.length === 0) return;
+      resolver ??= createLinkResolver(knownBase ?? baseSoFar, finalUrl, encoding, pause);
+      await resolver.add(rawLinks);
+    };
+    const { baseHref, ...page } = await scanMarkup(slices(), pause, takeLinks, kind === 'xhtml');
+    // A late `<base>` applies to earlier links too.
+    if (resolver && resolver.baseHref !== baseHref) return readMarkup(baseHref);
+    return { ...page, links: resolver?.links ?? [] };
+  }
+  return readMarkup(null);
 }
 
 /** In plain text, each line is a block. */

@@ -4,7 +4,8 @@ import { CompactList, type List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageLink } from '../page';
 import { resolveUrl } from '../urls';
-import { LINKS_PER_PACK, type ScannedMarkup } from './scanMarkup';
+import type { RawLink } from './scanMarkup';
+import { detach } from './strings';
 
 /** A longer href is left out. It is four times the longest address that can be captured. */
 export const MAX_HREF_LENGTH = 8192;
@@ -12,6 +13,7 @@ export const MAX_LINKS = 100_000;
 /** For all the URLs together, since a long base can make them far larger than the page. */
 export const MAX_LINKS_LENGTH = 32_000_000;
 
+const LINKS_PER_PACK = 256;
 const REMEMBERED_HREFS = 2048;
 const CHARACTERS_PER_PAUSE = 2048;
 const EXCLUDED_SCHEME = /^(?:javascript|mailto|tel):/;
@@ -21,38 +23,48 @@ const IMPOSSIBLE_HOST = /^[\0- ]*(?:(?:https?|wss?|ftp|file):|[/\\]{2})[/\\]*[^/
 const NON_ASCII = /[^\0-\x7f]+/g;
 const QUERY = /^([^?#]*\?)([^#]*)/;
 
-/** Absolute URLs, each once, at its first position. */
-export async function resolveLinks(
-  { rawLinks, baseHref }: Pick<ScannedMarkup, 'rawLinks' | 'baseHref'>,
+export type LinkResolver = Readonly<{
+  baseHref: string | null;
+  /** Absolute URLs, each once, at its first position. */
+  links: List<PageLink>;
+  add: (rawLinks: readonly RawLink[]) => Promise<void>;
+}>;
+
+export function createLinkResolver(
+  baseHref: string | null,
   finalUrl: string,
   encoding: string,
   pause: Pause
-): Promise<List<PageLink>> {
+): LinkResolver {
   const base = baseUrl(baseHref, finalUrl);
   const links = new CompactList<PageLink>(LINKS_PER_PACK);
   const urls = new Set<string>();
   const hrefs = new Set<string>();
   let spent = 0;
   let sincePause = 0;
+  const isFull = (): boolean => spent > MAX_LINKS_LENGTH || links.length === MAX_LINKS;
 
-  for (const [href, anchorText] of rawLinks) {
-    sincePause += base.length + href.length;
-    if (sincePause > CHARACTERS_PER_PAUSE) {
-      sincePause = 0;
-      await pause();
+  async function add(rawLinks: readonly RawLink[]): Promise<void> {
+    for (const [href, anchorText] of rawLinks) {
+      if (isFull()) return;
+      sincePause += base.length + href.length;
+      if (sincePause > CHARACTERS_PER_PAUSE) {
+        sincePause = 0;
+        await pause();
+      }
+      if (hrefs.has(href) || isOversized(href) || SAME_PAGE.test(href)) continue;
+      if (hrefs.size === REMEMBERED_HREFS) hrefs.clear();
+      hrefs.add(detach(href));
+
+      const url = resolveUrl(withQueryIn(encoding, href), base)?.href ?? '';
+      spent += Math.max(url.length, base.length);
+      if (isFull() || url === '' || EXCLUDED_SCHEME.test(url) || urls.has(url)) continue;
+      urls.add(url);
+      links.push({ url, anchorText });
     }
-    if (hrefs.has(href) || isOversized(href) || SAME_PAGE.test(href)) continue;
-    if (hrefs.size === REMEMBERED_HREFS) hrefs.clear();
-    hrefs.add(href);
-
-    const url = resolveUrl(withQueryIn(encoding, href), base)?.href ?? '';
-    spent += Math.max(url.length, base.length);
-    if (spent > MAX_LINKS_LENGTH || links.length === MAX_LINKS) break;
-    if (url === '' || EXCLUDED_SCHEME.test(url) || urls.has(url)) continue;
-    urls.add(url);
-    links.push({ url, anchorText });
   }
-  return links;
+
+  return { baseHref, links, add };
 }
 
 function isOversized(href: string): boolean {

@@ -1,4 +1,4 @@
-import { CompactList, type List } from '../compactList';
+import type { List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageMetadata } from '../page';
 import type { Element } from './elements';
@@ -9,28 +9,29 @@ import { createTextWriter } from './textWriter';
 
 const MAX_TITLE_LENGTH = 1000;
 const MAX_ANCHOR_LENGTH = 500;
-export const LINKS_PER_PACK = 256;
 
 /** An `<a href>` as the page wrote it. */
-type RawLink = readonly [href: string, anchorText: string];
+export type RawLink = readonly [href: string, anchorText: string];
+
+/** Takes a slice's links, in order and with repeats, and the page's `<base>` if it has been met. */
+export type TakeLinks = (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
 
 export type ScannedMarkup = Readonly<{
   title: string | null;
   textParts: List<string>;
-  /** In order, with repeats, and unresolved, since a late `<base>` applies to earlier links too. */
-  rawLinks: List<RawLink>;
   baseHref: string | null;
   metadata: PageMetadata;
 }>;
 
-/** The one pass over a page's markup. The result does not depend on where the slices fall. */
+/** One pass over a page's markup. The result does not depend on where the slices fall. */
 export async function scanMarkup(
   slices: Iterable<string>,
   pause: Pause,
+  takeLinks: TakeLinks,
   isXhtml = false
 ): Promise<ScannedMarkup> {
   const writer = createTextWriter();
-  const links = new CompactList<RawLink>(LINKS_PER_PACK);
+  const links: RawLink[] = [];
   const collector = createMetadataCollector();
   let baseHref: string | null = null;
 
@@ -148,16 +149,17 @@ export async function scanMarkup(
   const reader = createMarkupReader({ open, close, text }, isXhtml);
   for (const slice of slices) {
     reader.write(slice);
+    await takeLinks(links.splice(0), baseHref);
     await pause();
   }
   reader.end();
   endLink();
+  await takeLinks(links, baseHref);
 
   const name = oneLine(title ?? '', MAX_TITLE_LENGTH) || oneLine(heading ?? '', MAX_TITLE_LENGTH);
   return {
     title: name === '' ? null : detach(name),
     textParts: writer.finish(),
-    rawLinks: links,
     baseHref,
     metadata: collector.metadata,
   };

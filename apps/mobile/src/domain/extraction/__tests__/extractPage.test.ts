@@ -161,8 +161,10 @@ describe('fuzz', () => {
   const markup = fc.array(piece, { maxLength: 40, size: 'max' }).map((pieces) => pieces.join(''));
 
   async function scan(slices, isXhtml) {
-    const scanned = await scanMarkup(slices, pause, isXhtml);
-    return { ...scanned, textParts: [...scanned.textParts], rawLinks: [...scanned.rawLinks] };
+    const rawLinks = [];
+    const takeLinks = async (links) => void rawLinks.push(...links);
+    const scanned = await scanMarkup(slices, pause, takeLinks, isXhtml);
+    return { ...scanned, textParts: [...scanned.textParts], rawLinks };
   }
 
   // Slices of one character also keep every tag on the tokenizer's own path.

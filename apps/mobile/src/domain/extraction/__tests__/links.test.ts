@@ -1,6 +1,6 @@
 import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { MAX_HREF_LENGTH, MAX_LINKS_LENGTH, resolveLinks } from '../links';
+import { createLinkResolver, MAX_HREF_LENGTH, MAX_LINKS_LENGTH } from '../links';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 
@@ -18,6 +18,7 @@ test.each([
   ['entities', '<a href="/?a=1&amp;b=2&copy=3">', ['/?a=1&b=2&copy=3']],
   ['the first of two hrefs', '<a href=/a href=/b>', ['/a']],
   ['the first base, wherever it is', '<a href=a><base><base href=/x/><base href=/y/>', ['/x/a']],
+  ['a base far below a link', `<a href=a></a>${' '.repeat(50_000)}<base href=/x/>`, ['/x/a']],
   ['a broken base', '<base href="https://["><a href=a>', ['/dir/a']],
   ['a data: base', '<base href="data:,x"><a href=a>', ['/dir/a']],
   ['an oversized base', `<base href="/${'x'.repeat(20_000)}/"><a href=a>`, ['/dir/a']],
@@ -76,8 +77,9 @@ describeWith(['testdata'], 'WPT URLs as links', () => {
     const inputs = [];
     for (const { input, base, href, failure } of cases) {
       const unlisted = failure || /^\s*(#|$)/.test(input) || /^(javascript|mailto|tel):/.test(href);
-      const scanned = { rawLinks: [[input, '']], baseHref: null };
-      const [link] = await resolveLinks(scanned, base ?? 'about:blank', 'UTF-8', async () => {});
+      const resolver = createLinkResolver(null, base ?? 'about:blank', 'UTF-8', async () => {});
+      await resolver.add([[input, '']]);
+      const [link] = resolver.links;
       if (link?.url !== (unlisted ? undefined : href)) inputs.push(input);
     }
     return inputs;
