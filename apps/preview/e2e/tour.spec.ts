@@ -1,8 +1,7 @@
 import { appendFileSync } from 'node:fs';
 
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { article } from '../../mobile/src/test-utils/server';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 const HOSTILE = article(
@@ -31,18 +30,7 @@ for (const [colorScheme, viewport] of [
       const shown = testIDs.pop();
       await user.tap(...testIDs);
       await expect(user.id(shown).first()).toBeVisible();
-      await page.waitForFunction(() =>
-        document
-          .getAnimations()
-          .every((a) => a.playState !== 'running' || a.effect.getTiming().iterations > 1)
-      );
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const serious = violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-      expect.soft(serious, shown).toEqual([]);
-      const width = await page.evaluate(() => document.documentElement.scrollWidth);
-      expect.soft(width, shown).toBe(viewport.width);
+      await expectAccessible(page, shown);
     }
 
     await visit('new-capture');
