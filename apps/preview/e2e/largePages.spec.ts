@@ -30,7 +30,7 @@ async function scrollsOn(page, user, list, row) {
       await new Promise(requestAnimationFrame);
     }
   });
-  await expect.poll(() => user.id(row).count()).toBeLessThan(100);
+  await expect.poll(() => user.id(row).count()).toBeLessThan(60);
 }
 
 for (const [name, build] of Object.entries(PAGES)) {

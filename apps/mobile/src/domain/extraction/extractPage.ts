@@ -4,8 +4,9 @@ import type { PageContent } from '../page';
 import { decodeAs, detectEncoding } from './decode';
 import { createLinkResolver, type LinkResolver } from './links';
 import { contentKind } from './mediaType';
-import { scanMarkup, type TakeLinks } from './scanMarkup';
+import { type MarkupSink, type ScannedMarkup, scanMarkup } from './scanMarkup';
 import { withoutNul } from './strings';
+import { createPartCutter } from './textParts';
 import { createTextWriter } from './textWriter';
 
 /** Raise it whenever the same bytes would give other content, so that stored text is rebuilt. */
@@ -33,25 +34,32 @@ export async function extractPage(
   const slices = (): Iterable<string> => decodeAs(bytes, encoding);
   if (kind === 'text') return { ...NO_CONTENT, textParts: await readLines(slices(), pause) };
 
-  // Links are resolved as they come, so that those past the limit are never held.
-  async function readMarkup(knownBase: string | null): Promise<PageContent> {
-    let resolver: LinkResolver | undefined;
-    const takeLinks: TakeLinks = async (rawLinks, baseSoFar) => {
-      if (rawLinks.length === 0) return;
-      resolver ??= createLinkResolver(knownBase ?? baseSoFar, finalUrl, encoding, pause);
-      await resolver.add(rawLinks);
-    };
-    const { baseHref, ...page } = await scanMarkup(slices(), pause, takeLinks, kind === 'xhtml');
+  const scan = (sink: MarkupSink): Promise<ScannedMarkup> =>
+    scanMarkup(slices(), pause, sink, kind === 'xhtml');
+  const resolverFor = (baseHref: string | null): LinkResolver =>
+    createLinkResolver(baseHref, finalUrl, encoding, pause);
+
+  const cutter = createPartCutter();
+  let resolver: LinkResolver | undefined;
+  const { title, metadata, baseHref } = await scan({
+    takeText: cutter.push,
+    // Links are resolved as they come, so that those past the limit are never held.
+    async takeLinks(links, baseSoFar) {
+      if (links.length > 0) await (resolver ??= resolverFor(baseSoFar)).add(links);
+    },
+  });
+  if (resolver && resolver.baseHref !== baseHref) {
     // A late `<base>` applies to earlier links too.
-    if (resolver && resolver.baseHref !== baseHref) return readMarkup(baseHref);
-    return { ...page, links: resolver?.links ?? [] };
+    resolver = resolverFor(baseHref);
+    await scan({ takeText: () => undefined, takeLinks: resolver.add });
   }
-  return readMarkup(null);
+  return { title, metadata, textParts: cutter.finish(), links: resolver?.links ?? [] };
 }
 
 /** In plain text, each line is a block. */
 async function readLines(slices: Iterable<string>, pause: Pause): Promise<List<string>> {
-  const writer = createTextWriter();
+  const cutter = createPartCutter();
+  const writer = createTextWriter(cutter.push);
   for (const slice of slices) {
     withoutNul(slice)
       .split(/[\n\r]+/)
@@ -61,5 +69,5 @@ async function readLines(slices: Iterable<string>, pause: Pause): Promise<List<s
       });
     await pause();
   }
-  return writer.finish();
+  return cutter.finish();
 }

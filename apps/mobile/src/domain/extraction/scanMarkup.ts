@@ -1,4 +1,3 @@
-import type { List } from '../compactList';
 import type { Pause } from '../pacing';
 import type { PageMetadata } from '../page';
 import type { Element } from './elements';
@@ -13,12 +12,15 @@ const MAX_ANCHOR_LENGTH = 500;
 /** An `<a href>` as the page wrote it. */
 export type RawLink = readonly [href: string, anchorText: string];
 
-/** Takes a slice's links, in order and with repeats, and the page's `<base>` if it has been met. */
-export type TakeLinks = (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
+/** Takes what a scan finds, as it finds it. */
+export type MarkupSink = Readonly<{
+  takeText: (text: string) => void;
+  /** A slice's links, in order and with repeats, and the page's `<base>` if it has been met. */
+  takeLinks: (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
+}>;
 
 export type ScannedMarkup = Readonly<{
   title: string | null;
-  textParts: List<string>;
   baseHref: string | null;
   metadata: PageMetadata;
 }>;
@@ -27,10 +29,10 @@ export type ScannedMarkup = Readonly<{
 export async function scanMarkup(
   slices: Iterable<string>,
   pause: Pause,
-  takeLinks: TakeLinks,
+  { takeText, takeLinks }: MarkupSink,
   isXhtml = false
 ): Promise<ScannedMarkup> {
-  const writer = createTextWriter();
+  const writer = createTextWriter(takeText);
   const links: RawLink[] = [];
   const collector = createMetadataCollector();
   let baseHref: string | null = null;
@@ -159,7 +161,6 @@ export async function scanMarkup(
   const name = oneLine(title ?? '', MAX_TITLE_LENGTH) || oneLine(heading ?? '', MAX_TITLE_LENGTH);
   return {
     title: name === '' ? null : detach(name),
-    textParts: writer.finish(),
     baseHref,
     metadata: collector.metadata,
   };

@@ -1,17 +1,14 @@
 import { collapseWhitespace } from './strings';
-import { createPartCutter, type PartCutter } from './textParts';
 
 export type TextWriter = Readonly<{
   /** Returns what was added, so that a heading or link can keep its own copy. */
   write: (text: string) => string;
   space: () => void;
   breakLine: () => void;
-  finish: PartCutter['finish'];
 }>;
 
 /** Builds readable text. A gap is written only once there is text on both sides of it. */
-export function createTextWriter(): TextWriter {
-  const cutter = createPartCutter();
+export function createTextWriter(takeText: (text: string) => void): TextWriter {
   let started = false;
   let gap = '';
 
@@ -25,7 +22,7 @@ export function createTextWriter(): TextWriter {
       const padded = words.length !== text.length;
       if (padded && gap === '' && text[0] !== words[0]) gap = ' ';
       const added = started ? gap + collapseWhitespace(words) : collapseWhitespace(words);
-      cutter.push(added);
+      takeText(added);
       started = true;
       gap = padded && text[text.length - 1] !== words[words.length - 1] ? ' ' : '';
       return added;
@@ -36,6 +33,5 @@ export function createTextWriter(): TextWriter {
     breakLine() {
       gap = '\n';
     },
-    finish: cutter.finish,
   };
 }

@@ -1,6 +1,6 @@
 import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { createLinkResolver, MAX_HREF_LENGTH, MAX_LINKS_LENGTH } from '../links';
+import { createLinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 
@@ -58,6 +58,13 @@ test("encodes a query, and nothing else, in the page's encoding", async () => {
   expect(await urlsOf(html, FINAL_URL, 'text/html; charset=windows-1251')).toEqual([
     'https://pages.test/%D1%8F?q=%FF%26%2335486%3B#%D1%8F',
   ]);
+});
+
+test('lists the first links up to their limit, not counting repeats', async () => {
+  const anchors = Array.from({ length: MAX_LINKS + 1 }, (_, n) => `<a href=/${n}>`).join('');
+  const urls = await urlsOf(`<a href=/0>${anchors}`);
+  expect(urls).toHaveLength(MAX_LINKS);
+  expect(urls.at(-1)).toBe(`https://pages.test/${MAX_LINKS - 1}`);
 });
 
 test('stops listing once the URLs together reach their limit', async () => {
