@@ -28,7 +28,7 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
 
   return (
     <View style={[layout.wrap, layout.inset, styles.bar, { borderBottomColor: usePalette().rule }]}>
-      <View style={[layout.tight, layout.shrink]}>
+      <View style={[layout.tight, styles.status]}>
         <IntegrityBadge integrity={capture.integrity} testID="detail-integrity" />
         <Words kind="detail" colour="muted" testID="detail-verified-at">
           {lastVerifiedAt === null
@@ -49,4 +49,6 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'space-between', paddingBottom: 10, borderBottomWidth: 1 },
+  // On a narrow phone the date wraps first, since the button would take a whole row.
+  status: { flexGrow: 1, flexBasis: 150 },
 });
