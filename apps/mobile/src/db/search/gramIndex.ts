@@ -15,8 +15,8 @@ const MATCHES_ALL = 'all';
 const SLICE_LENGTH = 8192;
 const GRAMS_PER_PAUSE = 8192;
 
-/** More of a query's tokens than this take longer to look up than they save. */
-const MAX_TOKENS_ASKED = 8;
+/** Enough for the start, middle and end of three words. More take longer than they save. */
+const MAX_TOKENS_ASKED = 9;
 
 /** A capture's row in `gram_index`. Removing it takes the very tokens that were added. */
 export class IndexEntry {
