@@ -1,13 +1,11 @@
 import * as fc from 'fast-check';
 
 import { extracted } from '../../../test-utils/extraction';
+import { scanWhole } from '../../../test-utils/markup';
 import { seeded } from '../../../test-utils/outside';
 import { extractPage } from '../extractPage';
 import { MAX_METADATA_LENGTH, MAX_TAG_LENGTH, MAX_TAGS } from '../metadata';
-import { scanMarkup } from '../scanMarkup';
-import { createPartCutter } from '../textParts';
 
-const pause = async () => {};
 const extract = (body, type = 'text/html') =>
   extracted(Buffer.from(body), type, 'https://pages.test/');
 const textOf = async (...response) => (await extract(...response)).textParts.join('');
@@ -162,11 +160,8 @@ describe('fuzz', () => {
   const markup = fc.array(piece, { maxLength: 40, size: 'max' }).map((pieces) => pieces.join(''));
 
   async function scan(slices, isXhtml) {
-    const cutter = createPartCutter();
-    const rawLinks = [];
-    const takeLinks = async (links) => void rawLinks.push(...links);
-    const scanned = await scanMarkup(slices, pause, { takeText: cutter.push, takeLinks }, isXhtml);
-    return { ...scanned, textParts: [...cutter.finish()], rawLinks };
+    const scanned = await scanWhole(slices, isXhtml);
+    return { ...scanned, textParts: [...scanned.textParts] };
   }
 
   // Slices of one character also keep every tag on the tokenizer's own path.
