@@ -1,17 +1,19 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 
 const app = 'apps/mobile/src';
 const tests = ['**/__tests__/**', '**/test-utils/**', 'apps/preview/e2e/**'];
 
-/** The layers that each layer may import, beside itself and `domain`. */
+/** The layers that each layer may import, beside itself, `domain` and `support`. */
 const layers = {
+  support: [],
   domain: [],
   validation: [],
   theme: [],
   db: [],
+  records: [],
   device: [],
-  application: ['db', 'device', 'validation'],
+  application: ['db', 'device', 'records', 'validation'],
   components: ['theme'],
   screens: ['application', 'components', 'navigation', 'theme', 'validation'],
   navigation: ['application', 'components', 'screens', 'theme'],
@@ -43,17 +45,20 @@ const networkGlobals = ['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
 }));
 
 function layerRules([layer, allowed]) {
+  const shared = layer === 'support' ? [] : ['domain', 'support'];
   const barred = [...Object.keys(layers), 'test-utils'].filter(
-    (other) => ![layer, 'domain', ...allowed].includes(other)
+    (other) => ![layer, ...shared, ...allowed].includes(other)
   );
   const patterns = [
     {
       regex: `^(\\.\\./)+(${barred.join('|')})(/|$)`,
-      message: `${layer} may import only: ${['domain', ...allowed].join(', ')}.`,
+      message: `${layer} may import only: ${[...shared, ...allowed].join(', ') || 'itself'}.`,
     },
     noNode,
     ...(layer === 'device' ? [] : [deviceOnly]),
-    ...(['domain', 'validation', 'db', 'application'].includes(layer) ? [noReact] : []),
+    ...(['support', 'domain', 'validation', 'db', 'records', 'application'].includes(layer)
+      ? [noReact]
+      : []),
   ];
   return {
     files: [`${app}/${layer}/**`],
@@ -74,7 +79,17 @@ export default defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: {} }, 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -2,7 +2,7 @@ const doubles = require('./src/test-utils/phone/modules.json');
 
 const shippedAsModules = [
   '(@?expo|@?react-native|@react-navigation|standard-navigation|@shopify)',
-  '(htmlparser2|entities|dom|nanoid|@exodus|html-encoding-sniffer|whatwg-mimetype|fast-check|pure-rand)',
+  '(htmlparser2|entities|dom|nanoid|@exodus|html-encoding-sniffer|whatwg-mimetype|linkify-it|uc.micro|fast-check|pure-rand)',
 ].join('|');
 
 const branchFloors = {
@@ -12,6 +12,7 @@ const branchFloors = {
   device: 75,
   domain: 90,
   screens: 75,
+  support: 85,
   validation: 90,
 };
 

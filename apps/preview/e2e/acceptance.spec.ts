@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { appendFileSync, readFileSync, rmSync } from 'node:fs';
 
-import { article } from '../../mobile/src/test-utils/server';
 import { expect, test } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 const PAGE = article(
   'Tide tables',

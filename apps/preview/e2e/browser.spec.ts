@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
-import { article } from '../../mobile/src/test-utils/server';
 import { expect, root, test, userOn } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 test('Escape answers a dialog with Cancel', async ({ page, user, site, preview }) => {
   await user.capture(site.serve('/a', article('Kept')));

@@ -3,8 +3,8 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { article } from '../../mobile/src/test-utils/server';
 import { expect, launchPreview, root, test, userOn } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 test('the packed command, installed outside the checkout, captures a page', async ({
   page,

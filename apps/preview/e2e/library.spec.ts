@@ -1,5 +1,5 @@
-import { article } from '../../mobile/src/test-utils/server';
 import { expect, test } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 test('a swipe asks before it deletes, and does not open the row', async ({ page, user, site }) => {
   await user.capture(site.serve('/a', article('Swiped')));

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
-import { article } from '../../mobile/src/test-utils/server';
 import { expect, root, test } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 const PAGES = [
   ['rights', 'Water rights along the lower river'],

@@ -1,8 +1,8 @@
 import { appendFileSync } from 'node:fs';
 
-import { article } from '../../mobile/src/test-utils/server';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { article } from '../../mobile/src/test-utils/server';
 
 const HOSTILE = article(
   '&lt;img src=https://other.test/title.png&gt; A long title that must wrap on a small phone',

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import { messageOf } from '../../mobile/src/domain/errors';
+import { messageOf } from '../../mobile/src/support/errors';
 
 /** Makes the folder this process's alone. SQLite's lock ends with it, however it ends. */
 export function takeFolder(folder: string): void {

@@ -3,8 +3,8 @@ import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import open from 'open';
 
-import { messageOf } from '../../mobile/src/domain/errors';
 import { startPreview } from './server';
+import { messageOf } from '../../mobile/src/support/errors';
 
 const DEFAULT_PORT = 8347;
 

@@ -5,13 +5,13 @@ import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
 
-import { messageOf } from '../../mobile/src/domain/errors';
 import { type Call, type Handler, Refusal } from './calls';
 import { fileHandlers } from './files';
 import { takeFolder } from './folder';
 import { hopHandlers } from './hop';
 import { sqlHandlers } from './sql';
 import { oneTabAtATime } from './tabs';
+import { messageOf } from '../../mobile/src/support/errors';
 
 export type PreviewSettings = Readonly<{ archiveDir: string; webDir: string; port: number }>;
 

@@ -4,8 +4,8 @@ import { DatabaseSync } from 'node:sqlite';
 import { buffer, json } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 
-import { queuedConnection, type Statement } from '../../mobile/src/domain/sql';
 import { type Handler, Refusal } from './calls';
+import { queuedConnection, type Statement } from '../../mobile/src/support/sql';
 
 /** All that lets SQL name another file. Values are bound, so no text of a page is ever tested. */
 const REACHES_OUTSIDE = /attach|vacuum|load_extension|store_directory/i;

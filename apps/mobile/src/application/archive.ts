@@ -1,5 +1,5 @@
 import type { Store } from '../db/store';
-import type { Queue } from '../domain/queue';
+import type { Queue } from '../support/queue';
 
 /** An open library. Every use case takes it as its first argument. */
 export type Archive = Readonly<{

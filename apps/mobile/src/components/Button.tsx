@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
 
 type Props = Readonly<{
   label: string;
   onPress: () => void;
   look?: 'brand' | 'alarm' | 'outline';
-  icon?: GlyphName;
+  icon?: IconName;
   /** Shows the icon alone. The label is still its accessible name. */
   iconOnly?: boolean;
   disabled?: boolean;
@@ -34,11 +34,11 @@ export function Button({ label, look, icon, iconOnly, ...rest }: Props): ReactEl
       ]}
       {...rest}
     >
-      {icon && <Glyph name={icon} size={iconOnly ? 24 : 18} colour={colour} />}
+      {icon && <Icon name={icon} size={iconOnly ? 24 : 18} colour={colour} />}
       {!iconOnly && (
-        <Words kind="strong" colour={colour} style={[layout.shrink, layout.centred]}>
+        <AppText kind="strong" colour={colour} style={[layout.shrink, layout.centred]}>
           {label}
-        </Words>
+        </AppText>
       )}
     </Tappable>
   );

@@ -1,11 +1,11 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { layout, MARGIN } from '../theme/metrics';
-import { usePalette } from '../theme/palette';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Panel } from './Panel';
-import { Words } from './Words';
+import { layout, MARGIN } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
 
 export type Answer = 'confirm' | 'alternative' | 'cancel';
 
@@ -36,10 +36,10 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
       >
         <Panel style={styles.panel}>
           <ScrollView tabIndex={0} contentContainerStyle={[layout.stack, styles.text]}>
-            <Words kind="heading" role="heading">
+            <AppText kind="heading" role="heading">
               {title}
-            </Words>
-            {Boolean(message) && <Words colour="muted">{message}</Words>}
+            </AppText>
+            {Boolean(message) && <AppText colour="muted">{message}</AppText>}
           </ScrollView>
           {confirm !== undefined && (
             <Button

@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
-import { layout } from '../theme/metrics';
 import { type Answer, Dialog, type Question } from './Dialog';
+import { layout } from '../theme/metrics';
 
 type Ask = (question: Question) => Promise<Answer>;
 type Waiting = Readonly<{ question: Question; resolve: (answer: Answer) => void }>;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { layout, TOUCH_SIZE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Words } from './Words';
 
 type Props = TextInputProps &
   Readonly<{
@@ -30,9 +30,9 @@ export function Field(props: Props): ReactElement {
   return (
     <View style={styles.field}>
       {!hideLabel && (
-        <Words kind="label" colour="muted">
+        <AppText kind="label" colour="muted">
           {label}
-        </Words>
+        </AppText>
       )}
       <View style={layout.row}>
         <TextInput
@@ -44,9 +44,13 @@ export function Field(props: Props): ReactElement {
         {beside}
       </View>
       {Boolean(error ?? hint) && (
-        <Words kind="detail" colour={error ? 'alarm' : 'muted'} role={error ? 'alert' : undefined}>
+        <AppText
+          kind="detail"
+          colour={error ? 'alarm' : 'muted'}
+          role={error ? 'alert' : undefined}
+        >
           {error ?? hint}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
+import { AppText } from './AppText';
 import { Button } from './Button';
-import { Words } from './Words';
+import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
 
 type FrameProps = Readonly<{
   title: string;
@@ -41,14 +41,14 @@ export function Frame({
             testID="back"
           />
         )}
-        <Words
+        <AppText
           kind={main ? 'title' : 'heading'}
           role="heading"
           numberOfLines={1}
           style={layout.fill}
         >
           {title}
-        </Words>
+        </AppText>
         {actions}
       </View>
       {children}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Integrity, INTEGRITY_LABELS } from '../domain/capture';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { type Integrity, INTEGRITY_LABELS } from '../domain/capture/capture';
 import { layout } from '../theme/metrics';
 import { type Colour, usePalette } from '../theme/palette';
-import { Glyph, type GlyphName } from './Glyph';
-import { Words } from './Words';
 
-const LOOKS: Readonly<Record<Integrity, readonly [GlyphName, text: Colour, ground: Colour]>> = {
+const LOOKS: Readonly<Record<Integrity, readonly [IconName, text: Colour, ground: Colour]>> = {
   intact: ['shield-check', 'brand', 'brandWash'],
   altered: ['shield-alert', 'alarm', 'alarmWash'],
   missing: ['file-question', 'caution', 'cautionWash'],
@@ -20,10 +20,10 @@ export function IntegrityBadge({ integrity, testID }: Props): ReactElement {
   const [icon, colour, ground] = LOOKS[integrity];
   return (
     <View style={[layout.row, styles.badge, { backgroundColor: usePalette()[ground] }]}>
-      <Glyph name={icon} size={15} colour={colour} />
-      <Words kind="label" colour={colour} testID={testID}>
+      <Icon name={icon} size={15} colour={colour} />
+      <AppText kind="label" colour={colour} testID={testID}>
         {INTEGRITY_LABELS[integrity]}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -3,16 +3,16 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from '
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Button } from './Button';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tappable } from './Tappable';
-import { Words } from './Words';
 
 export type MenuItem = Readonly<{
   label: string;
-  icon: GlyphName;
+  icon: IconName;
   testID: string;
   destructive?: boolean;
   run: () => void;
@@ -53,9 +53,9 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
     >
       <BottomSheetScrollView style={{ maxHeight: height * 0.85 }}>
         <SafeAreaView edges={['bottom']} style={styles.sheet}>
-          <Words kind="heading" role="heading" numberOfLines={1} style={styles.title}>
+          <AppText kind="heading" role="heading" numberOfLines={1} style={styles.title}>
             {title}
-          </Words>
+          </AppText>
           {children}
           {items.map((item) => (
             <Tappable
@@ -65,10 +65,14 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
               onPress={() => close(item)}
               style={[layout.row, styles.item, { borderTopColor: palette.rule }]}
             >
-              <Glyph name={item.icon} size={22} colour={item.destructive ? 'alarm' : 'ink'} />
-              <Words kind="strong" colour={item.destructive ? 'alarm' : 'ink'} style={layout.fill}>
+              <Icon name={item.icon} size={22} colour={item.destructive ? 'alarm' : 'ink'} />
+              <AppText
+                kind="strong"
+                colour={item.destructive ? 'alarm' : 'ink'}
+                style={layout.fill}
+              >
                 {item.label}
-              </Words>
+              </AppText>
             </Tappable>
           ))}
           <Button label="Cancel" look="outline" onPress={() => close()} testID="menu-cancel" />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Glyph } from './Glyph';
-import { Words } from './Words';
 
 type Props = Readonly<{ tone: 'alarm' | 'caution'; text: string; testID?: string }>;
 
@@ -15,10 +15,10 @@ export function Notice({ tone, text, testID }: Props): ReactElement {
       role={tone === 'alarm' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
-      <Glyph name={tone === 'alarm' ? 'alert-circle-outline' : 'alert-outline'} colour={tone} />
-      <Words colour={tone} style={layout.fill} testID={testID}>
+      <Icon name={tone === 'alarm' ? 'alert-circle-outline' : 'alert-outline'} colour={tone} />
+      <AppText colour={tone} style={layout.fill} testID={testID}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

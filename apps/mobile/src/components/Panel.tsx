@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { AppText } from './AppText';
 import { MARGIN, RADIUS } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Words } from './Words';
 
 type Props = ViewProps & Readonly<{ heading?: string }>;
 
@@ -11,9 +11,9 @@ export function Panel({ heading, style, children, ...rest }: Props): ReactElemen
   return (
     <View style={[styles.panel, { backgroundColor: usePalette().panel }, style]} {...rest}>
       {heading !== undefined && (
-        <Words kind="heading" role="heading">
+        <AppText kind="heading" role="heading">
           {heading}
-        </Words>
+        </AppText>
       )}
       {children}
     </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Button } from './Button';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Button } from './Button';
-import { Words } from './Words';
 
 type Props = Readonly<{
   label: string;
@@ -20,7 +20,7 @@ export function Progress({ label, fraction, onCancel, cancelTestID }: Props): Re
     <View style={layout.stack}>
       <View style={layout.row}>
         <ActivityIndicator aria-label="Working" color={palette.brand} />
-        <Words style={layout.fill}>{label}</Words>
+        <AppText style={layout.fill}>{label}</AppText>
       </View>
       <View style={[styles.track, { backgroundColor: palette.rule }]}>
         <View style={{ flex: fraction ?? 0, backgroundColor: palette.brand }} />

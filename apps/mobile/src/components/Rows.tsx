@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Loading, type Read } from './States';
 import { MARGIN } from '../theme/metrics';
-import { Awaiting, type Read } from './States';
 
 export type RowSource<Row> = Read &
   Readonly<{
@@ -38,7 +38,7 @@ export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<R
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={unsettled ? null : empty}
-      ListFooterComponent={unsettled ? <Awaiting read={source} /> : null}
+      ListFooterComponent={unsettled ? <Loading read={source} /> : null}
       onEndReached={source.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,26 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { messageOf } from '../domain/errors';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { messageOf } from '../support/errors';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Button } from './Button';
-import { Glyph, type GlyphName } from './Glyph';
-import { Words } from './Words';
 
-type EmptyProps = Readonly<{ icon: GlyphName; title: string; text: string; children?: ReactNode }>;
+type EmptyProps = Readonly<{ icon: IconName; title: string; text: string; children?: ReactNode }>;
 
 /** Stands where there is nothing to show, and says what to do next. */
 export function Empty({ icon, title, text, children }: EmptyProps): ReactElement {
   return (
     <View style={styles.state}>
-      <Glyph name={icon} size={44} colour="muted" />
-      <Words kind="heading" style={layout.centred}>
+      <Icon name={icon} size={44} colour="muted" />
+      <AppText kind="heading" style={layout.centred}>
         {title}
-      </Words>
-      <Words colour="muted" style={[layout.centred, styles.text]}>
+      </AppText>
+      <AppText colour="muted" style={[layout.centred, styles.text]}>
         {text}
-      </Words>
+      </AppText>
       {children}
     </View>
   );
@@ -29,7 +29,7 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactElement
 export type Read = Readonly<{ error: unknown; refetch: () => unknown }>;
 
 /** Stands for a read that has no result yet: it is loading, or it failed. */
-export function Awaiting({ read }: Readonly<{ read: Read }>): ReactElement {
+export function Loading({ read }: Readonly<{ read: Read }>): ReactElement {
   const { brand } = usePalette();
   if (!read.error)
     return <ActivityIndicator aria-label="Loading" color={brand} style={styles.state} />;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout } from '../theme/metrics';
-import { Glyph } from './Glyph';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Words } from './Words';
+import { layout } from '../theme/metrics';
 
 type Props = Readonly<{
   label: string;
@@ -27,14 +27,14 @@ export function Toggle({ label, detail, value, onChange, ...rest }: Props): Reac
       {...rest}
     >
       <View style={[layout.fill, styles.text]}>
-        <Words kind="strong">{label}</Words>
+        <AppText kind="strong">{label}</AppText>
         {detail !== undefined && (
-          <Words kind="detail" colour="muted">
+          <AppText kind="detail" colour="muted">
             {detail}
-          </Words>
+          </AppText>
         )}
       </View>
-      <Glyph
+      <Icon
         name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
         size={48}
         colour={value ? 'brand' : 'muted'}

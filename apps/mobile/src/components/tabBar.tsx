@@ -1,7 +1,7 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 
+import { Icon, type IconName } from './Icon';
 import type { Palette } from '../theme/palette';
-import { Glyph, type GlyphName } from './Glyph';
 
 /** The look that the main tabs and a capture's tabs share. */
 export function tabBarOptions(palette: Palette, bottomInset: number): BottomTabNavigationOptions {
@@ -14,12 +14,12 @@ export function tabBarOptions(palette: Palette, bottomInset: number): BottomTabN
   };
 }
 
-export function tab(title: string, icon: GlyphName, testID: string): BottomTabNavigationOptions {
+export function tab(title: string, icon: IconName, testID: string): BottomTabNavigationOptions {
   return {
     title,
     tabBarButtonTestID: testID,
     tabBarIcon: ({ focused }) => (
-      <Glyph name={icon} size={24} colour={focused ? 'brand' : 'muted'} />
+      <Icon name={icon} size={24} colour={focused ? 'brand' : 'muted'} />
     ),
   };
 }

@@ -1,4 +1,4 @@
-import type { OnMigrating, SqlConnection, Statement } from '../domain/sql';
+import type { OnMigrating, SqlConnection, Statement } from '../support/sql';
 import { archiveSchema } from './migrations/001-archive';
 import { moveIntoBlocks } from './migrations/002-blocks';
 

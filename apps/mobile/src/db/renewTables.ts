@@ -1,4 +1,4 @@
-import type { SqlConnection, Statement } from '../domain/sql';
+import type { SqlConnection, Statement } from '../support/sql';
 
 type SchemaRow = Readonly<{ type: string; name: string; sql: string }>;
 

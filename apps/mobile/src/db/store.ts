@@ -1,4 +1,4 @@
-import type { SqlConnection } from '../domain/sql';
+import type { SqlConnection } from '../support/sql';
 import { AnnotationRepository } from './repositories/annotations';
 import { CaptureRepository } from './repositories/captures';
 import { ContentRepository } from './repositories/content';

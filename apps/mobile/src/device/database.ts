@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { queuedConnection, type SqlConnection } from '../domain/sql';
+import { queuedConnection, type SqlConnection } from '../support/sql';
 
 export async function connectToDatabase(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('archive.db');

@@ -1,5 +1,5 @@
-import type { SqlConnection } from '../domain/sql';
 import { ask, call } from './previewCalls';
+import type { SqlConnection } from '../support/sql';
 
 export async function connectToDatabase(): Promise<SqlConnection> {
   await call('takeOver');

@@ -2,7 +2,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { customRandom, urlAlphabet } from 'nanoid';
 
-import type { Bytes } from '../domain/bytes';
+import type { Bytes } from '../support/bytes';
 
 export async function sha256(bytes: Bytes): Promise<string> {
   return toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));

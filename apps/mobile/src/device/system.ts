@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
-import type { Named } from '../domain/provenance/receipt';
+import type { Named } from '../domain/formats/receipt';
 
 export function appIdentity(): Named & Readonly<{ version: string }> {
   return { name: 'PageArchive', version: Constants.expoConfig?.version ?? 'unknown' };

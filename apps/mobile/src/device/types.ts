@@ -1,6 +1,6 @@
-import type { Bytes } from '../domain/bytes';
 import type { Unpacking } from '../domain/http/body';
 import type { HeaderMap } from '../domain/http/exchange';
+import type { Bytes } from '../support/bytes';
 
 /** A path inside the app's documents directory or its cache directory. */
 export type AppPath = `${'documents' | 'cache'}/${string}`;

@@ -10,7 +10,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { watchCaptureLinks } from '../application/captureLinks';
+import { HomeTabs } from './HomeTabs';
+import type { StackRoutes } from './routes';
+import { watchCaptureLinks } from '../application/capture/captureLinks';
 import { CiteScreen } from '../screens/cite/CiteScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
@@ -20,8 +22,6 @@ import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
 import { usePalette } from '../theme/palette';
-import { HomeTabs } from './HomeTabs';
-import type { StackRoutes } from './routes';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 

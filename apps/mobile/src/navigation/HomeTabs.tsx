@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { HomeRoutes } from './routes';
 import { tab, tabBarOptions } from '../components/tabBar';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TagsScreen } from '../screens/tags/TagsScreen';
 import { usePalette } from '../theme/palette';
-import type { HomeRoutes } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator<HomeRoutes>();
 
@@ -26,7 +26,7 @@ export function HomeTabs(): ReactElement {
       />
       <Screen
         name="Settings"
-        component={AboutScreen}
+        component={SettingsScreen}
         options={tab('Settings', 'cog-outline', 'tab-settings')}
       />
     </Navigator>

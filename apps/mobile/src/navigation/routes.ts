@@ -5,8 +5,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { ExportScope } from '../application/exports/dossiers';
-import type { Tag } from '../domain/capture';
+import type { ExportScope } from '../application/exports/exportScope';
+import type { Tag } from '../domain/capture/capture';
 
 export type HomeRoutes = {
   /** A new `visit` clears the search, so that a tag opens on all of its captures. */

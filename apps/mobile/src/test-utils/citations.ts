@@ -1,10 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
+import { programPath, readTestJson, testDataPath } from './outside';
 import { toCslItem } from '../domain/citation/cslItem';
 import { prefillCitation } from '../domain/citation/prefill';
 import { extractPage } from '../domain/extraction/extractPage';
-import { programPath, readTestJson, testDataPath } from './outside';
 
 export const person = (family, given) => ({ family, given });
 export const people = (stem, count) =>

@@ -1,14 +1,14 @@
 /** The app as a process that can be killed. `crashes.ts` bundles it and reads what it reports. */
 import { writeSync } from 'node:fs';
 
-import { saveNotes } from '../application/annotate';
-import { deleteCapture } from '../application/deleteCapture';
-import { exportCapture } from '../application/exports/exportCapture';
-import { exportPackage, planPackage } from '../application/exports/exportPackage';
-import { openArchive } from '../application/openArchive';
-import { verifyAll } from '../application/verify';
 import { phone } from './phone/state';
 import { capture } from './testPhone';
+import { saveNotes } from '../application/annotations/annotate';
+import { exportCapture } from '../application/exports/exportCapture';
+import { exportPackage, planPackage } from '../application/exports/exportPackage';
+import { deleteCapture } from '../application/library/deleteCaptures';
+import { openArchive } from '../application/storage/openArchive';
+import { verifyAll } from '../application/verify/verify';
 
 const { task, url, id, dieAt, announceAt, ...settings } = JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);

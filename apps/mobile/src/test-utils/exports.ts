@@ -7,11 +7,11 @@ import { unzipSync } from 'fflate';
 import { parse } from 'parse5';
 import { Platform } from 'react-native';
 
-import { exportCapture } from '../application/exports/exportCapture';
-import { exportPackage, planPackage } from '../application/exports/exportPackage';
 import { programPath, repoRoot } from './outside';
 import { phone } from './phone/state';
 import { filesUnder } from './testPhone';
+import { exportCapture } from '../application/exports/exportCapture';
+import { exportPackage, planPackage } from '../application/exports/exportPackage';
 
 // Jest's preset gives the system no version, and a receipt needs one.
 Object.assign(Platform.constants, { osVersion: '26.0' });

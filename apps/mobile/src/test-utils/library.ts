@@ -4,10 +4,10 @@ import { DatabaseSync } from 'node:sqlite';
 
 import { Platform } from 'react-native';
 
-import { listCaptures, readLinks, readText } from '../application/browse';
-import { openArchive } from '../application/openArchive';
 import { phone } from './phone/state';
 import { closeDatabases, documentsPath, filesUnder, sha256Of } from './testPhone';
+import { listCaptures, readLinks, readText } from '../application/library/browse';
+import { openArchive } from '../application/storage/openArchive';
 
 export const databasePath = () => documentsPath('SQLite', 'archive.db');
 

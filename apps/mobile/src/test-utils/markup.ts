@@ -1,6 +1,6 @@
-import type { List } from '../domain/compactList';
 import { type RawLink, type ScannedMarkup, scanMarkup } from '../domain/extraction/scanMarkup';
 import { createPartCutter } from '../domain/extraction/textParts';
+import type { List } from '../support/compactList';
 
 type WholeScan = ScannedMarkup & Readonly<{ textParts: List<string>; rawLinks: RawLink[] }>;
 

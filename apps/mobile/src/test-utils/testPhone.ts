@@ -3,9 +3,9 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { capturePage } from '../application/capture/capturePage';
 import { phone } from './phone/state';
 import { startServer } from './server';
+import { capturePage } from '../application/capture/capturePage';
 
 export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 

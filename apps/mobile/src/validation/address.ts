@@ -1,4 +1,4 @@
-import { isHttps, resolveUrl, withoutFragment } from '../domain/urls';
+import { isHttps, resolveUrl, withoutFragment } from '../support/urls';
 
 export const MAX_ADDRESS_LENGTH = 2048;
 
@@ -8,7 +8,7 @@ export type AddressCheck =
       /** Normalised, with its fragment. */
       requestedUrl: string;
       /** What is sent: the same, without the fragment. */
-      requestUrl: string;
+      urlToFetch: string;
     }>
   | Readonly<{ ok: false; message: string }>;
 
@@ -68,5 +68,5 @@ function checkWord(address: string): AddressCheck {
   if (SCHEME_AS_HOST.test(url.href)) return refuse(BAD_START);
   // Percent-encoding can make an address several times longer.
   if (url.href.length > MAX_ADDRESS_LENGTH) return refuse(TOO_LONG);
-  return { ok: true, requestedUrl: url.href, requestUrl: withoutFragment(url.href) };
+  return { ok: true, requestedUrl: url.href, urlToFetch: withoutFragment(url.href) };
 }

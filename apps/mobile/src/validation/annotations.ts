@@ -1,5 +1,5 @@
-import { groupDigits } from '../domain/display';
-import { collapseSpaces } from '../domain/search/fold';
+import { groupDigits } from '../support/display';
+import { oneLine } from '../support/whitespace';
 
 const MAX_NOTE_LENGTH = 20_000;
 const MAX_TAG_LENGTH = 40;
@@ -11,8 +11,7 @@ const characterCount = (text: string): number => [...text].length;
 /** SQLite on iOS ends a string at a NUL, and UTF-8 cannot hold half a surrogate pair. */
 const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
 
-export const singleLine = (typed: string): string =>
-  storable(collapseSpaces(typed.replace(/\p{Cc}/gu, ' '))).normalize('NFC');
+export const singleLine = (typed: string): string => storable(oneLine(typed)).normalize('NFC');
 
 export function checkNote(typed: string): Checked {
   const excess = characterCount(typed) - MAX_NOTE_LENGTH;

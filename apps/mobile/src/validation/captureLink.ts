@@ -1,4 +1,4 @@
-import { resolveUrl } from '../domain/urls';
+import { resolveUrl } from '../support/urls';
 
 /** The address in a `pagearchive://capture?url=…` link, or null for any other link. */
 export function addressInCaptureLink(link: string): string | null {

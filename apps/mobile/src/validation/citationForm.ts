@@ -2,7 +2,7 @@ import { readDate, type DateReading } from '../domain/citation/dates';
 import { readDoi } from '../domain/citation/doi';
 import { CITATION_LIMITS, type CitationFields } from '../domain/citation/fields';
 import { tidyAuthor, wholeName } from '../domain/citation/names';
-import { oneLine } from '../domain/citation/text';
+import { oneLine } from '../support/whitespace';
 
 export type CitationErrors = Partial<Record<keyof CitationFields, string>>;
 

@@ -1,5 +1,5 @@
-import { warningsBeforeSaving } from '../../domain/cautions';
-import { Cancelled } from '../../domain/pacing';
+import { warningsBeforeSaving } from '../../domain/capture/cautions';
+import { Cancelled } from '../../support/pacing';
 import { checkAddress } from '../../validation/address';
 import type { Archive } from '../archive';
 import { download } from './download';
@@ -26,7 +26,7 @@ export async function capturePage(
   if (!address.ok) throw new Error(address.message);
 
   onProgress({ step: 'connecting' });
-  const { body, exchange } = await download(address.requestUrl, signal, (received, total) =>
+  const { body, exchange } = await download(address.urlToFetch, signal, (received, total) =>
     onProgress({ step: 'receiving', received, total })
   );
 

@@ -1,13 +1,13 @@
 import { http } from '../../device/http';
 import { appIdentity, isOffline, preferredLanguage } from '../../device/system';
 import type { HttpResponse } from '../../device/types';
-import type { Bytes } from '../../domain/bytes';
-import { messageOf } from '../../domain/errors';
 import { checkBody, expectedLength, MAX_PAGE_BYTES } from '../../domain/http/body';
 import type { Exchange, Redirect } from '../../domain/http/exchange';
 import { CaptureFailure, explainBodyError, explainNetworkError } from '../../domain/http/failures';
 import { isRedirect, MAX_REDIRECTS, redirectTarget } from '../../domain/http/redirects';
-import { Cancelled } from '../../domain/pacing';
+import type { Bytes } from '../../support/bytes';
+import { messageOf } from '../../support/errors';
+import { Cancelled } from '../../support/pacing';
 
 export type Download = Readonly<{ exchange: Exchange; body: Bytes }>;
 type OnBytes = (received: number, total: number | null) => void;

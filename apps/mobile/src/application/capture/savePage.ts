@@ -1,18 +1,18 @@
+import type { Download } from './download';
 import type { NewCapture } from '../../db/repositories/newCapture';
 import { files } from '../../device/files';
 import { newId, sha256 } from '../../device/hashing';
 import { appIdentity, operatingSystem } from '../../device/system';
-import { type Bytes, utf8 } from '../../domain/bytes';
-import type { CaptureFacts } from '../../domain/capture';
+import type { CaptureFacts } from '../../domain/capture/capture';
 import { prefillCitation } from '../../domain/citation/prefill';
 import { EXTRACTOR_VERSION, extractPage, NO_CONTENT } from '../../domain/extraction/extractPage';
-import { Cancelled, createPause } from '../../domain/pacing';
-import type { PageContent } from '../../domain/page';
-import { writeReceipt } from '../../domain/provenance/receipt';
+import type { PageContent } from '../../domain/extraction/page';
+import { writeReceipt } from '../../domain/formats/receipt';
+import { type Bytes, utf8 } from '../../support/bytes';
+import { Cancelled, createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
-import { filePathFor, incomingPath, storedPath, writeAndReadBack } from '../pageFiles';
-import { explainingFullDisk } from '../storageSpace';
-import type { Download } from './download';
+import { filePathFor, incomingPath, storedPath, writeAndReadBack } from '../storage/pageFiles';
+import { explainingFullDisk } from '../storage/storageSpace';
 
 export type AcceptedPage = Download &
   Readonly<{ requestedUrl: string; acceptedWarnings: readonly string[] }>;

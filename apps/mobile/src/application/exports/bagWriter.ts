@@ -1,5 +1,5 @@
+import type { ZipWriter } from './zipWriter';
 import { sha256 } from '../../device/hashing';
-import { type Bytes, utf8 } from '../../domain/bytes';
 import {
   CAPTURED_LIST,
   DECLARATION,
@@ -9,8 +9,8 @@ import {
   TAG_MANIFEST,
   writeBagInfo,
   writeHashList,
-} from '../../domain/evidence/bag';
-import type { ZipWriter } from './zipWriter';
+} from '../../domain/formats/bag';
+import { type Bytes, utf8 } from '../../support/bytes';
 
 /** Packs a bag's payload as it comes, then the tag files that describe it. */
 export class BagWriter {

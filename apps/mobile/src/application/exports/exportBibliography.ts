@@ -1,11 +1,11 @@
+import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
+import { capturesIn, eachRecord, type ExportScope, findingsFor } from './exportScope';
 import type { AppPath } from '../../device/types';
 import { BIBLIOGRAPHY_FORMATS, type BibliographyFormat } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
-import { fileStem, timeStamp } from '../../domain/provenance/fileNames';
+import { fileStem, timeStamp } from '../../domain/formats/fileNames';
 import type { Archive } from '../archive';
-import { writeText } from '../pageFiles';
-import { capturesIn, eachDossier, type ExportScope, findingsFor } from './dossiers';
-import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
+import { writeText } from '../storage/pageFiles';
 
 const NO_LIMIT = 2 ** 31;
 
@@ -25,7 +25,7 @@ export async function exportBibliography(
   return prepareExport(archive, ids, async (folder) => {
     const items: CslItem[] = [];
     const findings: Finding[] = [];
-    for await (const { capture, citation, discrepancies } of eachDossier(archive, ids)) {
+    for await (const { capture, citation, discrepancies } of eachRecord(archive, ids)) {
       items.push(toCslItem(citation, capture));
       findings.push(...findingsFor(capture, discrepancies));
     }

@@ -1,13 +1,13 @@
+import { type PreparedExport, prepareExport } from './exportFolders';
+import { findingsFor, loadRecord } from './exportScope';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import type { AppPath, SharedFile } from '../../device/types';
-import { describeCapture, faultsOf } from '../../domain/provenance/description';
-import { pageFileName, recordFileName } from '../../domain/provenance/fileNames';
-import { writeRecord } from '../../domain/provenance/record';
+import { describeCapture, faultsOf } from '../../domain/capture/description';
+import { pageFileName, recordFileName } from '../../domain/formats/fileNames';
+import { writeRecord } from '../../domain/formats/provenance';
 import type { Archive } from '../archive';
-import { storedPath, unreadable, writeAndReadBack, writeText } from '../pageFiles';
-import { findingsFor, loadDossier } from './dossiers';
-import { type PreparedExport, prepareExport } from './exportFolders';
+import { storedPath, unreadable, writeAndReadBack, writeText } from '../storage/pageFiles';
 
 export type ExportKind = 'html' | 'provenance' | 'both';
 
@@ -19,11 +19,11 @@ export function exportCapture(
   withAnnotations: boolean
 ): Promise<PreparedExport> {
   return prepareExport(archive, [id], async (folder) => {
-    const dossier = await loadDossier(archive, id);
-    const page = await files.read(storedPath(dossier.capture)).catch(unreadable);
+    const record = await loadRecord(archive, id);
+    const page = await files.read(storedPath(record.capture)).catch(unreadable);
     const found = page && (await sha256(page));
     const disclose = { notes: withAnnotations, tags: withAnnotations };
-    const description = describeCapture(dossier, found, disclose);
+    const description = describeCapture(record, found, disclose);
 
     const shared: SharedFile[] = [];
     if (kind !== 'provenance' && page && found) {
@@ -36,6 +36,6 @@ export function exportCapture(
       await writeText(path, writeRecord(description));
       shared.push({ path, mimeType: 'application/json' });
     }
-    return { files: shared, findings: findingsFor(dossier.capture, faultsOf(description)) };
+    return { files: shared, findings: findingsFor(record.capture, faultsOf(description)) };
   });
 }

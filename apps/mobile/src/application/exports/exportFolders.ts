@@ -3,7 +3,7 @@ import { isId, newId } from '../../device/hashing';
 import { shareFiles } from '../../device/share';
 import type { AppPath, SharedFile } from '../../device/types';
 import type { Archive } from '../archive';
-import { explainingFullDisk } from '../storageSpace';
+import { explainingFullDisk } from '../storage/storageSpace';
 
 const EXPORTS: AppPath = 'cache/exports';
 

@@ -1,9 +1,14 @@
+import { BagWriter } from './bagWriter';
+import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
+import { capturesIn, type ExportScope, findingsFor } from './exportScope';
+import { eachSource } from './packageSources';
+import { ZipWriter } from './zipWriter';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { appIdentity } from '../../device/system';
 import type { AppPath } from '../../device/types';
-import { utf8 } from '../../domain/bytes';
-import type { Capture } from '../../domain/capture';
+import type { Capture } from '../../domain/capture/capture';
+import { describeCapture, type Disclosure, faultsOf } from '../../domain/capture/description';
 import { BIBLIOGRAPHY_FORMATS } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import {
@@ -13,20 +18,15 @@ import {
   type HashedFile,
   hashesAtCapture,
   type PackageFacts,
-} from '../../domain/evidence/bag';
-import { checkPackageLimits, MAX_PACKAGE_CAPTURES } from '../../domain/evidence/limits';
-import { Report } from '../../domain/evidence/report/report';
-import { createPause } from '../../domain/pacing';
-import { describeCapture, type Disclosure, faultsOf } from '../../domain/provenance/description';
-import { timeStamp } from '../../domain/provenance/fileNames';
-import { writeRecord } from '../../domain/provenance/record';
+} from '../../domain/formats/bag';
+import { timeStamp } from '../../domain/formats/fileNames';
+import { checkPackageLimits, MAX_PACKAGE_CAPTURES } from '../../domain/formats/packageLimits';
+import { writeRecord } from '../../domain/formats/provenance';
+import { Report } from '../../domain/report/report';
+import { utf8 } from '../../support/bytes';
+import { createPause } from '../../support/pacing';
 import { singleLine } from '../../validation/annotations';
 import type { Archive } from '../archive';
-import { BagWriter } from './bagWriter';
-import { capturesIn, type ExportScope, findingsFor } from './dossiers';
-import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
-import { eachSource } from './packageSources';
-import { ZipWriter } from './zipWriter';
 
 export type PackageOptions = Disclosure & Readonly<{ collectedBy: string }>;
 
@@ -55,11 +55,11 @@ async function fillBag(
   const items: CslItem[] = [];
   const recorded: HashedFile[] = [];
   const findings: Finding[] = [];
-  for await (const { dossier, page, text } of eachSource(archive, ids)) {
-    const { capture, citation, receipt, foundFingerprint } = dossier;
+  for await (const { record, page, text } of eachSource(archive, ids)) {
+    const { capture, citation, receipt, foundFingerprint } = record;
     const found = page && (await sha256(page));
     const number = exhibitNumber(items.length, ids.length);
-    const exhibit: Exhibit = { ...describeCapture(dossier, found, disclose), number };
+    const exhibit: Exhibit = { ...describeCapture(record, found, disclose), number };
 
     const paths = exhibitPaths(exhibit);
     if (page && found) await bag.add(paths.page, page, found);

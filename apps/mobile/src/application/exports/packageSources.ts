@@ -1,15 +1,15 @@
+import { eachRecord } from './exportScope';
 import { files } from '../../device/files';
-import { type Bytes, joinBytes, utf8 } from '../../domain/bytes';
-import { displayTitle } from '../../domain/capture';
-import { messageOf } from '../../domain/errors';
-import type { AuditedDossier } from '../../domain/provenance/audit';
+import type { CaptureRecord } from '../../domain/capture/audit';
+import { displayTitle } from '../../domain/capture/capture';
+import { type Bytes, joinBytes, utf8 } from '../../support/bytes';
+import { messageOf } from '../../support/errors';
 import type { Archive } from '../archive';
-import { readText } from '../browse';
-import { storedPath } from '../pageFiles';
-import { eachDossier } from './dossiers';
+import { readText } from '../library/browse';
+import { storedPath } from '../storage/pageFiles';
 
 /** All that a package takes from storage for one capture. `page` is null where it is missing. */
-export type PackageSource = Readonly<{ dossier: AuditedDossier; page: Bytes | null; text: Bytes }>;
+export type PackageSource = Readonly<{ record: CaptureRecord; page: Bytes | null; text: Bytes }>;
 
 const AHEAD_CAPTURES = 8;
 const AHEAD_BYTES = 4 * 1024 * 1024;
@@ -24,8 +24,8 @@ async function wholeText(archive: Archive, id: string): Promise<Bytes> {
   return joinBytes(pieces);
 }
 
-async function readSource(archive: Archive, dossier: AuditedDossier): Promise<PackageSource> {
-  const { capture } = dossier;
+async function readSource(archive: Archive, record: CaptureRecord): Promise<PackageSource> {
+  const { capture } = record;
   const [page, text] = await Promise.all([
     files.read(storedPath(capture)).catch((error: unknown) => {
       const title = displayTitle(capture);
@@ -33,7 +33,7 @@ async function readSource(archive: Archive, dossier: AuditedDossier): Promise<Pa
     }),
     wholeText(archive, capture.id),
   ]);
-  return { dossier, page, text };
+  return { record, page, text };
 }
 
 /** Gives the captures in order. A few small ones are read ahead, so that packing seldom waits. */
@@ -46,11 +46,11 @@ export async function* eachSource(
     ahead.length >= AHEAD_CAPTURES ||
     ahead.reduce((sum, { byteCount }) => sum + byteCount, 0) >= AHEAD_BYTES;
 
-  for await (const dossier of eachDossier(archive, ids)) {
-    const source = readSource(archive, dossier);
+  for await (const record of eachRecord(archive, ids)) {
+    const source = readSource(archive, record);
     // A failure is thrown when its turn comes.
     source.catch(() => undefined);
-    ahead.push({ source, byteCount: dossier.capture.byteCount });
+    ahead.push({ source, byteCount: record.capture.byteCount });
     while (isFull()) for (const oldest of ahead.splice(0, 1)) yield oldest.source;
   }
   for (const { source } of ahead) yield source;

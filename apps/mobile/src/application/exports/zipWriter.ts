@@ -1,9 +1,9 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
 import type { FileWriter } from '../../device/types';
-import { type Bytes, joinBytes, slices } from '../../domain/bytes';
-import { MAX_PACKAGE_BYTES, packageTooLarge } from '../../domain/evidence/limits';
-import type { Pause } from '../../domain/pacing';
+import { MAX_PACKAGE_BYTES, packageTooLarge } from '../../domain/formats/packageLimits';
+import { type Bytes, joinBytes, slices } from '../../support/bytes';
+import type { Pause } from '../../support/pacing';
 
 const MAX_BLOCK_BYTES = 0xffff;
 const FLUSH_BYTES = 1024 * 1024;

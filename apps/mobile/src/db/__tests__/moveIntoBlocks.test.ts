@@ -1,5 +1,5 @@
-import { deleteCapture } from '../../application/deleteCapture';
-import { openArchive } from '../../application/openArchive';
+import { deleteCapture } from '../../application/library/deleteCaptures';
+import { openArchive } from '../../application/storage/openArchive';
 import {
   allCaptures,
   allLinks,

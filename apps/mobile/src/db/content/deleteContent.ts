@@ -1,8 +1,8 @@
-import { createPause } from '../../domain/pacing';
-import type { SqlConnection, Statement } from '../../domain/sql';
+import { createPause } from '../../support/pacing';
+import type { SqlConnection, Statement } from '../../support/sql';
 import { SEQ } from '../fragments';
-import { IndexEntry } from '../search/gramIndex';
 import { blocksOf, firstBlockId } from './blocks';
+import { IndexEntry } from '../search/gramIndex';
 
 /** The index keeps no text, so a capture's entry is worked out again from what it was made of. */
 async function storedEntry(db: SqlConnection, id: string): Promise<IndexEntry> {

@@ -1,10 +1,3 @@
-import { batches } from '../../domain/batches';
-import type { Pause } from '../../domain/pacing';
-import type { PageContent } from '../../domain/page';
-import { fold } from '../../domain/search/fold';
-import type { Statement } from '../../domain/sql';
-import { SEQ } from '../fragments';
-import { IndexEntry } from '../search/gramIndex';
 import {
   blocksOf,
   firstBlockId,
@@ -13,6 +6,13 @@ import {
   OVERLAP,
   PARTS_PER_BLOCK,
 } from './blocks';
+import type { PageContent } from '../../domain/extraction/page';
+import { fold } from '../../domain/search/fold';
+import { batches } from '../../support/batches';
+import type { Pause } from '../../support/pacing';
+import type { Statement } from '../../support/sql';
+import { SEQ } from '../fragments';
+import { IndexEntry } from '../search/gramIndex';
 
 type StoredContent = Pick<PageContent, 'title' | 'textParts' | 'links'>;
 

@@ -1,6 +1,6 @@
-import { createPause } from '../../domain/pacing';
-import type { PageLink } from '../../domain/page';
-import type { OnMigrating, SqlConnection, Statement } from '../../domain/sql';
+import type { PageLink } from '../../domain/extraction/page';
+import { createPause } from '../../support/pacing';
+import type { OnMigrating, SqlConnection, Statement } from '../../support/sql';
 import { insertContent } from '../content/insertContent';
 import { renewCaptureTables } from '../renewTables';
 

@@ -1,6 +1,7 @@
-import type { CountedTag, Tag } from '../../domain/capture';
-import { collapseSpaces, fold } from '../../domain/search/fold';
-import type { SqlConnection, Statement } from '../../domain/sql';
+import type { CountedTag, Tag } from '../../domain/capture/capture';
+import { fold } from '../../domain/search/fold';
+import type { SqlConnection, Statement } from '../../support/sql';
+import { oneLine } from '../../support/whitespace';
 import { SEQ } from '../fragments';
 
 /** Going through upper case also makes "ß" equal "SS", and "ς" equal "σ". */
@@ -32,7 +33,7 @@ export class AnnotationRepository {
     const save = {
       sql: `INSERT OR REPLACE INTO notes (capture_seq, text, folded)
         SELECT seq, ?2, ?3 FROM captures WHERE id = ?1`,
-      params: [id, text, fold(collapseSpaces(text))],
+      params: [id, text, fold(oneLine(text))],
     };
     return this.db.transact([save, touchCapture(id)]);
   }

@@ -1,6 +1,6 @@
-import type { Capture, Verification } from '../../domain/capture';
-import { createPause } from '../../domain/pacing';
-import type { SqlConnection } from '../../domain/sql';
+import type { Capture, Verification } from '../../domain/capture/capture';
+import { createPause } from '../../support/pacing';
+import type { SqlConnection } from '../../support/sql';
 import { deleteContent } from '../content/deleteContent';
 import { CAPTURE_COLUMNS } from '../fragments';
 import { renewCaptureTables } from '../renewTables';

@@ -1,5 +1,5 @@
-import type { ListedLink } from '../../domain/capture';
-import type { SqlConnection } from '../../domain/sql';
+import type { ListedLink } from '../../domain/capture/capture';
+import type { SqlConnection } from '../../support/sql';
 import { firstBlockId, LINKS_PER_BLOCK, PARTS_PER_BLOCK } from '../content/blocks';
 import { SEQ } from '../fragments';
 

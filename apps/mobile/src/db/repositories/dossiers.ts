@@ -1,7 +1,7 @@
-import type { Capture, Verification } from '../../domain/capture';
+import type { Capture, Verification } from '../../domain/capture/capture';
+import type { StoredRecord } from '../../domain/capture/storedRecord';
 import type { CitationFields } from '../../domain/citation/fields';
-import type { Dossier } from '../../domain/provenance/dossier';
-import type { SqlConnection } from '../../domain/sql';
+import type { SqlConnection } from '../../support/sql';
 import { CAPTURE_COLUMNS, SEQ } from '../fragments';
 
 type Row = Capture &
@@ -11,11 +11,11 @@ type Row = Capture &
     }
   >;
 
-function toDossier(row: Row): Dossier {
+function toDossier(row: Row): StoredRecord {
   const { receiptText, fingerprint, history, prefilled, edited, notes, tags, ...capture } = row;
   const prefilledCitation = JSON.parse(prefilled) as CitationFields;
   return {
-    capture,
+    capture: { ...capture, fingerprint },
     receipt: { text: receiptText, fingerprint },
     history: JSON.parse(history) as Verification[],
     citation: edited ? (JSON.parse(edited) as CitationFields) : prefilledCitation,
@@ -29,7 +29,7 @@ export class DossierRepository {
   constructor(private readonly db: SqlConnection) {}
 
   /** In the order of `ids`. A capture that no longer exists is left out. */
-  async load(ids: readonly string[]): Promise<Dossier[]> {
+  async load(ids: readonly string[]): Promise<StoredRecord[]> {
     const rows = await this.db.query<Row>(
       `SELECT ${CAPTURE_COLUMNS}, prefilled, edited, coalesce(notes.text, '') AS notes,
         coalesce(receipts.text, '') AS receiptText, coalesce(fingerprint, '') AS fingerprint,

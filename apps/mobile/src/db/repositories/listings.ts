@@ -1,6 +1,6 @@
 import type { ListedCapture, Listing, ListPosition, Sort } from '../../domain/search/listing';
 import { parseQuery } from '../../domain/search/query';
-import type { SqlConnection } from '../../domain/sql';
+import type { SqlConnection } from '../../support/sql';
 import { CAPTURE_COLUMNS } from '../fragments';
 import { candidateBatches } from '../search/candidates';
 import { allOf, type Condition, filterConditions, termConditions } from '../search/conditions';

@@ -1,11 +1,11 @@
-import type { CaptureFacts } from '../../domain/capture';
+import type { CaptureFacts } from '../../domain/capture/capture';
 import type { CitationFields } from '../../domain/citation/fields';
-import type { Pause } from '../../domain/pacing';
-import type { PageContent } from '../../domain/page';
-import type { SealedReceipt } from '../../domain/provenance/receipt';
+import type { PageContent } from '../../domain/extraction/page';
+import type { SealedReceipt } from '../../domain/formats/receipt';
 import { fold } from '../../domain/search/fold';
-import type { Statement } from '../../domain/sql';
-import { hostOf, withoutFragment } from '../../domain/urls';
+import type { Pause } from '../../support/pacing';
+import type { Statement } from '../../support/sql';
+import { hostOf, withoutFragment } from '../../support/urls';
 import { leadingCharacters } from '../content/blocks';
 import { insertContent } from '../content/insertContent';
 import { SEQ } from '../fragments';

@@ -1,7 +1,7 @@
-import type { SqlConnection } from '../../domain/sql';
-import { termStart } from '../content/blocks';
 import { holds } from './conditions';
 import { lookUp, type Stretch, WHOLE_LIBRARY } from './gramIndex';
+import type { SqlConnection } from '../../support/sql';
+import { termStart } from '../content/blocks';
 
 const MAX_TERMS_ASKED = 8;
 /** Reading this many captures costs about as much as asking the index. */

@@ -1,7 +1,7 @@
 import type { Listing } from '../../domain/search/listing';
 import type { SearchQuery } from '../../domain/search/query';
-import type { SqlValue } from '../../domain/sql';
-import { withoutFragment } from '../../domain/urls';
+import type { SqlValue } from '../../support/sql';
+import { withoutFragment } from '../../support/urls';
 import { blocksOf, OVERLAP } from '../content/blocks';
 
 /** A test of the `captures` row `c`. */

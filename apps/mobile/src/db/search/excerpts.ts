@@ -1,9 +1,9 @@
-import { collapseSpaces } from '../../domain/search/fold';
+import { noteHolding, tagsHolding } from './conditions';
 import type { ListedCapture } from '../../domain/search/listing';
 import { buildSnippet } from '../../domain/search/snippet';
-import type { SqlConnection } from '../../domain/sql';
+import type { SqlConnection } from '../../support/sql';
+import { oneLine } from '../../support/whitespace';
 import { blocksOf, OVERLAP, termStart } from '../content/blocks';
-import { noteHolding, tagsHolding } from './conditions';
 
 type Source = Readonly<{ text: string | null; at: number | null; annotation: string | null }>;
 
@@ -47,7 +47,7 @@ export async function withSnippets(
   return hits.map((hit, index) => {
     const { text, at, annotation } = sources[index] ?? {};
     const labels = [hit.title, hit.domain].filter(Boolean).join(' · ');
-    const source = text ?? collapseSpaces(annotation ?? labels);
+    const source = text ?? oneLine(annotation ?? labels);
     return { ...hit, snippet: buildSnippet(source, [term, ...terms], at ?? 0) };
   });
 }

@@ -1,7 +1,7 @@
-import { batches } from '../../domain/batches';
-import type { Pause } from '../../domain/pacing';
 import { LONGEST_GRAM, tokenOf, tokensToFind, visitGrams } from '../../domain/search/grams';
-import type { SqlConnection, Statement } from '../../domain/sql';
+import { batches } from '../../support/batches';
+import type { Pause } from '../../support/pacing';
+import type { SqlConnection, Statement } from '../../support/sql';
 import { INTEGER, SEQ } from '../fragments';
 
 /**

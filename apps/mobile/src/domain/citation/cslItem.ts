@@ -2,7 +2,7 @@ import type { DateParts } from './dates';
 import type { Author, CitationFields } from './fields';
 import { looksEnglish } from './language';
 import { takeSuffix, tidyAuthor, wholeName } from './names';
-import { oneLine } from './text';
+import { oneLine } from '../../support/whitespace';
 
 export type CslName =
   Readonly<{ family: string; given?: string; suffix?: string }> | Readonly<{ literal: string }>;

@@ -1,5 +1,6 @@
 import type { Author } from './fields';
-import { joinPresent, oneLine } from './text';
+import { joinPresent } from './text';
+import { oneLine } from '../../support/whitespace';
 
 const SUFFIX = /,? ((?:Jr|Sr)\.?|II|III|IV)$/;
 const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|La|Le|St\.)$)/u;

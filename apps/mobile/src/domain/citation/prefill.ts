@@ -1,14 +1,15 @@
-import type { PageContent } from '../page';
 import { readDate } from './dates';
 import { readDoi } from './doi';
 import { CITATION_LIMITS, type CitationFields } from './fields';
 import { wholeName } from './names';
+import type { PageContent } from '../extraction/page';
 import { toAuthors } from './sources/bylines';
 import { jsonLd } from './sources/jsonLd';
 import { citationTags, dublinCore, indexTags, openGraph } from './sources/metaTags';
 import { isCompany, siteMatcher, trimTitle, withoutSlogan } from './sources/siteNames';
 import type { Source, SourceField } from './sources/source';
-import { comparable, oneLine } from './text';
+import { comparable } from './text';
+import { oneLine } from '../../support/whitespace';
 
 const MOST_VALUES = 20;
 /** What a site prints when it has no date. */

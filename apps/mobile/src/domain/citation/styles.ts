@@ -1,9 +1,9 @@
-import { escapeHtml } from '../markup';
 import type { CslItem } from './cslItem';
 import { apa } from './templates/apa';
 import { chicago } from './templates/chicago';
 import { mla } from './templates/mla';
 import type { Runs } from './templates/runs';
+import { escapeHtml } from '../../support/html';
 
 export type CitationStyle = 'apa' | 'mla' | 'chicago';
 

@@ -1,19 +1,21 @@
-import type { List } from '../compactList';
-import type { Pause } from '../pacing';
-import type { PageContent } from '../page';
 import { decodeAs, detectEncoding } from './decode';
 import { createLinkResolver, type LinkResolver } from './links';
 import { contentKind } from './mediaType';
+import type { PageContent } from './page';
 import { type MarkupSink, type ScannedMarkup, scanMarkup } from './scanMarkup';
 import { withoutNul } from './strings';
 import { createPartCutter } from './textParts';
 import { createTextWriter } from './textWriter';
+import type { List } from '../../support/compactList';
+import type { Pause } from '../../support/pacing';
 
 /** Raise it whenever the same bytes would give other content, so that stored text is rebuilt. */
 export const EXTRACTOR_VERSION = 1;
 
 export const NO_CONTENT: PageContent = {
   title: null,
+  language: '',
+  blocks: [],
   textParts: [],
   links: [],
   metadata: { tags: [], jsonLd: [] },
@@ -32,7 +34,7 @@ export async function extractPage(
   const encoding = detectEncoding(bytes, contentType);
   await pause();
   const slices = (): Iterable<string> => decodeAs(bytes, encoding);
-  if (kind === 'text') return { ...NO_CONTENT, textParts: await readLines(slices(), pause) };
+  if (kind === 'text') return { ...NO_CONTENT, ...asText(await readLines(slices(), pause)) };
 
   const scan = (sink: MarkupSink): Promise<ScannedMarkup> =>
     scanMarkup(slices(), pause, sink, kind === 'xhtml');
@@ -53,7 +55,30 @@ export async function extractPage(
     resolver = resolverFor(baseHref);
     await scan({ takeText: () => undefined, takeLinks: resolver.add });
   }
-  return { title, metadata, textParts: cutter.finish(), links: resolver?.links ?? [] };
+  return {
+    title,
+    metadata,
+    language: '',
+    ...asText(cutter.finish()),
+    links: resolver?.links ?? [],
+  };
+}
+
+function asText(textParts: List<string>): Pick<PageContent, 'textParts' | 'blocks'> {
+  const blocks = [...textParts].flatMap((part, index, parts) =>
+    part
+      .replace(/\n$/, '')
+      .split('\n')
+      .map((text, line) => ({
+        kind: 'paragraph' as const,
+        text,
+        inArticle: true,
+        ...(line === 0 &&
+          index > 0 &&
+          !parts[index - 1]?.endsWith('\n') && { continues: true as const }),
+      }))
+  );
+  return { textParts, blocks };
 }
 
 /** In plain text, each line is a block. */

@@ -1,11 +1,11 @@
 import { percentEncodeAfterEncoding } from '@exodus/bytes/whatwg.js';
 
-import { CompactList, type List } from '../compactList';
-import type { Pause } from '../pacing';
-import type { PageLink } from '../page';
-import { resolveUrl } from '../urls';
+import type { PageLink } from './page';
 import type { RawLink } from './scanMarkup';
 import { detach } from './strings';
+import { CompactList, type List } from '../../support/compactList';
+import type { Pause } from '../../support/pacing';
+import { resolveUrl } from '../../support/urls';
 
 /** A longer href is left out. It is four times the longest address that can be captured. */
 export const MAX_HREF_LENGTH = 8192;

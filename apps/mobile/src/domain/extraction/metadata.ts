@@ -1,6 +1,7 @@
-import type { PageMetadata } from '../page';
 import type { Attributes } from './markupReader';
-import { clip, collapseWhitespace, detach } from './strings';
+import type { PageMetadata } from './page';
+import { clip, detach } from './strings';
+import { collapseWhitespace } from '../../support/whitespace';
 
 export const MAX_TAGS = 20_000;
 export const MAX_TAG_LENGTH = 2000;

@@ -1,10 +1,11 @@
-import type { Pause } from '../pacing';
-import type { PageMetadata } from '../page';
 import type { Element } from './elements';
 import { createMarkupReader, type Attributes } from './markupReader';
 import { createMetadataCollector } from './metadata';
-import { clip, collapseWhitespace, detach } from './strings';
+import type { PageMetadata } from './page';
+import { clip, detach } from './strings';
 import { createTextWriter } from './textWriter';
+import type { Pause } from '../../support/pacing';
+import { collapseWhitespace } from '../../support/whitespace';
 
 const MAX_TITLE_LENGTH = 1000;
 const MAX_ANCHOR_LENGTH = 500;

@@ -1,10 +1,3 @@
-/** A lone space is left alone, which spares most of the replacements. */
-const LOOSE_WHITESPACE = /\s\s+|[^\S ]/g;
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(LOOSE_WHITESPACE, ' ');
-}
-
 export function withoutNul(text: string): string {
   return text.includes('\0') ? text.split('\0').join('') : text;
 }

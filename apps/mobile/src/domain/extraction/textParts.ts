@@ -1,5 +1,5 @@
-import { CompactList, type List } from '../compactList';
 import { splitsPair } from './strings';
+import { CompactList, type List } from '../../support/compactList';
 
 const MAX_PART_LENGTH = 4096;
 const MIN_PART_LENGTH = 2048;

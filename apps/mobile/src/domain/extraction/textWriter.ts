@@ -1,4 +1,4 @@
-import { collapseWhitespace } from './strings';
+import { collapseWhitespace } from '../../support/whitespace';
 
 export type TextWriter = Readonly<{
   /** Returns what was added, so that a heading or link can keep its own copy. */

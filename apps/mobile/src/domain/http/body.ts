@@ -1,6 +1,6 @@
-import { isHtml } from '../extraction/mediaType';
 import type { Exchange, HeaderMap } from './exchange';
 import { CaptureFailure } from './failures';
+import { isHtml } from '../extraction/mediaType';
 
 export const MAX_PAGE_BYTES = 25 * 1024 * 1024;
 

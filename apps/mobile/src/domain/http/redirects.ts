@@ -1,5 +1,5 @@
-import { resolveUrl, withoutFragment } from '../urls';
 import { CaptureFailure } from './failures';
+import { resolveUrl, withoutFragment } from '../../support/urls';
 
 export const MAX_REDIRECTS = 20;
 

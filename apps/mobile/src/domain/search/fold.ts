@@ -55,5 +55,3 @@ function foldRun(run: string): string {
 export function fold(text: string): string {
   return text.replace(RUN_TO_FOLD, foldRun).toLowerCase().replace(ASCII_CONTROL, ' ');
 }
-
-export const collapseSpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();

@@ -1,5 +1,5 @@
-import type { Capture } from '../capture';
 import type { SnippetPiece } from './snippet';
+import type { Capture } from '../capture/capture';
 
 export const SORTS = ['newest', 'oldest', 'title', 'domain'] as const;
 export type Sort = (typeof SORTS)[number];

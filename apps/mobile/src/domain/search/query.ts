@@ -1,5 +1,6 @@
-import { hostOf } from '../urls';
-import { collapseSpaces, fold } from './fold';
+import { fold } from './fold';
+import { hostOf } from '../../support/urls';
+import { oneLine } from '../../support/whitespace';
 
 export type SearchQuery = Readonly<{
   /** Folded words and phrases, longest first. Each must occur in some field. */
@@ -12,7 +13,7 @@ export type SearchQuery = Readonly<{
 /** An optional filter name, then a quoted phrase or a word. Phone keyboards curl the quotes. */
 const TOKEN = /(?:(domain|tag):\s*)?(?:["“”„]([^"“”„]*)["“”]|(\S+)|$)/gi;
 
-const foldTerm = (text: string): string => fold(collapseSpaces(text)).trim();
+const foldTerm = (text: string): string => fold(oneLine(text)).trim();
 
 function hostIn(typed: string): string {
   const address = /^https?:\/\//i.test(typed) ? typed : `https://${typed.replace(/^\*?\./, '')}`;

@@ -2,9 +2,9 @@ import { appendFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addTag } from '../../application/annotate';
-import * as browse from '../../application/browse';
-import { openArchive } from '../../application/openArchive';
+import { addTag } from '../../application/annotations/annotate';
+import * as browse from '../../application/library/browse';
+import { openArchive } from '../../application/storage/openArchive';
 import {
   annotate,
   count,

@@ -1,16 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AuthorsEditor } from './AuthorsEditor';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
-import { Token } from '../../components/Token';
-import { Words } from '../../components/Words';
-import type { Capture } from '../../domain/capture';
-import { wasRedirected } from '../../domain/cautions';
+import type { Capture } from '../../domain/capture/capture';
+import { wasRedirected } from '../../domain/capture/cautions';
 import type { CitationFields } from '../../domain/citation/fields';
 import { layout } from '../../theme/metrics';
 import type { CitationErrors } from '../../validation/citationForm';
-import { AuthorsEditor } from './AuthorsEditor';
 
 type Props = Readonly<{
   capture: Capture;
@@ -44,16 +44,16 @@ export function CitationForm({ capture, fields, errors, onChange }: Props): Reac
   return (
     <View style={layout.stack}>
       <View style={layout.tight}>
-        <Words kind="heading" role="heading">
+        <AppText kind="heading" role="heading">
           Details
-        </Words>
-        <Words kind="detail" colour="muted">
+        </AppText>
+        <AppText kind="detail" colour="muted">
           Check what the page says about itself. Edits save as you type, and change only the
           citation.
-        </Words>
+        </AppText>
         <View role="radiogroup" aria-label="Kind of source" style={layout.wrap}>
           {KINDS.map(([kind, label]) => (
-            <Token
+            <Chip
               key={kind}
               label={label}
               selected={kind === fields.kind}

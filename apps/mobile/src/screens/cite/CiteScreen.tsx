@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { saveCitation } from '../../application/annotate';
+import { CitationForm } from './CitationForm';
+import { Reference } from './Reference';
+import { saveCitation } from '../../application/annotations/annotate';
 import { exportBibliography } from '../../application/exports/exportBibliography';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { useAsk } from '../../components/Dialogs';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
-import { Awaiting } from '../../components/States';
-import { Token } from '../../components/Token';
-import { Words } from '../../components/Words';
+import { Loading } from '../../components/States';
+import type { StoredRecord } from '../../domain/capture/storedRecord';
 import { BIBLIOGRAPHY_FORMATS, type BibliographyFormat } from '../../domain/citation/bibliography';
 import { toCslItem } from '../../domain/citation/cslItem';
-import type { Dossier } from '../../domain/provenance/dossier';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
 import { checkCitation, citationToSave } from '../../validation/citationForm';
 import { useArchive } from '../shared/archiveContext';
 import { Cautions } from '../shared/Cautions';
 import { useAutosave } from '../shared/useAutosave';
-import { useDossier } from '../shared/useDossier';
 import { useJob } from '../shared/useJob';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useRecord } from '../shared/useRecord';
 import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
-import { CitationForm } from './CitationForm';
-import { Reference } from './Reference';
 
-function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
-  const { capture, citation, prefilledCitation } = dossier;
+function Citation({ record }: Readonly<{ record: StoredRecord }>): ReactElement {
+  const { capture, citation, prefilledCitation } = record;
   const archive = useArchive();
   const share = useSharing();
   const ask = useAsk();
@@ -64,12 +64,12 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
         outdated={!checked.ok}
       />
       <View>
-        <Words kind="label" colour="muted">
+        <AppText kind="label" colour="muted">
           Export for a reference manager
-        </Words>
+        </AppText>
         <View style={layout.wrap}>
           {FORMAT_KEYS.map((format) => (
-            <Token
+            <Chip
               key={format}
               label={BIBLIOGRAPHY_FORMATS[format].name}
               aria-label={`Export ${BIBLIOGRAPHY_FORMATS[format].name}`}
@@ -98,10 +98,10 @@ function Citation({ dossier }: Readonly<{ dossier: Dossier }>): ReactElement {
 }
 
 export function CiteScreen({ route }: StackProps<'Cite'>): ReactElement {
-  const read = useDossier(route.params.id);
+  const read = useRecord(route.params.id);
   return (
     <Frame title="Cite">
-      {read.data ? <Citation dossier={read.data} /> : <Awaiting read={read} />}
+      {read.data ? <Citation record={read.data} /> : <Loading read={read} />}
     </Frame>
   );
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { CITATION_STYLE } from '../../application/preferences';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
 import { CopyButton } from '../../components/CopyButton';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { Token } from '../../components/Token';
-import { Words } from '../../components/Words';
 import type { CslItem } from '../../domain/citation/cslItem';
 import {
   type CitationStyle,
@@ -26,7 +26,7 @@ export function Reference({ item, outdated }: Props): ReactElement {
     <Panel style={styles.panel}>
       <View role="radiogroup" aria-label="Citation style" style={layout.wrap}>
         {CITATION_STYLE.choices.map((choice) => (
-          <Token
+          <Chip
             key={choice}
             label={STYLE_NAMES[choice]}
             selected={choice === style}
@@ -35,13 +35,13 @@ export function Reference({ item, outdated }: Props): ReactElement {
           />
         ))}
       </View>
-      <Words selectable style={styles.reference} testID="reference">
+      <AppText selectable style={styles.reference} testID="reference">
         {runs.map(({ text, italic }, index) => (
           <Text key={index} style={italic && styles.italic}>
             {text}
           </Text>
         ))}
-      </Words>
+      </AppText>
       {outdated && (
         <Notice tone="caution" text="Correct the field marked below to update the reference." />
       )}

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CopyButton } from '../../components/CopyButton';
 import { Fact } from '../../components/Fact';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { Words } from '../../components/Words';
-import { type Capture, displayTitle, type Integrity } from '../../domain/capture';
-import { wasRedirected } from '../../domain/cautions';
-import { countOf, exactLocalTime, utcTime } from '../../domain/display';
-import { fingerprintMessage } from '../../domain/provenance/fingerprintMessage';
+import { type Capture, displayTitle, type Integrity } from '../../domain/capture/capture';
+import { wasRedirected } from '../../domain/capture/cautions';
+import { fingerprintMessage } from '../../domain/formats/fingerprintMessage';
 import type { StackNavigation } from '../../navigation/routes';
+import { countOf, exactLocalTime, utcTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { Cautions } from '../shared/Cautions';
-import { useDossier } from '../shared/useDossier';
+import { useRecord } from '../shared/useRecord';
 
 const FAULTS: Readonly<Partial<Record<Integrity, string>>> = {
   altered: 'The stored file no longer matches the SHA-256 recorded at capture.',
@@ -24,14 +24,14 @@ const FAULTS: Readonly<Partial<Record<Integrity, string>>> = {
 
 export function CaptureHeader({ capture }: Readonly<{ capture: Capture }>): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const dossier = useDossier(capture.id).data;
-  const faults = [FAULTS[capture.integrity] ?? [], dossier?.discrepancies ?? []].flat();
+  const record = useRecord(capture.id).data;
+  const faults = [FAULTS[capture.integrity] ?? [], record?.discrepancies ?? []].flat();
   const { capturedAt, httpStatus, contentType, byteCount } = capture;
   return (
     <View style={layout.stack}>
-      <Words kind="title" role="heading" selectable style={styles.title} testID="detail-title">
+      <AppText kind="title" role="heading" selectable style={styles.title} testID="detail-title">
         {displayTitle(capture)}
-      </Words>
+      </AppText>
       {faults.map((text) => (
         <Notice key={text} tone="alarm" text={text} />
       ))}
@@ -50,7 +50,7 @@ export function CaptureHeader({ capture }: Readonly<{ capture: Capture }>): Reac
         <Fact label="SHA-256" text={capture.sha256} mono testID="detail-sha256" />
         <Fact
           label="Fingerprint"
-          text={dossier?.receipt.fingerprint ?? '…'}
+          text={record?.receipt.fingerprint ?? '…'}
           mono
           testID="detail-fingerprint"
         />
@@ -58,8 +58,8 @@ export function CaptureHeader({ capture }: Readonly<{ capture: Capture }>): Reac
           <CopyButton label="Copy hash" text={capture.sha256} testID="copy-hash" />
           <CopyButton
             label="Copy fingerprint"
-            text={dossier ? fingerprintMessage(dossier) : ''}
-            disabled={!dossier}
+            text={record ? fingerprintMessage(record) : ''}
+            disabled={!record}
             testID="copy-fingerprint"
           />
           <Button

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import type { NoteEditorRef } from './NotesTab';
+import { useAnnotations } from './useAnnotations';
 import { exportCapture, type ExportKind } from '../../application/exports/exportCapture';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Toggle } from '../../components/Toggle';
-import { type Capture, displayTitle } from '../../domain/capture';
+import { type Capture, displayTitle } from '../../domain/capture/capture';
 import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
 import { useSharing } from '../shared/useSharing';
-import type { NoteEditorRef } from './NotesTab';
-import { useAnnotations } from './useAnnotations';
 
 type Props = Readonly<{ capture: Capture; noteEditor: NoteEditorRef; onDelete: () => void }>;
 

@@ -3,19 +3,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openCapture } from '../../application/verify';
-import { Frame } from '../../components/Frame';
-import { Awaiting } from '../../components/States';
-import { tab, tabBarOptions } from '../../components/tabBar';
-import type { StackProps } from '../../navigation/routes';
-import { usePalette } from '../../theme/palette';
-import { LIVE, useRead } from '../shared/reads';
-import { useDelete } from '../shared/useDelete';
 import { DetailMenu } from './DetailMenu';
 import { IntegrityBar } from './IntegrityBar';
 import { LinksTab } from './LinksTab';
 import { type NoteEditorRef, NotesTab } from './NotesTab';
 import { TextTab } from './TextTab';
+import { openCapture } from '../../application/verify/verify';
+import { Frame } from '../../components/Frame';
+import { Loading } from '../../components/States';
+import { tab, tabBarOptions } from '../../components/tabBar';
+import type { StackProps } from '../../navigation/routes';
+import { usePalette } from '../../theme/palette';
+import { LIVE, useRead } from '../shared/reads';
+import { useDelete } from '../shared/useDelete';
 
 const { Navigator, Screen } =
   createBottomTabNavigator<Record<'Text' | 'Links' | 'Notes', undefined>>();
@@ -36,7 +36,7 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
   if (!capture || deletingId) {
     return (
       <Frame title={deletingId ? 'Deleting…' : 'Capture'}>
-        <Awaiting read={read} />
+        <Loading read={read} />
       </Frame>
     );
   }

@@ -2,12 +2,12 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { verifyCapture } from '../../application/verify';
+import { verifyCapture } from '../../application/verify/verify';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
-import { Words } from '../../components/Words';
-import { type Capture, INTEGRITY_LABELS } from '../../domain/capture';
-import { localSecond } from '../../domain/display';
+import { type Capture, INTEGRITY_LABELS } from '../../domain/capture/capture';
+import { localSecond } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { useArchive } from '../shared/archiveContext';
@@ -30,11 +30,11 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
     <View style={[layout.wrap, layout.inset, styles.bar, { borderBottomColor: usePalette().rule }]}>
       <View style={[layout.tight, styles.status]}>
         <IntegrityBadge integrity={capture.integrity} testID="detail-integrity" />
-        <Words kind="detail" colour="muted" testID="detail-verified-at">
+        <AppText kind="detail" colour="muted" testID="detail-verified-at">
           {lastVerifiedAt === null
             ? 'Never verified'
             : `Last verified ${localSecond(lastVerifiedAt)}`}
-        </Words>
+        </AppText>
       </View>
       <Button
         label="Verify now"

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readLinks } from '../../application/browse';
+import { readLinks } from '../../application/library/browse';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Words';
-import type { Capture, ListedLink } from '../../domain/capture';
-import { countOf } from '../../domain/display';
+import type { Capture, ListedLink } from '../../domain/capture/capture';
 import { MAX_LINKS } from '../../domain/extraction/links';
-import { isHttps } from '../../domain/urls';
 import type { StackNavigation } from '../../navigation/routes';
+import { countOf } from '../../support/display';
+import { isHttps } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { LIVE, usePagedRead } from '../shared/reads';
@@ -26,13 +26,13 @@ function LinkRow({ link }: Readonly<{ link: ListedLink }>): ReactElement {
     >
       <View style={[layout.fill, layout.tight]}>
         {anchorText !== '' && (
-          <Words kind="strong" numberOfLines={3}>
+          <AppText kind="strong" numberOfLines={3}>
             {anchorText}
-          </Words>
+          </AppText>
         )}
-        <Words kind="detail" colour="muted" selectable numberOfLines={4}>
+        <AppText kind="detail" colour="muted" selectable numberOfLines={4}>
           {url}
-        </Words>
+        </AppText>
         {timesCaptured > 0 && (
           <View style={layout.row}>
             <Button
@@ -64,10 +64,10 @@ export function LinksTab({ capture }: Readonly<{ capture: Capture }>): ReactElem
     readLinks(archive, id, start)
   );
   const header = (
-    <Words kind="heading" role="heading" style={styles.count} testID="link-count">
+    <AppText kind="heading" role="heading" style={styles.count} testID="link-count">
       {linkCount >= MAX_LINKS && 'The first '}
       {countOf(linkCount, 'link')}
-    </Words>
+    </AppText>
   );
   return (
     <Rows

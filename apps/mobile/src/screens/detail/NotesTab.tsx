@@ -1,16 +1,16 @@
 import { type ReactElement, type RefObject, useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Annotations, saveNotes } from '../../application/annotate';
-import { Field } from '../../components/Field';
-import { Scrolling } from '../../components/Frame';
-import { Awaiting } from '../../components/States';
-import { useArchive } from '../shared/archiveContext';
-import { type Autosaved, useAutosave } from '../shared/useAutosave';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { TagEditor } from './TagEditor';
 import { useAnnotations } from './useAnnotations';
 import { useTagEntry } from './useTagEntry';
+import { type Annotations, saveNotes } from '../../application/annotations/annotate';
+import { Field } from '../../components/Field';
+import { Scrolling } from '../../components/Frame';
+import { Loading } from '../../components/States';
+import { useArchive } from '../shared/archiveContext';
+import { type Autosaved, useAutosave } from '../shared/useAutosave';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 /** Holds the note's editor once the tab has been opened. */
 export type NoteEditorRef = RefObject<Autosaved<string> | null>;
@@ -50,7 +50,7 @@ function Editors({
 
 export function NotesTab(props: Props): ReactElement {
   const read = useAnnotations(props.id);
-  return read.data ? <Editors {...props} stored={read.data} /> : <Awaiting read={read} />;
+  return read.data ? <Editors {...props} stored={read.data} /> : <Loading read={read} />;
 }
 
 const styles = StyleSheet.create({ notes: { height: 220, textAlignVertical: 'top' } });

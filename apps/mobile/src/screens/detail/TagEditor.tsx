@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
-import { Token } from '../../components/Token';
-import type { Tag } from '../../domain/capture';
-import { layout } from '../../theme/metrics';
 import type { TagEntry } from './useTagEntry';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import type { Tag } from '../../domain/capture/capture';
+import { layout } from '../../theme/metrics';
 
 type Props = Readonly<{ entry: TagEntry; tags: readonly Tag[] }>;
 
@@ -37,7 +37,7 @@ export function TagEditor({ entry, tags }: Props): ReactElement {
       />
       <View style={layout.wrap}>
         {tags.map((tag) => (
-          <Token
+          <Chip
             key={tag.id}
             label={tag.name}
             aria-label={`Remove tag ${tag.name}`}

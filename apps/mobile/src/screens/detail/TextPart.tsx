@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 
 const SHORT_LINE = 40;
 
@@ -22,9 +22,9 @@ export function TextPart({ part, size }: Readonly<{ part: string; size: number }
   return (
     <View style={{ gap, paddingBottom: part.endsWith('\n') ? gap : 0 }} testID="text-part">
       {paragraphsOf(part).map((paragraph, index) => (
-        <Words key={index} selectable style={{ fontSize: size, lineHeight: size * 1.5 }}>
+        <AppText key={index} selectable style={{ fontSize: size, lineHeight: size * 1.5 }}>
           {paragraph}
-        </Words>
+        </AppText>
       ))}
     </View>
   );

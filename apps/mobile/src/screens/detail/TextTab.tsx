@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readText } from '../../application/browse';
+import { CaptureHeader } from './CaptureHeader';
+import { TextPart } from './TextPart';
+import { readText } from '../../application/library/browse';
 import { TEXT_SIZE } from '../../application/preferences';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Words';
-import type { Capture } from '../../domain/capture';
+import type { Capture } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
 import { FIXED, usePagedRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
-import { CaptureHeader } from './CaptureHeader';
-import { TextPart } from './TextPart';
 
 export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
   const source = usePagedRead<string, number>([FIXED, 'text', capture.id], (archive, start) =>
@@ -38,9 +38,9 @@ export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactEleme
       <CaptureHeader capture={capture} />
       {capture.textByteCount > 0 && (
         <View style={[layout.row, styles.sizes]}>
-          <Words kind="heading" role="heading" style={layout.fill}>
+          <AppText kind="heading" role="heading" style={layout.fill}>
             Page text
-          </Words>
+          </AppText>
           {sizeButton(-1)}
           {sizeButton(1)}
         </View>

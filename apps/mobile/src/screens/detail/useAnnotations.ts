@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { type Annotations, loadAnnotations } from '../../application/annotate';
+import { type Annotations, loadAnnotations } from '../../application/annotations/annotate';
 import { LIVE, useRead } from '../shared/reads';
 
 export function useAnnotations(id: string): UseQueryResult<Annotations> {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { addTag, removeTag } from '../../application/annotate';
-import { messageOf } from '../../domain/errors';
+import { addTag, removeTag } from '../../application/annotations/annotate';
+import { messageOf } from '../../support/errors';
 import { checkTagName } from '../../validation/annotations';
 import { useArchive } from '../shared/archiveContext';
 

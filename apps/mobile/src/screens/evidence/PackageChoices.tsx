@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Field } from '../../components/Field';
 import { Panel } from '../../components/Panel';
 import { Toggle } from '../../components/Toggle';
-import { Words } from '../../components/Words';
-import type { Capture } from '../../domain/capture';
-import { countOf, shortSize } from '../../domain/display';
-import { estimatePackageBytes } from '../../domain/evidence/limits';
+import type { Capture } from '../../domain/capture/capture';
+import { estimatePackageBytes } from '../../domain/formats/packageLimits';
+import { countOf, shortSize } from '../../support/display';
 import { layout } from '../../theme/metrics';
 
 /** `name` is null while the "collected by" name is switched off. */
@@ -60,15 +60,15 @@ export function PackageChoices({ captures, choices, onChange, locked }: Props): 
         />
       )}
       <Panel heading="What the reader always gets">
-        <Words colour="muted">
+        <AppText colour="muted">
           One ZIP file with a printable report. For each capture it discloses the page and its text,
           its addresses, times and hashes, the server&apos;s main headers, its verification history
           and its citation. It also shows this device&apos;s language and system version.
-        </Words>
+        </AppText>
       </Panel>
-      <Words kind="heading" role="heading" testID="package-summary">
+      <AppText kind="heading" role="heading" testID="package-summary">
         {countOf(captures.length, 'capture')}, about {size}
-      </Words>
+      </AppText>
     </View>
   );
 }

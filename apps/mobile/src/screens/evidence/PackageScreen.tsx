@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type Choices, PackageChoices } from './PackageChoices';
 import { exportPackage, planPackage } from '../../application/exports/exportPackage';
 import { Button } from '../../components/Button';
 import { Frame } from '../../components/Frame';
 import { Progress } from '../../components/Progress';
 import { Rows } from '../../components/Rows';
-import { Awaiting, Empty } from '../../components/States';
-import type { Capture } from '../../domain/capture';
-import { groupDigits } from '../../domain/display';
+import { Loading, Empty } from '../../components/States';
+import type { Capture } from '../../domain/capture/capture';
 import type { StackProps } from '../../navigation/routes';
+import { groupDigits } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { CaptureSummary } from '../library/CaptureSummary';
@@ -17,7 +18,6 @@ import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
 import { useJob } from '../shared/useJob';
 import { useSharing } from '../shared/useSharing';
-import { type Choices, PackageChoices } from './PackageChoices';
 
 export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
   const { scope } = route.params;
@@ -45,7 +45,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
             text={error.message}
           />
         ) : (
-          <Awaiting read={plan} />
+          <Loading read={plan} />
         )}
       </Frame>
     );

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Archive } from '../../application/archive';
-import { openArchive } from '../../application/openArchive';
+import { openArchive } from '../../application/storage/openArchive';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Awaiting, Empty } from '../../components/States';
-import { Words } from '../../components/Words';
+import { Loading, Empty } from '../../components/States';
 import { layout } from '../../theme/metrics';
 import { ArchiveContext } from '../shared/archiveContext';
 import { createReadCache, refreshLiveReads } from '../shared/reads';
@@ -36,9 +36,9 @@ export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): Re
           title="Your archive could not be opened"
           text={opening.error.message}
         >
-          <Words style={layout.centred}>
+          <AppText style={layout.centred}>
             Your saved pages have not been touched. Removing the app would delete them.
-          </Words>
+          </AppText>
           <Button label="Try again" look="outline" onPress={() => opening.refetch()} />
         </Empty>
       ) : toMove > 0 ? (
@@ -47,10 +47,10 @@ export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): Re
           title="Updating your archive"
           text="This happens once. If you close the app, it goes on from there at the next launch."
         >
-          <Words>{`${moved.toLocaleString()} of ${toMove.toLocaleString()}`}</Words>
+          <AppText>{`${moved.toLocaleString()} of ${toMove.toLocaleString()}`}</AppText>
         </Empty>
       ) : (
-        <Awaiting read={opening} />
+        <Loading read={opening} />
       )}
     </ScrollView>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Rows } from '../../components/Rows';
-import type { Listing } from '../../domain/search/listing';
 import { CaptureRow } from './CaptureRow';
 import { useListedCaptures } from './useListedCaptures';
+import { Rows } from '../../components/Rows';
+import type { Listing } from '../../domain/search/listing';
 
 type Props = Readonly<{ listing: Listing; empty: ReactElement }>;
 

@@ -4,21 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Glyph } from '../../components/Glyph';
+import { CaptureSummary } from './CaptureSummary';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { dimmed } from '../../components/Tappable';
-import { Words } from '../../components/Words';
 import type { ListedCapture } from '../../domain/search/listing';
 import type { StackNavigation } from '../../navigation/routes';
 import { useDelete } from '../shared/useDelete';
-import { CaptureSummary } from './CaptureSummary';
 
 function DeleteHint(): ReactElement {
   return (
     <View aria-hidden style={styles.hint}>
-      <Glyph name="delete-outline" size={24} colour="alarm" />
-      <Words kind="label" colour="alarm">
+      <Icon name="delete-outline" size={24} colour="alarm" />
+      <AppText kind="label" colour="alarm">
         Delete
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Panel } from '../../components/Panel';
-import { Words } from '../../components/Words';
-import { type Capture, displayTitle } from '../../domain/capture';
-import { countOf, localTime } from '../../domain/display';
+import { type Capture, displayTitle } from '../../domain/capture/capture';
 import type { SnippetPiece } from '../../domain/search/snippet';
+import { countOf, localTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
@@ -21,26 +21,26 @@ export function CaptureSummary({ capture, snippet, remark }: Props): ReactElemen
   const marked = { backgroundColor: highlight, color: ink };
   return (
     <Panel style={styles.summary}>
-      <Words kind="heading" numberOfLines={2}>
+      <AppText kind="heading" numberOfLines={2}>
         {displayTitle(capture)}
-      </Words>
-      <Words kind="detail" colour="muted" numberOfLines={1}>
+      </AppText>
+      <AppText kind="detail" colour="muted" numberOfLines={1}>
         {capture.domain}
         {remark && ` · ${remark}`}
-      </Words>
+      </AppText>
       {snippet && (
-        <Words kind="detail" numberOfLines={3} testID="snippet">
+        <AppText kind="detail" numberOfLines={3} testID="snippet">
           {snippet.map(({ text, matched }, index) => (
             <Text key={index} style={matched && marked} testID={matched ? 'highlight' : undefined}>
               {text}
             </Text>
           ))}
-        </Words>
+        </AppText>
       )}
       <View style={[layout.wrap, styles.foot]}>
-        <Words kind="detail" colour="muted">
+        <AppText kind="detail" colour="muted">
           {localTime(capture.capturedAt)} · {countOf(capture.byteCount, 'byte')}
-        </Words>
+        </AppText>
         <IntegrityBadge integrity={capture.integrity} />
       </View>
     </Panel>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { useListedCaptures } from './useListedCaptures';
 import { exportBibliography } from '../../application/exports/exportBibliography';
 import { Button } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
@@ -10,7 +11,6 @@ import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
 import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
-import { useListedCaptures } from './useListedCaptures';
 
 type Props = Readonly<{
   listing: Listing;

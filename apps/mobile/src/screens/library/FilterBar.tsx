@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Chip } from '../../components/Chip';
 import { Menu } from '../../components/Menu';
-import { Token } from '../../components/Token';
-import type { Tag } from '../../domain/capture';
+import type { Tag } from '../../domain/capture/capture';
 import { type Sort, SORTS } from '../../domain/search/listing';
 import { layout } from '../../theme/metrics';
 
@@ -36,7 +36,7 @@ export function FilterBar({ sort, onSort, tags, selected, onSelect }: Props): Re
         style={styles.bar}
         contentContainerStyle={[layout.row, layout.inset]}
       >
-        <Token
+        <Chip
           label={SORT_LABELS[sort]}
           aria-label={`Sort: ${SORT_LABELS[sort]}`}
           icon="sort"
@@ -44,7 +44,7 @@ export function FilterBar({ sort, onSort, tags, selected, onSelect }: Props): Re
           testID="sort"
         />
         {ordered.map((tag) => (
-          <Token
+          <Chip
             key={tag.id}
             label={tag.name}
             selected={tag === selected}

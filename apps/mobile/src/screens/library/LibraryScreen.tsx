@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listTags } from '../../application/annotate';
+import { CaptureList } from './CaptureList';
+import { ExportListed } from './ExportListed';
+import { FilterBar } from './FilterBar';
+import { useSearchText } from './useSearchText';
+import { listTags } from '../../application/annotations/annotate';
 import { SORT } from '../../application/preferences';
 import { Button } from '../../components/Button';
 import { Field, verbatim } from '../../components/Field';
@@ -12,10 +16,6 @@ import type { HomeProps } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
 import { LIVE, useRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
-import { CaptureList } from './CaptureList';
-import { ExportListed } from './ExportListed';
-import { FilterBar } from './FilterBar';
-import { useSearchText } from './useSearchText';
 
 export function LibraryScreen({ navigation, route }: HomeProps<'Library'>): ReactElement | null {
   const search = useSearchText(route.params?.visit);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { CaptureList } from './CaptureList';
 import { Frame } from '../../components/Frame';
 import { Empty } from '../../components/States';
 import type { StackProps } from '../../navigation/routes';
-import { CaptureList } from './CaptureList';
 
 export function SameAddressScreen({ route }: StackProps<'SameAddress'>): ReactElement {
   const { url } = route.params;

@@ -1,4 +1,4 @@
-import { listCaptures } from '../../application/browse';
+import { listCaptures } from '../../application/library/browse';
 import type { RowSource } from '../../components/Rows';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
 import { LIVE, usePagedRead } from '../shared/reads';

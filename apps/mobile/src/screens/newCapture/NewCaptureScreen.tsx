@@ -1,17 +1,17 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
+import { useCapture } from './useCapture';
 import type { CaptureProgress } from '../../application/capture/capturePage';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
 import { Field, verbatim } from '../../components/Field';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
-import { Words } from '../../components/Words';
-import { shortSize } from '../../domain/display';
 import type { StackProps } from '../../navigation/routes';
+import { shortSize } from '../../support/display';
 import { checkAddress } from '../../validation/address';
-import { useCapture } from './useCapture';
 
 function describe(
   progress: CaptureProgress | null
@@ -75,10 +75,10 @@ export function NewCaptureScreen({ navigation, route }: StackProps<'NewCapture'>
         {running ? (
           <Progress {...describe(progress)} onCancel={cancel} cancelTestID="capture-cancel" />
         ) : (
-          <Words kind="detail" colour="muted">
+          <AppText kind="detail" colour="muted">
             One request, with no cookies. The page is stored exactly as it arrives. Its scripts do
             not run, and its images and styles are not fetched.
-          </Words>
+          </AppText>
         )}
       </Scrolling>
     </Frame>

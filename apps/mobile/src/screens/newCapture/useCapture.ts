@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { capturePage, type CaptureProgress } from '../../application/capture/capturePage';
 import { useAsk } from '../../components/Dialogs';
-import { messageOf } from '../../domain/errors';
-import { Cancelled } from '../../domain/pacing';
+import { messageOf } from '../../support/errors';
+import { Cancelled } from '../../support/pacing';
 import { useArchive } from '../shared/archiveContext';
 import { type Job, useJob } from '../shared/useJob';
 

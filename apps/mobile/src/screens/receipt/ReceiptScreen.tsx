@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Fact } from '../../components/Fact';
 import { Frame } from '../../components/Frame';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Rows } from '../../components/Rows';
-import { Words } from '../../components/Words';
-import type { Verification } from '../../domain/capture';
-import { localSecond, utcTime } from '../../domain/display';
-import type { AuditedDossier } from '../../domain/provenance/audit';
-import type { Receipt } from '../../domain/provenance/receipt';
-import { clockWarning, receiptFacts } from '../../domain/provenance/receiptFacts';
+import type { CaptureRecord } from '../../domain/capture/audit';
+import type { Verification } from '../../domain/capture/capture';
+import { clockWarning, receiptFacts } from '../../domain/capture/receiptFacts';
+import type { Receipt } from '../../domain/formats/receipt';
 import type { StackProps } from '../../navigation/routes';
+import { localSecond, utcTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
-import { useDossier } from '../shared/useDossier';
+import { useRecord } from '../shared/useRecord';
 
 const headerLines = (headers: Readonly<Record<string, string>>): string =>
   Object.entries(headers)
@@ -46,20 +46,20 @@ function ReceiptFacts({ receipt }: Readonly<{ receipt: Receipt }>): ReactElement
   );
 }
 
-function Header({ dossier }: Readonly<{ dossier: AuditedDossier }>): ReactElement {
+function Header({ record }: Readonly<{ record: CaptureRecord }>): ReactElement {
   return (
     <View style={layout.stack}>
-      <Words colour="muted">
+      <AppText colour="muted">
         The receipt was written at capture, and its SHA-256 is the fingerprint. Send the fingerprint
         to someone soon after capturing, so that there is a record of it outside this device.
-      </Words>
-      {dossier.discrepancies.map((text) => (
+      </AppText>
+      {record.discrepancies.map((text) => (
         <Notice key={text} tone="alarm" text={text} />
       ))}
-      {dossier.trustedReceipt && <ReceiptFacts receipt={dossier.trustedReceipt} />}
-      <Words kind="heading" role="heading" style={styles.heading}>
+      {record.trustedReceipt && <ReceiptFacts receipt={record.trustedReceipt} />}
+      <AppText kind="heading" role="heading" style={styles.heading}>
         Verification history
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -68,7 +68,7 @@ function HistoryRow({ check }: Readonly<{ check: Verification }>): ReactElement 
   return (
     <View style={[layout.tight, styles.check]} testID="history-row">
       <View style={layout.row}>
-        <Words style={layout.fill}>{localSecond(check.verifiedAt)}</Words>
+        <AppText style={layout.fill}>{localSecond(check.verifiedAt)}</AppText>
         <IntegrityBadge integrity={check.result} />
       </View>
       {check.result === 'altered' && (
@@ -79,12 +79,12 @@ function HistoryRow({ check }: Readonly<{ check: Verification }>): ReactElement 
 }
 
 export function ReceiptScreen({ route }: StackProps<'Receipt'>): ReactElement {
-  const { data, error, refetch } = useDossier(route.params.id);
+  const { data, error, refetch } = useRecord(route.params.id);
   return (
     <Frame title="Receipt and history">
       <Rows
         source={{ rows: data && [...data.history].reverse(), error, refetch }}
-        header={data && <Header dossier={data} />}
+        header={data && <Header record={data} />}
         renderRow={(check) => <HistoryRow check={check} />}
       />
     </Frame>

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { type Tally, verifyAll, type VerifyProgress } from '../../application/verify';
+import { type Tally, verifyAll, type VerifyProgress } from '../../application/verify/verify';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Progress } from '../../components/Progress';
-import { Words } from '../../components/Words';
-import { countOf, groupDigits } from '../../domain/display';
+import { countOf, groupDigits } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
@@ -21,17 +21,17 @@ function Summary({ tally, cancelled }: Outcome): ReactElement {
   const checked = countOf(tally.intact + tally.altered + tally.missing, 'capture');
   return (
     <View style={layout.stack} aria-live="polite" testID="verify-summary">
-      <Words kind="strong">
+      <AppText kind="strong">
         {cancelled ? `Cancelled after ${checked}` : `Verified ${checked}`}
-      </Words>
+      </AppText>
       {RESULTS.map((result) => (
         <View key={result} style={layout.row}>
           <View style={layout.fill}>
             <IntegrityBadge integrity={result} />
           </View>
-          <Words kind="strong" testID={`count-${result}`}>
+          <AppText kind="strong" testID={`count-${result}`}>
             {groupDigits(tally[result])}
-          </Words>
+          </AppText>
         </View>
       ))}
       {tally.unreadable > 0 && (
@@ -58,9 +58,9 @@ export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number
 
   return (
     <Panel heading="Integrity">
-      <Words colour="muted">
+      <AppText colour="muted">
         Hash every stored file again, and compare it with its recorded SHA-256.
-      </Words>
+      </AppText>
       {job.running ? (
         <Progress
           label={`Verified ${groupDigits(done)} of ${groupDigits(total)}`}

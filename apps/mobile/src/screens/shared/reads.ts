@@ -8,10 +8,10 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Archive } from '../../application/archive';
-import type { Page } from '../../application/browse';
-import type { RowSource } from '../../components/Rows';
 import { useArchive } from './archiveContext';
+import type { Archive } from '../../application/archive';
+import type { Page } from '../../application/library/browse';
+import type { RowSource } from '../../components/Rows';
 
 /**
  * A `LIVE` read is made again after every change to the archive, or if its screen is covered, when

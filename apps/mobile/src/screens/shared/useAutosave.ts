@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { messageOf } from '../../domain/errors';
+import { messageOf } from '../../support/errors';
 
 export type Autosaved<Value> = Readonly<{
   value: Value;

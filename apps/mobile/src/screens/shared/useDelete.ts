@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { deleteCapture } from '../../application/deleteCapture';
-import { useAsk } from '../../components/Dialogs';
-import { type Capture, displayTitle } from '../../domain/capture';
-import { messageOf } from '../../domain/errors';
 import { useArchive } from './archiveContext';
+import { deleteCapture } from '../../application/library/deleteCaptures';
+import { useAsk } from '../../components/Dialogs';
+import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { messageOf } from '../../support/errors';
 
 type Deleting = Readonly<{ deletingId: string | null; askToDelete(capture: Capture): void }>;
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useAsk } from '../../components/Dialogs';
-import { messageOf } from '../../domain/errors';
-import { Cancelled } from '../../domain/pacing';
+import { messageOf } from '../../support/errors';
+import { Cancelled } from '../../support/pacing';
 
 type Work<Progress> = (signal: AbortSignal, report: (progress: Progress) => void) => Promise<void>;
 

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { loadPreference, type Preference, savePreference } from '../../application/preferences';
 import { FIXED, useRead } from './reads';
+import { loadPreference, type Preference, savePreference } from '../../application/preferences';
 
 /** A remembered choice. It is undefined until it has been read. */
 export function usePreference<Value>(

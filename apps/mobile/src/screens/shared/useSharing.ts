@@ -1,14 +1,14 @@
+import { useArchive } from './archiveContext';
 import {
   discardExport,
   type Finding,
   type PreparedExport,
   shareExport,
 } from '../../application/exports/exportFolders';
-import { verifyCapture } from '../../application/verify';
+import { verifyCapture } from '../../application/verify/verify';
 import { useAsk } from '../../components/Dialogs';
 import { BIBLIOGRAPHY_FORMATS, type BibliographyFormat } from '../../domain/citation/bibliography';
-import { countOf } from '../../domain/display';
-import { useArchive } from './archiveContext';
+import { countOf } from '../../support/display';
 
 const FINDINGS_SHOWN = 5;
 

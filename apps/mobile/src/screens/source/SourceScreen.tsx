@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { readSource } from '../../application/browse';
+import { readSource } from '../../application/library/browse';
+import { AppText } from '../../components/AppText';
 import { Frame } from '../../components/Frame';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
-import { Words } from '../../components/Words';
 import type { StackProps } from '../../navigation/routes';
 import { FIXED, useRead } from '../shared/reads';
 
@@ -19,9 +19,9 @@ export function SourceScreen({ route }: StackProps<'Source'>): ReactElement {
         testID="source-list"
         source={{ rows: data, error, refetch }}
         renderRow={(part) => (
-          <Words kind="mono" selectable testID="source-part">
+          <AppText kind="mono" selectable testID="source-part">
             {part.replace(/\r?\n$/, '')}
-          </Words>
+          </AppText>
         )}
         empty={<Empty icon="file-outline" title="The file is empty" text="It holds 0 bytes." />}
       />

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { renameTag } from '../../application/annotate';
+import { renameTag } from '../../application/annotations/annotate';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
 import { Field } from '../../components/Field';
 import { Frame, Scrolling } from '../../components/Frame';
-import type { Tag } from '../../domain/capture';
+import type { Tag } from '../../domain/capture/capture';
 import type { StackProps } from '../../navigation/routes';
 import { checkTagName } from '../../validation/annotations';
 import { useArchive } from '../shared/archiveContext';

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { deleteTag, listTags } from '../../application/annotate';
+import { deleteTag, listTags } from '../../application/annotations/annotate';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
 import { Frame } from '../../components/Frame';
@@ -10,10 +11,9 @@ import { Panel } from '../../components/Panel';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
 import { Tappable } from '../../components/Tappable';
-import { Words } from '../../components/Words';
-import type { CountedTag } from '../../domain/capture';
-import { countOf } from '../../domain/display';
+import type { CountedTag } from '../../domain/capture/capture';
 import type { HomeProps } from '../../navigation/routes';
+import { countOf } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
@@ -43,10 +43,10 @@ export function TagsScreen({ navigation }: HomeProps<'Tags'>): ReactElement {
         onPress={() => navigation.navigate('Library', { tagId: tag.id, visit: Date.now() })}
         testID="tag-row"
       >
-        <Words kind="heading">{tag.name}</Words>
-        <Words kind="detail" colour="muted">
+        <AppText kind="heading">{tag.name}</AppText>
+        <AppText kind="detail" colour="muted">
           {countOf(tag.captureCount, 'capture')}
-        </Words>
+        </AppText>
       </Tappable>
       <Button
         label={`Rename or delete ${tag.name}`}

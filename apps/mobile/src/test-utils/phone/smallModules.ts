@@ -1,9 +1,9 @@
 import { createHash, randomFillSync } from 'node:crypto';
 import { statSync } from 'node:fs';
 
-import { version } from '../../../../../package.json';
 import { pathOf } from './fileSystem';
 import { phone } from './state';
+import { version } from '../../../../../package.json';
 
 /** expo-crypto */
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };

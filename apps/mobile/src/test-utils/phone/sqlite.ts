@@ -2,8 +2,8 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import type { SqlValue } from '../../domain/sql';
 import { phone } from './state';
+import type { SqlValue } from '../../support/sql';
 
 /** iOS ends a bound string at a NUL. Like iOS, Node binds every number as a real. */
 const asOnIos = (value: SqlValue) =>

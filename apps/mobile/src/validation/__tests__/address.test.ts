@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { hostOf } from '../../domain/urls';
+import { hostOf } from '../../support/urls';
 import { describeWith, readTestJson, seeded } from '../../test-utils/outside';
 import { checkAddress, MAX_ADDRESS_LENGTH } from '../address';
 
@@ -18,14 +18,14 @@ test.each([
   ['Read this: https://pages.test/a_(b) today', 'https://pages.test/a_(b)'],
   ['\u200ehttps://pages.test/a\u200b', 'https://pages.test/a'],
 ])('accepts %j', (typed, url) => {
-  expect(checkAddress(typed)).toEqual({ ok: true, requestedUrl: url, requestUrl: url });
+  expect(checkAddress(typed)).toEqual({ ok: true, requestedUrl: url, urlToFetch: url });
 });
 
 test('keeps the fragment out of the request only', () => {
   expect(checkAddress('pages.test/a#part')).toEqual({
     ok: true,
     requestedUrl: 'https://pages.test/a#part',
-    requestUrl: 'https://pages.test/a',
+    urlToFetch: 'https://pages.test/a',
   });
 });
 
@@ -65,7 +65,7 @@ test.each([
 
 test('limits the length of the address, as typed and as encoded', () => {
   const longest = 'https://pages.test/'.padEnd(MAX_ADDRESS_LENGTH, 'a');
-  expect(checkAddress(`A headline ${longest}`).requestUrl).toBe(longest);
+  expect(checkAddress(`A headline ${longest}`).urlToFetch).toBe(longest);
   expect(checkAddress(`${longest}a`).message).toMatch(/too long.*2,048/);
   expect(checkAddress(`pages.test/${'я'.repeat(400)}`).message).toMatch(/too long/);
 });
@@ -79,7 +79,7 @@ test('fuzz: what is accepted is HTTPS without credentials, and is accepted again
     fc.property(fc.array(piece, { maxLength: 8 }), (pieces) => {
       const result = checkAddress(pieces.join(''));
       if (!result.ok) return;
-      expect(result.requestUrl).toMatch(/^https:\/\/[^/@]+\/[^#\s]*$/);
+      expect(result.urlToFetch).toMatch(/^https:\/\/[^/@]+\/[^#\s]*$/);
       expect(checkAddress(result.requestedUrl)).toEqual(result);
     }),
     seeded(2000)
@@ -91,7 +91,7 @@ describeWith(['testdata'], 'addresses in the test data', () => {
     const cases = readTestJson('cases.json').filter(({ kind }) => kind === 'url');
     expect(cases).not.toHaveLength(0);
     for (const { input, expected } of cases) {
-      const urls = input.typed.map((typed) => checkAddress(typed).requestUrl);
+      const urls = input.typed.map((typed) => checkAddress(typed).urlToFetch);
       expect(urls.map((url) => ({ requestUrl: url, domain: hostOf(url) }))).toEqual(
         expected.results
       );
@@ -104,7 +104,7 @@ describeWith(['testdata'], 'addresses in the test data', () => {
     );
     const differing = cases.filter(({ input, failure, username, password, href }) => {
       const expected = failure || username || password ? undefined : href.split('#')[0];
-      return checkAddress(input).requestUrl !== expected;
+      return checkAddress(input).urlToFetch !== expected;
     });
     expect(cases).toHaveLength(44);
     // Text with a space in it gives its one https:// word.
@@ -115,7 +115,7 @@ describeWith(['testdata'], 'addresses in the test data', () => {
     const cases = readTestJson('standards/wpt-url/toascii.json').filter(({ input }) => input);
     const differing = cases.filter(({ input, output }) => {
       const result = checkAddress(`https://${input}/x`);
-      return (result.ok ? hostOf(result.requestUrl) : null) !== output;
+      return (result.ok ? hostOf(result.urlToFetch) : null) !== output;
     });
     expect(cases).toHaveLength(87);
     // Expo's URL does not check existing Punycode, and the second holds a no-break space.

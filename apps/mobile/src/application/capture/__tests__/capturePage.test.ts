@@ -8,8 +8,8 @@ import { allCaptures, allText, filesOnPhone, onBothPlatforms } from '../../../te
 import { seeded } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { openArchive } from '../../openArchive';
-import { openCapture, verifyCapture } from '../../verify';
+import { openArchive } from '../../storage/openArchive';
+import { openCapture, verifyCapture } from '../../verify/verify';
 
 const server = withPhoneAndServer();
 const paths = () => server.requests.map((request) => request.path);

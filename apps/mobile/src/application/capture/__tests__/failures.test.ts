@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { appendFileSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 
-import { Cancelled } from '../../../domain/pacing';
+import { Cancelled } from '../../../support/pacing';
 import {
   expectNothingStored,
   failureOf,
@@ -20,8 +20,8 @@ import {
 } from '../../../test-utils/responses';
 import { article, startServer } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { deleteCapture } from '../../deleteCapture';
-import { openArchive } from '../../openArchive';
+import { deleteCapture } from '../../library/deleteCaptures';
+import { openArchive } from '../../storage/openArchive';
 
 const OFFLINE = "You're offline — capture needs a connection.";
 const TIMEOUT = 'The page did not arrive within 30 seconds.';

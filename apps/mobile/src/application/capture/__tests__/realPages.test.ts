@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { wasRedirected } from '../../../domain/cautions';
+import { wasRedirected } from '../../../domain/capture/cautions';
 import {
   allLinks,
   allText,
@@ -9,8 +9,8 @@ import {
 } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { openArchive } from '../../openArchive';
-import { openCapture, verifyCapture } from '../../verify';
+import { openArchive } from '../../storage/openArchive';
+import { openCapture, verifyCapture } from '../../verify/verify';
 
 const server = withPhoneAndServer();
 const collapse = (text) => text?.replace(/\s+/g, ' ').trim() ?? null;

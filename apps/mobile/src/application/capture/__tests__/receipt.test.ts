@@ -6,15 +6,15 @@ import { version } from '../../../../../../package.json';
 import { filesHolding, onBothPlatforms } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { openArchive } from '../../openArchive';
+import { openArchive } from '../../storage/openArchive';
 
 const server = withPhoneAndServer();
 const PAGE = article('Lock keeper');
 
 async function captureDossier(url) {
   const archive = await openArchive();
-  const [dossier] = await archive.store.dossiers.load([await capture(archive, url)]);
-  return { ...dossier, facts: JSON.parse(dossier.receipt.text) };
+  const [record] = await archive.store.dossiers.load([await capture(archive, url)]);
+  return { ...record, facts: JSON.parse(record.receipt.text) };
 }
 
 afterEach(() => jest.restoreAllMocks());

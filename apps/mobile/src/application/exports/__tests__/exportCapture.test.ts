@@ -1,6 +1,7 @@
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename } from 'node:path';
 
+import { fingerprintMessage } from '../../../domain/formats/fingerprintMessage';
 import {
   cachedFiles,
   changeOneByte,
@@ -14,13 +15,12 @@ import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { fingerprintMessage } from '../../../domain/provenance/fingerprintMessage';
-import { addTag, saveNotes } from '../../annotate';
-import { openArchive } from '../../openArchive';
-import { loadDossier } from '../dossiers';
+import { addTag, saveNotes } from '../../annotations/annotate';
+import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { shareExport } from '../exportFolders';
+import { loadRecord } from '../exportScope';
 
 const server = withPhoneAndServer();
 const PAGE = Buffer.concat([Buffer.from(article('Tides')), Buffer.from([0xff, 0, 13, 10])]);
@@ -136,7 +136,7 @@ test('a page that cannot be read is an error, not missing', async () => {
 
 test("the fingerprint message has the address, the time and the exported files' hashes", async () => {
   const { entries } = await makePackage(archive);
-  expect(fingerprintMessage(await loadDossier(archive, id)).split('\n')).toEqual([
+  expect(fingerprintMessage(await loadRecord(archive, id)).split('\n')).toEqual([
     'Address: https://pages.test/tides#spring',
     'Captured: 2031-03-04 05:06:07 UTC',
     `Page SHA-256: ${sha256Of(PAGE)}`,

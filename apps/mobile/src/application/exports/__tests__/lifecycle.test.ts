@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
-import { Cancelled } from '../../../domain/pacing';
+import { Cancelled } from '../../../support/pacing';
 import {
   cachedFiles,
   database,
@@ -13,8 +13,8 @@ import {
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { deleteCapture } from '../../deleteCapture';
-import { openArchive } from '../../openArchive';
+import { deleteCapture } from '../../library/deleteCaptures';
+import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { discardExport, shareExport } from '../exportFolders';

@@ -22,7 +22,7 @@ import {
   sha256Of,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
-import { openArchive } from '../../openArchive';
+import { openArchive } from '../../storage/openArchive';
 
 const server = withPhoneAndServer();
 const CHECKERS = ['unzip', '7zz', 'bagit.py', 'sha256sum', 'shasum'];

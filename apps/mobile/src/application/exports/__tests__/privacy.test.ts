@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { database, EVERYTHING, makePackage, onDisk } from '../../../test-utils/exports';
 import { article } from '../../../test-utils/server';
 import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { addTag, saveNotes } from '../../annotate';
-import { openArchive } from '../../openArchive';
+import { addTag, saveNotes } from '../../annotations/annotate';
+import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 
 const server = withPhoneAndServer();

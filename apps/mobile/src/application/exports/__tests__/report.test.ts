@@ -11,10 +11,10 @@ import {
 } from '../../../test-utils/exports';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { addTag, saveNotes } from '../../annotate';
-import { deleteCapture } from '../../deleteCapture';
-import { openArchive } from '../../openArchive';
-import { verifyCapture } from '../../verify';
+import { addTag, saveNotes } from '../../annotations/annotate';
+import { deleteCapture } from '../../library/deleteCaptures';
+import { openArchive } from '../../storage/openArchive';
+import { verifyCapture } from '../../verify/verify';
 import { exportBibliography } from '../exportBibliography';
 
 const server = withPhoneAndServer();

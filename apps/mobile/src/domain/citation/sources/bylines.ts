@@ -1,6 +1,7 @@
+import { oneLine } from '../../../support/whitespace';
 import { CITATION_LIMITS, type Author } from '../fields';
 import { splitName, wholeName } from '../names';
-import { comparable, oneLine } from '../text';
+import { comparable } from '../text';
 import type { Credit } from './source';
 
 const LEAD_IN = /^(?:(?:written|posted|story|words) )?by(?::? |:|$)/i;

@@ -1,5 +1,5 @@
-import type { PageMetadata } from '../../page';
 import { pageSpan, type Credit, type Source } from './source';
+import type { PageMetadata } from '../../extraction/page';
 
 /** The values of the named tags, in the order of the names. */
 export type Tags = (...names: string[]) => readonly string[];

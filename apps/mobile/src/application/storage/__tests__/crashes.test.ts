@@ -1,0 +1,181 @@
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import * as fc from 'fast-check';
+
+import { createQueue } from '../../../support/queue';
+import { withCrashWorker } from '../../../test-utils/crashes';
+import {
+  allLinks,
+  expectConsistent,
+  filesHolding,
+  idsFound,
+  relaunch,
+} from '../../../test-utils/library';
+import { seeded } from '../../../test-utils/outside';
+import { phone } from '../../../test-utils/phone/state';
+import { article } from '../../../test-utils/server';
+import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
+import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { loadAnnotations } from '../../annotations/annotate';
+import { deleteCapture } from '../../library/deleteCaptures';
+import { openCapture } from '../../verify/verify';
+import { openArchive } from '../openArchive';
+
+const server = withPhoneAndServer();
+const worker = withCrashWorker();
+
+const LANES = [0, 1, 2, 3];
+const TIME_LIMIT = 300_000 * seeded(1).numRuns;
+const PAGE = article(
+  'Millrace',
+  `<a href="/b">B</a>${'<p>Water under the wheel.'.repeat(300)}<p>Tailwater`
+);
+
+let url;
+beforeEach(() => {
+  url = server.serve('/millrace', PAGE);
+});
+
+const inTurn = createQueue();
+
+/** Workers run side by side, but this process is one phone, and looks at one of theirs at a time. */
+const onPhone = (root, work) =>
+  inTurn(async () => {
+    const own = phone.root;
+    phone.root = root;
+    try {
+      return await work(await relaunch());
+    } finally {
+      closeDatabases();
+      phone.root = own;
+    }
+  });
+
+/** Restarts the app, holds the library to what was reported, and gives the state of each capture. */
+const restartAndCheck = (root, reports) =>
+  onPhone(root, async (archive) => {
+    const reported = (event) =>
+      reports.filter((line) => line.startsWith(`${event} `)).map((line) => line.split(' ')[1]);
+    const captures = await expectConsistent(archive);
+    const ids = captures.map((row) => row.id);
+    const spared = (id) => !reported('deleting').includes(id);
+
+    expect(ids).toEqual(expect.arrayContaining(reported('saved').filter(spared)));
+    expect(await idsFound(archive, 'millrace tailwater')).toEqual(ids);
+    for (const id of reported('noted').filter(spared)) {
+      expect((await loadAnnotations(archive, id)).notes).toBe(`Note on ${id}`);
+    }
+    for (const { id, hasFile } of captures) {
+      expect(reported('deleted')).not.toContain(id);
+      expect(await allLinks(archive, id)).toHaveLength(1);
+      expect((await openCapture(archive, id)).integrity).toBe(
+        hasFile || spared(id) ? 'intact' : 'missing'
+      );
+      if (!hasFile) await deleteCapture(archive, id);
+    }
+    const whole = captures.filter((row) => row.hasFile).map((row) => row.id);
+    expect(
+      reported('deleting')
+        .filter((id) => !whole.includes(id))
+        .flatMap(filesHolding)
+    ).toEqual([]);
+    return captures.map((row) => (row.hasFile ? 'whole' : 'missing')).join(' ');
+  });
+
+/** Runs every lane to its end before failing, so that no worker outlives its test. */
+async function inLanes(work) {
+  for (const lane of await Promise.allSettled(LANES.map(work))) {
+    if (lane.status === 'rejected') throw lane.reason;
+  }
+}
+
+/** Kills a task before each of its steps, on copies of this phone. Gives the states that it left. */
+async function killAtEveryStep(orders, check) {
+  closeDatabases();
+  const original = phone.root;
+  const states = [];
+  await inLanes(async (lane) => {
+    for (let step = lane, killed = true; killed; step += LANES.length) {
+      const root = mkdtempSync(join(worker.folder, 'phone-'));
+      cpSync(original, root, { recursive: true });
+      const run = await worker.run({ ...orders, url, root, dieAt: step + 1 });
+      const state = await check(root, run.reports);
+      rmSync(root, { recursive: true });
+      killed = run.killed;
+      if (killed) states[step] = state;
+    }
+  });
+  return [...new Set(states)];
+}
+
+describe('killed before each step', () => {
+  test(
+    'of the first launch',
+    async () => {
+      expect(await killAtEveryStep({ task: 'open' }, restartAndCheck)).toEqual(['']);
+    },
+    TIME_LIMIT
+  );
+
+  test(
+    'of an upgrade from the first format',
+    async () => {
+      installLibrary(1);
+      const undisturbed = JSON.stringify(await everythingShown(await openArchive()));
+      installLibrary(1);
+      const check = (root) => onPhone(root, everythingShown).then(JSON.stringify);
+
+      expect(await killAtEveryStep({ task: 'open' }, check)).toEqual([undisturbed]);
+    },
+    TIME_LIMIT
+  );
+
+  test.each([
+    ['capture', ['whole whole', 'whole whole whole']],
+    ['delete', ['whole whole', 'missing whole', 'whole']],
+    ['export', ['whole whole']],
+  ])(
+    'of %s',
+    async (task, states) => {
+      const archive = await openArchive();
+      const ids = [await capture(archive, url), await capture(archive, url)];
+      const saved = ids.map((id) => `saved ${id}`);
+      const check = (root, reports) => restartAndCheck(root, [...saved, ...reports]);
+
+      expect(await killAtEveryStep({ task, id: ids[0] }, check)).toEqual(states);
+    },
+    TIME_LIMIT
+  );
+});
+
+test(
+  'killed at 200 random moments, on libraries that live on from one crash to the next',
+  async () => {
+    const moment = fc.record({
+      announceAt: fc.integer({ min: 1, max: 100 }),
+      delay: fc.integer({ min: 0, max: 5 }),
+    });
+    const moments = await fc.sample(moment, { ...seeded(200), unbiased: true });
+    const events = new Set();
+    await inLanes(async (lane) => {
+      const root = mkdtempSync(join(worker.folder, 'phone-'));
+      const reports = [];
+      for (const each of moments.filter((_, index) => index % LANES.length === lane)) {
+        const run = await worker.run({ task: 'everything', url, root, ...each });
+        reports.push(...run.reports);
+        await restartAndCheck(root, reports);
+        // Keeps the library small, and so every run alike in length.
+        await onPhone(root, async (archive) => {
+          for (const id of (await idsFound(archive)).slice(0, -2)) {
+            reports.push(`deleting ${id}`);
+            await deleteCapture(archive, id);
+          }
+        });
+      }
+      for (const line of reports) events.add(line.split(' ')[0]);
+    });
+    expect([...events].sort()).toEqual(['deleted', 'deleting', 'noted', 'saved']);
+  },
+  TIME_LIMIT
+);

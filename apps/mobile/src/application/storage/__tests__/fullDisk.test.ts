@@ -1,0 +1,229 @@
+import { rmSync } from 'node:fs';
+
+import {
+  allCaptures,
+  expectConsistent,
+  failureOf,
+  filesHolding,
+  filesOnPhone,
+  idsFound,
+  relaunch,
+} from '../../../test-utils/library';
+import { phone } from '../../../test-utils/phone/state';
+import { article } from '../../../test-utils/server';
+import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
+import {
+  capture,
+  documentsPath,
+  filesUnder,
+  pagePath,
+  resetPhone,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
+import {
+  addTag,
+  deleteTag,
+  loadAnnotations,
+  removeTag,
+  renameTag,
+  saveCitation,
+  saveNotes,
+} from '../../annotations/annotate';
+import { exportBibliography } from '../../exports/exportBibliography';
+import { exportCapture } from '../../exports/exportCapture';
+import { exportPackage, planPackage } from '../../exports/exportPackage';
+import { deleteCapture } from '../../library/deleteCaptures';
+import { openCapture, verifyAll, verifyCapture } from '../../verify/verify';
+import { openArchive } from '../openArchive';
+
+const NO_ROOM_FOR_CAPTURE = 'Not enough storage to save this capture.';
+const controls = { signal: new AbortController().signal, onProgress: () => {} };
+
+const server = withPhoneAndServer();
+
+let archive, id, tag, url;
+beforeEach(async () => {
+  archive = await openArchive();
+  id = await capture(archive, server.serve('/earlier', article('Earlier')));
+  await saveNotes(archive, id, 'Keep this');
+  await addTag(archive, id, 'law');
+  [tag] = (await loadAnnotations(archive, id)).tags;
+  // Long enough to take several writes.
+  url = server.serve(
+    '/later',
+    article('Later', `<!--${' '.repeat(1_200_000)}--><a href="/b">B</a>`)
+  );
+});
+
+const WRITING_SQL = /^\s*(BEGIN|INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT|PRAGMA \w+ ?[=(])/;
+
+/** Fails the nth write, and every later one if the disk `stays` full. Tells whether it came to that. */
+function fillDiskAt(nth, { stays = true } = {}) {
+  let writes = 0;
+  phone.beforeStep = (step, subject) => {
+    const writing =
+      step === 'sql' ? WRITING_SQL.test(subject) : ['create', 'write', 'move'].includes(step);
+    if (!writing || ++writes < nth || (writes > nth && !stays)) return;
+    throw new Error(
+      step === 'sql' ? 'database or disk is full' : 'write failed: ENOSPC (No space left on device)'
+    );
+  };
+  return () => writes >= nth;
+}
+
+/** Repeats a use case with the disk filling at each write in turn, until one run needs no more. */
+async function atEveryWrite(work, check, options) {
+  for (let nth = 1; ; nth++) {
+    const filled = fillDiskAt(nth, options);
+    const failure = await failureOf(work());
+    phone.beforeStep = () => {};
+    if (!filled()) return expect([nth > 1, failure]).toEqual([true, null]);
+    await check(failure);
+  }
+}
+
+const snapshot = async () => [
+  filesOnPhone(),
+  await archive.store.dossiers.load(await idsFound(archive)),
+];
+
+test('a capture that fails at any write leaves nothing', async () => {
+  const before = await snapshot();
+  await atEveryWrite(
+    () => capture(archive, url),
+    async (failure) => {
+      expect(failure).toBe(NO_ROOM_FOR_CAPTURE);
+      expect(await snapshot()).toEqual(before);
+      expect(filesHolding('/later')).toEqual([]);
+    },
+    { stays: false }
+  );
+});
+
+test('if not even its rows can be taken back, it is whole after a restart', async () => {
+  const counts = [];
+  await atEveryWrite(
+    () => capture(archive, url),
+    async (failure) => {
+      expect(failure).toBe(NO_ROOM_FOR_CAPTURE);
+      archive = await relaunch();
+      const captures = await expectConsistent(archive);
+      expect(captures.filter((row) => !row.hasFile)).toEqual([]);
+      counts.push(captures.length);
+      if (captures[1]) await deleteCapture(archive, captures[1].id);
+    }
+  );
+  expect(counts.join('')).toMatch(/^1+2$/);
+});
+
+test('a failure in another language is recognised while the partial file still fills the disk', async () => {
+  const free = () => (filesUnder(documentsPath('incoming')).length > 0 ? 4096 : 20_000_000);
+  Object.defineProperty(phone, 'freeBytes', { get: free, configurable: true });
+  phone.beforeStep = (step) => {
+    if (step === 'write') throw new Error('Die Datei konnte nicht gesichert werden.');
+  };
+  const failure = await failureOf(capture(archive, url));
+  delete phone.freeBytes;
+
+  expect(failure).toBe(NO_ROOM_FOR_CAPTURE);
+  expect(await failureOf(capture(archive, url))).toBe('Die Datei konnte nicht gesichert werden.');
+});
+
+const exportAsPackage = async () =>
+  exportPackage(
+    archive,
+    await planPackage(archive, { id }),
+    { notes: true, tags: true, collectedBy: '' },
+    controls
+  );
+const editCitation = async () =>
+  saveCitation(archive, id, {
+    ...(await archive.store.dossiers.load([id]))[0].citation,
+    doi: '10.1/a',
+  });
+
+test.each([
+  ['a note', 'save this change', () => saveNotes(archive, id, 'Changed')],
+  ['a new tag', 'save this change', () => addTag(archive, id, 'new')],
+  ['removing a tag', 'save this change', () => removeTag(archive, id, tag.id)],
+  ['renaming a tag', 'save this change', () => renameTag(archive, tag.id, 'x', async () => true)],
+  ['deleting a tag', 'save this change', () => deleteTag(archive, tag.id)],
+  ['a citation', 'save this change', editCitation],
+  ['Verify', 'record the result', () => verifyCapture(archive, id)],
+  ['Verify all', 'record the result', () => verifyAll(archive, controls.signal, () => {})],
+  ['Export both', 'make this export', () => exportCapture(archive, id, 'both', true)],
+  ['a bibliography', 'make this export', () => exportBibliography(archive, { id }, 'ris')],
+  ['a package', 'make this export', exportAsPackage],
+])('%s that fails at any write says so, and changes nothing', async (_, purpose, work) => {
+  const before = await snapshot();
+  await atEveryWrite(work, async (failure) => {
+    expect(failure).toBe(`Not enough storage to ${purpose}.`);
+    expect(await snapshot()).toEqual(before);
+  });
+});
+
+test('a Delete that fails at any write can be finished', async () => {
+  const before = await snapshot();
+  const page = server.serve('/doomed', article('Doomed'));
+  let doomed = await capture(archive, page);
+  await atEveryWrite(
+    () => deleteCapture(archive, doomed),
+    async (failure) => {
+      expect(failure).toBe('Not enough storage to finish deleting this capture.');
+      expect((await openCapture(archive, doomed))?.integrity).not.toBe('intact');
+      await deleteCapture(archive, doomed);
+      expect(await snapshot()).toEqual(before);
+      expect(filesHolding('/doomed')).toEqual([]);
+      doomed = await capture(archive, page);
+    }
+  );
+});
+
+test('a first launch that fails at any write can be repeated', async () => {
+  resetPhone();
+  await atEveryWrite(openArchive, async (failure) => {
+    // Only the tidying at the end may fail without a word.
+    expect(['Not enough storage to open the archive.', null]).toContain(failure);
+    expect(await expectConsistent(await relaunch())).toEqual([]);
+    resetPhone();
+  });
+});
+
+test('an upgrade that fails at any write can be finished', async () => {
+  installLibrary(1);
+  const undisturbed = await everythingShown(await openArchive());
+  installLibrary(1);
+  await atEveryWrite(openArchive, async (failure) => {
+    expect(['Not enough storage to open the archive.', null]).toContain(failure);
+    expect(await everythingShown(await relaunch())).toEqual(undisturbed);
+    installLibrary(1);
+  });
+}, 180_000);
+
+test('on a full disk, captures can still be searched and a lost file is still shown', async () => {
+  rmSync(pagePath(id));
+  fillDiskAt(1);
+
+  expect(await idsFound(archive, 'earlier')).toEqual([id]);
+  expect((await openCapture(archive, id)).integrity).toBe('missing');
+});
+
+test("SQLite's own SQLITE_FULL, with ever more room, until the capture fits", async () => {
+  const words = Array.from({ length: 4000 }, (_, index) => (index * 7919).toString(36));
+  const wordy = server.serve('/wordy', article('Wordy', words.join(' ')));
+  const [database] = phone.openDatabases;
+  const { page_count: pages } = database.prepare('PRAGMA page_count').get();
+  const before = await snapshot();
+
+  let room = 0;
+  for (; ; room += 2) {
+    database.exec(`PRAGMA max_page_count = ${pages + room}`);
+    const failure = await failureOf(capture(archive, wordy));
+    if (failure === null) break;
+    expect(failure).toBe(NO_ROOM_FOR_CAPTURE);
+    expect(await snapshot()).toEqual(before);
+  }
+  expect(room).toBeGreaterThan(10);
+  expect(await expectConsistent(archive)).toMatchObject([{ hasFile: true }, { hasFile: true }]);
+  expect(await allCaptures(archive, words.at(-1))).toMatchObject([{ title: 'Wordy' }]);
+});

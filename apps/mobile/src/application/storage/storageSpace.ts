@@ -1,0 +1,22 @@
+import { files } from '../../device/files';
+import { messageOf } from '../../support/errors';
+import { Cancelled } from '../../support/pacing';
+
+const DISK_FULL = /ENOSPC|EDQUOT|no space left|disk is full|enough space|out of space/i;
+
+/** Phones have no error code for a full disk, so a failed write with this little left is one. */
+const NEARLY_FULL_BYTES = 2 * 1024 * 1024;
+
+/** Runs a write. If the disk is full, the error is "Not enough storage to <purpose>." */
+export async function explainingFullDisk<Result>(
+  purpose: string,
+  write: () => Promise<Result>
+): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    if (error instanceof Cancelled) throw error;
+    const full = DISK_FULL.test(messageOf(error)) || (await files.freeBytes()) < NEARLY_FULL_BYTES;
+    throw full ? new Error(`Not enough storage to ${purpose}.`, { cause: error }) : error;
+  }
+}

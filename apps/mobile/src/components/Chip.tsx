@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { layout, RADIUS } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+
+type Props = Readonly<{
+  label: string;
+  onPress: () => void;
+  /** Makes the chip one of several choices. */
+  selected?: boolean;
+  icon?: IconName;
+  'aria-label'?: string;
+  testID?: string;
+}>;
+
+/** An outlined chip, inside a full-size touch target. */
+export function Chip({ label, selected, icon, ...rest }: Props): ReactElement {
+  const palette = usePalette();
+  const colour = selected ? 'brand' : 'ink';
+  const shown = selected ? 'check' : icon;
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      aria-label={label}
+      style={styles.target}
+      {...rest}
+    >
+      <View
+        style={[
+          layout.row,
+          styles.chip,
+          { borderColor: selected ? palette.brand : palette.outline },
+          selected && { backgroundColor: palette.brandWash },
+        ]}
+      >
+        {shown && <Icon name={shown} size={16} colour={colour} />}
+        <AppText kind="label" colour={colour} style={layout.shrink}>
+          {label}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  chip: { gap: 4, borderWidth: 1, borderRadius: RADIUS, paddingHorizontal: 12, paddingVertical: 6 },
+});

@@ -1,0 +1,96 @@
+import { closingSection } from './closing';
+import { cautionsOf, exhibitSection, verdictWord } from './exhibitSection';
+import { address, code, markup, type Markup, quoted, row } from './html';
+import { stylesheet } from './stylesheet';
+import { type Bytes, joinBytes, utf8 } from '../../support/bytes';
+import { countOf, groupDigits, utcTime } from '../../support/display';
+import { displayTitle } from '../capture/capture';
+import { faultsOf } from '../capture/description';
+import type { CslItem } from '../citation/cslItem';
+import { clip } from '../extraction/strings';
+import type { Exhibit, PackageFacts } from '../formats/bag';
+
+const LONGEST_IN_INDEX = 160;
+
+/** The index only points to a capture, whose own section has its title and address in full. */
+const shortened = (text: string): string =>
+  text.length > LONGEST_IN_INDEX ? `${clip(text, LONGEST_IN_INDEX)}…` : text;
+
+/** Builds `report.html` a capture at a time, holding only finished text. */
+export class Report {
+  private readonly indexRows: Bytes[] = [];
+  private readonly sections: Bytes[] = [];
+  private readonly faults: Markup[] = [];
+  private readonly cautioned = new Map<string, string[]>();
+
+  constructor(private readonly facts: PackageFacts) {}
+
+  add(exhibit: Exhibit, item: CslItem): void {
+    const { number, capture, check } = exhibit;
+    const faults = faultsOf(exhibit);
+    const cautions = cautionsOf(exhibit);
+    if (faults.length > 0) {
+      const hashes =
+        check.result === 'altered' &&
+        markup`<div>At capture: ${code(capture.sha256)}</div><div>At export: ${code(check.foundSha256 ?? '')}</div>`;
+      this.faults.push(markup`<li><b>Capture ${number}.</b> ${faults.join(' ')}${hashes}</li>`);
+    }
+    for (const caution of cautions) {
+      const numbers = this.cautioned.get(caution) ?? [];
+      numbers.push(number);
+      this.cautioned.set(caution, numbers);
+    }
+    const word = faults.length > 0 ? markup`<b>${verdictWord(exhibit)}</b>` : verdictWord(exhibit);
+    const indexRow = markup`<tr><td><a href="#c${number}">${number}</a></td><td>${quoted(shortened(displayTitle(capture)))}<small>${address(shortened(capture.requestedUrl))}</small></td><td>${utcTime(capture.capturedAt).slice(0, 16)}</td><td>${word}${cautions.length > 0 && markup`<small><b>See caution</b></small>`}</td></tr>\n`;
+    this.indexRows.push(utf8(indexRow.html));
+    this.sections.push(utf8(exhibitSection(exhibit, item).html));
+  }
+
+  finish(): Bytes {
+    return joinBytes([
+      utf8(this.opening().html),
+      ...this.indexRows,
+      utf8('</tbody></table>\n'),
+      ...this.sections,
+      utf8(`${closingSection(this.facts.name).html}</body></html>\n`),
+    ]);
+  }
+
+  private headline(): string {
+    const [total, failed] = [this.sections.length, this.faults.length];
+    if (failed > 0) {
+      const which =
+        total === 1 ? 'The capture' : `${groupDigits(failed)} of ${groupDigits(total)} captures`;
+      return `${which} failed the check made at export.`;
+    }
+    return total === 1
+      ? 'The capture is intact: it matches the SHA-256 recorded when it was saved.'
+      : `All ${groupDigits(total)} captures are intact: each matches the SHA-256 recorded when it was saved.`;
+  }
+
+  private opening(): Markup {
+    const { name, madeAt, app, collectedBy } = this.facts;
+    const cautions = [...this.cautioned].map(
+      ([caution, numbers]) =>
+        markup`<li><b>Caution, capture${numbers.length > 1 && 's'} ${numbers.join(', ')}.</b> ${caution}</li>`
+    );
+    const remarks = [...this.faults, ...cautions];
+    return markup`<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Web page capture report, ${name}</title>
+<style>${stylesheet(name)}</style></head><body>
+<h1>Web page capture report</h1>
+<div class="verdict${this.faults.length > 0 && ' fault'}" id="verdict"><p>${this.headline()}</p>${remarks.length > 0 && markup`<ul>${remarks}</ul>`}</div>
+<table class="facts">
+${[
+  row('Package', `${name}, holding ${countOf(this.sections.length, 'capture')}`),
+  row('Made', `${utcTime(madeAt)}, by ${app.name} ${app.version}`),
+  collectedBy !== '' && row('Collected by', quoted(collectedBy)),
+]}</table>
+<h2>Index</h2>
+<table class="index"><thead><tr><th style="width:3.2em">No.</th><th>Page</th><th style="width:9em">Captured (UTC)</th><th style="width:6em">Result</th></tr></thead><tbody>
+`;
+  }
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { VerifyAllPanel } from './VerifyAllPanel';
+import { appVersion } from '../../application/about';
+import { loadTotals } from '../../application/library/browse';
+import { AppText } from '../../components/AppText';
+import { Fact } from '../../components/Fact';
+import { Frame, Scrolling } from '../../components/Frame';
+import { Panel } from '../../components/Panel';
+import { Loading } from '../../components/States';
+import { countOf, groupDigits, shortSize } from '../../support/display';
+import { layout } from '../../theme/metrics';
+import { LIVE, useRead } from '../shared/reads';
+
+const PRIVACY = [
+  'There is no account, sync or analytics. The only network activity is a capture that you ask for, and it sends no cookies.',
+  'Everything is stored on this device, and is kept out of cloud backups. Nothing leaves unless you export it.',
+  'So your archive may not survive a change of phone, and an export cannot yet be loaded back. Export what you cannot afford to lose.',
+];
+
+const storedSize = (bytes: number): string =>
+  countOf(bytes, 'byte') + (bytes < 1024 ? '' : ` (${shortSize(bytes)})`);
+
+export function SettingsScreen(): ReactElement {
+  const totals = useRead([LIVE, 'totals'], loadTotals);
+  return (
+    <Frame title="Settings" main>
+      <Scrolling>
+        {totals.data ? (
+          <>
+            <Panel heading="Your archive">
+              <View style={[layout.wrap, styles.totals]}>
+                <Fact
+                  label="Captures"
+                  text={groupDigits(totals.data.captureCount)}
+                  testID="total-captures"
+                />
+                <Fact
+                  label="Pages stored"
+                  text={storedSize(totals.data.byteCount)}
+                  testID="total-bytes"
+                />
+              </View>
+            </Panel>
+            <VerifyAllPanel captureCount={totals.data.captureCount} />
+          </>
+        ) : (
+          <Loading read={totals} />
+        )}
+        <Panel heading="Privacy">
+          {PRIVACY.map((text) => (
+            <AppText key={text} colour="muted">
+              {text}
+            </AppText>
+          ))}
+        </Panel>
+        <AppText kind="detail" colour="muted" style={layout.centred}>
+          Page Archive {appVersion()}
+        </AppText>
+      </Scrolling>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { columnGap: 32 } });
