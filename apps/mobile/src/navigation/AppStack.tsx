@@ -16,11 +16,11 @@ import { watchCaptureLinks } from '../application/capture/captureLinks';
 import { CiteScreen } from '../screens/cite/CiteScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
-import { SameAddressScreen } from '../screens/library/SameAddressScreen';
 import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
+import { TimelineScreen } from '../screens/versions/TimelineScreen';
 import { usePalette } from '../theme/palette';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
@@ -55,7 +55,7 @@ export function AppStack(): ReactElement {
         <Screen name="Source" component={SourceScreen} />
         <Screen name="Cite" component={CiteScreen} />
         <Screen name="Package" component={PackageScreen} />
-        <Screen name="SameAddress" component={SameAddressScreen} />
+        <Screen name="Timeline" component={TimelineScreen} />
         <Screen name="RenameTag" component={RenameTagScreen} />
       </Navigator>
     </NavigationContainer>

@@ -23,7 +23,7 @@ export type StackRoutes = {
   Source: { id: string };
   Cite: { id: string };
   Package: { scope: ExportScope };
-  SameAddress: { url: string };
+  Timeline: { url: string };
   RenameTag: { tag: Tag };
 };
 

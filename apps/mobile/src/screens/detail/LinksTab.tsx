@@ -38,7 +38,7 @@ function LinkRow({ link }: Readonly<{ link: ListedLink }>): ReactElement {
             <Button
               label={`captured ${timesCaptured}×`}
               icon="archive-check-outline"
-              onPress={() => navigation.navigate('SameAddress', { url })}
+              onPress={() => navigation.navigate('Timeline', { url })}
               testID="link-captured"
             />
           </View>

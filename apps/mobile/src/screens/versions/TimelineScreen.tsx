@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { CaptureList } from './CaptureList';
 import { Frame } from '../../components/Frame';
 import { Empty } from '../../components/States';
 import type { StackProps } from '../../navigation/routes';
+import { CaptureList } from '../library/CaptureList';
 
-export function SameAddressScreen({ route }: StackProps<'SameAddress'>): ReactElement {
+export function TimelineScreen({ route }: StackProps<'Timeline'>): ReactElement {
   const { url } = route.params;
   return (
     <Frame title="Captures of this address">
