@@ -9,7 +9,10 @@ export type CitationErrors = Partial<Record<keyof CitationFields, string>>;
 export type CitationCheck =
   Readonly<{ ok: true; fields: CitationFields }> | Readonly<{ ok: false; errors: CitationErrors }>;
 
-type TextField = Exclude<keyof CitationFields, 'kind' | 'authors'>;
+type TextField = Exclude<
+  keyof CitationFields,
+  'kind' | 'authors' | 'editors' | 'keepTitle' | 'publisher'
+>;
 
 const DATE_MESSAGES: Record<Extract<DateReading, { problem: string }>['problem'], string> = {
   unreadable: 'Write the date like 2020-09-01, 1 September 2020, September 2020 or 2020.',

@@ -1,21 +1,4 @@
-/** A person, or a name that is kept whole, such as an organisation's. */
-export type Author = { family: string; given: string } | { literal: string };
-
-/** What the user can edit. Libraries hold it as JSON, so its shape must not change. */
-export type CitationFields = Readonly<{
-  kind: 'webpage' | 'article-journal';
-  title: string;
-  authors: readonly Author[];
-  /** The site or the journal. */
-  container: string;
-  /** '', YYYY, YYYY-MM or YYYY-MM-DD. */
-  published: string;
-  doi: string;
-  url: string;
-  volume: string;
-  issue: string;
-  pages: string;
-}>;
+import * as v from 'valibot';
 
 /** The most characters in each field. `authors` counts names, and `name` is the length of one. */
 export const CITATION_LIMITS = {
@@ -23,6 +6,7 @@ export const CITATION_LIMITS = {
   authors: 500,
   name: 200,
   container: 300,
+  publisher: 300,
   published: 60,
   doi: 300,
   url: 8192,
@@ -30,3 +14,50 @@ export const CITATION_LIMITS = {
   issue: 40,
   pages: 40,
 } as const;
+
+/** CSL's names for a web page, an article, a paper in proceedings, a chapter and a wiki's page. */
+export const CITATION_KINDS = [
+  'webpage',
+  'article-journal',
+  'paper-conference',
+  'chapter',
+  'entry-encyclopedia',
+] as const;
+
+const STORED_DATE = /^(?:\d{4}(?:-\d\d){0,2}|\d{4}-\d\d\/\d{4}-\d\d)?$/;
+
+const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
+const NAME = text(CITATION_LIMITS.name);
+const AUTHOR = v.union([v.object({ family: NAME, given: NAME }), v.object({ literal: NAME })]);
+const NAMES = v.pipe(v.array(AUTHOR), v.maxLength(CITATION_LIMITS.authors), v.readonly());
+
+/** What the user can edit. Libraries hold it as JSON, so a new member must be optional. */
+export const CITATION_FIELDS = v.object({
+  kind: v.picklist(CITATION_KINDS),
+  title: text(CITATION_LIMITS.title),
+  /** No style may change the title's capitals. */
+  keepTitle: v.optional(v.boolean()),
+  authors: NAMES,
+  /** Of the proceedings or the book. */
+  editors: v.optional(NAMES),
+  /** The site, journal, proceedings, book or wiki. */
+  container: text(CITATION_LIMITS.container),
+  publisher: v.optional(text(CITATION_LIMITS.publisher)),
+  /**
+   * Empty, or as in ISO 8601-2: 2020, 2020-09, 2020-09-01, the range 2020-01/2020-02, or a season
+   * from 2020-21 (spring) to 2020-24 (winter). For a wiki it is the revision's date.
+   */
+  published: v.pipe(v.string(), v.regex(STORED_DATE)),
+  doi: text(CITATION_LIMITS.doi),
+  /** For a wiki it is the revision's permanent address. */
+  url: text(CITATION_LIMITS.url),
+  volume: text(CITATION_LIMITS.volume),
+  issue: text(CITATION_LIMITS.issue),
+  pages: text(CITATION_LIMITS.pages),
+});
+
+export type CitationFields = Readonly<v.InferOutput<typeof CITATION_FIELDS>>;
+export type CitationKind = CitationFields['kind'];
+
+/** A person, or a name that is kept whole, such as an organisation's. */
+export type Author = v.InferOutput<typeof AUTHOR>;

@@ -19,7 +19,7 @@ type Props = Readonly<{
   onChange: (fields: CitationFields) => void;
 }>;
 
-type TextKey = Exclude<keyof CitationFields, 'kind' | 'authors'>;
+type TextKey = Exclude<keyof CitationFields, 'kind' | 'authors' | 'editors' | 'keepTitle'>;
 
 const KINDS = [
   ['webpage', 'Web page'],
