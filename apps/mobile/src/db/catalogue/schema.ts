@@ -4,7 +4,7 @@
  */
 export const CATALOGUE_SCHEMA: readonly string[] = [
   // `redirected_to` is the final address, where that is not `address`.
-  // `searchable` is the folded note, tags, quotations and corrected title.
+  // `rest` holds the details that no list shows, as JSON.
   // The details file is up to date when `mirrored` equals `revision`.
   `CREATE TABLE captures (
     seq INTEGER PRIMARY KEY,
@@ -35,11 +35,7 @@ export const CATALOGUE_SCHEMA: readonly string[] = [
     updated_at INTEGER NOT NULL,
     revision INTEGER NOT NULL,
     mirrored INTEGER NOT NULL,
-    checks TEXT NOT NULL,
-    events TEXT NOT NULL,
-    citation TEXT,
-    quotations TEXT NOT NULL,
-    notes TEXT NOT NULL
+    rest TEXT NOT NULL
   )`,
   'CREATE INDEX captures_by_time ON captures (captured_at)',
   'CREATE INDEX captures_by_title ON captures (sort_title)',
@@ -47,6 +43,7 @@ export const CATALOGUE_SCHEMA: readonly string[] = [
   'CREATE INDEX captures_by_address ON captures (address)',
   'CREATE INDEX captures_by_redirect ON captures (redirected_to) WHERE redirected_to IS NOT NULL',
   'CREATE INDEX captures_to_mirror ON captures (seq) WHERE mirrored != revision',
+  // `searchable` is the folded note, tags, quotations and corrected title, a line each.
   `CREATE TABLE annotations (
     capture_seq INTEGER PRIMARY KEY REFERENCES captures ON DELETE CASCADE,
     searchable TEXT NOT NULL
@@ -64,4 +61,12 @@ export const CATALOGUE_SCHEMA: readonly string[] = [
     PRIMARY KEY (capture_seq, tag_seq)
   ) WITHOUT ROWID`,
   'CREATE INDEX capture_tags_by_tag ON capture_tags (tag_seq)',
+  `CREATE VIEW capture_rows AS SELECT
+    seq, id, address, fragment, redirected_to, domain, title, sort_title, sort_domain, captured_at,
+    utc_offset_minutes, http_status, content_type, byte_count, sha256, fingerprint, text_byte_count,
+    caution, caution_dismissed, flagged, received_at, integrity, last_verified_at, created_at,
+    updated_at,
+    (SELECT json_group_array(name ORDER BY folded, name) FROM capture_tags
+      JOIN tags ON tags.seq = tag_seq WHERE capture_seq = captures.seq) AS tags
+  FROM captures`,
 ];

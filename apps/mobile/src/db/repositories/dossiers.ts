@@ -4,7 +4,7 @@ import type { CitationFields } from '../../domain/citation/fields';
 import type { SqlConnection } from '../../support/sql';
 import { CAPTURE_COLUMNS, SEQ } from '../fragments';
 
-type Row = Capture &
+type Row = Omit<Capture, 'tags'> &
   Readonly<
     Record<'receiptText' | 'fingerprint' | 'history' | 'prefilled' | 'notes' | 'tags', string> & {
       edited: string | null;
@@ -15,7 +15,7 @@ function toDossier(row: Row): StoredRecord {
   const { receiptText, fingerprint, history, prefilled, edited, notes, tags, ...capture } = row;
   const prefilledCitation = JSON.parse(prefilled) as CitationFields;
   return {
-    capture: { ...capture, fingerprint },
+    capture: { ...capture, fingerprint, tags: [] },
     receipt: { text: receiptText, fingerprint },
     history: JSON.parse(history) as Verification[],
     citation: edited ? (JSON.parse(edited) as CitationFields) : prefilledCitation,

@@ -24,6 +24,7 @@ export type Capture = CaptureFacts &
     filePath: string;
     textByteCount: number;
     linkCount: number;
+    tags: readonly string[];
     fingerprint: string;
     caution: string | null;
     cautionDismissed: boolean;
