@@ -13,6 +13,7 @@ import { useColorScheme } from 'react-native';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
 import { watchCaptureLinks } from '../application/capture/captureLinks';
+import { BibliographyScreen } from '../screens/bibliography/BibliographyScreen';
 import { CiteScreen } from '../screens/cite/CiteScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
@@ -54,6 +55,7 @@ export function AppStack(): ReactElement {
         <Screen name="Receipt" component={ReceiptScreen} />
         <Screen name="Source" component={SourceScreen} />
         <Screen name="Cite" component={CiteScreen} />
+        <Screen name="Bibliography" component={BibliographyScreen} />
         <Screen name="Package" component={PackageScreen} />
         <Screen name="Timeline" component={TimelineScreen} />
         <Screen name="RenameTag" component={RenameTagScreen} />

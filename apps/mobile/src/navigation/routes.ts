@@ -22,6 +22,7 @@ export type StackRoutes = {
   Receipt: { id: string };
   Source: { id: string };
   Cite: { id: string };
+  Bibliography: { scope: ExportScope };
   Package: { scope: ExportScope };
   Timeline: { url: string };
   RenameTag: { tag: Tag };
