@@ -1,6 +1,6 @@
 import { BottomSheet, BottomSheetScrollView } from '@expo/ui/community/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -15,6 +15,8 @@ export type MenuItem = Readonly<{
   icon: IconName;
   testID: string;
   destructive?: boolean;
+  /** Draws a rule above the item, to set it apart from those before it. */
+  startsGroup?: boolean;
   run: () => void;
 }>;
 
@@ -57,13 +59,20 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
             {title}
           </AppText>
           {children}
-          {items.map((item) => (
+          {items.map((item, index) => (
             <Tappable
               key={item.testID}
               aria-label={item.label}
               testID={item.testID}
               onPress={() => close(item)}
-              style={[layout.row, styles.item, { borderTopColor: palette.rule }]}
+              style={[
+                layout.row,
+                styles.item,
+                (item.startsGroup || index === 0) && {
+                  borderTopWidth: 1,
+                  borderTopColor: palette.rule,
+                },
+              ]}
             >
               <Icon name={item.icon} size={22} colour={item.destructive ? 'alarm' : 'ink'} />
               <AppText
@@ -75,7 +84,9 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
               </AppText>
             </Tappable>
           ))}
-          <Button label="Cancel" look="outline" onPress={() => close()} testID="menu-cancel" />
+          <View style={styles.cancel}>
+            <Button label="Cancel" look="outline" onPress={() => close()} testID="menu-cancel" />
+          </View>
         </SafeAreaView>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -91,5 +102,6 @@ const styles = StyleSheet.create({
     paddingTop: 0,
   },
   title: { textAlign: 'center', paddingBottom: 12 },
-  item: { minHeight: 52, gap: 14, borderTopWidth: 1 },
+  cancel: { marginTop: 8 },
+  item: { minHeight: 48, gap: 14 },
 });

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { TapGuard } from './TapGuard';
 import { layout } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
@@ -25,7 +26,9 @@ export function Progress({ label, fraction, onCancel, cancelTestID }: Props): Re
       <View style={[styles.track, { backgroundColor: palette.rule }]}>
         <View style={{ flex: fraction ?? 0, backgroundColor: palette.brand }} />
       </View>
-      <Button label="Cancel" look="outline" onPress={onCancel} testID={cancelTestID} />
+      <TapGuard>
+        <Button label="Cancel" look="outline" onPress={onCancel} testID={cancelTestID} />
+      </TapGuard>
     </View>
   );
 }

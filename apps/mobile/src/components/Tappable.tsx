@@ -1,16 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
 
+import { IgnoresTaps } from './TapGuard';
 import { TOUCH_SIZE } from '../theme/metrics';
 
 type Props = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
 /** A control that is large enough for a thumb and shows that it was pressed. */
 export function Tappable({ style, disabled, ...rest }: Props): ReactElement {
+  const ignoresTaps = useContext(IgnoresTaps);
   return (
     <Pressable
       role="button"
-      disabled={disabled}
+      disabled={disabled || ignoresTaps}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && dimmed]}
       {...rest}
     />

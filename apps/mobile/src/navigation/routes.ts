@@ -10,7 +10,13 @@ import type { Tag } from '../domain/capture/capture';
 
 export type HomeRoutes = {
   /** A new `visit` clears the search, so that a tag opens on all of its captures. */
-  Library: { tagId?: string; visit?: number } | undefined;
+  Library:
+    | {
+        tagId?: string;
+        state?: 'intact' | 'altered' | 'missing' | 'unreadable' | 'flagged';
+        visit?: number;
+      }
+    | undefined;
   Tags: undefined;
   Settings: undefined;
 };

@@ -1,12 +1,37 @@
 import type { Capture, CaptureFacts } from './capture';
 import { withoutFragment } from '../../support/urls';
 import { isHtml } from '../extraction/mediaType';
+import type { PageContent } from '../extraction/page';
 
 type Response = Pick<CaptureFacts, 'httpStatus' | 'contentType'>;
+type Cautioned = Response & Pick<Capture, 'caution' | 'cautionDismissed'>;
 
-const LITTLE_TEXT_BYTES = 200;
+/** The keys are stored in a capture's details, so none may be renamed. */
+const CAUTIONS = {
+  'bot-check': ['a bot check', 'The site may have refused the app instead of sending the page.'],
+  consent: ['a consent page', 'The site may show the page only after a choice about cookies.'],
+  'sign-in': ['a sign-in page', 'The site may show the page only to its members.'],
+  'needs-scripts': ['an empty shell', 'The site may need scripts to show the page.'],
+  'little-text': [
+    'an empty page',
+    'It has almost no text. The site may need scripts or a sign-in.',
+  ],
+  'error-page': ['an error page', 'The page may have been moved or removed.'],
+  parked: ['a parked domain', 'The site that was at this address may be gone.'],
+  'home-page': ['the home page', 'The address was redirected, so its own page may be gone.'],
+  forwarding: ['a forwarding page', 'It seems only to lead to another address.'],
+} as const;
 
+export type CautionKind = keyof typeof CAUTIONS;
+
+const LITTLE_TEXT_LENGTH = 200;
+
+const isKnown = (caution: string): caution is CautionKind => Object.hasOwn(CAUTIONS, caution);
 const isSuccess = (status: number): boolean => status >= 200 && status < 300;
+
+/** A backup or package from a later version may name a kind that this one does not know. */
+const wordsFor = (caution: string): readonly [what: string, why: string] =>
+  isKnown(caution) ? CAUTIONS[caution] : ['the wrong page', 'Read it before you rely on it.'];
 
 function notHtml(contentType: string | null): string {
   return `This is not an HTML page (${contentType?.slice(0, 100) || 'no content type'})`;
@@ -20,18 +45,51 @@ export function warningsBeforeSaving({ httpStatus, contentType }: Response): str
   ].map((warning) => `${warning} — save anyway?`);
 }
 
-/** Reasons why an intact capture may still not be the page that the user meant to keep. */
-export function contentCautions(capture: Response & Pick<Capture, 'textByteCount'>): string[] {
+/** Names the reason why a response may not be the page that the user meant to keep. */
+export function detectCaution(page: PageContent, facts: CaptureFacts): CautionKind | null {
+  if (!isSuccess(facts.httpStatus)) return 'error-page';
+  if (!isHtml(facts.contentType)) return null;
+  let length = 0;
+  for (const { text } of page.blocks)
+    if ((length += text.length) >= LITTLE_TEXT_LENGTH) return null;
+  return 'little-text';
+}
+
+/** Where a page that only forwards by meta refresh leads. */
+export function forwardsTo(_page: PageContent, _finalUrl: string): string | null {
+  return null;
+}
+
+function describeCautions({ httpStatus, contentType, caution }: Cautioned): string[] {
   const cautions: string[] = [];
-  if (!isSuccess(capture.httpStatus)) {
-    cautions.push(`The server answered ${capture.httpStatus}, so this may be an error page.`);
+  if (!isSuccess(httpStatus)) {
+    cautions.push(`The server answered ${httpStatus}, so this may be an error page.`);
   }
-  if (!isHtml(capture.contentType)) {
-    cautions.push(`${notHtml(capture.contentType)}.`);
-  } else if (capture.textByteCount < LITTLE_TEXT_BYTES) {
-    cautions.push('This page has almost no text. The site may need scripts or a sign-in.');
+  if (!isHtml(contentType)) cautions.push(`${notHtml(contentType)}.`);
+  if (caution !== null && (isSuccess(httpStatus) || caution !== 'error-page')) {
+    const [what, why] = wordsFor(caution);
+    cautions.push(`This may be ${what}. ${why}`);
   }
   return cautions;
+}
+
+/** Reasons why an intact capture may still not be the page, until the user dismisses them. */
+export function contentCautions(capture: Cautioned): string[] {
+  return capture.cautionDismissed ? [] : describeCautions(capture);
+}
+
+/** A report's reader must judge for themselves, so a dismissed caution stays, and says so. */
+export function reportedCautions(capture: Cautioned): string[] {
+  const remark = capture.cautionDismissed ? ' This caution was dismissed in the app.' : '';
+  return describeCautions(capture).map((text) => text + remark);
+}
+
+/** A few words for a list's row. Null unless the capture is flagged. */
+export function shortCaution(
+  capture: Pick<Cautioned, 'caution' | 'cautionDismissed'>
+): string | null {
+  if (capture.caution === null || capture.cautionDismissed) return null;
+  return `May be ${wordsFor(capture.caution)[0]}`;
 }
 
 export function wasRedirected(capture: Pick<CaptureFacts, 'requestedUrl' | 'finalUrl'>): boolean {

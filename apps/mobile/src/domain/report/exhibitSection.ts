@@ -1,7 +1,7 @@
 import { address, code, markup, type Markup, quoted, row } from './html';
 import { countOf, utcTime } from '../../support/display';
 import { displayTitle, INTEGRITY_LABELS, type Verification } from '../capture/capture';
-import { contentCautions, wasRedirected } from '../capture/cautions';
+import { reportedCautions, wasRedirected } from '../capture/cautions';
 import { faultsOf } from '../capture/description';
 import { clockWarning, receiptFacts } from '../capture/receiptFacts';
 import type { CslItem } from '../citation/cslItem';
@@ -13,7 +13,7 @@ const LONGEST_LISTED_RUN = 3;
 /** Reasons for care that are no fault in the files. */
 export function cautionsOf({ capture, trustedReceipt }: Exhibit): string[] {
   const clock = trustedReceipt && clockWarning(trustedReceipt);
-  return [...contentCautions(capture), ...(clock ? [clock] : [])];
+  return [...reportedCautions(capture), ...(clock ? [clock] : [])];
 }
 
 export function verdictWord({ check, discrepancies }: Exhibit): string {

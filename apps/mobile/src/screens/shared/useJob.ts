@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { keepingAwake } from '../../application/keepAwake';
 import { useAsk } from '../../components/Dialogs';
 import { messageOf } from '../../support/errors';
 import { Cancelled } from '../../support/pacing';
@@ -17,8 +18,8 @@ export type Job<Progress = never> = Readonly<{
 const REPORT_EVERY_MS = 100;
 
 /**
- * Work that the user starts and may cancel, and that stops when its screen closes. A failure goes
- * to `onFailure`, or where that is a title, into a dialog.
+ * Work that the user starts and may cancel, and that stops when its screen closes. It keeps the
+ * screen awake. A failure goes to `onFailure`, or where that is a title, into a dialog.
  */
 export function useJob<Progress = never>(
   onFailure: string | ((error: unknown) => void)
@@ -32,11 +33,12 @@ export function useJob<Progress = never>(
   async function run(work: Work<Progress>): Promise<void> {
     if (controller.current) return;
     controller.current = new AbortController();
+    const { signal } = controller.current;
     setRunning(true);
     let latest: Progress | null = null;
     const reporter = setInterval(() => setProgress(latest), REPORT_EVERY_MS);
     try {
-      await work(controller.current.signal, (reported) => (latest = reported));
+      await keepingAwake(() => work(signal, (reported) => (latest = reported)));
     } catch (error) {
       if (typeof onFailure !== 'string') onFailure(error);
       else if (!(error instanceof Cancelled))

@@ -17,6 +17,13 @@ export const getNetworkStateAsync = async () => ({
   isInternetReachable: false,
 });
 
+/** expo-keep-awake, as in a release build, where nothing else keeps the screen on */
+export const awakeTags = new Set();
+export const activateKeepAwakeAsync = async (tag) => void awakeTags.add(tag);
+export async function deactivateKeepAwake(tag) {
+  if (!awakeTags.delete(tag)) throw new Error(`The wake lock ${tag} has not activated yet`);
+}
+
 /** expo-localization */
 export const getLocales = () => [{ languageTag: 'en-GB' }];
 
