@@ -12,6 +12,9 @@ export const MAX_BLOCK_LENGTH = 4096;
 
 export const MARK_KINDS = ['footnote', 'deleted', 'inserted'] as const;
 
+/** Deleted and inserted text opens with its label, and closes with "]". */
+export const REVISION_LABELS = { deleted: '[deleted: ', inserted: '[inserted: ' } as const;
+
 /** A range of a block's text. Search and the quotation check read past a footnote's mark. */
 export type Mark = readonly [start: number, end: number, kind: (typeof MARK_KINDS)[number]];
 

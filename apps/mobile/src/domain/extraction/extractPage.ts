@@ -19,6 +19,15 @@ export const NO_CONTENT: PageContent = {
   textParts: [],
   links: [],
   metadata: { tags: [], jsonLd: [] },
+  clues: [],
+  machinery: {
+    refresh: null,
+    noscriptText: '',
+    scriptCount: 0,
+    formCount: 0,
+    passwordCount: 0,
+    sources: [],
+  },
 };
 
 /** Derives title, text, links and metadata from a response's body, which it only reads. */
@@ -56,6 +65,7 @@ export async function extractPage(
     await scan({ takeText: () => undefined, takeLinks: resolver.add });
   }
   return {
+    ...NO_CONTENT,
     title,
     metadata,
     language: '',
