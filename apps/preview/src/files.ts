@@ -27,17 +27,25 @@ async function digest(path: string): Promise<string> {
 }
 
 /** A captured page only ever leaves as a download, never as something a browser would render. */
+const AS_DOWNLOAD = {
+  'Content-Type': 'application/octet-stream',
+  'Content-Disposition': 'attachment',
+};
+
 async function send(path: string, { response }: Call): Promise<void> {
   const found = await unlessAbsent(fs.stat(path));
   if (!found) return void response.writeHead(204).end();
   if (!found.isFile()) throw new Error('It is not a file.');
   const file = await fs.open(path);
-  response.writeHead(200, {
-    'Content-Type': 'application/octet-stream',
-    'Content-Disposition': 'attachment',
-    'Content-Length': found.size,
-  });
+  response.writeHead(200, { ...AS_DOWNLOAD, 'Content-Length': found.size });
   await pipeline(file.createReadStream(), response);
+}
+
+async function sendRange(path: string, { args, response }: Call): Promise<void> {
+  const start = Number(args.get('start'));
+  const end = start + Number(args.get('length')) - 1;
+  const stream = (await fs.open(path)).createReadStream({ start, end, highWaterMark: 1 << 20 });
+  await pipeline(stream, response.writeHead(200, AS_DOWNLOAD));
 }
 
 export function fileHandlers(root: string): Record<string, Handler> {
@@ -63,6 +71,8 @@ export function fileHandlers(root: string): Record<string, Handler> {
       await fs.appendFile(path, Buffer.concat((await call.request.toArray()) as Buffer[]));
     },
     read: async (call) => send(pathIn(call), call),
+    range: async (call) => sendRange(pathIn(call), call),
+    length: async (call) => (await fs.stat(pathIn(call))).size,
     digest: async (call) => unlessAbsent(digest(pathIn(call))),
     exists: async (call) => exists(pathIn(call)),
     async move(call) {

@@ -1,6 +1,7 @@
 import type { Unpacking } from '../domain/http/body';
 import type { HeaderMap } from '../domain/http/exchange';
 import type { Bytes } from '../support/bytes';
+import type { RangeReader } from '../support/ranges';
 
 /** A path inside the app's documents directory or its cache directory. */
 export type AppPath = `${'documents' | 'cache'}/${string}`;
@@ -38,3 +39,15 @@ export type HttpClient = Readonly<{
 }>;
 
 export type SharedFile = Readonly<{ path: AppPath; mimeType: string }>;
+
+/** A file that the user picked or shared to the app. `isCopy` means that the app must remove it. */
+export type OutsideFile = Readonly<{ uri: string; isCopy: boolean }>;
+
+/** A new, empty file that is written, and then either read back or removed. */
+export type NewFile = Readonly<{
+  writer: FileWriter;
+  openRanges(): Promise<RangeReader>;
+  remove(): Promise<void>;
+}>;
+
+export type Folder = Readonly<{ createFile(name: string, mimeType: string): Promise<NewFile> }>;

@@ -1,13 +1,40 @@
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { phone } from './state';
 
-export const pathOf = (uri) => decodeURIComponent(uri.replace('file://', ''));
+/** Android's pickers give a `content://` URI, and a provider that streams gives only a pipe. */
+const SCHEME = /^(file:\/\/|content:\/\/(provider|pipe))/;
+
+export const pathOf = (uri) => decodeURIComponent(uri.replace(SCHEME, ''));
 const uriOf = (path) => `file://${encodeURI(path)}`;
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
+/** Like the real handle, it has one position, which a read that is under way still depends on. */
+function readingHandle({ path, uri }) {
+  let descriptor = fs.openSync(path, 'r');
+  const isPipe = uri.startsWith('content://pipe');
+  return {
+    offset: isPipe ? null : 0,
+    size: isPipe ? null : fs.fstatSync(descriptor).size,
+    async readBytes(length) {
+      await phone.beforeStep('read', path);
+      if (isPipe) throw new Error('Unable to read from a file handle: Illegal seek');
+      const { buffer } = Buffer.allocUnsafeSlow(length);
+      const target = new Uint8Array(buffer);
+      const { bytesRead } = await promisify(fs.read)(descriptor, target, 0, length, this.offset);
+      this.offset += bytesRead;
+      return target.subarray(0, bytesRead);
+    },
+    close() {
+      fs.closeSync(descriptor);
+      descriptor = -1;
+    },
+  };
+}
 
 class Entry {
   constructor(uri) {
@@ -24,6 +51,17 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!phone.pickedFolder) throw new Error('The file picker was cancelled by the user');
+    return new Directory(phone.pickedFolder);
+  }
+
+  createFile(name) {
+    const file = new File(`${this.uri}/${encodeURIComponent(name)}`);
+    file.create();
+    return file;
+  }
+
   create({ intermediates = false, idempotent = false } = {}) {
     if (!fs.existsSync(this.path)) fs.mkdirSync(this.path, { recursive: intermediates });
     else if (!idempotent) throw new Error('Unable to create directory: it already exists');
@@ -37,6 +75,11 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  static async pickFileAsync() {
+    const uri = phone.pickedFile;
+    return uri ? { result: new File(uri), canceled: false } : { result: null, canceled: true };
+  }
+
   get parentDirectory() {
     return new Directory(uriOf(dirname(this.path)));
   }
@@ -47,7 +90,8 @@ export class File extends Entry {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
 
-  open() {
+  open(mode) {
+    if (mode === FileMode.ReadOnly) return readingHandle(this);
     const descriptor = fs.openSync(this.path, 'r+');
     const write = (bytes) =>
       new Promise((resolve, reject) =>
@@ -84,6 +128,20 @@ export class File extends Entry {
     return hash.digest('hex');
   }
 
+  async copy(target, { overwrite = false } = {}) {
+    await fs.promises.copyFile(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+  }
+
+  /** The phone has a viewer for PDFs and pictures. */
+  async canPreview({ mimeType }) {
+    return /^(application\/pdf|image\/)/.test(mimeType);
+  }
+
+  async preview(options) {
+    if (!(await this.canPreview(options))) throw new Error('No app can preview this file');
+    phone.viewed.push({ path: this.path, mimeType: options.mimeType });
+  }
+
   async move(target) {
     phone.beforeStep('move', this.path);
     if (fs.existsSync(target.path)) throw new Error('Destination already exists');
@@ -104,6 +162,7 @@ export const Paths = {
   },
   join: (folder, ...names) => [folder.uri, ...names.map(encodeURIComponent)].join('/'),
   info(uri) {
+    if (uri.startsWith('content:')) throw new Error('URI scheme is not "file"');
     const found = fs.statSync(pathOf(uri), { throwIfNoEntry: false });
     return { exists: Boolean(found), isDirectory: found?.isDirectory() ?? null };
   },

@@ -15,6 +15,11 @@ export const phone = {
   freeBytes: undefined,
   /** The paths in each share sheet that was opened. */
   shareSheets: [],
+  /** The files that were opened in another app. */
+  viewed: [],
+  /** The URIs that the user will pick. With none, they cancel. */
+  pickedFile: undefined,
+  pickedFolder: undefined,
   preferences: new Map(),
   openDatabases: [] as DatabaseSync[],
   /**

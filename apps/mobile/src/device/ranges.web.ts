@@ -1,0 +1,14 @@
+import { ask, call } from './previewCalls';
+import type { AppPath } from './types';
+import type { RangeReader } from '../support/ranges';
+
+export async function openRanges(path: AppPath): Promise<RangeReader> {
+  return {
+    size: await ask('length', { path }),
+    async read(start, length) {
+      const response = await call('range', { path, start: `${start}`, length: `${length}` });
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    close: async () => {},
+  };
+}
