@@ -82,7 +82,13 @@ export function BlockView(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  block: { width: '100%', alignSelf: 'center', cursor: 'auto', outlineWidth: 0, outlineStyle: 'solid' },
+  block: {
+    width: '100%',
+    alignSelf: 'center',
+    cursor: 'auto',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   hidden: { paddingHorizontal: 12, paddingBottom: 10 },
   label: { gap: 6, paddingTop: 10, paddingBottom: 4 },
 });

@@ -47,7 +47,10 @@ export function ProseBlock({ block, marked, size, direction, text }: BodyProps):
   const indent = size * 1.5;
   return (
     <View style={[styles.item, { paddingStart: (Math.min(level, MAX_DEPTH) - 1) * indent }]}>
-      <AppText colour="muted" style={[face, styles.marker, textDirection(direction), { minWidth: indent }]}>
+      <AppText
+        colour="muted"
+        style={[face, styles.marker, textDirection(direction), { minWidth: indent }]}
+      >
         {block.continues ? '' : marker}
       </AppText>
       {body}

@@ -40,9 +40,21 @@ export function TableBlock(props: BodyProps): ReactElement {
             return (
               <View key={index} role="row" style={[styles.row, look]}>
                 {cells.map(({ start, end }, at) => (
-                  <View key={start} role={isHeader ? 'columnheader' : 'cell'} style={[styles.cell, { width: widths[at] }]}>
-                    <AppText {...text} style={[face, textDirection(direction), isHeader && styles.header]}>
-                      <MarkedText marked={marked} start={start} end={end} fontSize={face.fontSize} />
+                  <View
+                    key={start}
+                    role={isHeader ? 'columnheader' : 'cell'}
+                    style={[styles.cell, { width: widths[at] }]}
+                  >
+                    <AppText
+                      {...text}
+                      style={[face, textDirection(direction), isHeader && styles.header]}
+                    >
+                      <MarkedText
+                        marked={marked}
+                        start={start}
+                        end={end}
+                        fontSize={face.fontSize}
+                      />
                     </AppText>
                   </View>
                 ))}
