@@ -25,7 +25,12 @@ function request({ url, headers }: HopRequest, signal: AbortSignal): Promise<Inc
   // Phones and browsers put up with sloppy responses, such as lines that end in a bare LF.
   const parsing = { insecureHTTPParser: true, maxHeaderSize: MAX_HEADER_BYTES };
   return new Promise((resolve, reject) => {
-    get(url, { headers, signal, agent: false, ...parsing }, resolve).on('error', reject);
+    const sent = get(url, { headers, signal, agent: false, ...parsing }, (upstream) => {
+      // Node tells only the request of a reset, and ends a body of no stated length as if whole.
+      sent.on('error', (error) => upstream.complete || upstream.destroy(error));
+      resolve(upstream);
+    });
+    sent.on('error', reject);
   });
 }
 

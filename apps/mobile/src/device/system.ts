@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
-import { getNetworkStateAsync } from 'expo-network';
-import { Platform } from 'react-native';
+import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { AppState, Platform } from 'react-native';
 
 import type { Named } from '../domain/formats/receipt';
 
@@ -15,9 +15,24 @@ export function operatingSystem(): Named {
   return { name: 'browser preview', version: null };
 }
 
-export const preferredLanguage = (): string => getLocales()[0].languageTag;
+/** Android appends the user's regional preferences, as in `en-US-u-fw-mon`. No site is told those. */
+export const preferredLanguage = (): string =>
+  getLocales()[0].languageTag.replace(/-[a-z\d]-.*/i, '');
 
-/** `isInternetReachable` is false on some VPNs, so only a plain "not connected" counts. */
+/**
+ * True only where the system reports no network at all. `isInternetReachable` is false on some VPNs,
+ * and Android's `isConnected` is false on a transport that it has no name for, such as USB.
+ */
 export async function isOffline(): Promise<boolean> {
-  return (await getNetworkStateAsync()).isConnected === false;
+  const state = await getNetworkStateAsync().catch(() => null);
+  return state?.type === NetworkStateType.NONE;
+}
+
+/** Reports when the app goes where a phone may suspend it. Returns how to stop. */
+export function watchSuspension(onSuspended: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    // A browser's hidden tab goes on downloading.
+    if (state === 'background' && Platform.OS !== 'web') onSuspended();
+  });
+  return () => subscription.remove();
 }

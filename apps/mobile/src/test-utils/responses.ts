@@ -6,7 +6,8 @@ const PAGE = Buffer.from(article('Tide table'));
 const GZIP = gzipSync(PAGE);
 const EMPTY = Buffer.alloc(0);
 
-const CUT_SHORT = 'The connection closed before the whole page arrived.';
+const PARTIAL = 'The server sent only a part of the page, though all of it was asked for.';
+export const CUT_SHORT = 'The connection closed before the whole page arrived.';
 export const STILL_PACKED =
   'The server sent the page compressed in a form that could not be unpacked.';
 export const TOO_LARGE = 'Page too large (limit 25 MB).';
@@ -21,6 +22,8 @@ const wire = (headers, ...body) =>
 const sized = (body, ...headers) => wire([`Content-Length: ${body.length}`, ...headers], body);
 const packed = (coding, body) => sized(body, `Content-Encoding: ${coding}`);
 const chunk = (body) => [`${body.length.toString(16)}\r\n`, body, '\r\n'];
+const part = (status) =>
+  `HTTP/1.1 ${status} OK\r\nContent-Range: bytes 0-3/90\r\nContent-Length: 4\r\n\r\n<p>A`;
 const CHUNKED = 'Transfer-Encoding: chunked';
 const LAST_CHUNK = '0\r\n\r\n';
 
@@ -34,6 +37,13 @@ export const AWKWARD_RESPONSES = [
   ['a body short of its length', sized(PAGE).subarray(0, -1), CUT_SHORT],
   ['headers and then nothing', wire(['Content-Length: 10']), CUT_SHORT],
   ['a body cut inside a chunk', wire([CHUNKED], 'ff\r\n', '<p>Half'), CUT_SHORT],
+  ['a 206 that was not asked for', part(206), PARTIAL],
+  ['a part that is labelled 200', part(200), PARTIAL],
+  [
+    'a range that is the whole page',
+    sized(PAGE, `Content-Range: bytes 0-${PAGE.length - 1}/${PAGE.length}`),
+    PAGE,
+  ],
   ['no answer at all', EMPTY, CUT_SHORT],
   [
     'chunks with a length that does not apply',
@@ -85,6 +95,19 @@ export const AWKWARD_RESPONSES = [
 
 /** A handler that sends exactly these bytes and closes the connection. */
 export const sendRaw = (bytes) => (response) => response.socket.end(bytes);
+
+/** A handler that sends these bytes and then resets the TCP connection beneath its TLS. */
+export const sendAndReset =
+  (bytes) =>
+  ({ socket }) =>
+    socket.write(bytes, () => socket._parent.resetAndDestroy());
+
+/** Responses that end in a reset, with their outcomes. */
+export const RESET_RESPONSES = [
+  ['no length', wire([], PAGE), CUT_SHORT],
+  ['no length, packed', wire(['Content-Encoding: gzip'], GZIP.subarray(0, -20)), CUT_SHORT],
+  ['all of its length', sized(PAGE), PAGE],
+];
 
 /** A handler that sends for as long as the client listens. */
 export function sendEndlessly(response) {

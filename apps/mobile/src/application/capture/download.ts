@@ -1,9 +1,15 @@
 import { http } from '../../device/http';
-import { appIdentity, isOffline, preferredLanguage } from '../../device/system';
+import { appIdentity, isOffline, preferredLanguage, watchSuspension } from '../../device/system';
 import type { HttpResponse } from '../../device/types';
-import { checkBody, expectedLength, MAX_PAGE_BYTES } from '../../domain/http/body';
+import { checkBody, expectedLength, isPartial, MAX_PAGE_BYTES } from '../../domain/http/body';
 import type { Exchange, Redirect } from '../../domain/http/exchange';
-import { CaptureFailure, explainBodyError, explainNetworkError } from '../../domain/http/failures';
+import {
+  CaptureFailure,
+  CAUSED_BY_NO_NETWORK,
+  CAUSED_BY_SUSPENSION,
+  explainBodyError,
+  explainNetworkError,
+} from '../../domain/http/failures';
 import { isRedirect, MAX_REDIRECTS, redirectTarget } from '../../domain/http/redirects';
 import type { Bytes } from '../../support/bytes';
 import { messageOf } from '../../support/errors';
@@ -27,6 +33,7 @@ function requestHeaders(): Record<string, string> {
 }
 
 async function readBody({ status, headers, body }: HttpResponse, onBytes: OnBytes): Promise<Bytes> {
+  if (isPartial(status, headers)) throw new CaptureFailure('partial');
   const total = expectedLength(status, headers);
   if (total !== null && total > MAX_PAGE_BYTES) throw new CaptureFailure('tooLarge');
   let buffer = new Uint8Array(total ?? FIRST_BUFFER_BYTES);
@@ -51,14 +58,14 @@ async function readBody({ status, headers, body }: HttpResponse, onBytes: OnByte
 
 async function followToPage(
   firstUrl: string,
-  nextHop: () => AbortSignal,
+  nextHop: (url: string) => AbortSignal,
   onBytes: OnBytes
 ): Promise<Download> {
   const sent = { startedAt: Date.now(), requestHeaders: requestHeaders() };
   const redirects: Redirect[] = [];
   for (let url = firstUrl; redirects.length <= MAX_REDIRECTS;) {
     const response = await http
-      .get(url, sent.requestHeaders, nextHop())
+      .get(url, sent.requestHeaders, nextHop(url))
       .catch((error: unknown) => Promise.reject(explainNetworkError(messageOf(error), url)));
     const { status, headers } = response;
     const location = headers.get('location');
@@ -75,23 +82,23 @@ async function followToPage(
 }
 
 /** Requests a page, following its redirects, all within one deadline. */
-export async function download(
+async function downloadInTime(
   url: string,
   signal: AbortSignal,
   onBytes: OnBytes
 ): Promise<Download> {
-  if (await isOffline()) throw new CaptureFailure('offline');
-
   // Platforms do not say why a transfer was aborted, so the reason is kept here.
   let stoppedBy: Error | undefined = signal.aborted ? new Cancelled() : undefined;
   let hop: AbortController | undefined;
+  let redirectedTo: string | undefined;
   const stop = (reason: Error): void => {
     stoppedBy ??= reason;
     hop?.abort();
   };
-  const nextHop = (): AbortSignal => {
+  const nextHop = (hopUrl: string): AbortSignal => {
     hop?.abort();
     if (stoppedBy) throw stoppedBy;
+    if (hop) redirectedTo = hopUrl;
     hop = new AbortController();
     return hop.signal;
   };
@@ -104,9 +111,38 @@ export async function download(
     return result;
   } catch (error) {
     hop?.abort();
-    throw stoppedBy ?? ((await isOffline()) ? new CaptureFailure('offline') : error);
+    const cause = stoppedBy ?? error;
+    throw redirectedTo && cause instanceof CaptureFailure
+      ? cause.afterRedirectTo(redirectedTo)
+      : cause;
   } finally {
     clearTimeout(deadline);
     signal.removeEventListener('abort', cancel);
+  }
+}
+
+/** Downloads a page. Where the device is the cause of a failure, the site is not blamed for it. */
+export async function download(
+  url: string,
+  signal: AbortSignal,
+  onBytes: OnBytes,
+  evenIfOffline = false
+): Promise<Download> {
+  const offline = async (): Promise<boolean> => !evenIfOffline && (await isOffline());
+  if (await offline()) throw new CaptureFailure('offline');
+
+  let wasSuspended = false;
+  const stopWatching = watchSuspension(() => (wasSuspended = true));
+  try {
+    return await downloadInTime(url, signal, onBytes);
+  } catch (error) {
+    if (!(error instanceof CaptureFailure)) throw error;
+    if (CAUSED_BY_NO_NETWORK.includes(error.kind) && (await offline()))
+      throw new CaptureFailure('offline');
+    throw wasSuspended && CAUSED_BY_SUSPENSION.includes(error.kind)
+      ? new CaptureFailure('interrupted')
+      : error;
+  } finally {
+    stopWatching();
   }
 }

@@ -7,6 +7,8 @@ import { failureOf } from '../../test-utils/library';
 import { asBrowserTab, withPreview } from '../../test-utils/preview';
 import {
   AWKWARD_RESPONSES,
+  RESET_RESPONSES,
+  sendAndReset,
   sendEndlessly,
   sendRaw,
   STILL_PACKED,
@@ -171,13 +173,20 @@ describe.each([
       expect(server.requests).toEqual(Array(2).fill({ method: 'GET', path: '/a', headers: sent }));
     });
 
-    test.each(AWKWARD_RESPONSES)('$name', async ({ bytes, outcome, inPreview }) => {
-      server.handle('/a', sendRaw(bytes));
-      const result = await downloadFrom(at('/a')).then(
+    function outcomeOf(handler) {
+      server.handle('/a', handler);
+      return downloadFrom(at('/a')).then(
         ({ body }) => Buffer.from(body),
         (error) => error.message
       );
-      expect(result).toEqual(name === 'the browser' ? inPreview : outcome);
+    }
+
+    test.each(AWKWARD_RESPONSES)('$name', async ({ bytes, outcome, inPreview }) => {
+      expect(await outcomeOf(sendRaw(bytes))).toEqual(name === 'the browser' ? inPreview : outcome);
+    });
+
+    test.each(RESET_RESPONSES)('a reset after a body with %s', async (_, bytes, outcome) => {
+      expect(await outcomeOf(sendAndReset(bytes))).toEqual(outcome);
     });
 
     if (name === 'the browser') {

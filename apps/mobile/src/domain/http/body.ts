@@ -31,6 +31,13 @@ export function expectedLength(status: number, headers: HeaderMap): number | nul
   return declared && applies ? Number(declared[0]) : null;
 }
 
+/** The app never asks for a range. Some caches send one anyway, and a few label it 200. */
+export function isPartial(status: number, headers: HeaderMap): boolean {
+  const range = /(\d+)-(\d+)\/(\d+)/.exec(headers.get('content-range') ?? '');
+  const fallsShort = range !== null && Number(range[2]) - Number(range[1]) + 1 < Number(range[3]);
+  return status === 206 || (status === 200 && fallsShort);
+}
+
 /** Throws unless the body is whole and unpacked, and says how far that could be checked. */
 export function checkBody(
   body: Uint8Array,

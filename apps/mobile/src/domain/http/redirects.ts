@@ -1,5 +1,5 @@
 import { CaptureFailure } from './failures';
-import { resolveUrl, withoutFragment } from '../../support/urls';
+import { isHttps, resolveUrl, withoutFragment } from '../../support/urls';
 
 export const MAX_REDIRECTS = 20;
 
@@ -26,7 +26,10 @@ export function redirectTarget(location: string, from: string): string {
   const reference = withoutRepeats(location).replace(UTF8_AS_LATIN1, percentEncodeBytes);
   const target = resolveUrl(reference, from);
   if (!target) throw new CaptureFailure('invalidRedirect');
-  if (target.protocol !== 'https:') throw new CaptureFailure('insecureRedirect');
-  if (target.username || target.password) throw new CaptureFailure('credentialsInRedirect');
-  return withoutFragment(target.href);
+  const hasCredentials = Boolean(target.username || target.password);
+  [target.username, target.password] = ['', ''];
+  const url = withoutFragment(target.href);
+  if (!isHttps(url)) throw new CaptureFailure('insecureRedirect').afterRedirectTo(url);
+  if (hasCredentials) throw new CaptureFailure('credentialsInRedirect').afterRedirectTo(url);
+  return url;
 }

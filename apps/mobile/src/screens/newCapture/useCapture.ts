@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { capturePage, type CaptureProgress } from '../../application/capture/capturePage';
 import { useAsk } from '../../components/Dialogs';
+import { askOnce } from '../../domain/http/saveAnyway';
 import { messageOf } from '../../support/errors';
 import { Cancelled } from '../../support/pacing';
 import { useArchive } from '../shared/archiveContext';
@@ -20,8 +21,8 @@ export function useCapture(onSaved: (id: string) => void): Capturing {
     )
   );
 
-  async function acceptWarnings([title = '', ...others]: readonly string[]): Promise<boolean> {
-    return (await ask({ title, message: others.join('\n'), confirm: 'Save anyway' })) === 'confirm';
+  async function acceptWarnings(warnings: readonly string[]): Promise<boolean> {
+    return (await ask({ ...askOnce(warnings), confirm: 'Save anyway' })) === 'confirm';
   }
 
   function capture(typed: string): void {

@@ -51,6 +51,8 @@ function send(url, headers, signal) {
       { ...options, ...lenient, secureContext: contexts.get(ca), agent: false },
       resolve
     );
+    // Phones fail a body that ends in a reset. Node would end one of no stated length as if whole.
+    request.on('error', (error) => request.res?.complete || request.res?.destroy(error));
     request.on('error', (error) => reject(platformError(error.code, hostname)));
     signal.addEventListener('abort', () =>
       request.destroy(Object.assign(new Error('Aborted'), { code: 'ABORT' }))

@@ -119,7 +119,11 @@ onBothPlatforms((os) => {
     const { closed } = serveUnfinished('/b', stall);
     const url = server.serve('/a', '', { Location: '/b' }, 302);
 
-    await expectFailure(url, TIMEOUT, whenReceiving(deadline.expire));
+    await expectFailure(
+      url,
+      `The site redirected to https://pages.test/b\n${TIMEOUT}`,
+      whenReceiving(deadline.expire)
+    );
     await closed;
     expect(deadline.timers()).toHaveLength(1);
   });
@@ -162,10 +166,11 @@ test('losing the connection part-way is reported as being offline', async () => 
 });
 
 test('a declined "save anyway?"', async () => {
-  await expectFailure('https://pages.test/absent', 'You chose not to save this page.', {
-    acceptWarnings: async () => false,
-  });
-  expect(paths()).toEqual(['/absent']);
+  const url = server.serve('/old', '', { Location: '/absent' }, 301);
+  const message =
+    'You chose not to save this page. The server returned 404 for https://pages.test/absent';
+  await expectFailure(url, message, { acceptWarnings: async () => false });
+  expect(paths()).toEqual(['/old', '/absent']);
 });
 
 test('the deadline has been cleared by the time "save anyway?" is asked', async () => {
