@@ -27,7 +27,8 @@ export async function listCaptures(
 ): Promise<Page<ListedCapture, ListPosition>> {
   const rows = await store.listings.page(listing, after, CAPTURES_PER_PAGE);
   const last = rows[CAPTURES_PER_PAGE - 1];
-  return { rows, next: last ? { seq: last.seq, sortKey: last.sortKey } : null };
+  if (!last) return { rows, next: null };
+  return { rows, next: { seq: last.seq, sortKey: last.sortKey, capturedAt: last.capturedAt } };
 }
 
 export async function readText(

@@ -1,3 +1,4 @@
+import { fold } from '../../domain/search/fold';
 import type { Listing } from '../../domain/search/listing';
 import type { SearchQuery } from '../../domain/search/query';
 import type { SqlValue } from '../../support/sql';
@@ -36,7 +37,7 @@ export function filterConditions(listing: Listing, query: SearchQuery): Conditio
       `substr('.' || c.domain, -1 - length(wanted.value)) = '.' || wanted.value`
     ),
     ...forEvery(
-      query.tags,
+      query.tags.map(fold),
       `EXISTS (${TAGGED} WHERE capture_seq = c.seq AND folded = wanted.value)`
     ),
   ];

@@ -1,3 +1,6 @@
+/** Stored text is folded and filtered, so every page is read again when this changes. */
+export const FOLD_VERSION = 1;
+
 /** Letters and signs that Unicode does not decompose, and what a person types for them. */
 const SPELLINGS: Readonly<Record<string, string>> = {
   ß: 'ss',
@@ -50,7 +53,7 @@ function foldRun(run: string): string {
 
 /**
  * The form in which text is indexed and searched: no case, no accents, and a space for each line
- * break. Stored text is folded, so a change here needs a migration that folds it again.
+ * break.
  */
 export function fold(text: string): string {
   return text.replace(RUN_TO_FOLD, foldRun).toLowerCase().replace(ASCII_CONTROL, ' ');

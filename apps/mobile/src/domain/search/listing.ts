@@ -11,10 +11,14 @@ export type Listing = Readonly<{
   tagId?: string;
   /** Matches the requested or the final address, without fragments. */
   url?: string;
+  /** `flagged` is a caution that has not been dismissed. */
+  state?: 'intact' | 'altered' | 'missing' | 'unreadable' | 'flagged';
+  /** Only these captures, as in a selection. */
+  ids?: readonly string[];
 }>;
 
 /** A capture's place in a listing. The next page starts after it. */
-export type ListPosition = Readonly<{ seq: number; sortKey: string }>;
+export type ListPosition = Readonly<{ seq: number; sortKey: string; capturedAt: number }>;
 
 export type ListedCapture = Capture &
   ListPosition &

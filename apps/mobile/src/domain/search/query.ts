@@ -6,7 +6,7 @@ export type SearchQuery = Readonly<{
   /** Folded words and phrases, longest first. Each must occur in some field. */
   terms: readonly string[];
   domains: readonly string[];
-  /** Folded tag names. */
+  /** Tag names as they were typed. */
   tags: readonly string[];
 }>;
 
@@ -29,7 +29,7 @@ export function parseQuery(typed: string): SearchQuery {
     const folded = foldTerm(value);
     if (!folded) continue;
     if (!filter) terms.add(folded);
-    else if (filter.toLowerCase() === 'tag') tags.add(folded);
+    else if (filter.toLowerCase() === 'tag') tags.add(value);
     else domains.add(hostIn(value));
   }
   return {

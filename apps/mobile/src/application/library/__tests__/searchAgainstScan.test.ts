@@ -107,7 +107,7 @@ function scan(captures, { search, sort, tagId, url }) {
     return (
       query.terms.every((term) => all.some((field) => field.includes(term))) &&
       query.domains.every((domain) => host === domain || host.endsWith(`.${domain}`)) &&
-      query.tags.every((name) => names.includes(name)) &&
+      query.tags.every((name) => names.includes(fold(name))) &&
       (!tagId || tags.some(({ id }) => id === tagId)) &&
       (!url || url === `https://${host}/`)
     );

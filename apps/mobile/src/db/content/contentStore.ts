@@ -1,0 +1,174 @@
+import { Directory, saveShelf, shelfOf, SLOTS_PER_SHELF } from './directory';
+import { removeFilters, ShelfFilters } from './filters';
+import { clearLeftovers, markLeftovers, unmarkLeftover } from './leftovers';
+import { cutIntoParts, firstPartId, foldedTextOf, insertPart, type Part } from './parts';
+import { damaged, parseStored, prepareSchema } from './schema';
+import { TextSearch } from './textSearch';
+import type { Content, ContentSummary } from '../../domain/capture/content';
+import type { Block } from '../../domain/extraction/blocks';
+import type { PageLink } from '../../domain/extraction/page';
+import { foldLabels, type Labelled } from '../../domain/search/labels';
+import { CompactList } from '../../support/compactList';
+import type { Pause } from '../../support/pacing';
+import { createQueue } from '../../support/queue';
+import type { SqlConnection, Statement } from '../../support/sql';
+
+const ITEMS_PER_PACK = 200;
+
+/** What is derived from each page: its text, its links and its search filter. */
+export class ContentStore {
+  readonly search: TextSearch;
+  /** A change takes several transactions, so changes take turns. */
+  private readonly inTurn = createQueue();
+
+  private constructor(
+    private readonly db: SqlConnection,
+    private readonly directory: Directory
+  ) {
+    this.search = new TextSearch(db, directory);
+  }
+
+  static async open(db: SqlConnection): Promise<ContentStore> {
+    await prepareSchema(db);
+    // On a full disk this fails, and the next change does it.
+    await clearLeftovers(db).catch(() => undefined);
+    return new ContentStore(db, await Directory.load(db));
+  }
+
+  get size(): number {
+    return this.directory.size;
+  }
+
+  has(id: string): boolean {
+    return this.directory.slotOf(id) !== undefined;
+  }
+
+  /** The version that each stored capture was put with. */
+  versions(): Map<string, string> {
+    return this.directory.versions();
+  }
+
+  /** Stores a capture's content in place of any earlier one, whole or not at all. */
+  put(
+    capture: Labelled & Readonly<{ id: string }>,
+    content: Content,
+    version: string,
+    pause: Pause
+  ): Promise<void> {
+    return this.inTurn(async () => {
+      await clearLeftovers(this.db);
+      try {
+        await this.write(capture, content, version, pause);
+      } finally {
+        await clearLeftovers(this.db).catch(() => undefined);
+      }
+    });
+  }
+
+  remove(ids: readonly string[]): Promise<void> {
+    return this.inTurn(async () => {
+      const slots = ids.flatMap((id) => this.directory.slotOf(id) ?? []);
+      for (const shelf of new Set(slots.map(shelfOf))) {
+        const onShelf = slots.filter((slot) => shelfOf(slot) === shelf);
+        await this.db.transact(await this.vacating(shelf, onShelf));
+        for (const slot of onShelf) this.directory.set(slot, null);
+      }
+      await clearLeftovers(this.db);
+    });
+  }
+
+  async summary(id: string): Promise<ContentSummary | null> {
+    const slot = this.directory.slotOf(id);
+    if (slot === undefined) return null;
+    const [row] = await this.db.query<{ summary: string }>(
+      'SELECT summary FROM parts WHERE id = ?',
+      [firstPartId(slot)]
+    );
+    if (!row) throw damaged('a capture has no parts');
+    return parseStored(row.summary);
+  }
+
+  read(id: string): Promise<Content | null> {
+    return this.inTurn(async () => {
+      const [slot, summary] = [this.directory.slotOf(id), await this.summary(id)];
+      if (slot === undefined || !summary) return null;
+      const blocks = new CompactList<Block>(ITEMS_PER_PACK);
+      const links = new CompactList<PageLink>(ITEMS_PER_PACK);
+      let partId = firstPartId(slot);
+      while (blocks.length < summary.blockCount || links.length < summary.linkCount) {
+        const [part] = await this.db.query<{ blocks: string; links: string }>(
+          'SELECT blocks, links FROM parts WHERE id = ?',
+          [partId++]
+        );
+        if (!part) throw damaged('a part is missing');
+        for (const block of parseStored<Block[]>(part.blocks)) blocks.push(block);
+        for (const link of parseStored<PageLink[]>(part.links)) links.push(link);
+      }
+      const { language, citation, forwardsTo } = summary;
+      return { language, citation, forwardsTo, blocks, links };
+    });
+  }
+
+  /** Part 0 goes in last, with the filter and the entry that makes the slot the capture's. */
+  private async write(
+    capture: Labelled & Readonly<{ id: string }>,
+    content: Content,
+    version: string,
+    pause: Pause
+  ): Promise<void> {
+    const { db, directory } = this;
+    const slot = directory.freeSlot();
+    const shelf = shelfOf(slot);
+    const filters = await ShelfFilters.read(db, shelf);
+    const labels = foldLabels(capture);
+    filters.add(slot, labels);
+
+    const { blocks, links, ...facts } = content;
+    const counts = { blockCount: blocks.length, linkCount: links.length };
+    const summary = { ...facts, ...counts, articleBlockCount: 0, articleLinkCount: 0 };
+    let first: Part | undefined;
+    for (const part of cutIntoParts(content)) {
+      await pause();
+      filters.add(slot, foldedTextOf(part));
+      summary.articleBlockCount += part.blocks.filter((block) => block.inArticle).length;
+      summary.articleLinkCount += part.links.filter((link) => link.inArticle).length;
+      if (first) await db.transact([markLeftovers([slot]), insertPart(slot, part)]);
+      else first = part;
+    }
+    await pause();
+
+    const old = directory.slotOf(capture.id);
+    const entry = [capture.id, version] as const;
+    const entries = directory.shelfWith(shelf, [slot], entry);
+    const vacated = old === undefined ? [] : await this.vacating(shelfOf(old), [old]);
+    if (old !== undefined && shelfOf(old) === shelf) {
+      filters.clear([old]);
+      entries[old % SLOTS_PER_SHELF] = null;
+    }
+    await db.transact([
+      ...vacated,
+      insertPart(slot, first as Part, { labels, summary }),
+      filters.save(),
+      saveShelf(shelf, entries),
+      unmarkLeftover(slot),
+    ]);
+    if (old !== undefined) directory.set(old, null);
+    directory.set(slot, entry);
+  }
+
+  /** Takes captures off their shelf, which leaves their parts as leftovers. */
+  private async vacating(shelf: number, slots: readonly number[]): Promise<Statement[]> {
+    const entries = this.directory.shelfWith(shelf, slots, null);
+    const filters = await ShelfFilters.read(this.db, shelf);
+    filters.clear(slots);
+    return [
+      entries.some(Boolean) ? filters.save() : removeFilters(shelf),
+      saveShelf(shelf, entries),
+      markLeftovers(slots),
+      {
+        sql: 'DELETE FROM places WHERE slot IN (SELECT value FROM json_each(?))',
+        params: [JSON.stringify(slots)],
+      },
+    ];
+  }
+}
