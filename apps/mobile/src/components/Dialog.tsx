@@ -1,5 +1,5 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -23,7 +23,12 @@ type Props = Readonly<{ question: Question; onAnswer: (answer: Answer) => void }
 export function Dialog({ question, onAnswer }: Props): ReactElement {
   const { title, message, confirm, alternative, destructive } = question;
   const box = useRef<ComponentRef<typeof View>>(null);
-  useEffect(() => box.current?.focus(), [question]);
+  const heading = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    // On a phone `focus()` works only for text fields, so the screen reader is moved instead.
+    if (Platform.OS === 'web') box.current?.focus();
+    else if (heading.current) AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+  }, [question]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: usePalette().scrim }]}>
       <View
@@ -36,9 +41,9 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
       >
         <Panel style={styles.panel}>
           <ScrollView tabIndex={0} contentContainerStyle={[layout.stack, styles.text]}>
-            <AppText kind="heading" role="heading">
-              {title}
-            </AppText>
+            <View ref={heading} accessible role="heading">
+              <AppText kind="heading">{title}</AppText>
+            </View>
             {Boolean(message) && <AppText colour="muted">{message}</AppText>}
           </ScrollView>
           {confirm !== undefined && (

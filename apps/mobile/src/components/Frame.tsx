@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
 
 type FrameProps = Readonly<{
@@ -59,15 +59,14 @@ export function Frame({
 /** Scrolling content that keeps the focused field above the keyboard. */
 export function Scrolling({ children }: Readonly<{ children: ReactNode }>): ReactElement {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={72}
+    <KeyboardScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       style={layout.fill}
       contentContainerStyle={styles.content}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
+import { layout, MARGIN } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 export type MenuItem = Readonly<{
@@ -27,6 +27,9 @@ type Props = Readonly<{
   /** Shown above the items. */
   children?: ReactNode;
 }>;
+
+/** Android's sheet is no wider, but its content is laid out at the width of the window. */
+const ANDROID_SHEET_WIDTH = 640;
 
 /** An action sheet, open while it is mounted. */
 export function Menu({ title, items, onClosed, children }: Props): ReactElement {
@@ -53,7 +56,7 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
       onClose={closed}
       backgroundStyle={{ backgroundColor: palette.panel, paddingHorizontal: 0 }}
     >
-      <BottomSheetScrollView style={{ maxHeight: height * 0.85 }}>
+      <BottomSheetScrollView nestedScrollEnabled style={{ maxHeight: height * 0.85 }}>
         <SafeAreaView edges={['bottom']} style={styles.sheet}>
           <AppText kind="heading" role="heading" numberOfLines={1} style={styles.title}>
             {title}
@@ -96,7 +99,7 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
 const styles = StyleSheet.create({
   sheet: {
     width: '100%',
-    maxWidth: MAX_WIDTH,
+    maxWidth: ANDROID_SHEET_WIDTH,
     alignSelf: 'center',
     padding: MARGIN,
     paddingTop: 0,

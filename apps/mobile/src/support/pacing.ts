@@ -3,11 +3,21 @@ export type Pause = () => Promise<void>;
 
 const SLICE_MS = 20;
 
+/**
+ * React Native fires a timer only on a frame, and Android draws none in the background. An idle
+ * callback waits for neither. Node and Safari have none, and their timers need no frame.
+ */
+function afterWaitingTasks(resume: () => void): void {
+  if (typeof requestIdleCallback === 'function')
+    requestIdleCallback(() => resume(), { timeout: 1 });
+  else setTimeout(resume, 0);
+}
+
 export function createPause(signal?: AbortSignal): Pause {
   let sliceStart = performance.now();
   return async () => {
     if (performance.now() - sliceStart > SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await new Promise<void>(afterWaitingTasks);
       sliceStart = performance.now();
     }
     if (signal?.aborted) throw new Cancelled();

@@ -2,9 +2,10 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest')
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  ...jest.requireActual('./keyboardViews'),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
@@ -21,14 +22,4 @@ jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => {}),
 }));
-jest.mock('@expo/ui/community/bottom-sheet', () => {
-  const { useEffect, useEffectEvent } = jest.requireActual('react');
-  return {
-    BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
-    BottomSheet({ index, onClose, children }) {
-      const closed = useEffectEvent(onClose);
-      useEffect(() => void (index < 0 && closed()), [index]);
-      return index < 0 ? null : children;
-    },
-  };
-});
+jest.mock('@expo/ui/community/bottom-sheet', () => jest.requireActual('./bottomSheet'));

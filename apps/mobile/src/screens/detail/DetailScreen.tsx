@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailMenu } from './DetailMenu';
 import { IntegrityBar } from './IntegrityBar';
@@ -11,9 +10,8 @@ import { TextTab } from './TextTab';
 import { openCapture } from '../../application/verify/verify';
 import { Frame } from '../../components/Frame';
 import { Loading } from '../../components/States';
-import { tab, tabBarOptions } from '../../components/tabBar';
+import { tab, useTabBarOptions } from '../../components/tabBar';
 import type { StackProps } from '../../navigation/routes';
-import { usePalette } from '../../theme/palette';
 import { LIVE, useRead } from '../shared/reads';
 import { useDelete } from '../shared/useDelete';
 
@@ -24,7 +22,7 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
   const { id } = route.params;
   const read = useRead([LIVE, 'capture', id], (archive) => openCapture(archive, id));
   const { deletingId, askToDelete } = useDelete();
-  const screenOptions = tabBarOptions(usePalette(), useSafeAreaInsets().bottom);
+  const screenOptions = useTabBarOptions();
   const focused = useIsFocused();
   const noteEditor: NoteEditorRef = useRef(null);
   const capture = read.data;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Choices, PackageChoices } from './PackageChoices';
 import { exportPackage, planPackage } from '../../application/exports/exportPackage';
 import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { Frame } from '../../components/Frame';
 import { Progress } from '../../components/Progress';
 import { Rows } from '../../components/Rows';
@@ -11,8 +12,6 @@ import { Loading, Empty } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
 import type { StackProps } from '../../navigation/routes';
 import { groupDigits } from '../../support/display';
-import { layout } from '../../theme/metrics';
-import { usePalette } from '../../theme/palette';
 import { CaptureSummary } from '../library/CaptureSummary';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
@@ -23,7 +22,6 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
   const { scope } = route.params;
   const archive = useArchive();
   const share = useSharing();
-  const { rule } = usePalette();
   const job = useJob<number>('The package was not made');
   const [choices, setChoices] = useState<Choices>({ notes: false, tags: false, name: null });
   const plan = useRead([LIVE, 'package', scope], () => planPackage(archive, scope));
@@ -70,7 +68,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
           </View>
         )}
       />
-      <View style={[layout.padded, layout.stack, styles.foot, { borderTopColor: rule }]}>
+      <Footer>
         {job.running && (
           <Progress
             label={`Packed ${groupDigits(done)} of ${groupDigits(captures.length)}`}
@@ -88,9 +86,9 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
           onPress={() => pack(captures)}
           testID="package-share"
         />
-      </View>
+      </Footer>
     </Frame>
   );
 }
 
-const styles = StyleSheet.create({ capture: { marginBottom: 10 }, foot: { borderTopWidth: 1 } });
+const styles = StyleSheet.create({ capture: { marginBottom: 10 } });

@@ -1,3 +1,4 @@
+import { inAndroidBackground } from '../../test-utils/phone/timers';
 import { Cancelled, createPause } from '../pacing';
 
 test('a pause throws once its signal is aborted', async () => {
@@ -16,3 +17,14 @@ test('a timer runs during long paced work', async () => {
   while (Date.now() < end) await pause();
   expect(ticked).toBe(true);
 });
+
+test('paced work goes on in the background on Android, and lets other tasks run', async () => {
+  let otherTaskRan = false;
+  await inAndroidBackground(async () => {
+    setImmediate(() => (otherTaskRan = true));
+    const pause = createPause();
+    const end = Date.now() + 100;
+    while (Date.now() < end) await pause();
+  });
+  expect(otherTaskRan).toBe(true);
+}, 5000);
