@@ -12,15 +12,23 @@ type Props = Readonly<{
   onPress: () => void;
   /** Makes the chip one of several choices. */
   selected?: boolean;
+  /** Colours the chip as a selected one is coloured. */
+  emphasised?: boolean;
   icon?: IconName;
   'aria-label'?: string;
   testID?: string;
 }>;
 
 /** An outlined chip, inside a full-size touch target. */
-export function Chip({ label, selected, icon, ...rest }: Props): ReactElement {
+export function Chip({
+  label,
+  selected,
+  emphasised = selected,
+  icon,
+  ...rest
+}: Props): ReactElement {
   const palette = usePalette();
-  const colour = selected ? 'brand' : 'ink';
+  const colour = emphasised ? 'brand' : 'ink';
   const shown = selected ? 'check' : icon;
   return (
     <Tappable
@@ -34,8 +42,8 @@ export function Chip({ label, selected, icon, ...rest }: Props): ReactElement {
         style={[
           layout.row,
           styles.chip,
-          { borderColor: selected ? palette.brand : palette.outline },
-          selected && { backgroundColor: palette.brandWash },
+          { borderColor: emphasised ? palette.brand : palette.outline },
+          emphasised && { backgroundColor: palette.brandWash },
         ]}
       >
         {shown && <Icon name={shown} size={16} colour={colour} />}

@@ -5,6 +5,7 @@ import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { CaptureSummary } from './CaptureSummary';
+import { TimelineLink } from './TimelineLink';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { dimmed } from '../../components/Tappable';
@@ -30,7 +31,7 @@ export const CaptureRow = memo(function CaptureRow({
   const swipeable = useRef<SwipeableMethods>(null);
   const { deletingId, askToDelete } = useDelete();
   const deleting = deletingId === capture.id;
-  const repeats = capture.sameUrlCount > 1 && `captured ${capture.sameUrlCount}×`;
+  const openTimeline = (): void => navigation.navigate('Timeline', { url: capture.requestedUrl });
   return (
     <Swipeable
       ref={swipeable}
@@ -55,7 +56,11 @@ export const CaptureRow = memo(function CaptureRow({
         <CaptureSummary
           capture={capture}
           snippet={capture.snippet}
-          remark={deleting ? 'deleting…' : repeats}
+          remark={
+            capture.sameUrlCount > 1 && (
+              <TimelineLink count={capture.sameUrlCount} onPress={openTimeline} />
+            )
+          }
         />
       </Pressable>
     </Swipeable>

@@ -1,33 +1,53 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Panel } from '../../components/Panel';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import type { Capture } from '../../domain/capture/capture';
+import { shortCaution } from '../../domain/capture/cautions';
 import type { SnippetPiece } from '../../domain/search/snippet';
-import { countOf, localTime } from '../../support/display';
+import { localTime, shortSize } from '../../support/display';
+import { readableAddress, readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
 type Props = Readonly<{
   capture: Capture;
   snippet?: readonly SnippetPiece[];
-  remark?: string | false;
+  /** Stands at the end of the domain's line. */
+  remark?: ReactNode;
+  /** Undefined unless captures are being selected. */
+  selected?: boolean;
 }>;
 
-export function CaptureSummary({ capture, snippet, remark }: Props): ReactElement {
-  const { highlight, ink } = usePalette();
+export function CaptureSummary({ capture, snippet, remark, selected }: Props): ReactElement {
+  const { highlight, ink, brandWash } = usePalette();
   const marked = { backgroundColor: highlight, color: ink };
+  const caution = shortCaution(capture);
+  const facts = [localTime(capture.capturedAt), shortSize(capture.byteCount)];
+  if (capture.receivedAt !== null) facts.push('Received');
   return (
-    <Panel style={styles.summary}>
-      <AppText kind="heading" numberOfLines={2}>
-        {displayTitle(capture)}
-      </AppText>
-      <AppText kind="detail" colour="muted" numberOfLines={1}>
-        {capture.domain}
-        {remark && ` · ${remark}`}
-      </AppText>
+    <Panel style={[styles.summary, selected && { backgroundColor: brandWash }]}>
+      <View style={styles.head}>
+        <AppText kind="heading" numberOfLines={2} style={layout.fill}>
+          {capture.title ?? readableAddress(capture.requestedUrl)}
+        </AppText>
+        {selected !== undefined && (
+          <Icon
+            name={selected ? 'check-circle' : 'circle-outline'}
+            size={22}
+            colour={selected ? 'brand' : 'outline'}
+          />
+        )}
+      </View>
+      <View style={layout.row}>
+        <AppText kind="detail" colour="muted" numberOfLines={1} style={layout.fill}>
+          {readableHost(capture.domain)}
+        </AppText>
+        {remark}
+      </View>
       {snippet && (
         <AppText kind="detail" numberOfLines={3} testID="snippet">
           {snippet.map(({ text, matched }, index) => (
@@ -37,9 +57,17 @@ export function CaptureSummary({ capture, snippet, remark }: Props): ReactElemen
           ))}
         </AppText>
       )}
+      {caution !== null && (
+        <View style={styles.line}>
+          <Icon name="alert-outline" size={15} colour="caution" />
+          <AppText kind="label" colour="caution" style={layout.fill} testID="row-caution">
+            {caution}
+          </AppText>
+        </View>
+      )}
       <View style={[layout.wrap, styles.foot]}>
-        <AppText kind="detail" colour="muted">
-          {localTime(capture.capturedAt)} · {countOf(capture.byteCount, 'byte')}
+        <AppText kind="detail" colour="muted" style={layout.shrink}>
+          {facts.join(' · ')}
         </AppText>
         <IntegrityBadge integrity={capture.integrity} />
       </View>
@@ -49,5 +77,7 @@ export function CaptureSummary({ capture, snippet, remark }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   summary: { gap: 4, paddingVertical: 14 },
+  head: { flexDirection: 'row', gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   foot: { justifyContent: 'space-between' },
 });

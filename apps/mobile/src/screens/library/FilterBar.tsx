@@ -1,10 +1,12 @@
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ChoiceChip } from './ChoiceChip';
+import type { Filter } from './useFilter';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { Menu } from '../../components/Menu';
-import type { Tag } from '../../domain/capture/capture';
-import { type Sort, SORTS } from '../../domain/search/listing';
+import { Field, verbatim } from '../../components/Field';
+import type { Listing, Sort } from '../../domain/search/listing';
 import { layout } from '../../theme/metrics';
 
 const SORT_LABELS: Readonly<Record<Sort, string>> = {
@@ -14,57 +16,71 @@ const SORT_LABELS: Readonly<Record<Sort, string>> = {
   domain: 'Domain',
 };
 
-type Props = Readonly<{
-  sort: Sort;
-  onSort: (sort: Sort) => void;
-  tags: readonly Tag[];
-  selected: Tag | undefined;
-  onSelect: (tagId: string | undefined) => void;
-}>;
+const STATE_LABELS: Readonly<Record<NonNullable<Listing['state']> | 'all', string>> = {
+  all: 'All',
+  flagged: 'With a caution',
+  intact: 'Intact',
+  altered: 'Altered',
+  missing: 'Missing',
+  unreadable: 'Unreadable',
+};
 
-export function FilterBar({ sort, onSort, tags, selected, onSelect }: Props): ReactElement {
-  const [choosingSort, setChoosingSort] = useState(false);
-  // The chosen tag comes first, so that a filter is never out of sight.
-  const ordered = selected ? [selected, ...tags.filter((tag) => tag !== selected)] : tags;
+export function FilterBar({ filter }: Readonly<{ filter: Filter }>): ReactElement {
+  const { listing, search, tags, sortBy, narrow } = filter;
+  const clear = search.typed !== '' && (
+    <Button label="Clear search" icon="close" iconOnly onPress={() => search.type('')} />
+  );
   return (
     <>
+      <View style={layout.inset}>
+        <Field
+          label="Search"
+          hideLabel
+          placeholder="Search text, notes, tags and domains"
+          value={search.typed}
+          onChangeText={search.type}
+          enterKeyHint="search"
+          beside={clear}
+          testID="search-input"
+          {...verbatim}
+        />
+      </View>
+      {/* A new key scrolls back to the start, where the choices in force are. */}
       <ScrollView
-        key={selected?.id}
+        key={`${listing.tagId} ${listing.state}`}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.bar}
         contentContainerStyle={[layout.row, layout.inset]}
       >
-        <Chip
-          label={SORT_LABELS[sort]}
-          aria-label={`Sort: ${SORT_LABELS[sort]}`}
+        <ChoiceChip
+          title="Sort"
           icon="sort"
-          onPress={() => setChoosingSort(true)}
+          labels={SORT_LABELS}
+          chosen={listing.sort}
+          onChoose={sortBy}
           testID="sort"
         />
-        {ordered.map((tag) => (
+        <ChoiceChip
+          title="Show"
+          icon="filter-variant"
+          labels={STATE_LABELS}
+          chosen={listing.state ?? 'all'}
+          onChoose={(state) => narrow({ state: state === 'all' ? undefined : state })}
+          emphasised={listing.state !== undefined}
+          testID="state"
+        />
+        {tags.map(({ id, name }) => (
           <Chip
-            key={tag.id}
-            label={tag.name}
-            selected={tag === selected}
-            onPress={() => onSelect(tag === selected ? undefined : tag.id)}
+            key={id}
+            label={name}
+            selected={id === listing.tagId}
+            onPress={() => narrow({ tagId: id === listing.tagId ? undefined : id })}
             testID="tag-filter"
           />
         ))}
       </ScrollView>
-      {choosingSort && (
-        <Menu
-          title="Sort by"
-          onClosed={() => setChoosingSort(false)}
-          items={SORTS.map((choice) => ({
-            label: SORT_LABELS[choice],
-            icon: choice === sort ? 'radiobox-marked' : 'radiobox-blank',
-            testID: `sort-${choice}`,
-            run: () => onSort(choice),
-          }))}
-        />
-      )}
     </>
   );
 }

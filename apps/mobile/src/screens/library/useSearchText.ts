@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const DEBOUNCE_MS = 250;
 
-type SearchText = Readonly<{ typed: string; settled: string; type(text: string): void }>;
+export type SearchText = Readonly<{ typed: string; settled: string; type(text: string): void }>;
 
 /** The search as typed, and as it stood at the last pause. A new `visit` clears both. */
 export function useSearchText(visit: number | undefined): SearchText {

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+/** What the app has to say above the list. Each part draws nothing unless it has news. */
+export function LibraryNotices(): ReactElement {
+  return <></>;
+}
