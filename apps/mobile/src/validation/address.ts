@@ -1,6 +1,10 @@
+import { findAddresses } from '../domain/addresses/findAddresses';
+import { groupDigits } from '../support/display';
 import { isHttps, resolveUrl, withoutFragment } from '../support/urls';
 
 export const MAX_ADDRESS_LENGTH = 2048;
+export const MAX_LIST_LENGTH = 500;
+const MAX_TEXT_LENGTH = 1_000_000;
 
 export type AddressCheck =
   | Readonly<{
@@ -12,54 +16,44 @@ export type AddressCheck =
     }>
   | Readonly<{ ok: false; message: string }>;
 
+/** One of the addresses in a text, with the label of each place where it occurs. */
+export type Entry = Readonly<{ address: string; labels: readonly string[]; check: AddressCheck }>;
+
+export type TextCheck = Readonly<
+  { ok: true; entries: readonly [Entry, ...Entry[]] } | { ok: false; message: string }
+>;
+
 const EMPTY = 'Enter the address of a page.';
 const NOT_HTTPS = 'Only HTTPS pages can be captured.';
 const SEVERAL = 'This text holds more than one address. Keep just one.';
-const NO_ADDRESS = 'This text holds no address that begins with https://.';
+const NO_ADDRESS = 'This text holds no address, such as https://example.org/article.';
 const NO_HOST = 'The address needs a host, such as example.org.';
 const BAD_HOST = 'The host or port of this address is not valid.';
 const BAD_START = 'The address must begin with https:// just once.';
 const CREDENTIALS = 'An address with a user name or password cannot be captured.';
 const TOO_LONG = 'The address is too long (limit 2,048 characters).';
+const TOO_MANY = `A list can hold up to ${MAX_LIST_LENGTH} addresses, and this text holds more. Capture it in parts.`;
+const TOO_MUCH_TEXT = `The text is too long (limit ${groupDigits(MAX_TEXT_LENGTH)} characters).`;
 
-/** Direction marks and zero-width spaces, which chat and mail apps put around a link. */
-const INVISIBLE = '[\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2066-\\u2069\\ufeff]{1,4}';
-const INVISIBLE_ENDS = new RegExp(`^${INVISIBLE}|${INVISIBLE}$`, 'g');
-const HTTPS_WORD = /^https:\/\//i;
-const HTTP_WORD = /^http:\/\//i;
-const SCHEME = /^[a-z][a-z\d+.-]*:/i;
-/** `example.org:8443/a` reads like a scheme, and is not one. */
-const HOST_AND_PORT = /^(?!(?:https?|tel|sms):)(?:[^:/]+:\d+(?:[/?#]|$)|[^:/]*\.[^:/]*:(?!\/\/))/i;
 /** `https//example.org` and `https://https://example.org` would parse, with "https" as the host. */
 const SCHEME_AS_HOST = /^https:\/\/https?\/\//;
-const PATH_ONLY = /^\.*\/(?!\/)/;
 const NOTHING_BEFORE_PATH = /^https:[/\\]*(?:[:?#]|$)/i;
 
-const refuse = (message: string): AddressCheck => ({ ok: false, message });
+/** What is wrong with a text that holds no address, where it seems to be an attempt at one. */
+const NEAR_MISSES: readonly (readonly [RegExp, string])[] = [
+  [/^$/, EMPTY],
+  [/^\.*\/\S*$/, NO_HOST],
+  [/^[^\s/@]+@\S+$/, CREDENTIALS],
+  [/^[\w-]+\.[\w.-]+:\S*$/, BAD_HOST],
+  [/^[a-z][a-z\d+-]*:\S+$/i, NOT_HTTPS],
+];
 
-/** Checks what the user typed or pasted, and gives the address that a capture would request. */
-export function checkAddress(typed: string): AddressCheck {
-  const text = typed.trim();
-  if (text === '') return refuse(EMPTY);
+const refuse = (message: string): Readonly<{ ok: false; message: string }> => ({
+  ok: false,
+  message,
+});
 
-  const words = text.split(/[^\S\ufeff]+/).map((word) => word.replace(INVISIBLE_ENDS, ''));
-  const [address, another] = words.filter((word) => HTTPS_WORD.test(word));
-  if (another !== undefined) return refuse(SEVERAL);
-  if (address !== undefined) return checkWord(address);
-  const [first = '', second] = words;
-  if (second !== undefined) {
-    return refuse(words.some((word) => HTTP_WORD.test(word)) ? NOT_HTTPS : NO_ADDRESS);
-  }
-  return PATH_ONLY.test(first) ? refuse(NO_HOST) : checkWord(withScheme(first));
-}
-
-function withScheme(word: string): string {
-  // A host is at most 253 characters, so the start of the word decides.
-  const start = word.slice(0, 300);
-  return SCHEME.test(start) && !HOST_AND_PORT.test(start) ? word : `https://${word}`;
-}
-
-function checkWord(address: string): AddressCheck {
+function checkFound(address: string): AddressCheck {
   if (!isHttps(address)) return refuse(NOT_HTTPS);
   if (address.length > MAX_ADDRESS_LENGTH) return refuse(TOO_LONG);
   const url = resolveUrl(address);
@@ -69,4 +63,42 @@ function checkWord(address: string): AddressCheck {
   // Percent-encoding can make an address several times longer.
   if (url.href.length > MAX_ADDRESS_LENGTH) return refuse(TOO_LONG);
   return { ok: true, requestedUrl: url.href, urlToFetch: withoutFragment(url.href) };
+}
+
+/** The HTTPS form of an `http:` address, or null where it has none that could be captured. */
+export function httpsForm(address: string): string | null {
+  if (!/^http:\/\//i.test(address)) return null;
+  // Parsing first drops a port 80, which does not speak HTTPS.
+  const check = checkFound(resolveUrl(address)?.href.replace('http:', 'https:') ?? '');
+  return check.ok ? check.requestedUrl : null;
+}
+
+/**
+ * Checks what the user typed, pasted or shared. Addresses that would make the same request are one
+ * entry. Those in `asHttps` are taken in their HTTPS form.
+ */
+export function checkText(text: string, asHttps: ReadonlySet<string> = new Set()): TextCheck {
+  if (text.length > MAX_TEXT_LENGTH) return refuse(TOO_MUCH_TEXT);
+  const merged = new Map<string, Omit<Entry, 'labels'> & { labels: Set<string> }>();
+  for (const found of findAddresses(text)) {
+    const address = (asHttps.has(found.address) && httpsForm(found.address)) || found.address;
+    const check = checkFound(address);
+    const key = check.ok ? check.urlToFetch : address;
+    const entry = merged.get(key) ?? { address, check, labels: new Set() };
+    entry.labels.add(found.label);
+    if (merged.set(key, entry).size > MAX_LIST_LENGTH) return refuse(TOO_MANY);
+  }
+  const [first, ...others] = [...merged.values()].map((entry) => ({
+    ...entry,
+    labels: [...entry.labels],
+  }));
+  if (first) return { ok: true, entries: [first, ...others] };
+  return refuse(NEAR_MISSES.find(([pattern]) => pattern.test(text.trim()))?.[1] ?? NO_ADDRESS);
+}
+
+/** Checks text that must hold one address, and gives the address that a capture would request. */
+export function checkAddress(text: string): AddressCheck {
+  const checked = checkText(text);
+  if (!checked.ok) return checked;
+  return checked.entries.length > 1 ? refuse(SEVERAL) : checked.entries[0].check;
 }

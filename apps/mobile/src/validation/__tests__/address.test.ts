@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { hostOf } from '../../support/urls';
 import { describeWith, readTestJson, seeded } from '../../test-utils/outside';
-import { checkAddress, MAX_ADDRESS_LENGTH } from '../address';
+import { checkAddress, checkText, httpsForm, MAX_ADDRESS_LENGTH } from '../address';
 
 test.each([
   ['  https://pages.test/a \n', 'https://pages.test/a'],
@@ -58,7 +58,7 @@ test.each([
   ['ann@pages.test', /user name or password/],
   ['https://pages.test/a https://pages.test/b', /more than one/],
   ['tide tables', /no address/],
-  ['see (https://pages.test/)', /no address/],
+  ['10.1000', /no address/],
 ])('names the fault in %j', (typed, cause) => {
   expect(checkAddress(typed)).toEqual({ ok: false, message: expect.stringMatching(cause) });
 });
@@ -68,6 +68,40 @@ test('limits the length of the address, as typed and as encoded', () => {
   expect(checkAddress(`A headline ${longest}`).urlToFetch).toBe(longest);
   expect(checkAddress(`${longest}a`).message).toMatch(/too long.*2,048/);
   expect(checkAddress(`pages.test/${'я'.repeat(400)}`).message).toMatch(/too long/);
+});
+
+describe('a list', () => {
+  const summary = (...args) =>
+    checkText(...args).entries.map(({ labels, check }) => [
+      labels.join(),
+      check.requestedUrl ?? check.message,
+    ]);
+  const NOTES = '1. https://pages.test/a#one\n2. http://pages.test/a\n3. HTTPS://Pages.test/a#two';
+
+  test('merges the addresses that would make the same request', () => {
+    expect(summary(NOTES)).toEqual([
+      ['1,3', 'https://pages.test/a#one'],
+      ['2', 'Only HTTPS pages can be captured.'],
+    ]);
+    expect(summary(NOTES, new Set(['http://pages.test/a']))).toEqual([
+      ['1,2,3', 'https://pages.test/a#one'],
+    ]);
+  });
+
+  test('holds 500 addresses, repeats aside', () => {
+    const text = Array.from({ length: 500 }, (_, n) => `https://pages.test/${n}\n`).join('');
+    expect(checkText(text + text).entries).toHaveLength(500);
+    expect(checkText(`${text}https://other.test/`).message).toMatch(/up to 500/);
+    expect(checkText('a '.repeat(500_001)).message).toMatch(/too long.*1,000,000/);
+  });
+});
+
+test.each([
+  ['HTTP://pages.test:80/a#b', 'https://pages.test/a#b'],
+  ['http://ann:secret@pages.test/', null],
+  ['ftp://pages.test/', null],
+])('the HTTPS form of %s is %s', (address, expected) => {
+  expect(httpsForm(address)).toBe(expected);
 });
 
 test('fuzz: what is accepted is HTTPS without credentials, and is accepted again unchanged', () => {
@@ -88,7 +122,9 @@ test('fuzz: what is accepted is HTTPS without credentials, and is accepted again
 
 describeWith(['testdata'], 'addresses in the test data', () => {
   test('reported faults', () => {
-    const cases = readTestJson('cases.json').filter(({ kind }) => kind === 'url');
+    const cases = ['cases.json', 'cases-2.json']
+      .flatMap(readTestJson)
+      .filter(({ kind }) => kind === 'url');
     expect(cases).not.toHaveLength(0);
     for (const { input, expected } of cases) {
       const urls = input.typed.map((typed) => checkAddress(typed).urlToFetch);
