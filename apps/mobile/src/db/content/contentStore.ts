@@ -1,19 +1,16 @@
 import { Directory, saveShelf, shelfOf, SLOTS_PER_SHELF } from './directory';
 import { removeFilters, ShelfFilters } from './filters';
 import { clearLeftovers, markLeftovers, unmarkLeftover } from './leftovers';
-import { cutIntoParts, firstPartId, foldedTextOf, insertPart, type Part } from './parts';
-import { damaged, parseStored, prepareSchema } from './schema';
+import { PageReader } from './pageReader';
+import { cutIntoParts, foldedTextOf, insertPart, type Part } from './parts';
+import { parseStored, prepareSchema } from './schema';
 import { TextSearch } from './textSearch';
 import type { Content, ContentSummary } from '../../domain/capture/content';
-import type { Block } from '../../domain/extraction/blocks';
-import type { PageLink } from '../../domain/extraction/page';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
-import { CompactList } from '../../support/compactList';
+import type { ReadingPlace } from '../../domain/search/passage';
 import type { Pause } from '../../support/pacing';
 import { createQueue } from '../../support/queue';
 import type { SqlConnection, Statement } from '../../support/sql';
-
-const ITEMS_PER_PACK = 200;
 
 /** What is derived from each page: its text, its links and its search filter. */
 export class ContentStore {
@@ -77,35 +74,33 @@ export class ContentStore {
     });
   }
 
-  async summary(id: string): Promise<ContentSummary | null> {
-    const slot = this.directory.slotOf(id);
-    if (slot === undefined) return null;
-    const [row] = await this.db.query<{ summary: string }>(
-      'SELECT summary FROM parts WHERE id = ?',
-      [firstPartId(slot)]
-    );
-    if (!row) throw damaged('a capture has no parts');
-    return parseStored(row.summary);
+  reader(id: string): PageReader {
+    return new PageReader(this.db, this.directory, id);
   }
 
+  summary(id: string): Promise<ContentSummary | null> {
+    return this.reader(id).summary();
+  }
+
+  /** It takes its turn, so that nothing replaces the content halfway. */
   read(id: string): Promise<Content | null> {
+    return this.inTurn(() => this.reader(id).whole());
+  }
+
+  async place(id: string): Promise<ReadingPlace | null> {
+    const [row] = await this.db.query<{ place: string }>(
+      'SELECT place FROM places WHERE slot = ?',
+      [this.directory.slotOf(id) ?? null]
+    );
+    return row ? parseStored(row.place) : null;
+  }
+
+  savePlace(id: string, place: ReadingPlace): Promise<void> {
     return this.inTurn(async () => {
-      const [slot, summary] = [this.directory.slotOf(id), await this.summary(id)];
-      if (slot === undefined || !summary) return null;
-      const blocks = new CompactList<Block>(ITEMS_PER_PACK);
-      const links = new CompactList<PageLink>(ITEMS_PER_PACK);
-      let partId = firstPartId(slot);
-      while (blocks.length < summary.blockCount || links.length < summary.linkCount) {
-        const [part] = await this.db.query<{ blocks: string; links: string }>(
-          'SELECT blocks, links FROM parts WHERE id = ?',
-          [partId++]
-        );
-        if (!part) throw damaged('a part is missing');
-        for (const block of parseStored<Block[]>(part.blocks)) blocks.push(block);
-        for (const link of parseStored<PageLink[]>(part.links)) links.push(link);
-      }
-      const { language, citation, forwardsTo } = summary;
-      return { language, citation, forwardsTo, blocks, links };
+      const slot = this.directory.slotOf(id);
+      if (slot === undefined) return;
+      const params = [slot, JSON.stringify(place)];
+      await this.db.transact([{ sql: 'INSERT OR REPLACE INTO places VALUES (?, ?)', params }]);
     });
   }
 

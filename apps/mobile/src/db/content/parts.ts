@@ -1,7 +1,7 @@
 import type { Content, ContentSummary } from '../../domain/capture/content';
 import type { Block } from '../../domain/extraction/blocks';
 import type { PageLink } from '../../domain/extraction/page';
-import { fold } from '../../domain/search/fold';
+import { BlockFolder } from '../../domain/search/searchedText';
 import type { Statement } from '../../support/sql';
 
 /** A part's id is its slot's first id plus its number. */
@@ -14,6 +14,10 @@ const ITEM_LENGTH = 40;
 
 /** A part's folded text starts with this much of the text before it, so a match can span parts. */
 export const OVERLAP = 256;
+
+/** As much of a term as is sure to lie whole in one part. */
+export const termStart = (term: string): string =>
+  term.slice(0, OVERLAP).replace(/[\ud800-\udbff]$/, '');
 
 /** A run of a capture's blocks and a run of its links. An ordinary page has one part. */
 export type Part = Readonly<{
@@ -51,11 +55,12 @@ export function* cutIntoParts(content: Content): Generator<Part> {
     content.blocks[Symbol.iterator](),
     content.links[Symbol.iterator](),
   ];
+  const folder = new BlockFolder();
   let [firstBlock, firstLink, overlap] = [0, 0, ''];
   for (let number = 0; ; number++) {
     const foldedBlocks: string[] = [];
     const blocks = takeRun(allBlocks, (block) => {
-      const folded = (block.continues ? '' : ' ') + fold(block.text);
+      const folded = folder.fold(block);
       foldedBlocks.push(folded);
       return Math.max(folded.length, block.text.length);
     });
@@ -85,7 +90,7 @@ export function insertPart(slot: number, part: Part, head?: Head): Statement {
   return {
     // The line feed that ends `folded` shows that it has been read whole.
     sql: `INSERT INTO parts (id, first_block, block_count, article_block_count, first_link,
-        link_count, overlap, labels, folded, starts, blocks, links, summary)
+        link_count, article_start, labels, folded, starts, blocks, links, summary)
       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ? || char(10), ?, ?, ?, ?)`,
     params: [
       firstPartId(slot) + part.number,
@@ -94,7 +99,7 @@ export function insertPart(slot: number, part: Part, head?: Head): Statement {
       part.blocks.filter((block) => block.inArticle).length,
       part.firstLink,
       part.links.length,
-      part.overlap.length,
+      starts[part.blocks.findIndex((block) => block.inArticle)] ?? 0,
       head?.labels ?? '',
       foldedTextOf(part),
       JSON.stringify(starts),

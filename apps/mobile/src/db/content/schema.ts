@@ -19,6 +19,7 @@ const SCHEMA = [
   )`,
   'CREATE TABLE filters (id INTEGER PRIMARY KEY, words BLOB NOT NULL)',
   // `id` is the slot times 65,536 plus the part's number. Part 0 has the labels and the summary.
+  // `starts` says where each block is in `folded`, and `article_start` where the article is.
   `CREATE TABLE parts (
     id INTEGER PRIMARY KEY,
     first_block INTEGER NOT NULL,
@@ -26,7 +27,7 @@ const SCHEMA = [
     article_block_count INTEGER NOT NULL,
     first_link INTEGER NOT NULL,
     link_count INTEGER NOT NULL,
-    overlap INTEGER NOT NULL,
+    article_start INTEGER NOT NULL,
     filler BLOB DEFAULT (zeroblob(4096)),
     labels TEXT NOT NULL,
     folded TEXT NOT NULL,

@@ -45,9 +45,9 @@ export async function withSnippets(
     term,
   ]);
   return hits.map((hit, index) => {
-    const { text, at, annotation } = sources[index] ?? {};
+    const { text, annotation } = sources[index] ?? {};
     const labels = [hit.title, hit.domain].filter(Boolean).join(' · ');
     const source = text ?? oneLine(annotation ?? labels);
-    return { ...hit, snippet: buildSnippet(source, [term, ...terms], at ?? 0) };
+    return { ...hit, snippet: buildSnippet(source, [term, ...terms]) ?? undefined };
   });
 }

@@ -1,16 +1,13 @@
 import { inOrder, type Placed } from './inOrder';
 import { allowedBy, narrow } from './restrictions';
 import { TermSearch } from './termSearch';
-import { fold } from '../../domain/search/fold';
-import { labelsOf } from '../../domain/search/labels';
+import { snippetOfHit, type Writings } from '../../domain/search/hitSnippet';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
 import { parseQuery } from '../../domain/search/query';
-import { buildSnippet } from '../../domain/search/snippet';
 import type { SqlConnection } from '../../support/sql';
-import { oneLine } from '../../support/whitespace';
+import { withoutFragment } from '../../support/urls';
 import { type CaptureRow, toCapture } from '../catalogue/rows';
 import type { ContentStore } from '../content/contentStore';
-import { termStart } from '../content/textSearch';
 
 const LARGEST_FIRST_BATCH = 2000;
 
@@ -30,19 +27,31 @@ export class Listings {
     const hits = await this.find(listing, after, limit);
     const { terms } = parseQuery(listing.search ?? '');
     if (terms.length === 0 || hits.length === 0) return hits;
-    const [ids, term] = [hits.map(({ id }) => id), termStart(terms[0] ?? '')];
-    const blocks = await this.content.search.firstMatches(ids, term);
-    const notes = await this.catalogue.query<{ notes: string | null }>(
-      "SELECT rest ->> 'notes' AS notes FROM json_each(?) LEFT JOIN captures ON captures.id = value",
+    const ids = hits.map(({ id }) => id);
+    const excerpts = await this.content.search.excerpts(ids, terms[0] ?? '');
+    const writings = await this.writings(ids.filter((_, index) => excerpts[index] === null));
+    return hits.map((hit, index) => ({
+      ...hit,
+      snippet: snippetOfHit(hit, excerpts[index] ?? null, writings.get(hit.id), terms),
+    }));
+  }
+
+  async writings(ids: readonly string[]): Promise<Map<string, Writings>> {
+    const rows = await this.catalogue.query<{ id: string; rest: string }>(
+      'SELECT id, rest FROM captures WHERE id IN (SELECT value FROM json_each(?))',
       [JSON.stringify(ids)]
     );
-    return hits.map((hit, index) => {
-      const fields = [notes[index]?.notes ?? '', ...hit.tags.map((tag) => `Tag: ${tag}`)];
-      const source =
-        blocks[index]?.text ??
-        [...fields, ...labelsOf(hit)].map(oneLine).find((text) => fold(text).includes(term));
-      return source ? { ...hit, snippet: buildSnippet(source, [term, ...terms]) } : hit;
-    });
+    return new Map(rows.map(({ id, rest }) => [id, JSON.parse(rest) as Writings]));
+  }
+
+  /** How many captures there are of each address, whether it was asked for or redirected to. */
+  async timesCaptured(urls: readonly string[]): Promise<number[]> {
+    const rows = await this.catalogue.query<{ count: number }>(
+      `SELECT (SELECT count(*) FROM captures WHERE address = value OR redirected_to = value) AS count
+      FROM json_each(?)`,
+      [JSON.stringify(urls.map(withoutFragment))]
+    );
+    return rows.map(({ count }) => count);
   }
 
   async find(

@@ -1,7 +1,6 @@
 import { caselessName } from '../../domain/capture/tags';
-import { fold } from '../../domain/search/fold';
 import type { Listing } from '../../domain/search/listing';
-import type { SearchQuery } from '../../domain/search/query';
+import { foldTerm, type SearchQuery } from '../../domain/search/query';
 import type { SqlConnection, SqlValue } from '../../support/sql';
 import { withoutFragment } from '../../support/urls';
 
@@ -50,7 +49,7 @@ export async function allowedBy(
     ...(url ? [selectIds(db, OF_ADDRESS, withoutFragment(url))] : []),
     ...(state ? [selectIds(db, IN_STATE, state)] : []),
     ...domains.map((domain) => selectIds(db, IN_DOMAIN, domain)),
-    ...tags.map((name) => selectIds(db, WITH_TAG_NAME, caselessName(name), fold(name).trim())),
+    ...tags.map((name) => selectIds(db, WITH_TAG_NAME, caselessName(name), foldTerm(name))),
   ]);
   return lists.reduce<ReadonlySet<string> | null>(narrow, null);
 }

@@ -1,11 +1,25 @@
+import { toUnicode } from 'punycode/';
+
 import { fold } from './fold';
+import { readableAddress } from '../../support/urls';
 import type { Capture } from '../capture/capture';
 
 export type Labelled = Pick<Capture, 'title' | 'domain' | 'requestedUrl' | 'finalUrl'>;
 
+/** Screens keep a deceptive host in Punycode, but it is still found as it is written. */
+function writtenHost(host: string): string {
+  try {
+    return toUnicode(host);
+  } catch {
+    return host;
+  }
+}
+
 /** What a capture is found by apart from its text and annotations. */
-export function labelsOf({ title, requestedUrl, finalUrl }: Labelled): string[] {
-  return [...new Set([title ?? '', requestedUrl, finalUrl])];
+export function labelsOf({ title, domain, requestedUrl, finalUrl }: Labelled): string[] {
+  const addresses = [requestedUrl, finalUrl];
+  const written = [...addresses.map(readableAddress), writtenHost(domain)];
+  return [...new Set([title ?? '', ...written, ...addresses, domain])];
 }
 
 /** No term holds a line feed, so none can match across two labels. */

@@ -1,40 +1,64 @@
 import { fold } from './fold';
 import { hostOf } from '../../support/urls';
-import { oneLine } from '../../support/whitespace';
 
 export type SearchQuery = Readonly<{
   /** Folded words and phrases, longest first. Each must occur in some field. */
   terms: readonly string[];
+  /** Each term as it was typed. */
+  typed: ReadonlyMap<string, string>;
   domains: readonly string[];
   /** Tag names as they were typed. */
   tags: readonly string[];
 }>;
 
-/** An optional filter name, then a quoted phrase or a word. Phone keyboards curl the quotes. */
-const TOKEN = /(?:(domain|tag):\s*)?(?:["“”„]([^"“”„]*)["“”]|(\S+)|$)/gi;
+/** Phone keyboards curl the quotes, or make them guillemets. */
+const QUOTES = /["“”„«»]/g;
+/** An optional filter name, then the quote that opens a phrase, or a word. */
+const TOKEN = /(?:(domain|tag):\s*)?(?:(["“”„«»])|(\S+)|$)/gi;
 
-const foldTerm = (text: string): string => fold(oneLine(text)).trim();
+export const foldTerm = (text: string): string => fold(text).trim();
+
+/**
+ * Where the phrase that starts at `start` is closed. It may hold quotations and stray quotes of its
+ * own, and it runs to the end of the text until its closing quote is typed.
+ */
+function endOfPhrase(text: string, start: number): number {
+  const opens = (at: number): boolean =>
+    (at === start || /[\s([:—]/.test(text.charAt(at - 1))) && /\S/.test(text.charAt(at + 1));
+  let [depth, end] = [1, -1];
+  for (const { index } of text.slice(start).matchAll(QUOTES)) {
+    if (!opens(start + index)) [depth, end] = [Math.max(0, depth - 1), start + index];
+    else if (depth++ === 0) return end;
+  }
+  return depth === 0 || end === text.length - 1 ? end : text.length;
+}
+
+function* tokensOf(text: string): Generator<readonly [filter: string | undefined, value: string]> {
+  const token = new RegExp(TOKEN);
+  for (let found; token.lastIndex < text.length && (found = token.exec(text));) {
+    const [, filter, quote, word = ''] = found;
+    const start = token.lastIndex;
+    if (quote) token.lastIndex = endOfPhrase(text, start) + 1;
+    yield [filter?.toLowerCase(), quote ? text.slice(start, token.lastIndex - 1).trim() : word];
+  }
+}
 
 function hostIn(typed: string): string {
   const address = /^https?:\/\//i.test(typed) ? typed : `https://${typed.replace(/^\*?\./, '')}`;
   return hostOf(address) || foldTerm(typed);
 }
 
-export function parseQuery(typed: string): SearchQuery {
-  const terms = new Set<string>();
+export function parseQuery(text: string): SearchQuery {
+  const typed = new Map<string, string>();
   const domains = new Set<string>();
   const tags = new Set<string>();
-  for (const [, filter, phrase, word] of typed.matchAll(TOKEN)) {
-    const value = (phrase ?? word ?? '').trim();
-    const folded = foldTerm(value);
-    if (!folded) continue;
-    if (!filter) terms.add(folded);
-    else if (filter.toLowerCase() === 'tag') tags.add(value);
-    else domains.add(hostIn(value));
+  for (const [filter, value] of tokensOf(text.trim())) {
+    const term = foldTerm(value);
+    if (!term) continue;
+    if (filter === 'tag') tags.add(value);
+    else if (filter === 'domain') domains.add(hostIn(value));
+    else typed.set(term, value);
   }
-  return {
-    terms: [...terms].sort((a, b) => b.length - a.length),
-    domains: [...domains],
-    tags: [...tags],
-  };
+  const terms = [...typed.keys()].sort((a, b) => b.length - a.length);
+  return { terms, typed, domains: [...domains], tags: [...tags] };
 }

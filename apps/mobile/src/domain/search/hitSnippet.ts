@@ -1,0 +1,32 @@
+import { type Labelled, labelsOf } from './labels';
+import { buildSnippet, type SnippetPiece } from './snippet';
+import { oneLine } from '../../support/whitespace';
+import type { Details } from '../capture/details';
+
+/** What the user has written about a capture. What is empty may be left out. */
+export type Writings = Partial<Pick<Details, 'notes' | 'quotations' | 'citation'>>;
+
+/** The note, and the quotations with their comments. They are all shown in one place. */
+export function notesIn({ notes = '', quotations = [] }: Writings): string[] {
+  return [notes, ...quotations.flatMap(({ text, comment }) => [text, comment])].map(oneLine);
+}
+
+/** A snippet from the first field that holds the first term. `excerpt` is from the page's text. */
+export function snippetOfHit(
+  hit: Labelled & Pick<Details, 'tags'>,
+  excerpt: string | null,
+  writings: Writings = {},
+  terms: readonly string[]
+): SnippetPiece[] | undefined {
+  const firstIn = (sources: readonly string[]): SnippetPiece[] | undefined =>
+    sources.reduce<SnippetPiece[] | null>(
+      (found, source) => found ?? buildSnippet(source, terms),
+      null
+    ) ?? undefined;
+  if (excerpt !== null) return firstIn([excerpt]);
+  const inNotes = firstIn(notesIn(writings));
+  if (inNotes) return inNotes;
+  const inTag = firstIn(hit.tags);
+  if (inTag) return [{ text: 'Tag: ', matched: false }, ...inTag];
+  return firstIn([writings.citation?.title ?? '', ...labelsOf(hit)]);
+}
