@@ -1,0 +1,110 @@
+import { checked, textsOf, verdictOf } from '../../../test-utils/alignment';
+
+const PAGE = [
+  '~Home',
+  'The committee said that it would not approve the plan — “at any price” — before spring.[3] Costs rose by 1.5 per cent, to $4,200, while the mean fell to -5 degrees.',
+  'She walks to the café each day and sends an e-mail to the US office of a non-profit trust.',
+  'A ticket now costs [deleted: $40] [inserted: $50] at the gate, and 10⁶ were sold.',
+  '政府は来年の予算を増やさないと発表した。議会はこれに反対している。',
+  '#Subscribers may cancel within thirty days of any renewal.',
+  `Opening words stand here. ${'Filler goes on. '.repeat(200)}Closing words stand there.`,
+];
+
+test.each([
+  'the committee said that it would not approve the plan',
+  '"It would not approve the plan - \'at any price\' -- before spring."',
+  'before spring. Costs rose',
+  'before spring.[3] Costs rose',
+  'before spring.3 Costs rose',
+  'before spring.³ Costs rose',
+  'the com-\nmittee  said that',
+  'Costs rose by 1.5 percent',
+  'the mean fell to −5 degrees. She walks to the cafe\u0301',
+  'sends an email to the US office',
+  'The committee … would not approve . . . before spring',
+  'The committee said [...] Costs rose by 1.5 per cent',
+  '[T]he mean fell to -5 degrees',
+  'She walk[ed] to the café',
+  '[The board] said that [the board] would not approve',
+  'the committee [sic] said that',
+  'A ticket now costs $50 at the gate',
+  '「来年の予算を増やさない」',
+  '政府は……増やさないと発表した',
+])('Found: %s', async (typed) => {
+  expect(verdictOf(await checked(typed, PAGE))).toBe('Found');
+});
+
+test.each([
+  ['it would approve the plan', [], ['not']],
+  ['would approve the plan at any price', [], ['not']],
+  ['the committee never said that it would', ['never'], []],
+  ['Costs rose by 15 per cent', ['15'], ['1.5']],
+  ['5 per cent, to $4,200, while', ['5'], ['1.5']],
+  ['the mean fell to 5 degrees', ['5'], ['-5']],
+  ['1.5 per cent, to $4,20', ['4,20'], ['4,200']],
+  ['at the gate, and 106 were sold', ['106'], ['10⁶']],
+  ['She walks to the cafe each day', ['cafe'], ['café']],
+  ['he walks to the café each day', ['he'], ['She']],
+  ['that it would not approve the pla', ['pla'], ['plan']],
+  ['sends an email to the us office', ['us'], ['US']],
+  ['the US office of a profit trust', ['profit'], ['non-profit']],
+  ['Costs rose by 1.5 per cent to $4,200', [], [',']],
+  ['The committee said … approve the scheme', ['scheme'], ['plan']],
+  ['[T]he committee claimed that it would not', ['claimed'], ['said']],
+  ['政府は今年の予算を増やさないと発表した', ['今'], ['来']],
+])('Differs: %s', async (typed, inQuotation, inSource) => {
+  const finding = await checked(typed, PAGE);
+  expect(verdictOf(finding)).toBe('Differs');
+  expect(textsOf(finding.quotation, 'differs')).toEqual(inQuotation);
+  expect(textsOf(finding.source, 'differs')).toEqual(inSource);
+});
+
+test.each([
+  'committee price spring degrees office',
+  'plan the approve not would it that said',
+  'the harbour froze over in the winter of that year',
+  'mitt',
+  '… [all of it] …',
+])('Not found: %s', async (typed) => {
+  expect(await checked(typed, PAGE)).toBeNull();
+});
+
+test.each([
+  ['out of order', 'Costs rose by … The committee said'],
+  ['too far apart', 'Opening words stand here … Closing words stand there'],
+  ['mere words', 'committee … café … gate'],
+  ['joined with no ellipsis', 'The committee said that the mean fell to -5 degrees'],
+  ['far apart around a bracket', 'The committee said [that] while the mean fell'],
+])('parts that are %s are not Found', async (_, typed) => {
+  expect(verdictOf(await checked(typed, PAGE))).not.toBe('Found');
+});
+
+test('shows the omitted words, and names a negation that is left out or put in', async () => {
+  const finding = await checked('said that it would … approve the plan', PAGE);
+  expect(finding).toMatchObject({ isExact: true, negations: ['not'] });
+  expect(textsOf(finding.source, 'omitted')).toEqual(['not']);
+  expect((await checked('She [never] walks to the café', PAGE)).negations).toEqual(['never']);
+  expect((await checked('it [did not] approve the plan', PAGE)).negations).toEqual([]);
+});
+
+test('places a quotation across paragraphs, and gives the words around it', async () => {
+  const { passage, source } = await checked('-5 degrees. She walks', PAGE);
+  expect(passage).toEqual({ block: 1, start: PAGE[1].indexOf('-5'), endBlock: 2, end: 9 });
+  expect(source.map(({ text }) => text).join('')).toMatch(
+    /^… .* fell to -5 degrees.\nShe walks to/
+  );
+});
+
+test.each([
+  ['may cancel within thirty days', 'hidden'],
+  ['A ticket now costs $40 at the gate', 'deleted'],
+  ['at the gate', 'visible'],
+])('says what "%s" relies on', async (typed, reliesOn) => {
+  expect(await checked(typed, PAGE)).toMatchObject({ isExact: true, reliesOn });
+});
+
+test('takes an ellipsis or a bracket to be the source’s own where it is', async () => {
+  const finding = await checked('wait... for a[i] to fill', ['You wait… for a[i] to fill up.']);
+  expect(finding.isExact).toBe(true);
+  expect(textsOf(finding.source, 'omitted')).toEqual([]);
+});

@@ -1,0 +1,89 @@
+import { placeExactly } from './exactPlacement';
+import { describePlacement, type Finding } from './finding';
+import { extentOf, likelyExcerpts, outlineOfTerms, seedsOf } from './likelyExcerpts';
+import { placeNearest } from './nearestPlacement';
+import { asOnePart, type Part, partsOf } from './parts';
+import { PLAIN_READING, readingsOf } from './readings';
+import { SourceText } from './sourceText';
+import type { Pause } from '../../support/pacing';
+import type { Block } from '../extraction/blocks';
+
+/** One way to understand what was typed. */
+type Form = Readonly<{ parts: readonly Part[]; outlines: readonly string[]; extent: number }>;
+
+/** A quotation made ready to be looked for in many pages. */
+export type SoughtQuotation = Readonly<{
+  typed: string;
+  /** Taken literally, and then with its ellipses and brackets as gaps if it has any. */
+  forms: readonly Form[];
+  seeds: readonly string[];
+}>;
+
+export function seek(typed: string): SoughtQuotation {
+  const [literal, withGaps] = [asOnePart(typed), partsOf(typed)];
+  const hasGaps = withGaps.length > 1 || withGaps[0]?.terms.length !== literal[0]?.terms.length;
+  const isOpen = withGaps.some(({ openStart, openEnd }) => openStart || openEnd);
+  const forms = (hasGaps || isOpen ? [literal, withGaps] : [literal])
+    .filter((parts) => parts.length > 0)
+    .map((parts) => ({
+      parts,
+      outlines: parts.map(({ terms }) => outlineOfTerms(terms)).sort((a, b) => b.length - a.length),
+      extent: extentOf(parts),
+    }))
+    .filter(({ outlines }) => outlines[0]);
+  return { typed, forms, seeds: seedsOf(forms.at(-1)?.parts ?? []) };
+}
+
+async function findExactly(
+  { typed, forms }: SoughtQuotation,
+  source: SourceText,
+  pause: Pause
+): Promise<Finding | null> {
+  for (const { parts, outlines, extent } of forms) {
+    if (!outlines.every((outline) => source.outline.includes(outline))) continue;
+    for (const excerpt of source.excerptsAround(outlines[0] ?? '', extent)) {
+      const placement = placeExactly(parts, excerpt.terms);
+      if (placement) {
+        const { reliesOn } = source.reading;
+        return { ...describePlacement(typed, excerpt, placement), isExact: true, reliesOn };
+      }
+      await pause();
+    }
+  }
+  return null;
+}
+
+async function findNearest(
+  { typed, forms, seeds }: SoughtQuotation,
+  source: SourceText,
+  pause: Pause
+): Promise<Finding | null> {
+  const form = forms.at(-1);
+  if (!form) return null;
+  let nearest: Finding | null = null;
+  for (const excerpt of await likelyExcerpts(source, seeds, form.extent, pause)) {
+    const placement = await placeNearest(form.parts, excerpt.terms, pause);
+    if (!placement || placement.closeness <= (nearest?.closeness ?? 0)) continue;
+    const { reliesOn } = source.reading;
+    nearest = { ...describePlacement(typed, excerpt, placement), isExact: false, reliesOn };
+  }
+  return nearest;
+}
+
+/** The quotation in a page, or else the nearest passage, or null if the page has nothing like it. */
+export async function findQuotation(
+  sought: SoughtQuotation,
+  blocks: readonly Block[],
+  pause: Pause
+): Promise<Finding | null> {
+  let nearest: Finding | null = null;
+  for (const reading of readingsOf(blocks)) {
+    const source = await SourceText.of(blocks, reading, pause);
+    const exact = await findExactly(sought, source, pause);
+    if (exact) return exact;
+    if (reading === PLAIN_READING || (reading.reliesOn === 'hidden' && !nearest)) {
+      nearest = await findNearest(sought, source, pause);
+    }
+  }
+  return nearest;
+}

@@ -1,0 +1,47 @@
+import { isOutOfSight } from '../alignment/visibility';
+import type { Block, Mark } from '../extraction/blocks';
+
+/** A way to read a page: which of its marked text counts, and whether its hidden text does. */
+export type Reading = Readonly<{
+  keeps: readonly Mark[2][];
+  /** The kind of text that a quotation must rely on, if only this reading has it. */
+  reliesOn: 'visible' | 'hidden' | 'deleted';
+}>;
+
+/** The page as it stands, read past its footnote marks. */
+export const PLAIN_READING: Reading = { keeps: ['inserted'], reliesOn: 'visible' };
+
+/** The readings that give this page different texts, the most natural first. */
+export function readingsOf(blocks: readonly Block[]): Reading[] {
+  const has = (kind: Mark[2]): boolean =>
+    blocks.some(({ marks }) => marks?.some((mark) => mark[2] === kind));
+  const readings = [PLAIN_READING];
+  // A browser copies a footnote's number with the text around it.
+  if (has('footnote')) readings.push({ keeps: ['inserted', 'footnote'], reliesOn: 'visible' });
+  if (blocks.some(isOutOfSight)) readings.push({ keeps: ['inserted'], reliesOn: 'hidden' });
+  if (has('deleted')) {
+    readings.push({ keeps: ['deleted'], reliesOn: 'deleted' });
+    readings.push({ keeps: ['deleted', 'inserted'], reliesOn: 'deleted' });
+  }
+  return readings;
+}
+
+export const isRead = (block: Block, { reliesOn }: Reading): boolean =>
+  reliesOn === 'hidden' || !isOutOfSight(block);
+
+const blank = (text: string): string => ' '.repeat(text.length);
+
+/** The brackets and label that extraction puts around marked text. */
+const WRAPPING = /^\[(?:[a-z]+: )?|\]$/g;
+
+/** A block's text in a reading. By default what is skipped becomes spaces, so places stay true. */
+export function textAsRead({ text, marks = [] }: Block, { keeps }: Reading, skip = blank): string {
+  let [read, done] = ['', 0];
+  for (const [start, end, kind] of marks) {
+    const marked = text.slice(start, end);
+    read += text.slice(done, start);
+    read += keeps.includes(kind) ? marked.replace(WRAPPING, skip) : skip(marked);
+    done = end;
+  }
+  return read + text.slice(done);
+}
