@@ -42,6 +42,19 @@ export const articleFields = (changes = {}) =>
     ...changes,
   });
 
+export const chapterFields = (changes = {}) =>
+  articleFields({
+    kind: 'chapter',
+    container: 'A book of the sea',
+    editors: [person('Berg', 'Bo'), person('Cruz', 'Ana M.')],
+    publisher: 'Harbour Press',
+    volume: '',
+    ...changes,
+  });
+
+export const wikiFields = (changes = {}) =>
+  pageFields({ kind: 'entry-encyclopedia', authors: [], container: 'Coastwiki', ...changes });
+
 export const itemOf = (fields) => toCslItem(fields, citedCapture);
 export const itemsOf = (list) =>
   list.map((fields, index) => toCslItem(fields, { ...citedCapture, id: `item-${index}` }));
@@ -120,11 +133,6 @@ export const VARIED_REFERENCES = [
   page('Ortiz', { title: 'What we are fighting for', container: 'example.org' }),
   page('Park', { title: 'War between states, without end and against all: notes about it' }),
   page('Pike', { title: 'Input/output (a primer) — the 2nd try vs. the first in node.js' }),
-  page('Plum', {
-    title:
-      'x ' +
-      'about above across after against along amid among around as at before behind below beneath beside between beyond but by despite down during except for from if in inside into is like near nor of off on onto or out outside over past per since so than that through till to toward under until up upon v versus via vs with within without yet de van von x',
-  }),
   page('Poe', {
     title:
       'über-cool cafés: an x-ray of self-made, up-to-date élan. the end—a start (the sequel) is "a tale of" two',
@@ -132,6 +140,11 @@ export const VARIED_REFERENCES = [
   page('Pope', { title: '' }),
   page('Pratt', { url: '' }),
   pageFields({ authors: [{ literal: 'Tide Trust' }], container: 'Tide Trust' }),
+  page('Price', { published: 'Spring 2020' }),
+  page('Pryor', { published: '2020-01/2020-02' }),
+  chapterFields({ authors: [person('Pugh', 'Jane Q.')] }),
+  chapterFields({ authors: [person('Pyle', 'Jane Q.')], kind: 'paper-conference' }),
+  article('Qin', { published: 'Winter 2020', issue: '' }),
   article('Quinn'),
   article('Quist', { doi: '10.1002/x;2-#' }),
   article('Rao', { doi: '' }),
@@ -159,3 +172,17 @@ export const VARIED_REFERENCES = [
     'xi-xiv',
   ].map((pages, index) => article(`Pag${'abcdefghi'[index]}`, { pages })),
 ];
+
+/** Varied, awkward and real references, for the readers of the exported formats. */
+export async function itemsToExport() {
+  const awkward = AWKWARD_TEXT.map((text) =>
+    pageFields({
+      title: text,
+      container: text,
+      authors: [{ literal: text }, person(text, 'Ann')],
+      url: 'https://pages.test/a_b/caf%C3%A9?x=1&y=~2#z',
+    })
+  );
+  const real = (await prefillRealPages()).map((page) => page.fields);
+  return itemsOf([...VARIED_REFERENCES, wikiFields(), ...awkward, ...real]);
+}

@@ -14,10 +14,7 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }));
-jest.mock('expo-clipboard', () => ({
-  StringFormat: { HTML: 'html', PLAIN_TEXT: 'plainText' },
-  setStringAsync: jest.fn(async () => true),
-}));
+jest.mock('expo-clipboard', () => jest.requireActual('./clipboard'));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => {}),

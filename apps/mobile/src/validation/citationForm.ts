@@ -1,7 +1,8 @@
 import { readDate, type DateReading } from '../domain/citation/dates';
 import { readDoi } from '../domain/citation/doi';
-import { CITATION_LIMITS, type CitationFields } from '../domain/citation/fields';
+import { type Author, CITATION_LIMITS, type CitationFields, type ExtraField, kindHas } from '../domain/citation/fields';
 import { tidyAuthor, wholeName } from '../domain/citation/names';
+import { groupDigits } from '../support/display';
 import { oneLine } from '../support/whitespace';
 
 export type CitationErrors = Partial<Record<keyof CitationFields, string>>;
@@ -9,13 +10,10 @@ export type CitationErrors = Partial<Record<keyof CitationFields, string>>;
 export type CitationCheck =
   Readonly<{ ok: true; fields: CitationFields }> | Readonly<{ ok: false; errors: CitationErrors }>;
 
-type TextField = Exclude<
-  keyof CitationFields,
-  'kind' | 'authors' | 'editors' | 'keepTitle' | 'publisher'
->;
+export type TextField = Exclude<keyof CitationFields, 'kind' | 'keepTitle' | 'authors' | 'editors'>;
 
 const DATE_MESSAGES: Record<Extract<DateReading, { problem: string }>['problem'], string> = {
-  unreadable: 'Write the date like 2020-09-01, 1 September 2020, September 2020 or 2020.',
+  unreadable: 'Write the date like 2020-09-01, 1 September 2020, Jan-Feb 2020, Spring 2020 or 2020.',
   ambiguous: 'The day and the month could be either way round. Write the month as a word.',
   year: 'Write the year in four digits, from 1000 to 2999.',
   month: 'There is no such month. Months run from 1 to 12.',
@@ -28,13 +26,13 @@ export function checkCitation(typed: CitationFields): CitationCheck {
   return Object.keys(errors).length > 0 ? { ok: false, errors } : { ok: true, fields };
 }
 
-/** A field in error keeps its stored value, so that the other edits are still saved. */
+/** A field in error goes back to its value in `earlier`, so that the other edits are still saved. */
 export function citationToSave(
   typed: CitationFields,
-  stored: CitationFields
+  earlier: CitationFields
 ): Readonly<{ fields: CitationFields; problem: string | null }> {
   const { fields, errors } = readFields(typed);
-  const kept = Object.fromEntries(Object.entries(stored).filter(([key]) => key in errors));
+  const kept = Object.fromEntries(Object.keys(errors).map((key) => [key, earlier[key as keyof CitationFields]]));
   return { fields: { ...fields, ...kept }, problem: Object.values(errors).join(' ') || null };
 }
 
@@ -45,13 +43,13 @@ function readFields(typed: CitationFields): { fields: CitationFields; errors: Ci
     return '';
   };
   const line = (field: TextField): string => {
-    const text = oneLine(typed[field]);
+    const text = oneLine(typed[field] ?? '');
     const limit = CITATION_LIMITS[field];
-    return text.length > limit ? refuse(field, `Use at most ${count(limit)} characters.`) : text;
+    return text.length > limit ? refuse(field, `Use at most ${groupDigits(limit)} characters.`) : text;
   };
-  // A web page's form hides these fields, so an error in one could not be seen or mended.
-  const journalLine = (field: TextField): string =>
-    typed.kind === 'webpage' ? oneLine(typed[field]).slice(0, CITATION_LIMITS[field]) : line(field);
+  // The form hides what a kind does not have, so an error there could not be seen or mended.
+  const extraLine = (field: TextField & ExtraField): string =>
+    kindHas(typed.kind, field) ? line(field) : oneLine(typed[field] ?? '').slice(0, CITATION_LIMITS[field]);
 
   const published = (text: string): string => {
     const reading = readDate(text);
@@ -65,28 +63,35 @@ function readFields(typed: CitationFields): { fields: CitationFields; errors: Ci
       : refuse('url', 'Enter a full address, starting with https:// or http://.');
   const optional = (text: string, read: (text: string) => string): string => text && read(text);
 
-  const authors = typed.authors.map(tidyAuthor).filter(wholeName);
-  if (authors.length > CITATION_LIMITS.authors) {
-    refuse('authors', `List at most ${CITATION_LIMITS.authors} authors.`);
-  } else if (authors.some((author) => wholeName(author).length > CITATION_LIMITS.name)) {
-    refuse('authors', `Use at most ${CITATION_LIMITS.name} characters in a name.`);
-  }
+  const names = (field: 'authors' | 'editors'): Author[] => {
+    const list = (typed[field] ?? []).map(tidyAuthor).filter(wholeName);
+    const problem = problemWith(list, field);
+    if (!problem) return list;
+    if (field === 'authors' || kindHas(typed.kind, field)) refuse(field, problem);
+    return [];
+  };
 
   const fields: CitationFields = {
     kind: typed.kind,
     title: line('title'),
-    authors,
+    ...(typed.keepTitle === true && { keepTitle: true }),
+    authors: names('authors'),
+    ...(typed.editors && { editors: names('editors') }),
+    ...(typed.publisher !== undefined && { publisher: extraLine('publisher') }),
     container: line('container'),
     published: optional(line('published'), published),
     doi: optional(line('doi'), doi),
     url: optional(line('url'), url),
-    volume: journalLine('volume'),
-    issue: journalLine('issue'),
-    pages: journalLine('pages'),
+    volume: extraLine('volume'),
+    issue: extraLine('issue'),
+    pages: extraLine('pages'),
   };
   return { fields, errors };
 }
 
-function count(number: number): string {
-  return number.toLocaleString('en-US');
+function problemWith(names: readonly Author[], noun: string): string | null {
+  const { authors: most, name: longest } = CITATION_LIMITS;
+  if (names.length > most) return `List at most ${most} ${noun}.`;
+  const isTooLong = names.some((name) => wholeName(name).length > longest);
+  return isTooLong ? `Use at most ${longest} characters in a name.` : null;
 }

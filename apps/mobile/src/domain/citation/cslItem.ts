@@ -1,5 +1,5 @@
-import type { DateParts } from './dates';
-import type { Author, CitationFields } from './fields';
+import { type CslDate, type DateParts, toCslDate } from './dates';
+import { type Author, type CitationFields, type CitationKind, kindHas } from './fields';
 import { looksEnglish } from './language';
 import { takeSuffix, tidyAuthor, wholeName } from './names';
 import { oneLine } from '../../support/whitespace';
@@ -7,15 +7,15 @@ import { oneLine } from '../../support/whitespace';
 export type CslName =
   Readonly<{ family: string; given?: string; suffix?: string }> | Readonly<{ literal: string }>;
 
-export type CslDate = Readonly<{ 'date-parts': readonly [DateParts] }>;
-
 /** An item of CSL-JSON. Its text is on one line, and a field with no value is absent. */
 export type CslItem = Readonly<{
   id: string;
-  type: CitationFields['kind'];
+  type: CitationKind;
   title?: string;
   author?: readonly CslName[];
+  editor?: readonly CslName[];
   'container-title'?: string;
+  publisher?: string;
   issued?: CslDate;
   volume?: string;
   issue?: string;
@@ -37,32 +37,49 @@ export type CitedCapture = Readonly<{
 }>;
 
 export function toCslItem(fields: CitationFields, source: CitedCapture): CslItem {
+  const { kind } = fields;
   const title = oneLine(fields.title);
-  const authors = fields.authors.map(tidyAuthor).filter(wholeName).map(toCslName);
-  const [year, ...monthAndDay] = fields.published.split('-').map(Number);
   return {
     id: source.id,
-    type: fields.kind,
+    type: kind,
     ...present('title', title),
-    ...(authors.length > 0 && { author: authors }),
+    ...named('author', fields.authors),
+    ...(kindHas(kind, 'editors') && named('editor', fields.editors)),
     ...present('container-title', fields.container),
-    ...(year ? { issued: { 'date-parts': [[year, ...(monthAndDay as [number?, number?])]] } } : {}),
-    ...(fields.kind === 'article-journal' && {
-      ...present('volume', fields.volume),
-      ...present('issue', fields.issue),
-      ...present('page', fields.pages),
-    }),
+    ...(kindHas(kind, 'publisher') && present('publisher', fields.publisher)),
+    ...(fields.published ? { issued: toCslDate(fields.published) } : {}),
+    ...(kindHas(kind, 'volume') && present('volume', fields.volume)),
+    ...(kindHas(kind, 'issue') && present('issue', fields.issue)),
+    ...(kindHas(kind, 'pages') && present('page', fields.pages)),
     ...present('DOI', fields.doi),
     ...present('URL', oneLine(fields.url).replace(/ /g, '%20')),
-    ...(!looksEnglish(title) && { language: 'und' }),
+    ...((fields.keepTitle === true || !looksEnglish(title)) && { language: 'und' }),
     accessed: { 'date-parts': [dayOfCapture(source)] },
     note: `SHA-256: ${source.sha256}`,
   };
 }
 
-function present<Key extends string>(key: Key, text: string): { [K in Key]?: string } {
+/** Whether the item says anything that a reader could find it by. */
+export function isCitable(item: CslItem): boolean {
+  return Boolean(item.title ?? item.author ?? item['container-title'] ?? item.DOI ?? item.URL);
+}
+
+/** Whether the item is published on a site, and not in a journal or a book. */
+export function isOnASite({ type }: CslItem): boolean {
+  return type === 'webpage' || type === 'entry-encyclopedia';
+}
+
+function present<Key extends string>(key: Key, text = ''): { [K in Key]?: string } {
   const value = oneLine(text);
   return value ? ({ [key]: value } as Record<Key, string>) : {};
+}
+
+function named(
+  key: 'author' | 'editor',
+  people: readonly Author[] = []
+): Pick<CslItem, 'author' | 'editor'> {
+  const names = people.map(tidyAuthor).filter(wholeName).map(toCslName);
+  return names.length > 0 ? { [key]: names } : {};
 }
 
 function toCslName(author: Author): CslName {
@@ -74,8 +91,4 @@ function toCslName(author: Author): CslName {
 function dayOfCapture({ capturedAt, utcOffsetMinutes }: CitedCapture): DateParts {
   const local = new Date(capturedAt + utcOffsetMinutes * 60_000);
   return [local.getUTCFullYear(), local.getUTCMonth() + 1, local.getUTCDate()];
-}
-
-export function partsOf(date: CslDate): DateParts {
-  return date['date-parts'][0];
 }

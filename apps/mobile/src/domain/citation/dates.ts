@@ -1,33 +1,74 @@
+import { monthNumber } from './months';
+
 export type DateParts = readonly [year: number, month?: number, day?: number];
+
+/** A date as CSL-JSON gives it: one, or the two ends of a range. */
+export type CslDate = Readonly<{
+  'date-parts': readonly [start: DateParts, end?: DateParts];
+  season?: string;
+}>;
 
 export type DateReading =
   | Readonly<{ date: string }>
   | Readonly<{ problem: 'unreadable' | 'ambiguous' | 'year' | 'month' | 'day' }>;
 
-export const MONTHS: readonly string[] =
-  'January February March April May June July August September October November December'.split(
-    ' '
-  );
+/** CSL's number for each. A journal's own word for autumn is kept. */
+export const SEASONS: ReadonlyMap<string, number> = new Map(
+  Object.entries({ Spring: 1, Summer: 2, Autumn: 3, Fall: 3, Winter: 4 })
+);
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const TIME = /(?:t|,? (?:at )?)\d\d?:\d\d.*$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
-const ORDINAL = /(\d)(?:st|nd|rd|th)\b(?: of\b)?/;
+const ORDINAL = /(\d)(?:st|nd|rd|th|er)\b(?: of\b)?/;
+const STORED_RANGE = /^(\d{4})-(\d\d)\/(\d{4})-(\d\d)$/;
+const YEAR = /^\d{4}$/;
 
 /**
- * Reads a date as YYYY, YYYY-MM or YYYY-MM-DD. A time and its zone are dropped, because a page is
- * cited by the day that its publisher gives.
+ * Reads a date into its stored form. A time and its zone are dropped, because a page is cited by
+ * the day that its publisher gives.
  */
 export function readDate(line: string): DateReading {
+  const range = STORED_RANGE.exec(line)?.slice(1).map(Number);
+  if (range) return monthRange([range[0] ?? 0, range[1]], [range[2] ?? 0, range[3]]);
+
   const words = line
     .toLowerCase()
     .replace(WEEKDAY, '')
     .replace(TIME, '')
     .replace(COMPACT, '$1-$2-$3')
     .replace(ORDINAL, '$1')
-    .split(/[ ,./年月日-]+/)
-    .filter(Boolean);
-  const yearAt = words.findIndex((word) => /^\d{4}$/.test(word));
+    .split(/[ ,./年月日년월일–—-]+/)
+    .filter((word) => word && word !== 'de');
+  return readSeason(words) ?? readMonths(words) ?? readDay(words);
+}
+
+function readSeason(words: readonly string[]): DateReading | null {
+  const season = [...SEASONS.keys()].find((name) => words.includes(name.toLowerCase()));
+  const year = words.find((word) => YEAR.test(word));
+  if (!season || !year || words.length > 2) return null;
+  const reading = checkDate([Number(year)]);
+  return 'date' in reading ? { date: `${season} ${year}` } : reading;
+}
+
+/** "Jan-Feb 2020", "2020 Jan-Feb" or "Dec 2019-Jan 2020". */
+function readMonths(words: readonly string[]): DateReading | null {
+  const months = words.map(monthNumber).filter(Boolean);
+  const years = words.filter((word) => YEAR.test(word)).map(Number);
+  const [firstYear, lastYear = firstYear] = years;
+  if (months.length !== 2 || !firstYear || !lastYear) return null;
+  if (years.length > 2 || words.length !== 2 + years.length) return null;
+  return monthRange([firstYear, months[0]], [lastYear, months[1]]);
+}
+
+function monthRange(start: DateParts, end: DateParts): DateReading {
+  const fault = [start, end].map(checkDate).find((reading) => 'problem' in reading);
+  const [first, last] = [isoDate(start), isoDate(end)];
+  return fault ?? (first < last ? { date: `${first}/${last}` } : { problem: 'unreadable' });
+}
+
+function readDay(words: readonly string[]): DateReading {
+  const yearAt = words.findIndex((word) => YEAR.test(word));
   const numbers = words.filter((word) => /^\d\d?$/.test(word)).map(Number);
   const named = words.map(monthNumber).filter(Boolean);
   if (words.length > 3 || named.length > 1) return { problem: 'unreadable' };
@@ -38,20 +79,15 @@ export function readDate(line: string): DateReading {
   const year = Number(words[yearAt]);
   const [first, second] = [...named, ...numbers];
   if (first === undefined || second === undefined || named.length > 0 || yearAt === 0) {
-    return checked([year, first, second]);
+    return checkDate([year, first, second]);
   }
   if (first !== second && [first, second].every((number) => number >= 1 && number <= 12)) {
     return { problem: 'ambiguous' };
   }
-  return checked(first > 12 ? [year, second, first] : [year, first, second]);
+  return checkDate(first > 12 ? [year, second, first] : [year, first, second]);
 }
 
-function monthNumber(word: string): number {
-  if (word.length < 3) return 0;
-  return MONTHS.findIndex((month) => month.toLowerCase().startsWith(word)) + 1;
-}
-
-function checked(parts: DateParts): DateReading {
+export function checkDate(parts: DateParts): DateReading {
   const [year, month = 1, day = 1] = parts;
   if (year < 1000 || year > 2999) return { problem: 'year' };
   if (month < 1 || month > 12) return { problem: 'month' };
@@ -66,8 +102,19 @@ export function isoDate(parts: DateParts): string {
     .join('-');
 }
 
-/** "September 1, 2020", "September 2020" or "2020". */
-export function monthFirst([year, month, day]: DateParts): string {
-  if (!month) return String(year);
-  return `${MONTHS[month - 1]} ${day ? `${day}, ` : ''}${year}`;
+/** Takes apart a date that is in its stored form. */
+export function toCslDate(stored: string): CslDate {
+  const [season = '', year] = stored.split(' ');
+  if (year) return { 'date-parts': [[Number(year)]], season };
+  const [start = '', end] = stored.split('/');
+  return { 'date-parts': end ? [partsIn(start), partsIn(end)] : [partsIn(start)] };
+}
+
+function partsIn(iso: string): DateParts {
+  const [year = 0, ...rest] = iso.split('-').map(Number);
+  return [year, ...(rest as [number?, number?])];
+}
+
+export function startOf(date: CslDate): DateParts {
+  return date['date-parts'][0];
 }

@@ -24,7 +24,8 @@ export const CITATION_KINDS = [
   'entry-encyclopedia',
 ] as const;
 
-const STORED_DATE = /^(?:\d{4}(?:-\d\d){0,2}|\d{4}-\d\d\/\d{4}-\d\d)?$/;
+const STORED_DATE =
+  /^(?:\d{4}(?:-\d\d){0,2}|\d{4}-\d\d\/\d{4}-\d\d|(?:Spring|Summer|Autumn|Fall|Winter) \d{4})?$/;
 
 const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
 const NAME = text(CITATION_LIMITS.name);
@@ -44,8 +45,8 @@ export const CITATION_FIELDS = v.object({
   container: text(CITATION_LIMITS.container),
   publisher: v.optional(text(CITATION_LIMITS.publisher)),
   /**
-   * Empty, or as in ISO 8601-2: 2020, 2020-09, 2020-09-01, the range 2020-01/2020-02, or a season
-   * from 2020-21 (spring) to 2020-24 (winter). For a wiki it is the revision's date.
+   * Empty, 2020, 2020-09, 2020-09-01, the months 2020-01/2020-02, or Spring 2020. For a wiki it is
+   * the revision's date.
    */
   published: v.pipe(v.string(), v.regex(STORED_DATE)),
   doi: text(CITATION_LIMITS.doi),
@@ -61,3 +62,19 @@ export type CitationKind = CitationFields['kind'];
 
 /** A person, or a name that is kept whole, such as an organisation's. */
 export type Author = v.InferOutput<typeof AUTHOR>;
+
+const IN_A_BOOK = ['editors', 'publisher', 'volume', 'pages'] as const;
+const EXTRA_FIELDS: Readonly<Record<CitationKind, readonly ExtraField[]>> = {
+  webpage: [],
+  'article-journal': ['volume', 'issue', 'pages'],
+  'paper-conference': IN_A_BOOK,
+  chapter: IN_A_BOOK,
+  'entry-encyclopedia': [],
+};
+
+/** A field that only some kinds have. It keeps its value, unused, while the kind is another. */
+export type ExtraField = 'editors' | 'publisher' | 'volume' | 'issue' | 'pages';
+
+export function kindHas(kind: CitationKind, field: ExtraField): boolean {
+  return EXTRA_FIELDS[kind].includes(field);
+}

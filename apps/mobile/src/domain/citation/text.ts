@@ -10,3 +10,7 @@ export function joinPresent(parts: readonly (string | undefined)[], separator: s
 export function wordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
+
+export function withoutCommas(text: string): string {
+  return text.replace(/ ?,[, ]*/g, ' ').trim();
+}

@@ -1,31 +1,13 @@
 import Ajv from 'ajv';
 
 import {
-  AWKWARD_TEXT,
   itemOf,
-  itemsOf,
+  itemsToExport,
   pageFields,
   pandoc,
-  person,
-  prefillRealPages,
-  VARIED_REFERENCES,
 } from '../../../test-utils/citations';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { BIBLIOGRAPHY_FORMATS } from '../bibliography';
-
-const awkward = AWKWARD_TEXT.map((text) =>
-  pageFields({
-    title: text,
-    container: text,
-    authors: [{ literal: text }, person(text, 'Ann')],
-    url: 'https://pages.test/a_b/caf%C3%A9?x=1&y=~2#z',
-  })
-);
-
-async function allItems() {
-  const real = (await prefillRealPages()).map((page) => page.fields);
-  return itemsOf([...VARIED_REFERENCES, ...awkward, ...real]);
-}
 
 /** pandoc's tree for a value as plain text. Anything that it read as markup shows in brackets. */
 function plain(node) {
@@ -51,10 +33,11 @@ const NAME_PARTS = [
 function readBack(text, format) {
   const { meta } = JSON.parse(pandoc(text, '-f', format, '-t', 'json'));
   return meta.references.c.map(({ c: fields }) => {
-    const { author, ...rest } = fields;
+    const { author, editor, ...rest } = fields;
     const read = (values) =>
       Object.fromEntries(Object.entries(values).map(([key, value]) => [key, plain(value)]));
-    return { ...read(rest), author: author?.c.map((name) => read(name.c)) };
+    const names = (list) => list?.c.map((name) => read(name.c));
+    return { ...read(rest), author: names(author), editor: names(editor) };
   });
 }
 
@@ -64,8 +47,12 @@ const straight = (text) =>
     ?.replace(/['`‘’“”]/g, '"')
     .replace(/\u2060/g, '')
     .replace(/\u202f/g, ' ');
-const isoDate = (date) =>
-  date?.['date-parts']?.[0].map((part) => String(part).padStart(2, '0')).join('-') ?? date;
+function isoDate(date) {
+  if (!date?.['date-parts']) return date;
+  const ends = date['date-parts'].map((parts) => parts.map((part) => String(part).padStart(2, '0')));
+  return ends.map((parts) => parts.join('-')).join('/') + (SEASON_MONTHS[date.season] ?? '');
+}
+const SEASON_MONTHS = { Spring: '-21', Winter: '-24' };
 const nameOf = (name) =>
   NAME_PARTS.map((part) => name[part])
     .filter(Boolean)
@@ -79,6 +66,7 @@ function facts(item) {
     type: item.type,
     title: straight(item.title),
     authors: item.author?.map((name) => straight(nameOf(name))),
+    editors: item.editor?.map(nameOf),
     container: straight(item['container-title'] ?? item.publisher),
     issued: isoDate(item.issued),
     volume: item.volume,
@@ -90,9 +78,12 @@ function facts(item) {
   };
 }
 
-/** pandoc's RIS reader skips DA and Y2, has no type for ELEC, and swaps a suffix and a given name. */
+/** pandoc does not read CSL-JSON's `season`. */
+const jsonFacts = (item) => ({ ...facts(item), issued: facts(item).issued?.replace(/^(\d+)-2\d$/, '$1') });
+
+/** pandoc's RIS reader skips DA, Y2 and A2, has no type for ELEC, and swaps a suffix and a given name. */
 function risFacts(item) {
-  const { type, issued, accessed, authors, ...rest } = facts(item);
+  const { type, issued, accessed, authors, editors, ...rest } = facts(item);
   return {
     ...rest,
     isArticle: type === 'article-journal',
@@ -103,11 +94,11 @@ function risFacts(item) {
 
 describeWith(['testdata', 'pandoc'], 'pandoc reads a bibliography back', () => {
   test.each([
-    ['csl-json', 'csljson', facts],
+    ['csl-json', 'csljson', jsonFacts],
     ['ris', 'ris', risFacts],
     ['biblatex', 'biblatex', facts],
   ])('%s gives the same fields', async (format, reader, factsOf) => {
-    const items = await allItems();
+    const items = await itemsToExport();
     const read = readBack(BIBLIOGRAPHY_FORMATS[format].write(items), reader);
     const byId = new Map(read.map((item) => [item.id, item]));
     expect(byId.size).toBe(items.length);
@@ -118,7 +109,7 @@ describeWith(['testdata', 'pandoc'], 'pandoc reads a bibliography back', () => {
 describeWith(['testdata'], 'bibliographies and the test data', () => {
   test('CSL-JSON validates against the published schema', async () => {
     const validate = new Ajv({ strict: false }).compile(readTestJson('csl/csl-data.json'));
-    validate(JSON.parse(BIBLIOGRAPHY_FORMATS['csl-json'].write(await allItems())));
+    validate(JSON.parse(BIBLIOGRAPHY_FORMATS['csl-json'].write(await itemsToExport())));
     expect(validate.errors).toBeNull();
   });
 

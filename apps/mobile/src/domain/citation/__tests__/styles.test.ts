@@ -3,11 +3,13 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import {
   articleFields,
   AWKWARD_TEXT,
+  chapterFields,
   itemOf,
   pageFields,
   people,
   person,
   starred,
+  wikiFields,
 } from '../../../test-utils/citations';
 import { formatReference, referenceHtml, STYLE_NAMES } from '../styles';
 
@@ -58,8 +60,39 @@ test.each([
     `Doe, Jane Q. “Tides of the North.” *Journal of Tides*, nos. 3-4, p. e7, ${DOI}. Accessed 6 Jan. 2027.`,
     `Doe, Jane Q. “Tides of the North.” *Journal of Tides*, nos. 3-4 (n.d.): e7. ${DOI}.`,
   ],
+  [
+    'a chapter',
+    chapterFields(),
+    `Doe, J. Q. (2020). Tides of the north. In B. Berg & A. M. Cruz (Eds.), *A book of the sea* (pp. 101–109). Harbour Press. ${DOI}`,
+    `Doe, Jane Q. “Tides of the North.” *A Book of the Sea*, edited by Bo Berg and Ana M. Cruz, Harbour Press, 2020, pp. 101–09, ${DOI}.`,
+    `Doe, Jane Q. “Tides of the North.” In *A Book of the Sea*, edited by Bo Berg and Ana M. Cruz. Harbour Press, 2020. ${DOI}.`,
+  ],
+  [
+    'a paper in proceedings with no editor',
+    chapterFields({ kind: 'paper-conference', container: 'Proceedings', editors: [], publisher: '' }),
+    `Doe, J. Q. (2020). Tides of the north. In *Proceedings* (pp. 101–109). ${DOI}`,
+    `Doe, Jane Q. “Tides of the North.” *Proceedings*, 2020, pp. 101–09, ${DOI}.`,
+    `Doe, Jane Q. “Tides of the North.” In *Proceedings*. 2020. ${DOI}.`,
+  ],
+  [
+    "a wiki's revision",
+    wikiFields(),
+    `Tides of the north. (2020, September 1). In *Coastwiki*. Retrieved January 6, 2027, from ${URL}`,
+    `“Tides of the North.” *Coastwiki*, 1 Sept. 2020, ${URL}. Accessed 6 Jan. 2027.`,
+    `Coastwiki. “Tides of the North.” Last modified September 1, 2020. Accessed January 6, 2027. ${URL}.`,
+  ],
 ])('%s', (_, fields, ...expected) => {
   expect(Object.keys(STYLE_NAMES).map((style) => cite(fields, style))).toEqual(expected);
+});
+
+test.each([
+  ['Fall 2020', '(2020, Fall)', 'fall 2020', 'Fall 2020'],
+  ['2020-01/2020-02', '(2020, January–February)', 'Jan.–Feb. 2020', 'January–February 2020'],
+  ['2019-12/2020-01', '(2019, December–2020, January)', 'Dec. 2019–Jan. 2020', 'December 2019–January 2020'],
+])('the date %s', (published, ...expected) => {
+  expect(Object.keys(STYLE_NAMES).map((style) => cite(pageFields({ published }), style))).toEqual(
+    expected.map((date) => expect.stringContaining(date))
+  );
 });
 
 test('each style cuts a long list of authors at its own length', () => {

@@ -1,7 +1,16 @@
-import { partsOf, type CslItem, type CslName } from '../cslItem';
-import { isoDate } from '../dates';
+import type { CslItem, CslName } from '../cslItem';
+import { type CslDate, isoDate, SEASONS, startOf } from '../dates';
+import type { CitationKind } from '../fields';
 import { singleRange } from '../pageRanges';
-import { joinPresent } from '../text';
+import { joinPresent, withoutCommas } from '../text';
+
+const TYPES: Readonly<Record<CitationKind, readonly [type: string, containerField: string]>> = {
+  webpage: ['online', 'organization'],
+  'article-journal': ['article', 'journaltitle'],
+  'paper-conference': ['inproceedings', 'booktitle'],
+  chapter: ['incollection', 'booktitle'],
+  'entry-encyclopedia': ['inreference', 'booktitle'],
+};
 
 const COMMANDS: Readonly<Record<string, string>> = {
   '\\': '\\textbackslash{}',
@@ -32,24 +41,33 @@ export function writeBiblatex(items: readonly CslItem[]): string {
 }
 
 function entry(item: CslItem, key: string): string {
-  const isArticle = item.type === 'article-journal';
+  const [type, containerField] = TYPES[item.type];
   const container = item['container-title'];
   const fields: Readonly<Record<string, string | undefined>> = {
     author: item.author?.map(name).join(' and '),
     title: item.title && protect(item.title),
-    [isArticle ? 'journaltitle' : 'organization']: container && protect(container),
-    date: item.issued && isoDate(partsOf(item.issued)),
+    [containerField]: container && protect(container),
+    editor: item.editor?.map(name).join(' and '),
+    publisher: item.publisher && protect(item.publisher),
+    date: item.issued && date(item.issued),
     volume: item.volume && escape(item.volume),
     number: item.issue && escape(item.issue),
     pages: item.page && (singleRange(item.page) ?? [item.page]).map(escape).join('--'),
     doi: item.DOI && verbatim(item.DOI),
     url: item.URL && verbatim(item.URL),
-    urldate: isoDate(partsOf(item.accessed)),
+    urldate: date(item.accessed),
   };
   const lines = Object.entries(fields)
     .filter(([, value]) => value)
     .map(([field, value]) => `  ${field} = {${value}},\n`);
-  return `% ${item.note}\n@${isArticle ? 'article' : 'online'}{${key},\n${lines.join('')}}\n`;
+  return `% ${item.note}\n@${type}{${key},\n${lines.join('')}}\n`;
+}
+
+/** As in ISO 8601-2, where the seasons are months 21 to 24. */
+function date({ 'date-parts': [start, end], season = '' }: CslDate): string {
+  const seasonNumber = SEASONS.get(season);
+  if (seasonNumber) return `${start[0]}-2${seasonNumber}`;
+  return joinPresent([isoDate(start), end && isoDate(end)], '/');
 }
 
 function bracesBalance(text: string): boolean {
@@ -82,9 +100,10 @@ function verbatim(address: string): string {
 function name(author: CslName): string {
   if ('literal' in author) return protect(author.literal);
   if (!author.given) return protect(author.family);
-  const parts = [author.family, author.suffix, author.given].map(
-    (part) => part && (/[,=]|(?:^| )(?:and|others)(?: |$)/i.test(part) ? protect : escape)(part)
-  );
+  // Biber skips an entry whose name has a third comma, even inside braces.
+  const parts = [author.family, author.suffix, author.given]
+    .map((part) => part && withoutCommas(part))
+    .map((part) => part && (/=|(?:^| )(?:and|others)(?: |$)/i.test(part) ? protect : escape)(part));
   return joinPresent(parts, ', ');
 }
 
@@ -92,7 +111,7 @@ function name(author: CslName): string {
 function keyStem(item: CslItem): string {
   const [author] = item.author ?? [];
   const owner = author && ('literal' in author ? author.literal : author.family);
-  const [year] = partsOf(item.issued ?? item.accessed);
+  const [year] = startOf(item.issued ?? item.accessed);
   return `${keyWord(owner ?? item['container-title']) || 'page'}${year}${keyWord(item.title)}`;
 }
 

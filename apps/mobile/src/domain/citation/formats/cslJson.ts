@@ -1,4 +1,5 @@
 import type { CslItem } from '../cslItem';
+import { SEASONS } from '../dates';
 
 const CLOSING_TAG = /<(?=\/(?:i|b|sc|sup|sub|span)>)/g;
 
@@ -6,11 +7,15 @@ const CLOSING_TAG = /<(?=\/(?:i|b|sc|sup|sub|span)>)/g;
  * CSL processors read a few pairs of tags as formatting, and the format has no escape for them.
  * An invisible word joiner in the closing tag breaks the pair, so that it prints as typed.
  */
-function keepAsText(key: string, value: unknown): unknown {
-  const isProse = typeof value === 'string' && key !== 'URL' && key !== 'DOI';
-  return isProse ? value.replace(CLOSING_TAG, '<\u2060') : value;
+function keepAsText(text: string): string {
+  return text.replace(CLOSING_TAG, '<\u2060');
+}
+
+function written(key: string, value: unknown): unknown {
+  if (typeof value !== 'string' || key === 'URL' || key === 'DOI') return value;
+  return key === 'season' ? SEASONS.get(value) : keepAsText(value);
 }
 
 export function writeCslJson(items: readonly CslItem[]): string {
-  return `${JSON.stringify(items, keepAsText, 2)}\n`;
+  return `${JSON.stringify(items, written, 2)}\n`;
 }

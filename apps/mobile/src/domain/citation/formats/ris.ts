@@ -1,9 +1,19 @@
-import { partsOf, type CslDate, type CslItem, type CslName } from '../cslItem';
-import { isoDate } from '../dates';
+import type { CslItem, CslName } from '../cslItem';
+import { type CslDate, isoDate, startOf } from '../dates';
+import type { CitationKind } from '../fields';
 import { singleRange } from '../pageRanges';
-import { joinPresent } from '../text';
+import { monthFirst } from '../templates/dateForms';
+import { joinPresent, withoutCommas } from '../text';
 
 type Line = readonly [tag: string, value: string | undefined];
+
+const TYPES: Readonly<Record<CitationKind, string>> = {
+  webpage: 'ELEC',
+  'article-journal': 'JOUR',
+  'paper-conference': 'CONF',
+  chapter: 'CHAP',
+  'entry-encyclopedia': 'ENCYC',
+};
 
 export function writeRis(items: readonly CslItem[]): string {
   return items.map(record).join('\r\n');
@@ -13,12 +23,16 @@ export function writeRis(items: readonly CslItem[]): string {
 function record(item: CslItem): string {
   const [firstPage, lastPage] = singleRange(item.page ?? '') ?? [item.page];
   const lines: Line[] = [
-    ['TY', item.type === 'webpage' ? 'ELEC' : 'JOUR'],
+    ['TY', TYPES[item.type]],
     ['ID', item.id],
     ['TI', item.title],
     ...(item.author ?? []).map((author): Line => ['AU', name(author)]),
+    ...(item.editor ?? []).map((editor): Line => ['A2', name(editor)]),
     ['T2', item['container-title']],
-    ['PY', item.issued && String(partsOf(item.issued)[0])],
+    // Some readers take a conference's T2 for the event, and look here for the proceedings.
+    ['C3', item.type === 'paper-conference' ? item['container-title'] : undefined],
+    ['PB', item.publisher],
+    ['PY', item.issued && String(startOf(item.issued)[0])],
     ['DA', item.issued && date(item.issued)],
     ['VL', item.volume],
     ['IS', item.issue],
@@ -39,12 +53,14 @@ function name(author: CslName): string {
   const parts =
     'literal' in author ? [author.literal] : [author.family, author.given, author.suffix];
   return joinPresent(
-    parts.map((part) => part?.replace(/, ?/g, ' ').trim()),
+    parts.map((part) => part && withoutCommas(part)),
     ', '
   );
 }
 
+/** The place after the day is for a season or a range, in words. */
 function date(value: CslDate): string {
-  const [year, month = '', day = ''] = isoDate(partsOf(value)).split('-');
-  return `${year}/${month}/${day}/`;
+  const [year, month = '', day = ''] = isoDate(startOf(value)).split('-');
+  const other = value.season ?? (value['date-parts'][1] ? monthFirst(value) : '');
+  return `${year}/${month}/${day}/${other}`;
 }

@@ -1,6 +1,7 @@
 import { oneLine } from '../../../support/whitespace';
 import { CITATION_LIMITS, type Author } from '../fields';
-import { splitName, wholeName } from '../names';
+import { wholeName } from '../names';
+import { splitNames } from '../splitNames';
 import { comparable } from '../text';
 import type { Credit } from './source';
 
@@ -21,7 +22,7 @@ export function toAuthors(credits: readonly Credit[], sites: readonly string[]):
     const name = raw.length > 2 * CITATION_LIMITS.name ? '' : bareName(raw);
     if (!/\p{L}/u.test(name) || NOBODY.test(name)) return [];
     const splits = isPerson && !NOT_ONE_PERSON.test(name) && !siteNames.has(comparable(name));
-    const author = splits ? splitName(name) : { literal: name };
+    const author = splits ? splitNames(name)[0]! : { literal: name };
     return wholeName(author).length > CITATION_LIMITS.name ? [] : [author];
   });
   // Two co-authors can share a name, but a list that is one name repeated is one author.

@@ -1,33 +1,36 @@
-import { partsOf, type CslItem } from '../cslItem';
-import type { DateParts } from '../dates';
+import type { CslItem } from '../cslItem';
 import { changedDigits, formatPages } from '../pageRanges';
-import { authorList } from './nameForms';
-import { address, headline, labelled, quotedTitle } from './parts';
+import { dayFirst, withoutDay, yearsOf } from './dateForms';
+import { authorList, editedBy } from './nameForms';
+import { address, headline, labelled, type ListPlace, needsAccessDate, quotedTitle } from './parts';
 import { italic, join, sentences, type Runs } from './runs';
 
-const SHORT_MONTHS = 'Jan. Feb. Mar. Apr. May June July Aug. Sept. Oct. Nov. Dec.'.split(' ');
+const SAME_AUTHORS = '———';
 
-export function mla(item: CslItem): Runs {
-  const container = headline(item, item['container-title']);
-  const published = item.issued && partsOf(item.issued);
+export function mla(item: CslItem, { repeatsAuthors }: ListPlace): Runs {
+  const container = headline(item, 'mla', item['container-title']);
   const details = [
     italic(container),
+    editedBy(item.editor, 2, 1),
     /\d/.test(item.volume ?? '') ? labelled('vol.', 'vols.', item.volume) : item.volume,
     labelled('no.', 'nos.', item.issue),
-    published && dayFirst(item.type === 'webpage' ? published : [published[0], published[1]]),
+    item.publisher,
+    published(item),
     labelled('p.', 'pp.', item.page && formatPages(item.page, atLeastTwoDigits)),
     address(item),
   ];
   return sentences([
-    authorList(item.author ?? [], 2, 1),
-    container ? quotedTitle(item) : italic(headline(item, item.title)),
+    repeatsAuthors ? SAME_AUTHORS : authorList(item.author ?? [], 2, 1),
+    container ? quotedTitle(item, 'mla') : italic(headline(item, 'mla', item.title)),
     join(details, ', '),
-    !published && `Accessed ${dayFirst(partsOf(item.accessed))}`,
+    (!item.issued || needsAccessDate(item)) && `Accessed ${dayFirst(item.accessed)}`,
   ]);
 }
 
-function dayFirst([year, month, day]: DateParts): string {
-  return [day, month && SHORT_MONTHS[month - 1], year].filter(Boolean).join(' ');
+function published({ issued, type }: CslItem): string | undefined {
+  if (!issued) return undefined;
+  if (type === 'chapter' || type === 'paper-conference') return yearsOf(issued);
+  return dayFirst(type === 'article-journal' ? withoutDay(issued) : issued);
 }
 
 function atLeastTwoDigits(first: string, last: string): number {

@@ -46,3 +46,17 @@ export function authorList(authors: readonly CslName[], most: number, keptOfMore
     .map((author, index) => formatName(author, index === 0 ? 'family-first' : 'given-first'));
   return isCut ? `${names.join(', ')}, et al.` : series(names, 'and');
 }
+
+/** "edited by A and B", with a long list cut short as one of authors is. */
+export function editedBy(
+  editors: readonly CslName[] | undefined,
+  most: number,
+  keptOfMore: number
+): string | undefined {
+  if (!editors) return undefined;
+  const names = editors.map((editor) => formatName(editor, 'given-first'));
+  if (names.length <= most) {
+    return `edited by ${names.length === 2 ? names.join(' and ') : series(names, 'and')}`;
+  }
+  return `edited by ${names.slice(0, keptOfMore).join(', ')}${keptOfMore > 1 ? ',' : ''} et al.`;
+}
