@@ -1,6 +1,12 @@
 import { readDate, type DateReading } from '../domain/citation/dates';
 import { readDoi } from '../domain/citation/doi';
-import { type Author, CITATION_LIMITS, type CitationFields, type ExtraField, kindHas } from '../domain/citation/fields';
+import {
+  type Author,
+  CITATION_LIMITS,
+  type CitationFields,
+  type ExtraField,
+  kindHas,
+} from '../domain/citation/fields';
 import { tidyAuthor, wholeName } from '../domain/citation/names';
 import { groupDigits } from '../support/display';
 import { oneLine } from '../support/whitespace';
@@ -13,7 +19,8 @@ export type CitationCheck =
 export type TextField = Exclude<keyof CitationFields, 'kind' | 'keepTitle' | 'authors' | 'editors'>;
 
 const DATE_MESSAGES: Record<Extract<DateReading, { problem: string }>['problem'], string> = {
-  unreadable: 'Write the date like 2020-09-01, 1 September 2020, Jan-Feb 2020, Spring 2020 or 2020.',
+  unreadable:
+    'Write the date like 2020-09-01, 1 September 2020, Jan-Feb 2020, Spring 2020 or 2020.',
   ambiguous: 'The day and the month could be either way round. Write the month as a word.',
   year: 'Write the year in four digits, from 1000 to 2999.',
   month: 'There is no such month. Months run from 1 to 12.',
@@ -32,7 +39,9 @@ export function citationToSave(
   earlier: CitationFields
 ): Readonly<{ fields: CitationFields; problem: string | null }> {
   const { fields, errors } = readFields(typed);
-  const kept = Object.fromEntries(Object.keys(errors).map((key) => [key, earlier[key as keyof CitationFields]]));
+  const kept = Object.fromEntries(
+    Object.keys(errors).map((key) => [key, earlier[key as keyof CitationFields]])
+  );
   return { fields: { ...fields, ...kept }, problem: Object.values(errors).join(' ') || null };
 }
 
@@ -45,11 +54,15 @@ function readFields(typed: CitationFields): { fields: CitationFields; errors: Ci
   const line = (field: TextField): string => {
     const text = oneLine(typed[field] ?? '');
     const limit = CITATION_LIMITS[field];
-    return text.length > limit ? refuse(field, `Use at most ${groupDigits(limit)} characters.`) : text;
+    return text.length > limit
+      ? refuse(field, `Use at most ${groupDigits(limit)} characters.`)
+      : text;
   };
   // The form hides what a kind does not have, so an error there could not be seen or mended.
   const extraLine = (field: TextField & ExtraField): string =>
-    kindHas(typed.kind, field) ? line(field) : oneLine(typed[field] ?? '').slice(0, CITATION_LIMITS[field]);
+    kindHas(typed.kind, field)
+      ? line(field)
+      : oneLine(typed[field] ?? '').slice(0, CITATION_LIMITS[field]);
 
   const published = (text: string): string => {
     const reading = readDate(text);

@@ -33,7 +33,8 @@ export async function formatList(
   for (const item of items.filter(isCitable)) {
     const runs = formatReference(item, style);
     const text = referenceText(runs);
-    if (!byText.has(text)) byText.set(text, { id: item.id, runs, item, ...keysOf(item, style, text) });
+    if (!byText.has(text))
+      byText.set(text, { id: item.id, runs, item, ...keysOf(item, style, text) });
     await pause();
   }
   const sorted = [...byText.values()].sort((a, b) => (a.order < b.order ? -1 : 1));
@@ -109,6 +110,8 @@ function letter(index: number): string {
 function repeatedAuthors(sorted: readonly Placed[]): (ListPlace | null)[] {
   return sorted.map(({ item, lead }, index) => {
     const above = sorted[index - 1];
-    return item.author && above?.item.author && above.lead === lead ? { repeatsAuthors: true } : null;
+    return item.author && above?.item.author && above.lead === lead
+      ? { repeatsAuthors: true }
+      : null;
   });
 }

@@ -17,7 +17,8 @@ const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|La|Le|St\.)$)/u;
 const INITIALS = /^(?:\p{Lu}\.?[ -]?){1,3}$/u;
 const SHOUTED = /^\p{Lu}[\p{Lu}'’-]+$/u;
 /** Family names that are as short as a pair of initials. */
-const SHORT_NAMES = wordSet(`LI LU WU XU YU HU HE SU DU FU GU QI JI YE NG HO KO VU LE LIU LEE KIM LIN
+const SHORT_NAMES =
+  wordSet(`LI LU WU XU YU HU HE SU DU FU GU QI JI YE NG HO KO VU LE LIU LEE KIM LIN
   LIM GAO GUO LUO ZHU SUN TAN HAN PAN CAO CAI XIE JIN WEI YAO LAM LAU ITO ROY DOE RAO DAS FOX`);
 
 /** Reads a name, or a list of names, as people: one author for each. */
@@ -51,7 +52,8 @@ function splitAtCommas(text: string): string[] {
   }
   // "García Lorca, Federico": one word cannot be the second of two whole names.
   const [family = '', given = ''] = parts;
-  const isInverted = parts.length === 2 && !family.includes(',') && /^[^ ]+(?: \p{Lu}\.?)*$/u.test(given);
+  const isInverted =
+    parts.length === 2 && !family.includes(',') && /^[^ ]+(?: \p{Lu}\.?)*$/u.test(given);
   return isInverted && !isEastAsian(given) && !endsInInitials(family.split(' '), true)
     ? [`${family}, ${given}`]
     : parts;
@@ -60,12 +62,18 @@ function splitAtCommas(text: string): string[] {
 const isDegree = (word: string): boolean => DEGREE.test(word);
 
 function withoutDegree(given: string): string {
-  return given.split(' ').filter((word, at) => at === 0 || word.includes('.') || !isDegree(word)).join(' ');
+  return given
+    .split(' ')
+    .filter((word, at) => at === 0 || word.includes('.') || !isDegree(word))
+    .join(' ');
 }
 
 /** One word, or one after particles such as "van der". */
 function isFamilyName(text: string): boolean {
-  return text.split(' ').slice(0, -1).every((word) => PARTICLE.test(word));
+  return text
+    .split(' ')
+    .slice(0, -1)
+    .every((word) => PARTICLE.test(word));
 }
 
 function withoutTitles(name: string): string {
@@ -78,7 +86,9 @@ function withoutTitles(name: string): string {
 function endsInInitials(words: readonly string[], isIndexed: boolean): boolean {
   const last = words.at(-1) ?? '';
   const rest = words.slice(0, -1).join(' ');
-  return INITIALS.test(last) && rest !== rest.toUpperCase() && (isIndexed || !SHORT_NAMES.has(last));
+  return (
+    INITIALS.test(last) && rest !== rest.toUpperCase() && (isIndexed || !SHORT_NAMES.has(last))
+  );
 }
 
 /** A suffix goes after the given name: "Martin Luther, Jr." */
@@ -106,7 +116,12 @@ function familyAndGiven(name: string, isIndexed: boolean): readonly [string, str
   // Capitals mark the family name, wherever it stands: "Wei LI" and "DUPONT Marie".
   const marked = words.filter(isMarkedFamilyName);
   if (marked.length > 0 && name !== name.toUpperCase()) {
-    const family = marked.join(' ').replace(/(\p{Lu})(\p{Lu}+)/gu, (_, first: string, rest: string) => first + rest.toLowerCase());
+    const family = marked
+      .join(' ')
+      .replace(
+        /(\p{Lu})(\p{Lu}+)/gu,
+        (_, first: string, rest: string) => first + rest.toLowerCase()
+      );
     return [family, words.filter((word) => !marked.includes(word)).join(' ')];
   }
   // With no particle, or with no capitals to show one, the family name is the last word.

@@ -15,7 +15,11 @@ export const STYLE_NAMES: Record<CitationStyle, string> = {
   chicago: 'Chicago 18',
 };
 
-const TEMPLATES: Record<CitationStyle, (item: CslItem, place: ListPlace) => Runs> = { apa, mla, chicago };
+const TEMPLATES: Record<CitationStyle, (item: CslItem, place: ListPlace) => Runs> = {
+  apa,
+  mla,
+  chicago,
+};
 
 /** The item's entry in a reference list, as stretches of upright and italic text. */
 export function formatReference(item: CslItem, style: CitationStyle, place: ListPlace = {}): Runs {

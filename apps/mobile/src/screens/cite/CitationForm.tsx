@@ -1,43 +1,51 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AuthorsEditor } from './AuthorsEditor';
+import { AddressSwitch } from './AddressSwitch';
+import type { NameRole } from './NameFields';
+import { NamesEditor } from './NamesEditor';
+import type { CitationDraft } from './useCitationDraft';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
+import { Toggle } from '../../components/Toggle';
 import type { Capture } from '../../domain/capture/capture';
 import { wasRedirected } from '../../domain/capture/cautions';
-import type { CitationFields } from '../../domain/citation/fields';
+import { CITATION_KINDS, type CitationKind, kindHas } from '../../domain/citation/fields';
 import { layout } from '../../theme/metrics';
-import type { CitationErrors } from '../../validation/citationForm';
+import type { TextField } from '../../validation/citationForm';
 
-type Props = Readonly<{
-  capture: Capture;
-  fields: CitationFields;
-  errors: CitationErrors;
-  onChange: (fields: CitationFields) => void;
-}>;
+type Props = Readonly<{ capture: Capture; draft: CitationDraft }>;
 
-type TextKey = Exclude<keyof CitationFields, 'kind' | 'authors' | 'editors' | 'keepTitle'>;
+const KIND_WORDS: Readonly<Record<CitationKind, readonly [kind: string, container: string]>> = {
+  webpage: ['Web page', 'Site'],
+  'article-journal': ['Journal article', 'Journal'],
+  'paper-conference': ['Conference paper', 'Proceedings'],
+  chapter: ['Book chapter', 'Book'],
+  'entry-encyclopedia': ['Wiki page', 'Wiki'],
+};
 
-const KINDS = [
-  ['webpage', 'Web page'],
-  ['article-journal', 'Journal article'],
-] as const;
+export function CitationForm({ capture, draft }: Props): ReactElement {
+  const { typed, errors, edit, settle } = draft;
+  const { kind } = typed;
 
-export function CitationForm({ capture, fields, errors, onChange }: Props): ReactElement {
-  const edit = (change: Partial<CitationFields>): void => onChange({ ...fields, ...change });
-  const isArticle = fields.kind === 'article-journal';
-  const usesFinal = fields.url === capture.finalUrl;
-
-  const field = (key: TextKey, props: ComponentProps<typeof Field>): ReactElement => (
+  const field = (key: TextField, props: ComponentProps<typeof Field>): ReactElement => (
     <Field
-      value={fields[key]}
+      value={typed[key] ?? ''}
       onChangeText={(text) => edit({ [key]: text })}
+      onBlur={settle}
       error={errors[key]}
       testID={`cite-${key}`}
       {...props}
+    />
+  );
+  const names = (role: NameRole): ReactElement => (
+    <NamesEditor
+      role={role}
+      names={typed[`${role}s`] ?? []}
+      error={errors[`${role}s`]}
+      onChange={(list) => edit({ [`${role}s`]: list })}
+      onBlur={settle}
     />
   );
 
@@ -52,12 +60,12 @@ export function CitationForm({ capture, fields, errors, onChange }: Props): Reac
           citation.
         </AppText>
         <View role="radiogroup" aria-label="Kind of source" style={layout.wrap}>
-          {KINDS.map(([kind, label]) => (
+          {CITATION_KINDS.map((choice) => (
             <Chip
-              key={kind}
-              label={label}
-              selected={kind === fields.kind}
-              onPress={() => edit({ kind })}
+              key={choice}
+              label={KIND_WORDS[choice][0]}
+              selected={choice === kind}
+              onPress={() => edit({ kind: choice })}
             />
           ))}
         </View>
@@ -67,30 +75,33 @@ export function CitationForm({ capture, fields, errors, onChange }: Props): Reac
         hint: 'APA shows the title as typed, and asks for sentence case.',
         multiline: true,
       })}
-      <AuthorsEditor
-        authors={fields.authors}
-        error={errors.authors}
-        onChange={(authors) => edit({ authors })}
+      <Toggle
+        label="Keep the title as typed"
+        detail="MLA and Chicago will not change its capitals."
+        value={typed.keepTitle ?? false}
+        onChange={(keepTitle) => edit({ keepTitle })}
+        testID="cite-keep-title"
       />
-      {field('container', { label: isArticle ? 'Journal' : 'Site' })}
+      {names('author')}
+      {field('container', { label: KIND_WORDS[kind][1] })}
+      {kindHas(kind, 'editors') && names('editor')}
+      {kindHas(kind, 'publisher') && field('publisher', { label: 'Publisher' })}
       {field('published', {
-        label: 'Published',
-        placeholder: 'YYYY-MM-DD, YYYY-MM or YYYY',
+        label: kind === 'entry-encyclopedia' ? 'Date of this revision' : 'Published',
+        placeholder: '2020-09-01, May 2020 or Spring 2020',
         ...verbatim,
       })}
-      {isArticle && field('volume', { label: 'Volume' })}
-      {isArticle && field('issue', { label: 'Issue' })}
-      {isArticle && field('pages', { label: 'Pages' })}
+      {kindHas(kind, 'volume') && field('volume', { label: 'Volume' })}
+      {kindHas(kind, 'issue') && field('issue', { label: 'Issue' })}
+      {kindHas(kind, 'pages') && field('pages', { label: 'Pages' })}
       {field('doi', { label: 'DOI', inputMode: 'url', ...verbatim })}
       {field('url', { label: 'URL', inputMode: 'url', ...verbatim })}
       {wasRedirected(capture) && (
-        <View style={layout.row}>
-          <Button
-            label={usesFinal ? 'Use the requested address' : 'Use the final address'}
-            icon="swap-horizontal"
-            onPress={() => edit({ url: usesFinal ? capture.requestedUrl : capture.finalUrl })}
-          />
-        </View>
+        <AddressSwitch
+          capture={capture}
+          url={typed.url}
+          onChange={(url) => draft.set({ ...typed, url })}
+        />
       )}
     </View>
   );

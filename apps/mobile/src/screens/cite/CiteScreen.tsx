@@ -1,44 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { CitationForm } from './CitationForm';
-import { Reference } from './Reference';
-import { saveCitation } from '../../application/annotations/annotate';
+import { ManagerExports } from './ManagerExports';
+import { PinnedReference } from './PinnedReference';
+import { StyleChips } from './StyleChips';
+import { useCitationDraft } from './useCitationDraft';
 import { exportBibliography } from '../../application/exports/exportBibliography';
-import { AppText } from '../../components/AppText';
+import { CITATION_STYLE } from '../../application/preferences';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { CopyButton } from '../../components/CopyButton';
 import { useAsk } from '../../components/Dialogs';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/States';
-import type { StoredRecord } from '../../domain/capture/storedRecord';
-import { BIBLIOGRAPHY_FORMATS, type BibliographyFormat } from '../../domain/citation/bibliography';
-import { toCslItem } from '../../domain/citation/cslItem';
+import type { CaptureRecord } from '../../domain/capture/audit';
+import type { BibliographyFormat } from '../../domain/citation/bibliography';
+import { isCitable, toCslItem } from '../../domain/citation/cslItem';
+import { type CitationStyle, formatReference, referenceHtml } from '../../domain/citation/styles';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
-import { checkCitation, citationToSave } from '../../validation/citationForm';
 import { useArchive } from '../shared/archiveContext';
 import { Cautions } from '../shared/Cautions';
-import { useAutosave } from '../shared/useAutosave';
-import { useJob } from '../shared/useJob';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useExport } from '../shared/useExport';
+import { usePreference } from '../shared/usePreference';
 import { useRecord } from '../shared/useRecord';
-import { FORMAT_KEYS, useSharing } from '../shared/useSharing';
 
-function Citation({ record }: Readonly<{ record: StoredRecord }>): ReactElement {
+function Citation({ record }: Readonly<{ record: CaptureRecord }>): ReactElement {
   const { capture, citation, prefilledCitation } = record;
   const archive = useArchive();
-  const share = useSharing();
   const ask = useAsk();
-  const job = useJob('Nothing was exported');
-  const form = useAutosave(citation, async (typed) => {
-    const { fields, problem } = citationToSave(typed, citation);
-    await saveCitation(archive, capture.id, fields);
-    if (problem) throw new Error(problem);
-  });
-  useLeaveGuard(form.status === 'unsaved', form.flush);
-  const checked = checkCitation(form.value);
+  const job = useExport();
+  const [style = CITATION_STYLE.initial, setStyle] = usePreference<CitationStyle>(CITATION_STYLE);
+  const draft = useCitationDraft(capture.id, citation);
+  // A new form has nothing to undo.
+  const [restorations, setRestorations] = useState(0);
+  const item = toCslItem(draft.valid ?? citation, capture);
+  const runs = isCitable(item) ? formatReference(item, style) : null;
 
   async function restore(): Promise<void> {
     const answer = await ask({
@@ -47,53 +45,47 @@ function Citation({ record }: Readonly<{ record: StoredRecord }>): ReactElement 
       confirm: 'Restore',
       destructive: true,
     });
-    if (answer === 'confirm') form.change(prefilledCitation);
+    if (answer !== 'confirm') return;
+    draft.set(prefilledCitation);
+    setRestorations(restorations + 1);
   }
 
   const exportAs = (format: BibliographyFormat): void =>
     job.start(async () => {
-      if (!(await form.flush())) throw new Error('Your edits could not be saved. See why below.');
-      await share(await exportBibliography(archive, { id: capture.id }, format));
+      if (!(await draft.flush())) throw new Error('Your edits could not be saved. See why below.');
+      return exportBibliography(archive, { id: capture.id }, format);
     });
 
   return (
-    <Scrolling>
-      <Cautions capture={capture} />
-      <Reference
-        item={toCslItem(checked.ok ? checked.fields : citation, capture)}
-        outdated={!checked.ok}
-      />
-      <View>
-        <AppText kind="label" colour="muted">
-          Export for a reference manager
-        </AppText>
-        <View style={layout.wrap}>
-          {FORMAT_KEYS.map((format) => (
-            <Chip
-              key={format}
-              label={BIBLIOGRAPHY_FORMATS[format].name}
-              aria-label={`Export ${BIBLIOGRAPHY_FORMATS[format].name}`}
-              icon="export-variant"
-              onPress={() => exportAs(format)}
-              testID={`export-${format}`}
-            />
-          ))}
+    <>
+      <PinnedReference runs={runs} />
+      <Scrolling>
+        <Cautions capture={capture} />
+        <View style={layout.stack}>
+          <StyleChips chosen={style} onChoose={setStyle} />
+          {!draft.valid && (
+            <Notice tone="caution" text="Correct the field marked below to update the reference." />
+          )}
+          <CopyButton
+            label="Copy"
+            look="brand"
+            text={referenceHtml(runs ?? [])}
+            isHtml
+            disabled={!draft.valid || !runs}
+            testID="copy-reference"
+          />
         </View>
-      </View>
-      {checked.ok && form.problem !== null && <Notice tone="alarm" text={form.problem} />}
-      <CitationForm
-        capture={capture}
-        fields={form.value}
-        errors={checked.ok ? {} : checked.errors}
-        onChange={form.change}
-      />
-      <Button
-        label="Restore the page's details"
-        look="outline"
-        onPress={() => void restore()}
-        testID="cite-restore"
-      />
-    </Scrolling>
+        <ManagerExports onExport={exportAs} />
+        {draft.problem !== null && <Notice tone="alarm" text={draft.problem} />}
+        <CitationForm key={restorations} capture={capture} draft={draft} />
+        <Button
+          label="Restore the page's details"
+          look="outline"
+          onPress={() => void restore()}
+          testID="cite-restore"
+        />
+      </Scrolling>
+    </>
   );
 }
 

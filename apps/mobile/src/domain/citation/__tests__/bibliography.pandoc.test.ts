@@ -1,11 +1,6 @@
 import Ajv from 'ajv';
 
-import {
-  itemOf,
-  itemsToExport,
-  pageFields,
-  pandoc,
-} from '../../../test-utils/citations';
+import { itemOf, itemsToExport, pageFields, pandoc } from '../../../test-utils/citations';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { BIBLIOGRAPHY_FORMATS } from '../bibliography';
 
@@ -49,7 +44,9 @@ const straight = (text) =>
     .replace(/\u202f/g, ' ');
 function isoDate(date) {
   if (!date?.['date-parts']) return date;
-  const ends = date['date-parts'].map((parts) => parts.map((part) => String(part).padStart(2, '0')));
+  const ends = date['date-parts'].map((parts) =>
+    parts.map((part) => String(part).padStart(2, '0'))
+  );
   return ends.map((parts) => parts.join('-')).join('/') + (SEASON_MONTHS[date.season] ?? '');
 }
 const SEASON_MONTHS = { Spring: '-21', Winter: '-24' };
@@ -79,7 +76,10 @@ function facts(item) {
 }
 
 /** pandoc does not read CSL-JSON's `season`. */
-const jsonFacts = (item) => ({ ...facts(item), issued: facts(item).issued?.replace(/^(\d+)-2\d$/, '$1') });
+const jsonFacts = (item) => ({
+  ...facts(item),
+  issued: facts(item).issued?.replace(/^(\d+)-2\d$/, '$1'),
+});
 
 /** pandoc's RIS reader skips DA, Y2 and A2, has no type for ELEC, and swaps a suffix and a given name. */
 function risFacts(item) {

@@ -17,11 +17,17 @@ function readWithCitationJs(text) {
     require('@citation-js/plugin-ris');
     const text = require('node:fs').readFileSync(0, 'utf8');
     console.log(JSON.stringify(new Cite(text, { generateGraph: false }).data));`;
-  return JSON.parse(execFileSync(process.execPath, ['-e', script], { input: text, cwd: __dirname }));
+  return JSON.parse(
+    execFileSync(process.execPath, ['-e', script], { input: text, cwd: __dirname })
+  );
 }
 
 /** A format may drop a comma within a name, and CSL-JSON adds a word joiner to a closing tag. */
-const plain = (text) => text?.replace(/\u2060/g, '').replace(/[, ]+/g, ' ').trim();
+const plain = (text) =>
+  text
+    ?.replace(/\u2060/g, '')
+    .replace(/[, ]+/g, ' ')
+    .trim();
 
 const nameOf = (name) =>
   plain(
@@ -69,12 +75,18 @@ describeWith(['testdata', 'biber'], 'Biber', () => {
     const items = await itemsToExport();
     writeFileSync(join(folder, 'all.bib'), BIBLIOGRAPHY_FORMATS.biblatex.write(items));
     const options = ['--tool', '--validate-datamodel', '--output-format=biblatexml'];
-    const log = execFileSync(programPath('biber'), [...options, '--output-file=all.xml', 'all.bib'], {
-      cwd: folder,
-      encoding: 'utf8',
-    });
+    const log = execFileSync(
+      programPath('biber'),
+      [...options, '--output-file=all.xml', 'all.bib'],
+      {
+        cwd: folder,
+        encoding: 'utf8',
+      }
+    );
     // The data model wants a date, an author and a title, which a page need not have.
-    const complaints = log.split('\n').filter((line) => /^(?:WARN|ERROR)(?!.*Missing mandatory)/.test(line));
+    const complaints = log
+      .split('\n')
+      .filter((line) => /^(?:WARN|ERROR)(?!.*Missing mandatory)/.test(line));
     expect(complaints).toEqual([]);
 
     const xml = parseDocument(readFileSync(join(folder, 'all.xml'), 'utf8'), { xmlMode: true });

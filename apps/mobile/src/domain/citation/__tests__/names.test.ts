@@ -52,7 +52,11 @@ test.each([
   ['Tolkien JRR', 'Tolkien/J. R. R.'],
   ['', ''],
 ])('%j is read as %s', (text, expected) => {
-  expect(splitNames(text).map(({ family, given }) => `${family}/${given}`).join('; ')).toBe(expected);
+  expect(
+    splitNames(text)
+      .map(({ family, given }) => `${family}/${given}`)
+      .join('; ')
+  ).toBe(expected);
 });
 
 test('a whole name stays as it is', () => {

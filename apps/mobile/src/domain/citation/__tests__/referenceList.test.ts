@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
 
-import { AWKWARD_TEXT, itemsOf, pageFields, pandoc, person, starred } from '../../../test-utils/citations';
+import {
+  AWKWARD_TEXT,
+  itemsOf,
+  pageFields,
+  pandoc,
+  person,
+  starred,
+} from '../../../test-utils/citations';
 import { describeWith, seeded } from '../../../test-utils/outside';
 import { bibliographyFile } from '../bibliography';
 import { formatList } from '../referenceList';
@@ -42,7 +49,12 @@ test('the letters go on past z', async () => {
 });
 
 test('a work with no author is placed by its title, and gets no dash', async () => {
-  const works = [work('Zebras', '2020'), work('“The eel”', '2020', []), work('Cod', '2020', []), work('Mud', '2021')];
+  const works = [
+    work('Zebras', '2020'),
+    work('“The eel”', '2020', []),
+    work('Cod', '2020', []),
+    work('Mud', '2021'),
+  ];
   expect(await listed(works, 'mla')).toEqual([
     '*Cod*. 2020.',
     'Doe, Jane. *Mud*. 2021.',
@@ -65,9 +77,13 @@ test('fuzz: the list is the same in whatever order the captures come', async () 
     )
     .map((parts) => work(...parts));
   await fc.assert(
-    fc.asyncProperty(fc.array(any), fc.constantFrom('apa', 'mla', 'chicago'), async (works, style) => {
-      expect(await listed([...works].reverse(), style)).toEqual(await listed(works, style));
-    }),
+    fc.asyncProperty(
+      fc.array(any),
+      fc.constantFrom('apa', 'mla', 'chicago'),
+      async (works, style) => {
+        expect(await listed([...works].reverse(), style)).toEqual(await listed(works, style));
+      }
+    ),
     seeded(150)
   );
 });
@@ -79,7 +95,9 @@ describeWith(['pandoc'], 'the file for Word', () => {
     const { bytes } = await bibliographyFile(items, { style: 'apa' }, noPause);
     const [heading, ...paragraphs] = JSON.parse(pandoc(bytes, '-f', 'docx', '-t', 'json')).blocks;
     const read = (inlines) =>
-      inlines.map(({ t, c }) => ({ Str: c, Space: ' ' })[t] ?? (t === 'Emph' ? `*${read(c)}*` : t)).join('');
+      inlines
+        .map(({ t, c }) => ({ Str: c, Space: ' ' })[t] ?? (t === 'Emph' ? `*${read(c)}*` : t))
+        .join('');
 
     expect([heading.t, read(heading.c[2])]).toEqual(['Header', 'References']);
     const entries = await formatList(items, 'apa', noPause);

@@ -85,12 +85,19 @@ const KEPT_IN_STYLE = {
     [/^(Price.*) 2020/, '$1 spring 2020'],
     [/^(Qin.*) 2020/, '$1 winter 2020'],
   ],
-  chicago: [['Notes about', 'Notes About'], [/^(Price.*) 2020/, '$1 Spring 2020'], [/^(Qin.*)\(2020/, '$1(Winter 2020']],
+  chicago: [
+    ['Notes about', 'Notes About'],
+    [/^(Price.*) 2020/, '$1 Spring 2020'],
+    [/^(Qin.*)\(2020/, '$1(Winter 2020'],
+  ],
 };
 
 const withKeptDifferences = (references, style) =>
   references.map((reference) =>
-    [...KEPT_DIFFERENCES, ...KEPT_IN_STYLE[style]].reduce((text, [theirs, kept]) => text.replace(theirs, kept), reference)
+    [...KEPT_DIFFERENCES, ...KEPT_IN_STYLE[style]].reduce(
+      (text, [theirs, kept]) => text.replace(theirs, kept),
+      reference
+    )
   );
 
 const OVERLAPPING_REFERENCES = [
@@ -114,7 +121,9 @@ describeWith(['testdata', 'pandoc'], 'references beside pandoc', () => {
     test('varied references are equal, italics included', () => {
       const items = itemsOf(VARIED_REFERENCES);
       expect(items.length).toBeGreaterThan(50);
-      expect(ours(items, style)).toEqual(withKeptDifferences(inOrderOf(items, pandocEntries(items, style)), style));
+      expect(ours(items, style)).toEqual(
+        withKeptDifferences(inOrderOf(items, pandocEntries(items, style)), style)
+      );
     });
 
     test('a finished list has the same order, letters and dashes', async () => {
@@ -127,7 +136,9 @@ describeWith(['testdata', 'pandoc'], 'references beside pandoc', () => {
     test('the references of real pages are equal', async () => {
       const items = itemsOf((await prefillRealPages()).map((page) => page.fields));
       expect(items).toHaveLength(49);
-      expect(ours(items, style)).toEqual(withKeptDifferences(inOrderOf(items, pandocEntries(items, style)), style));
+      expect(ours(items, style)).toEqual(
+        withKeptDifferences(inOrderOf(items, pandocEntries(items, style)), style)
+      );
     });
   });
 });

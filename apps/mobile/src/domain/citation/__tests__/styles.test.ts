@@ -69,7 +69,12 @@ test.each([
   ],
   [
     'a paper in proceedings with no editor',
-    chapterFields({ kind: 'paper-conference', container: 'Proceedings', editors: [], publisher: '' }),
+    chapterFields({
+      kind: 'paper-conference',
+      container: 'Proceedings',
+      editors: [],
+      publisher: '',
+    }),
     `Doe, J. Q. (2020). Tides of the north. In *Proceedings* (pp. 101–109). ${DOI}`,
     `Doe, Jane Q. “Tides of the North.” *Proceedings*, 2020, pp. 101–09, ${DOI}.`,
     `Doe, Jane Q. “Tides of the North.” In *Proceedings*. 2020. ${DOI}.`,
@@ -88,7 +93,12 @@ test.each([
 test.each([
   ['Fall 2020', '(2020, Fall)', 'fall 2020', 'Fall 2020'],
   ['2020-01/2020-02', '(2020, January–February)', 'Jan.–Feb. 2020', 'January–February 2020'],
-  ['2019-12/2020-01', '(2019, December–2020, January)', 'Dec. 2019–Jan. 2020', 'December 2019–January 2020'],
+  [
+    '2019-12/2020-01',
+    '(2019, December–2020, January)',
+    'Dec. 2019–Jan. 2020',
+    'December 2019–January 2020',
+  ],
 ])('the date %s', (published, ...expected) => {
   expect(Object.keys(STYLE_NAMES).map((style) => cite(pageFields({ published }), style))).toEqual(
     expected.map((date) => expect.stringContaining(date))

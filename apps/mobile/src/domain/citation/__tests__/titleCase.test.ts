@@ -46,7 +46,9 @@ test('a title can be kept as typed', () => {
 });
 
 test('fuzz: only capitals change', () => {
-  const word = fc.constantFrom(...'the The U.S. vs. E. coli a A And x-ray p53 élan ß ﬁn end. why? - (of)'.split(' '));
+  const word = fc.constantFrom(
+    ...'the The U.S. vs. E. coli a A And x-ray p53 élan ß ﬁn end. why? - (of)'.split(' ')
+  );
   fc.assert(
     fc.property(fc.array(word), (words) => {
       const title = words.join(' ');

@@ -63,6 +63,7 @@ function isShortened(word: string): boolean {
 
 /** For sites that capitalise every word. "Vitamin A" and "Log In" keep theirs. */
 function isStrayCapital(word: string, before: string): boolean {
-  if (word === 'In' || word === 'On') return !/^(?:Log|Sign|Check|Opt|Turn|Hands|Carry)$/.test(before);
+  if (word === 'In' || word === 'On')
+    return !/^(?:Log|Sign|Check|Opt|Turn|Hands|Carry)$/.test(before);
   return ARTICLES.has(word) && (word !== 'A' || MINOR_WORDS.mla.has(before.toLowerCase()));
 }
