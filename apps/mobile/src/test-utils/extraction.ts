@@ -1,7 +1,12 @@
+import { plainText } from '../domain/extraction/blocks';
 import { extractPage } from '../domain/extraction/extractPage';
 
-/** A page's content, with its lists as arrays. */
+/** A page's content, with its lists as arrays, and all its text as one string. */
 export async function extracted(bytes, contentType, finalUrl) {
   const page = await extractPage(bytes, contentType, finalUrl, async () => {});
-  return { ...page, textParts: [...page.textParts], links: [...page.links] };
+  const text = [...plainText(page.blocks)].join('');
+  return { ...page, text, blocks: [...page.blocks], links: [...page.links] };
 }
+
+export const extractedHtml = (html, type = 'text/html') =>
+  extracted(Buffer.from(html), type, 'https://pages.test/');

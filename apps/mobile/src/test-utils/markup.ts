@@ -1,18 +1,13 @@
-import { type RawLink, type ScannedMarkup, scanMarkup } from '../domain/extraction/scanMarkup';
-import { createPartCutter } from '../domain/extraction/textParts';
-import type { List } from '../support/compactList';
+import type { RawLink } from '../domain/extraction/anchors';
+import { type ScannedMarkup, scanMarkup } from '../domain/extraction/scanMarkup';
 
-type WholeScan = ScannedMarkup & Readonly<{ textParts: List<string>; rawLinks: RawLink[] }>;
+type WholeScan = ScannedMarkup & Readonly<{ rawLinks: RawLink[] }>;
 
 /** All that a scan finds, with its links unresolved. */
 export async function scanWhole(slices: Iterable<string>, isXhtml = false): Promise<WholeScan> {
-  const cutter = createPartCutter();
   const rawLinks: RawLink[] = [];
-  const scanned = await scanMarkup(
-    slices,
-    async () => undefined,
-    { takeText: cutter.push, takeLinks: async (links) => void rawLinks.push(...links) },
-    isXhtml
-  );
-  return { ...scanned, textParts: cutter.finish(), rawLinks };
+  const takeLinks = async (links: readonly RawLink[]): Promise<void> =>
+    void rawLinks.push(...links);
+  const scanned = await scanMarkup(slices, async () => undefined, takeLinks, isXhtml);
+  return { ...scanned, rawLinks };
 }

@@ -1,16 +1,19 @@
+import { findArticle } from './article/findArticle';
+import { type Block, plainText } from './blocks';
 import { decodeAs, detectEncoding } from './decode';
-import { createLinkResolver, type LinkResolver } from './links';
+import { LinkResolver } from './links';
+import { mapList } from './mapList';
 import { contentKind } from './mediaType';
 import type { PageContent } from './page';
-import { type MarkupSink, type ScannedMarkup, scanMarkup } from './scanMarkup';
-import { withoutNul } from './strings';
+import { readPlainLines } from './plainLines';
+import { type LinkSink, type ScannedMarkup, scanMarkup } from './scanMarkup';
+import type { BlockList } from './text/blockList';
 import { createPartCutter } from './textParts';
-import { createTextWriter } from './textWriter';
 import type { List } from '../../support/compactList';
 import type { Pause } from '../../support/pacing';
 
 /** Raise it whenever the same bytes would give other content, so that stored text is rebuilt. */
-export const EXTRACTOR_VERSION = 1;
+export const EXTRACTOR_VERSION = 2;
 
 export const NO_CONTENT: PageContent = {
   title: null,
@@ -43,66 +46,39 @@ export async function extractPage(
   const encoding = detectEncoding(bytes, contentType);
   await pause();
   const slices = (): Iterable<string> => decodeAs(bytes, encoding);
-  if (kind === 'text') return { ...NO_CONTENT, ...asText(await readLines(slices(), pause)) };
+  if (kind === 'text') {
+    return { ...NO_CONTENT, ...asText(await readPlainLines(slices(), pause), () => true) };
+  }
 
-  const scan = (sink: MarkupSink): Promise<ScannedMarkup> =>
-    scanMarkup(slices(), pause, sink, kind === 'xhtml');
+  const scan = (takeLinks: LinkSink): Promise<ScannedMarkup> =>
+    scanMarkup(slices(), pause, takeLinks, kind === 'xhtml');
   const resolverFor = (baseHref: string | null): LinkResolver =>
-    createLinkResolver(baseHref, finalUrl, encoding, pause);
+    new LinkResolver(baseHref, finalUrl, encoding, pause);
 
-  const cutter = createPartCutter();
   let resolver: LinkResolver | undefined;
-  const { title, metadata, baseHref } = await scan({
-    takeText: cutter.push,
-    // Links are resolved as they come, so that those past the limit are never held.
-    async takeLinks(links, baseSoFar) {
-      if (links.length > 0) await (resolver ??= resolverFor(baseSoFar)).add(links);
-    },
+  // Links are resolved as they come, so that those past the limit are never held.
+  const { baseHref, blocks, ...page } = await scan(async (links, baseSoFar) => {
+    if (links.length > 0) await (resolver ??= resolverFor(baseSoFar)).add(links);
   });
   if (resolver && resolver.baseHref !== baseHref) {
     // A late `<base>` applies to earlier links too.
-    resolver = resolverFor(baseHref);
-    await scan({ takeText: () => undefined, takeLinks: resolver.add });
+    const again = (resolver = resolverFor(baseHref));
+    await scan((links) => again.add(links));
   }
-  return {
-    ...NO_CONTENT,
-    title,
-    metadata,
-    language: '',
-    ...asText(cutter.finish()),
-    links: resolver?.links ?? [],
-  };
+  const article = await findArticle(blocks, page.title, pause);
+  const isInArticle = (index: number): boolean => article[index] === true;
+  return { ...page, ...asText(blocks, isInArticle), links: resolver?.finish(isInArticle) ?? [] };
 }
 
-function asText(textParts: List<string>): Pick<PageContent, 'textParts' | 'blocks'> {
-  const blocks = [...textParts].flatMap((part, index, parts) =>
-    part
-      .replace(/\n$/, '')
-      .split('\n')
-      .map((text, line) => ({
-        kind: 'paragraph' as const,
-        text,
-        inArticle: true,
-        ...(line === 0 &&
-          index > 0 &&
-          !parts[index - 1]?.endsWith('\n') && { continues: true as const }),
-      }))
-  );
-  return { textParts, blocks };
-}
-
-/** In plain text, each line is a block. */
-async function readLines(slices: Iterable<string>, pause: Pause): Promise<List<string>> {
+function asText(
+  { drafts }: BlockList,
+  isInArticle: (index: number) => boolean
+): Pick<PageContent, 'textParts' | 'blocks'> {
+  const blocks: List<Block> = mapList(drafts, (draft, index) => ({
+    ...draft,
+    inArticle: isInArticle(index),
+  }));
   const cutter = createPartCutter();
-  const writer = createTextWriter(cutter.push);
-  for (const slice of slices) {
-    withoutNul(slice)
-      .split(/[\n\r]+/)
-      .forEach((line, index) => {
-        if (index > 0) writer.breakLine();
-        writer.write(line);
-      });
-    await pause();
-  }
-  return cutter.finish();
+  for (const text of plainText(blocks)) cutter.push(text);
+  return { blocks, textParts: cutter.finish() };
 }

@@ -1,8 +1,10 @@
 import { percentEncodeAfterEncoding } from '@exodus/bytes/whatwg.js';
 
+import type { RawLink } from './anchors';
+import { mapList } from './mapList';
 import type { PageLink } from './page';
-import type { RawLink } from './scanMarkup';
 import { detach } from './strings';
+import { blockIndex, type Origin } from './text/passage';
 import { CompactList, type List } from '../../support/compactList';
 import type { Pause } from '../../support/pacing';
 import { resolveUrl } from '../../support/urls';
@@ -13,6 +15,8 @@ export const MAX_LINKS = 100_000;
 /** For all the URLs together, since a long base can make them far larger than the page. */
 export const MAX_LINKS_LENGTH = 32_000_000;
 
+/** Later mentions of a link do not count towards its being in the article. */
+const MAX_MENTIONS = 100_000;
 const LINKS_PER_PACK = 256;
 const REMEMBERED_HREFS = 2048;
 const CHARACTERS_PER_PAUSE = 2048;
@@ -23,48 +27,89 @@ const IMPOSSIBLE_HOST = /^[\0- ]*(?:(?:https?|wss?|ftp|file):|[/\\]{2})[/\\]*[^/
 const NON_ASCII = /[^\0-\x7f]+/g;
 const QUERY = /^([^?#]*\?)([^#]*)/;
 
-export type LinkResolver = Readonly<{
-  baseHref: string | null;
-  /** Absolute URLs, each once, at its first position. */
-  links: List<PageLink>;
-  add: (rawLinks: readonly RawLink[]) => Promise<void>;
-}>;
+/** What is known of a link from all the places where the page has it. */
+type Mentions = {
+  /** How good the text that it has so far is. */
+  rank: number;
+  /** Better text than it had at first. */
+  laterText: string | null;
+  readonly origins: Origin[];
+};
 
-export function createLinkResolver(
-  baseHref: string | null,
-  finalUrl: string,
-  encoding: string,
-  pause: Pause
-): LinkResolver {
-  const base = baseUrl(baseHref, finalUrl);
-  const links = new CompactList<PageLink>(LINKS_PER_PACK);
-  const urls = new Set<string>();
-  const hrefs = new Set<string>();
-  let spent = 0;
-  let sincePause = 0;
-  const isFull = (): boolean => spent > MAX_LINKS_LENGTH || links.length === MAX_LINKS;
+const rankOf = ({ text, alt }: RawLink): number => (text ? 2 : alt ? 1 : 0);
 
-  async function add(rawLinks: readonly RawLink[]): Promise<void> {
-    for (const [href, anchorText] of rawLinks) {
-      if (isFull()) return;
-      sincePause += base.length + href.length;
-      if (sincePause > CHARACTERS_PER_PAUSE) {
-        sincePause = 0;
-        await pause();
+/** Lists absolute URLs, each once, at its first position. */
+export class LinkResolver {
+  private readonly base: string;
+  private readonly links = new CompactList<PageLink>(LINKS_PER_PACK);
+  private readonly byUrl = new Map<string, Mentions>();
+  /** Null for an href that is left out. */
+  private readonly byHref = new Map<string, Mentions | null>();
+  private mentionCount = 0;
+  private spent = 0;
+  private sincePause = 0;
+
+  constructor(
+    readonly baseHref: string | null,
+    finalUrl: string,
+    private readonly encoding: string,
+    private readonly pause: Pause
+  ) {
+    this.base = baseUrl(baseHref, finalUrl);
+  }
+
+  async add(rawLinks: readonly RawLink[]): Promise<void> {
+    for (const link of rawLinks) {
+      if (this.isFull()) return;
+      this.sincePause += this.base.length + link.href.length;
+      if (this.sincePause > CHARACTERS_PER_PAUSE) {
+        this.sincePause = 0;
+        await this.pause();
       }
-      if (hrefs.has(href) || isOversized(href) || SAME_PAGE.test(href)) continue;
-      if (hrefs.size === REMEMBERED_HREFS) hrefs.clear();
-      hrefs.add(detach(href));
-
-      const url = resolveUrl(withQueryIn(encoding, href), base)?.href ?? '';
-      spent += Math.max(url.length, base.length);
-      if (isFull() || url === '' || EXCLUDED_SCHEME.test(url) || urls.has(url)) continue;
-      urls.add(url);
-      links.push({ url, anchorText });
+      let mentions = this.byHref.get(link.href);
+      if (mentions === undefined) {
+        if (this.byHref.size === REMEMBERED_HREFS) this.byHref.clear();
+        mentions = this.list(link);
+        this.byHref.set(detach(link.href), mentions);
+      }
+      if (mentions) this.mention(mentions, link);
     }
   }
 
-  return { baseHref, links, add };
+  finish(isInArticle: (block: number) => boolean): List<PageLink> {
+    const all = [...this.byUrl.values()];
+    return mapList(this.links, ({ url, anchorText }, index) => {
+      const link = { url, anchorText: all[index]?.laterText ?? anchorText };
+      const inArticle = all[index]?.origins.some((origin) => isInArticle(blockIndex(origin) ?? -1));
+      return inArticle ? { ...link, inArticle } : link;
+    });
+  }
+
+  private isFull(): boolean {
+    return this.spent > MAX_LINKS_LENGTH || this.byUrl.size === MAX_LINKS;
+  }
+
+  private list(link: RawLink): Mentions | null {
+    const { href } = link;
+    if (isOversized(href) || SAME_PAGE.test(href)) return null;
+    const url = resolveUrl(withQueryIn(this.encoding, href), this.base)?.href ?? '';
+    this.spent += Math.max(url.length, this.base.length);
+    if (this.isFull() || url === '' || EXCLUDED_SCHEME.test(url)) return null;
+    let mentions = this.byUrl.get(url);
+    if (!mentions) {
+      this.byUrl.set(url, (mentions = { rank: rankOf(link), laterText: null, origins: [] }));
+      this.links.push({ url, anchorText: link.text || link.alt });
+    }
+    return mentions;
+  }
+
+  private mention(mentions: Mentions, link: RawLink): void {
+    if (rankOf(link) > mentions.rank) {
+      mentions.rank = rankOf(link);
+      mentions.laterText = detach(link.text || link.alt);
+    }
+    if (link.origin && this.mentionCount++ < MAX_MENTIONS) mentions.origins.push(link.origin);
+  }
 }
 
 function isOversized(href: string): boolean {

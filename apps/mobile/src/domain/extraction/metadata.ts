@@ -1,4 +1,4 @@
-import type { Attributes } from './markupReader';
+import type { Attributes } from './markup/elements';
 import type { PageMetadata } from './page';
 import { clip, detach } from './strings';
 import { collapseWhitespace } from '../../support/whitespace';

@@ -53,6 +53,6 @@ export type Machinery = Readonly<{
   scriptCount: number;
   formCount: number;
   passwordCount: number;
-  /** The first `src` values of scripts and frames, as written and clipped. */
+  /** The first addresses of scripts, frames and forms, as written and clipped. */
   sources: readonly string[];
 }>;

@@ -1,173 +1,131 @@
-import type { Element } from './elements';
-import { createMarkupReader, type Attributes } from './markupReader';
+import type { RawLink } from './anchors';
+import { BodyReader } from './bodyReader';
+import { MachineryCollector } from './machinery';
+import type { Attributes, Element } from './markup/elements';
+import { createMarkupReader } from './markup/markupReader';
 import { createMetadataCollector } from './metadata';
-import type { PageMetadata } from './page';
+import type { PageContent } from './page';
 import { clip, detach } from './strings';
-import { createTextWriter } from './textWriter';
+import type { BlockList } from './text/blockList';
+import { Label } from './text/label';
 import type { Pause } from '../../support/pacing';
-import { collapseWhitespace } from '../../support/whitespace';
 
 const MAX_TITLE_LENGTH = 1000;
-const MAX_ANCHOR_LENGTH = 500;
+const MAX_LANGUAGE_LENGTH = 35;
 
-/** An `<a href>` as the page wrote it. */
-export type RawLink = readonly [href: string, anchorText: string];
+/** Takes a slice's links, and the page's `<base>` if it has been met. */
+export type LinkSink = (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
 
-/** Takes what a scan finds, as it finds it. */
-export type MarkupSink = Readonly<{
-  takeText: (text: string) => void;
-  /** A slice's links, in order and with repeats, and the page's `<base>` if it has been met. */
-  takeLinks: (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
-}>;
+export type ScannedMarkup = Omit<PageContent, 'blocks' | 'links' | 'textParts'> &
+  Readonly<{ baseHref: string | null; blocks: BlockList }>;
 
-export type ScannedMarkup = Readonly<{
-  title: string | null;
-  baseHref: string | null;
-  metadata: PageMetadata;
-}>;
-
-/** One pass over a page's markup. The result does not depend on where the slices fall. */
+/** One pass over a page's markup. Its text does not depend on where the slices fall. */
 export async function scanMarkup(
   slices: Iterable<string>,
   pause: Pause,
-  { takeText, takeLinks }: MarkupSink,
+  takeLinks: LinkSink,
   isXhtml = false
 ): Promise<ScannedMarkup> {
-  const writer = createTextWriter(takeText);
-  const links: RawLink[] = [];
-  const collector = createMetadataCollector();
+  const body = new BodyReader();
+  const tags = createMetadataCollector();
+  const machinery = new MachineryCollector();
+  const title = new Label(MAX_TITLE_LENGTH);
+  let [hasTitle, inTitle] = [false, false];
   let baseHref: string | null = null;
-
-  let title: string | null = null;
-  let inTitle = false;
-  let heading: string | null = null;
-  let inHeading = false;
-  let href: string | null = null;
-  let anchorText = '';
-  let tableDepth = 0;
-  let linkTableDepth = 0;
+  let [language, declaredLanguage] = ['', ''];
 
   // The outermost open element whose content is dropped.
-  let hidden: Element | null = null;
-  let hiddenDepth = 0;
-  let hiddenInForeign = false;
+  let dropped: Element | null = null;
+  let droppedDepth = 0;
+  let droppedInForeign = false;
+  let inDroppedCode = false;
 
-  function endLink(): void {
-    if (href !== null) links.push([href, oneLine(anchorText, MAX_ANCHOR_LENGTH)]);
-    href = null;
-    anchorText = '';
+  function drop(element: Element, inForeign: boolean): void {
+    dropped = element;
+    droppedDepth = 1;
+    droppedInForeign = inForeign;
   }
 
-  function passCellEdge(): void {
-    writer.space();
-    // A link that was left open ends with its cell.
-    if (tableDepth > 0 && tableDepth === linkTableDepth) endLink();
-  }
-
-  function hide(element: Element, inForeign: boolean): void {
-    hidden = element;
-    hiddenDepth = 1;
-    hiddenInForeign = inForeign;
+  function openInDropped(element: Element, attributes: Attributes): void {
+    if (element === dropped && element.name === 'template') droppedDepth++;
+    if (dropped?.name !== 'noscript') return;
+    inDroppedCode = element.isRawText;
+    if (element.isBlock || element.role === 'break') machinery.noscript.add(' ');
+    if (element.role === 'meta') machinery.addMeta(attributes);
   }
 
   function open(element: Element, attributes: Attributes, inForeign: boolean): void {
-    if (hidden !== null) {
-      if (element === hidden && element.name === 'template') hiddenDepth++;
-      return;
-    }
+    if (dropped !== null) return openInDropped(element, attributes);
     switch (element.role) {
-      case 'block':
-        if (element.name === 'table') tableDepth++;
-        return writer.breakLine();
-      case 'inline':
+      case 'ignored':
         return;
-      case 'link':
-        endLink();
-        href = attributes.href ?? null;
-        linkTableDepth = tableDepth;
-        return;
-      case 'heading':
-        inHeading = heading === null && element.name === 'h1';
-        if (inHeading) heading = '';
-        return writer.breakLine();
-      case 'cell':
-        return passCellEdge();
-      case 'box':
-        return writer.space();
-      case 'hidden':
+      case 'dropped':
         if (!inForeign && element.isForeignOnly) return;
-        if (element.name === 'script') collector.openScript(attributes);
-        return hide(element, inForeign);
+        machinery.add(element, attributes);
+        if (element.name === 'script') tags.openScript(attributes);
+        return drop(element, inForeign);
       case 'title':
-        inTitle = title === null && !inForeign;
-        if (inTitle) title = '';
-        return hide(element, inForeign);
+        inTitle = !hasTitle && !inForeign;
+        hasTitle ||= inTitle;
+        return drop(element, inForeign);
       case 'meta':
-        return collector.addTag(attributes);
+        tags.addTag(attributes);
+        machinery.addMeta(attributes);
+        if (attributes['http-equiv']?.toLowerCase() === 'content-language') {
+          declaredLanguage ||= attributes.content ?? '';
+        }
+        return attributes.itemprop === undefined ? undefined : body.open(element, attributes);
       case 'base':
         baseHref ??= attributes.href ?? null;
+        return;
+      case 'root':
+        language ||= attributes.lang ?? attributes['xml:lang'] ?? '';
+        return;
+      case 'input':
+        return machinery.add(element, attributes);
+      default:
+        if (element.name === 'form') machinery.add(element, attributes);
+        body.open(element, attributes);
     }
   }
 
   function close(element: Element): void {
-    if (hidden !== null) {
-      const ends =
-        element === hidden ? --hiddenDepth === 0 : hiddenInForeign && element.role === 'foreign';
-      if (!ends) return;
-      collector.closeScript();
-      hidden = null;
-      inTitle = false;
-      return;
-    }
-    switch (element.role) {
-      case 'block':
-        if (element.name === 'table' && tableDepth > 0) tableDepth--;
-        return writer.breakLine();
-      case 'link':
-        return endLink();
-      case 'heading':
-        inHeading = false;
-        return writer.breakLine();
-      case 'cell':
-        return passCellEdge();
-      case 'box':
-        return writer.space();
-    }
+    if (dropped === null) return body.close(element);
+    inDroppedCode = false;
+    const endsForeign = droppedInForeign && element.role === 'foreign';
+    if (element === dropped ? --droppedDepth > 0 : !endsForeign) return;
+    if (dropped.name === 'noscript') machinery.noscript.add(' ');
+    tags.closeScript();
+    dropped = null;
+    inTitle = false;
+    if (endsForeign) body.close(element);
   }
 
   function text(content: string): void {
-    if (hidden === null) {
-      const added = writer.write(content);
-      if (added === '') return;
-      // One more than each limit, since what was added may begin with a gap.
-      if (href !== null && anchorText.length <= MAX_ANCHOR_LENGTH + 1) anchorText += added;
-      if (inHeading && heading !== null && heading.length <= MAX_TITLE_LENGTH + 1) heading += added;
-    } else if (!inTitle) {
-      collector.addScriptText(content);
-    } else if (title !== null && title.length <= MAX_TITLE_LENGTH + 1) {
-      title = collapseWhitespace(title + content);
-    }
+    if (dropped === null) body.text(content);
+    else if (inTitle) title.add(content);
+    else if (dropped.name !== 'noscript') tags.addScriptText(content);
+    else if (!inDroppedCode) machinery.noscript.add(content);
   }
 
   const reader = createMarkupReader({ open, close, text }, isXhtml);
   for (const slice of slices) {
     reader.write(slice);
-    await takeLinks(links.splice(0), baseHref);
+    await takeLinks(body.anchors.found.splice(0), baseHref);
     await pause();
   }
   reader.end();
-  endLink();
-  await takeLinks(links, baseHref);
+  const { blocks, clues } = body.finish();
+  await takeLinks(body.anchors.found, baseHref);
 
-  const name = oneLine(title ?? '', MAX_TITLE_LENGTH) || oneLine(heading ?? '', MAX_TITLE_LENGTH);
+  const name = title.text || clues.find(({ element }) => element === 'h1')?.text;
   return {
-    title: name === '' ? null : detach(name),
+    title: name ? detach(name) : null,
+    language: detach(clip((language || declaredLanguage).trim(), MAX_LANGUAGE_LENGTH)),
     baseHref,
-    metadata: collector.metadata,
+    blocks,
+    clues,
+    metadata: tags.metadata,
+    machinery: machinery.finish(),
   };
-}
-
-function oneLine(text: string, limit: number): string {
-  const clipped = clip(text.trim(), limit);
-  return clipped.includes('\n') ? clipped.split('\n').join(' ') : clipped;
 }

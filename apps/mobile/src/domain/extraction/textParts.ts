@@ -1,8 +1,9 @@
+import { MAX_BLOCK_LENGTH } from './blocks';
 import { splitsPair } from './strings';
 import { CompactList, type List } from '../../support/compactList';
 
-const MAX_PART_LENGTH = 4096;
-const MIN_PART_LENGTH = 2048;
+const MAX_PART_LENGTH = MAX_BLOCK_LENGTH;
+const MIN_PART_LENGTH = MAX_PART_LENGTH / 2;
 const PARTS_PER_PACK = 8;
 
 export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => List<string> }>;
@@ -10,7 +11,7 @@ export type PartCutter = Readonly<{ push: (text: string) => void; finish: () => 
 /** Combining marks, joiners and skin tones all belong to the character before them. */
 const ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
 /** A cut looks at the character after it, which may be a surrogate pair. */
-const LOOKAHEAD = 2;
+export const CUT_LOOKAHEAD = 2;
 
 /** Cuts text into parts that join back to it exactly, however it was divided among pushes. */
 export function createPartCutter(): PartCutter {
@@ -28,7 +29,7 @@ export function createPartCutter(): PartCutter {
   return {
     push(text) {
       rest += text;
-      cutWhileLongerThan(MAX_PART_LENGTH + LOOKAHEAD);
+      cutWhileLongerThan(MAX_PART_LENGTH + CUT_LOOKAHEAD);
     },
     finish() {
       cutWhileLongerThan(MAX_PART_LENGTH);
@@ -38,13 +39,14 @@ export function createPartCutter(): PartCutter {
   };
 }
 
-function cutPoint(text: string): number {
+/** Where to end the first part of a text that is too long: after a line or word if possible. */
+export function cutPoint(text: string): number {
   const range = text.slice(MIN_PART_LENGTH - 1, MAX_PART_LENGTH);
   for (const separator of ['\n', ' ']) {
     if (range.includes(separator)) return MIN_PART_LENGTH + range.lastIndexOf(separator);
   }
   for (let end = MAX_PART_LENGTH; end >= MIN_PART_LENGTH; end--) {
-    if (!splitsPair(text, end) && !ATTACHED.test(text.slice(end, end + LOOKAHEAD))) return end;
+    if (!splitsPair(text, end) && !ATTACHED.test(text.slice(end, end + CUT_LOOKAHEAD))) return end;
   }
   // The whole range is marks, so only a surrogate pair can be kept together.
   return splitsPair(text, MAX_PART_LENGTH) ? MAX_PART_LENGTH - 1 : MAX_PART_LENGTH;

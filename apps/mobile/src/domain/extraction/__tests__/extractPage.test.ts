@@ -1,21 +1,20 @@
 import * as fc from 'fast-check';
 
-import { extracted } from '../../../test-utils/extraction';
+import { extractedHtml as extract } from '../../../test-utils/extraction';
 import { scanWhole } from '../../../test-utils/markup';
 import { seeded } from '../../../test-utils/outside';
+import { MAX_BLOCK_LENGTH, plainText } from '../blocks';
 import { extractPage } from '../extractPage';
 import { MAX_METADATA_LENGTH, MAX_TAG_LENGTH, MAX_TAGS } from '../metadata';
 
-const extract = (body, type = 'text/html') =>
-  extracted(Buffer.from(body), type, 'https://pages.test/');
-const textOf = async (...response) => (await extract(...response)).textParts.join('');
+const textOf = async (...response) => (await extract(...response)).text;
 
 describe('text', () => {
   test.each([
     ['blocks', ' <div><p>a </p>\n<p> b<br><br>c</div><h2>d</h2>e ', 'a\nb\nc\nd\ne'],
     ['inline elements', 'un<b class="x">der</b><my-tag>way</my-tag> <i> now</i>', 'underway now'],
     ['whitespace', 'a \t\r\n b&nbsp;\u3000c\nd', 'a b c d'],
-    ['cells', '<table><tr><th>a<td>b</td><td>c<tr><td>d</table>', 'a b c\nd'],
+    ['cells', '<table><tr><th>a<td>b</td><td>c<tr><td>d</table>', 'a\tb\tc\nd'],
     ['controls', '<button>a</button><button>b</button><select><option>c<option>d', 'a b\nc\nd'],
     ['entities', '&lt;p&gt; &amp;lt; &copy &#x1F600; &#150; &am<b>p;', '<p> &lt; © 😀 – &amp;'],
     ['bad characters', 'a\0b&#0;&#xD800;', 'ab\ufffd\ufffd'],
@@ -69,14 +68,14 @@ describe('media types', () => {
     ['<svg><text>a</text></svg>', 'image/svg+xml'],
     ['<h1>a</h1>', 'application/zip'],
   ])('what is not text has no content, case %#', async (body, type) => {
-    expect(await extract(body, type)).toMatchObject({ title: null, textParts: [], links: [] });
+    expect(await extract(body, type)).toMatchObject({ title: null, blocks: [], links: [] });
   });
 
   test.each(['text/plain', 'text/csv', 'application/ld+json', 'application/xml'])(
     '%s is not markup',
     async (type) => {
       expect(await extract('BM <a href=x>  &amp;\0\r\n\r\n b\n', type)).toMatchObject({
-        textParts: ['BM <a href=x> &amp;\nb'],
+        text: 'BM <a href=x> &amp;\nb',
         links: [],
       });
     }
@@ -142,8 +141,18 @@ test.each([
 
 describe('fuzz', () => {
   const names = `a p h1 td table title textarea script style template noscript svg foreignObject
-    base meta b br plaintext unknown`.split(/\s+/);
-  const attributes = ['', '/', ' id="x"', ' id="x"/', ' id="/" b=">" /', ' href="/a?b&amp;c"'];
+    base meta b br plaintext unknown pre li ol tr th sup del math mfrac rt time`.split(/\s+/);
+  const attributes = [
+    '',
+    '/',
+    ' id="x"',
+    ' id="x"/',
+    ' id="/" b=">" /',
+    ' href="/a?b&amp;c"',
+    ' hidden',
+    " HREF='#a' id=b/",
+    ' colspan=2',
+  ];
   const piece = fc.oneof(
     fc
       .tuple(
@@ -152,7 +161,19 @@ describe('fuzz', () => {
         fc.constantFrom(...attributes)
       )
       .map((tag) => `<${tag.join('')}>`),
-    fc.constantFrom('word', '😀', '&amp;', '&notin', '&#x1F600;', '&#xD800', ...'<>&"\'=/ \n\0'),
+    fc.constantFrom(
+      'word',
+      '😀',
+      '語',
+      '\r',
+      '\x01',
+      '12',
+      '&amp;',
+      '&notin',
+      '&#x1F600;',
+      '&#xD800',
+      ...'<>&"\'=/ \n\0'
+    ),
     fc.constantFrom('<!--', '-->', '<![CDATA[', ']]>', '<a href=', '<meta name=author content='),
     fc.constantFrom('<script type="application/ld+json">', '</scr', '</titl'),
     fc.tuple(fc.constantFrom('x', '<', 'a ', '😀'), fc.nat(5000)).map(([x, n]) => x.repeat(n))
@@ -160,8 +181,9 @@ describe('fuzz', () => {
   const markup = fc.array(piece, { maxLength: 40, size: 'max' }).map((pieces) => pieces.join(''));
 
   async function scan(slices, isXhtml) {
-    const scanned = await scanWhole(slices, isXhtml);
-    return { ...scanned, textParts: [...scanned.textParts] };
+    const { blocks, rawLinks, clues, ...scanned } = await scanWhole(slices, isXhtml);
+    const links = rawLinks.map(({ href, text, alt }) => [href, text, alt]);
+    return { ...scanned, links, clues: clues.map(({ text }) => text), blocks: [...blocks.drafts] };
   }
 
   // Slices of one character also keep every tag on the tokenizer's own path.
@@ -189,10 +211,18 @@ describe('fuzz', () => {
           ...page.links.map((link) => link.anchorText),
           ...tags.flat(),
         ];
-        const text = page.textParts.join('');
+        const texts = page.blocks.map(({ text }) => text);
+        const prose = page.blocks.filter(({ kind }) => kind !== 'preformatted' && kind !== 'table');
         lines.forEach((line) => expect(line).not.toContain('\n'));
-        [text, ...lines].forEach((each) => expect(each).not.toMatch(/^\s|\s\s|[^\S \n]|\s$/));
-        for (const each of [...page.textParts, ...lines, ...jsonLd]) {
+        lines.forEach((line) => expect(line).not.toMatch(/^\s|\s\s|[^\S ]|\s$/));
+        expect([...plainText(prose)].join('')).not.toMatch(/^\s|\s\s|[^\S \n]|\s$/);
+        for (const { text, marks = [] } of page.blocks) {
+          expect(text.length).toBeGreaterThan(0);
+          expect(text.length).toBeLessThanOrEqual(MAX_BLOCK_LENGTH);
+          const edges = [0, ...marks.flatMap(([start, end]) => [start, end]), text.length];
+          expect(edges).toEqual([...edges].sort((a, b) => a - b));
+        }
+        for (const each of [...texts, ...lines, ...jsonLd]) {
           expect(each.isWellFormed() && !each.includes('\0')).toBe(true);
         }
       }),

@@ -1,6 +1,6 @@
 import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { createLinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
+import { LinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 
@@ -37,8 +37,8 @@ test.each([
 test('lists each URL once, at its first position, whatever its scheme', async () => {
   const html = '<a href=a>1</a><a href=http://b.test>2</a><a href=/dir/a>3</a><a href=a>4</a>';
   expect(await linksOf(html)).toEqual([
-    { url: 'https://pages.test/dir/a', anchorText: '1' },
-    { url: 'http://b.test/', anchorText: '2' },
+    { url: 'https://pages.test/dir/a', anchorText: '1', inArticle: true },
+    { url: 'http://b.test/', anchorText: '2', inArticle: true },
   ]);
 });
 
@@ -47,7 +47,11 @@ test.each([
   ['<a href=1>one<a href=2>two', ['one', 'two']],
   ['<table><td><a href=1>one<td>two</table>', ['one']],
   ['<a href=1><table><td>one<td>two</table></a>', ['one two']],
-  ['<a href=1><img alt=picture></a>', ['']],
+  ['<a href=1><img alt=""><img alt=" a\n picture"><img alt=other></a>', ['a picture']],
+  ['<a href=1><img alt=picture>words</a>', ['words']],
+  ['<a href=1></a><a href=/dir/1><img alt=picture></a><a href=1></a>', ['picture']],
+  ['<a href=1><img alt=picture></a><a href=1>first</a><a href=1>second</a>', ['first']],
+  ['<a href=1>10<sup>6</sup><span hidden>key</span></a><sup><a href=2>3</a></sup>', ['10⁶', '3']],
   [`<a href=1>${'x'.repeat(499)}😀<b>more`, ['x'.repeat(499)]],
 ])('reads anchor text, case %#', async (html, expected) => {
   expect((await linksOf(html)).map(({ anchorText }) => anchorText)).toEqual(expected);
@@ -84,9 +88,9 @@ describeWith(['testdata'], 'WPT URLs as links', () => {
     const inputs = [];
     for (const { input, base, href, failure } of cases) {
       const unlisted = failure || /^\s*(#|$)/.test(input) || /^(javascript|mailto|tel):/.test(href);
-      const resolver = createLinkResolver(null, base ?? 'about:blank', 'UTF-8', async () => {});
-      await resolver.add([[input, '']]);
-      const [link] = resolver.links;
+      const resolver = new LinkResolver(null, base ?? 'about:blank', 'UTF-8', async () => {});
+      await resolver.add([{ href: input, text: '', alt: '', origin: null }]);
+      const [link] = resolver.finish(() => false);
       if (link?.url !== (unlisted ? undefined : href)) inputs.push(input);
     }
     return inputs;

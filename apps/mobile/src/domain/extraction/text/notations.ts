@@ -1,0 +1,85 @@
+import { formula } from './formulas';
+import { lowered, raised } from './indices';
+import { withoutControls } from './spacing';
+import { collapseWhitespace } from '../../../support/whitespace';
+import type { Attributes, Element } from '../markup/elements';
+
+/** An element whose text is held until it ends, since how it is written depends on all of it. */
+export type Notation = {
+  readonly element: Element;
+  readonly attributes: Attributes;
+  /** It touches the text before it. */
+  readonly isMidWord: boolean;
+  /** The text of each child element, and of each run of text between them. */
+  readonly parts: string[];
+  /** The run of text since the last child. */
+  run: string;
+  length: number;
+  hasLink: boolean;
+  /** The plain text of a superscript inside it. */
+  superscript: string | null;
+};
+
+export type Written = Readonly<{ text: string; isFootnote: boolean }>;
+
+/** Longer raised or lowered text is small print, not an index. */
+const MAX_INDEX_LENGTH = 30;
+const BRACKETED = /^\[.*\]$/;
+const NOTE_NUMBER = /^\[?\d{1,3}\]?$/;
+const NOTE_NAME = /note|fn|ref|cit/i;
+
+const tidy = (text: string): string => collapseWhitespace(withoutControls(text)).trim();
+
+export const plainTextOf = ({ parts, run }: Notation): string => parts.join('') + run;
+
+export function isFormula({ role, name }: Element): boolean {
+  return role === 'formula' || name === 'math';
+}
+
+/** A link within the page may be a footnote's mark, which a style sheet would have raised. */
+export function isNotation(element: Element, { href }: Attributes): boolean {
+  if (element.role === 'link') return href !== undefined && href.includes('#');
+  return element.role === 'index' || isFormula(element);
+}
+
+/** The footnote's mark that an element holds, if that is what it is. */
+function footnoteIn(notation: Notation, text: string): string | null {
+  const { element, attributes, superscript } = notation;
+  if (element.name === 'sup') {
+    const isNote =
+      notation.hasLink || BRACKETED.test(text) || NOTE_NAME.test(attributes.class ?? '');
+    return isNote ? text : null;
+  }
+  if (element.role !== 'link') return null;
+  if (superscript && [raised(superscript), superscript].includes(text)) return superscript;
+  return NOTE_NUMBER.test(text) && (notation.isMidWord || BRACKETED.test(text)) ? text : null;
+}
+
+export function writeOut(notation: Notation): Written {
+  const { element, attributes, parts, run } = notation;
+  if (isFormula(element)) {
+    const all = run.trim() === '' ? parts : [...parts, run];
+    const isWords = element.name === 'mtext';
+    const text = isWords
+      ? all.join('')
+      : formula(
+          element.name,
+          attributes,
+          all.map((part) => (part === ' ' ? part : tidy(part)))
+        );
+    return { text, isFootnote: false };
+  }
+  const plain = plainTextOf(notation);
+  const text = tidy(plain);
+  if (text === '' || text.length > MAX_INDEX_LENGTH) return { text: plain, isFootnote: false };
+
+  const note = footnoteIn(notation, text);
+  if (note === null && element.role === 'link') return { text: plain, isFootnote: false };
+  const index = element.name === 'sup' ? raised : lowered;
+  const written = note === null ? index(text) : BRACKETED.test(note) ? note : `[${note}]`;
+  const [before, after] = [/^\s/.test(plain) ? ' ' : '', /\s$/.test(plain) ? ' ' : ''];
+  return { text: before + written + after, isFootnote: note !== null };
+}
+
+export const superscriptIn = (notation: Notation): string | null =>
+  notation.element.name === 'sup' ? tidy(plainTextOf(notation)) : null;

@@ -1,0 +1,176 @@
+import { join, newOrigin, type Passage } from './passage';
+import type { Region } from '../article/regions';
+import { MAX_BLOCK_LENGTH } from '../blocks';
+import type { Attributes, Element } from '../markup/elements';
+
+type Cell = { column: number; isHeading: boolean; passages: Passage[]; length: number };
+/** `length` is at least that of its line. */
+type Row = { cells: Cell[]; length: number };
+
+const MAX_COLUMNS = 200;
+/** Spans are ignored once they have made this many empty cells in a page. */
+const MAX_SPANNED_CELLS = 1_000_000;
+/** A cell with more than this holds a page's layout, unless the table has heading cells. */
+const MAX_PLAIN_CELL_LENGTH = 500;
+const MAX_PLAIN_CELL_BLOCKS = 5;
+const LAYOUT_ROLES = ['presentation', 'none'];
+
+/**
+ * Holds back the blocks in a table's cells until it is known what the table is. Those of a table
+ * of data are joined into rows. Those of a table that only lays out a page pass on as they are.
+ */
+export class Tables {
+  /** Of the table that may be data. Null outside it. */
+  private region: Region | null = null;
+  /** Tables inside one of its cells, whose text counts as that cell's. */
+  private nested = 0;
+  private hasHeadings = false;
+  private isData = false;
+  private inHead = false;
+  private rows: Row[] = [];
+  private length = 0;
+  private row: Row | null = null;
+  private cell: Cell | null = null;
+  private column = 0;
+  private rowNumber = 0;
+  /** By column, the number of the first row that no cell above reaches. */
+  private spannedTo: number[] = [];
+  private spannedCells = 0;
+
+  constructor(private readonly take: (passage: Passage) => void) {}
+
+  get isIdle(): boolean {
+    return this.region === null;
+  }
+
+  add(passage: Passage): void {
+    const { cell, row } = this;
+    if (!cell || !row) return this.take(passage);
+    const { text, kind } = passage.draft;
+    cell.passages.push(passage);
+    cell.length += text.length + 1;
+    row.length += text.length + 1;
+    const isLong =
+      cell.length > MAX_PLAIN_CELL_LENGTH || cell.passages.length > MAX_PLAIN_CELL_BLOCKS;
+    const isProse = isLong || kind === 'heading' || kind === 'preformatted';
+    const isKnown = this.hasHeadings || this.isData;
+    if (row.length > MAX_BLOCK_LENGTH - MAX_COLUMNS || (isProse && !isKnown)) this.giveUp();
+  }
+
+  enter({ role, name }: Element, attributes: Attributes, region: Region): void {
+    if (role === 'table') return this.enterTable(attributes, region);
+    if (this.region === null || this.nested > 0) return;
+    if (role === 'cell') return this.enterCell(name === 'th' || this.inHead, attributes);
+    this.endRow();
+    if (role === 'rows') [this.inHead, this.spannedTo] = [name === 'thead', []];
+  }
+
+  leave({ role }: Element): void {
+    if (this.region === null) return;
+    if (this.nested > 0) {
+      if (role === 'table') this.nested--;
+      return;
+    }
+    this.cell = null;
+    if (role === 'cell') return;
+    this.endRow();
+    if (role === 'rows') this.inHead = false;
+    if (role !== 'table') return;
+    this.writeRows(this.rows.length > 1 || this.hasHeadings);
+    this.region = null;
+  }
+
+  private enterTable({ role = '' }: Attributes, region: Region): void {
+    if (this.cell && this.hasHeadings) return void this.nested++;
+    this.giveUp();
+    if (LAYOUT_ROLES.includes(role)) return;
+    this.region = region;
+    this.hasHeadings = this.isData = this.inHead = false;
+    this.spannedTo = [];
+  }
+
+  private enterCell(isHeading: boolean, { colspan, rowspan }: Attributes): void {
+    const row = (this.row ??= { cells: [], length: 0 });
+    const spans = this.spannedCells < MAX_SPANNED_CELLS;
+    while (spans && (this.spannedTo[this.column] ?? 0) > this.rowNumber) {
+      this.column++;
+      this.spannedCells++;
+    }
+    if (this.column >= MAX_COLUMNS) return this.giveUp();
+    this.cell = { column: this.column, isHeading, passages: [], length: 0 };
+    row.cells.push(this.cell);
+    this.hasHeadings ||= isHeading;
+
+    const width = spans && colspan ? Math.max(parseInt(colspan, 10) || 1, 1) : 1;
+    const end = Math.min(this.column + width, MAX_COLUMNS);
+    const height = spans && rowspan ? parseInt(rowspan, 10) : 1;
+    for (let column = this.column; column < end && (height > 1 || height === 0); column++) {
+      this.spannedTo[column] = this.rowNumber + (height || Infinity);
+    }
+    this.spannedCells += end - this.column - 1;
+    this.column = end;
+  }
+
+  private endRow(): void {
+    const { row } = this;
+    if (!row) return;
+    row.length += row.length && this.column;
+    this.row = this.cell = null;
+    this.column = 0;
+    this.rowNumber++;
+    if (row.length === 0) return;
+    if (this.length + row.length > MAX_BLOCK_LENGTH) this.writeRows(true);
+    this.rows.push(row);
+    this.length += row.length;
+  }
+
+  private giveUp(): void {
+    const last = this.row ? [this.row] : [];
+    this.writeRows(this.isData);
+    this.passOn(last);
+    this.region = this.row = this.cell = null;
+    this.column = this.nested = 0;
+  }
+
+  private writeRows(mayBeData: boolean): void {
+    const rows = this.rows.splice(0);
+    this.length = 0;
+    if (rows.length === 0) return;
+    const isFirst = !this.isData;
+    this.isData ||= mayBeData && hasTextInTwoColumns(rows);
+    if (this.isData) this.take(tableOf(rows, isFirst, this.region));
+    else this.passOn(rows);
+  }
+
+  private passOn(rows: readonly Row[]): void {
+    for (const { cells } of rows) for (const { passages } of cells) passages.forEach(this.take);
+  }
+}
+
+const hasData = ({ cells }: Row): boolean =>
+  cells.some((cell) => cell.length > 0 && !cell.isHeading);
+
+function hasTextInTwoColumns(rows: readonly Row[]): boolean {
+  return rows.some(({ cells }) => cells.filter(({ length }) => length > 0).length > 1);
+}
+
+function tableOf(rows: readonly Row[], isFirst: boolean, region: Region | null): Passage {
+  const table: Passage = { draft: { kind: 'table', text: '' }, origin: newOrigin(region) };
+  rows.forEach(({ cells }, rowIndex) => {
+    let separator = rowIndex > 0 ? '\n' : '';
+    let reached = 0;
+    for (const { column, passages } of cells) {
+      for (const passage of passages) {
+        separator += '\t'.repeat(column - reached);
+        reached = column;
+        passage.draft.text = passage.draft.text.replace(/[\t\n]/g, ' ');
+        if (passage.draft.hidden) table.draft.hidden = true;
+        join(table, separator || (passage === passages[0] ? '' : ' '), passage);
+        separator = '';
+      }
+    }
+  });
+  const headerRows = isFirst ? rows.findIndex(hasData) : 0;
+  if (headerRows > 0) table.draft.headerRows = headerRows;
+  return table;
+}
