@@ -45,3 +45,12 @@ export function contentKind(bytes: Uint8Array, contentType: string | null): Cont
   if (declared === null) return kindOf(sniffed) === 'binary' ? 'binary' : 'html';
   return UNMISTAKABLE.includes(sniffed.essence) ? 'binary' : kindOf(declared.type);
 }
+
+/** The type to give a body as a file. Servers often call a PDF or a picture something else. */
+export function fileType(bytes: Uint8Array, contentType: string | null): string {
+  const sniffed = computedMIMEType(bytes);
+  if (UNMISTAKABLE.includes(sniffed.essence)) return sniffed.essence;
+  const declared = declaredType(contentType)?.type;
+  if (!declared) return kindOf(sniffed) === 'binary' ? sniffed.essence : 'text/html';
+  return kindOf(declared) === 'xhtml' ? 'text/html' : declared.essence;
+}
