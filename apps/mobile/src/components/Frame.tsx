@@ -9,7 +9,7 @@ import { KeyboardScrollView } from './KeyboardScrollView';
 import { layout, MARGIN, MAX_WIDTH } from '../theme/metrics';
 
 type FrameProps = Readonly<{
-  title: string;
+  title: string | ReactElement;
   /** A main tab has a large title and no way back. */
   main?: boolean;
   /** A tab bar keeps the content clear of the home bar by itself. */
@@ -41,14 +41,18 @@ export function Frame({
             testID="back"
           />
         )}
-        <AppText
-          kind={main ? 'title' : 'heading'}
-          role="heading"
-          numberOfLines={1}
-          style={layout.fill}
-        >
-          {title}
-        </AppText>
+        {typeof title === 'string' ? (
+          <AppText
+            kind={main ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
         {actions}
       </View>
       {children}

@@ -7,6 +7,7 @@ import type {
 
 import type { ExportScope } from '../application/exports/exportScope';
 import type { Tag } from '../domain/capture/capture';
+import type { Passage } from '../domain/search/passage';
 
 export type HomeRoutes = {
   /** A new `visit` clears the search, so that a tag opens on all of its captures. */
@@ -24,7 +25,14 @@ export type HomeRoutes = {
 export type StackRoutes = {
   Home: NavigatorScreenParams<HomeRoutes> | undefined;
   NewCapture: { url?: string; startAtOnce?: boolean } | undefined;
-  Detail: { id: string };
+  Detail: {
+    id: string;
+    /** Opens with the header unfolded. */
+    justCaptured?: boolean;
+    /** The query of the Library hit that was tapped. */
+    search?: string;
+    passage?: Passage;
+  };
   Receipt: { id: string };
   Source: { id: string };
   Cite: { id: string };

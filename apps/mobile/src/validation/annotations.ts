@@ -13,6 +13,11 @@ const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '
 
 export const singleLine = (typed: string): string => storable(oneLine(typed)).normalize('NFC');
 
+/** Anything but spaces, joiners, fillers, a blank Braille cell and accents with no letter. */
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+
+export const isBlank = (typed: string): boolean => !VISIBLE.test(oneLine(typed));
+
 export function checkNote(typed: string): Checked {
   const excess = characterCount(typed) - MAX_NOTE_LENGTH;
   if (excess <= 0) return { ok: true, value: storable(typed) };
@@ -24,7 +29,7 @@ export function checkNote(typed: string): Checked {
 
 export function checkTagName(typed: string): Checked {
   const name = singleLine(typed);
-  if (!name) return { ok: false, message: 'Enter a name for the tag.' };
+  if (isBlank(name)) return { ok: false, message: 'Enter a name for the tag.' };
   if (characterCount(name) > MAX_TAG_LENGTH) {
     return { ok: false, message: `A tag can be at most ${MAX_TAG_LENGTH} characters.` };
   }

@@ -1,13 +1,7 @@
 import type { Totals } from '../../db/repositories/captures';
-import { files } from '../../device/files';
 import type { ListedLink } from '../../domain/capture/capture';
-import { decodeInSlices } from '../../domain/extraction/decode';
-import { createPartCutter } from '../../domain/extraction/textParts';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
-import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
-import { loadRecord } from '../exports/exportScope';
-import { storedPath, unreadable } from '../storage/pageFiles';
 
 /** Some rows of a long list, and where the rows after them start. Null at the end. */
 export type Page<Row, Cursor> = Readonly<{ rows: readonly Row[]; next: Cursor | null }>;
@@ -46,24 +40,6 @@ export async function readLinks(
   start = 0
 ): Promise<Page<ListedLink, number>> {
   return numberedPage(await store.content.links(id, start, LINKS_PER_PAGE), start, LINKS_PER_PAGE);
-}
-
-/** The stored bytes decoded as text, in parts. */
-export async function readSource(
-  archive: Archive,
-  id: string,
-  signal: AbortSignal
-): Promise<readonly string[]> {
-  const { capture } = await loadRecord(archive, id);
-  const bytes = await files.read(storedPath(capture)).catch(unreadable);
-  if (!bytes) throw new Error('The stored file is missing, so there is no source to show.');
-  const pause = createPause(signal);
-  const cutter = createPartCutter();
-  for (const slice of decodeInSlices(bytes, capture.contentType)) {
-    cutter.push(slice);
-    await pause();
-  }
-  return [...cutter.finish()];
 }
 
 export const loadTotals = ({ store }: Archive): Promise<Totals> => store.captures.totals();

@@ -12,6 +12,7 @@ import {
   launch,
   pageFiles,
   press,
+  relaunch,
   see,
   share,
   shows,
@@ -57,6 +58,22 @@ test('the menu says that the record holds notes and tags, and can leave them out
     notes: '',
     tags: [],
   });
+});
+
+test('notes stay switched off after a relaunch', async () => {
+  await annotate('Privileged');
+  await tap('detail-menu', 'include-annotations', 'menu-cancel');
+  await relaunch();
+  await tap('capture-row', 'detail-menu');
+  await see(/will leave out your notes and tags/);
+  expect(JSON.parse(only(await share('export-provenance'))).notes).toBe('');
+});
+
+test('the record that stands in for a missing page in Export HTML holds no note', async () => {
+  await annotate('Privileged', 'case-7');
+  rmSync(pageFiles()[0]);
+  const record = only(await share('detail-menu', 'export-html', 'dialog-confirm'));
+  expect(JSON.parse(record)).toMatchObject({ integrity: 'missing', notes: '', tags: [] });
 });
 
 test('a note that was only just typed is saved before it is exported', async () => {

@@ -58,12 +58,11 @@ test('View source shows the markup as text, or says that the file is missing', a
   await see(/The stored file is missing/);
 });
 
-test('a note and a half-typed tag are saved on leaving at once', async () => {
+test('a note is saved on leaving at once', async () => {
   await tap('tab-notes');
   await type('notes-input', 'Last words');
-  await type('tag-input', 'unfinished');
   await tap('back');
-  await shows('tag-filter', 'unfinished');
+  await find('capture-row');
   expect(storedNotes()).toBe('Last words');
 });
 
@@ -109,8 +108,53 @@ test('a note edited on a second screen of the same capture is not overwritten', 
   await eventually(() => expect(screen.getByTestId('notes-input')).toHaveDisplayValue('Second'));
 });
 
-test('a tag chip can be removed', async () => {
-  await annotate('Note', 'law');
-  await press('Remove tag law');
-  await count('tag-chip', 0);
+test('steady typing is saved without a pause', async () => {
+  await tap('tab-notes');
+  for (let typed = 'x'; !storedNotes() && typed.length < 100; typed += 'x') {
+    await type('notes-input', typed);
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
+  expect(storedNotes()).toMatch(/^x+$/);
+});
+
+test('a double tap on a tag chip removes one tag, and Undo puts it back', async () => {
+  await annotate('Note', 'law', 'tides');
+  await tap('tag-chip');
+  await count('tag-chip', 1);
+  expect(screen.getByTestId('tag-chip')).toBeDisabled();
+  await tap('undo');
+  await count('tag-chip', 2);
+  await count('undo', 0);
+});
+
+test('leaving asks about a half-typed tag, and adds it only when told to', async () => {
+  await tap('tab-notes');
+  await type('tag-input', 'unfin');
+  await tap('back', 'dialog-cancel');
+  expect(await find('tag-input')).toHaveDisplayValue('unfin');
+  await tap('back', 'dialog-confirm', 'capture-row', 'tab-notes');
+  await type('tag-input', 'finished');
+  await tap('back', 'dialog-alternative');
+  await shows('tag-filter', 'finished');
+});
+
+test('invisible characters are no tag', async () => {
+  await tap('tab-notes');
+  for (const blank of ['\u200b', '\u200d\u2060', '\u3164', '\u2800 \ufe0f', '\u0301']) {
+    await type('tag-input', blank);
+    expect(await find('tag-add')).toBeDisabled();
+  }
+  await tap('back');
+  await find('capture-row');
+});
+
+test('a tag of another capture is suggested while typing', async () => {
+  await annotate('Note', 'Climate law');
+  await tap('back');
+  await captureOnScreen(server.serve('/b', article('Other')));
+  await tap('tab-notes');
+  await type('tag-input', 'cli');
+  await tap('tag-suggestion');
+  await screen.findByLabelText('Remove tag Climate law');
+  expect(await find('tag-input')).toHaveDisplayValue('');
 });

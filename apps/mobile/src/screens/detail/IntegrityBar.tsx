@@ -7,17 +7,19 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { type Capture, INTEGRITY_LABELS } from '../../domain/capture/capture';
-import { localSecond } from '../../support/display';
+import { describeLastCheck } from '../../domain/capture/history';
+import { localTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { useArchive } from '../shared/archiveContext';
 import { useJob } from '../shared/useJob';
+import { useRecord } from '../shared/useRecord';
 
-/** Stays above all three tabs, while the rest of the header scrolls away with the text. */
+/** Stays above all three tabs. */
 export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): ReactElement {
   const archive = useArchive();
   const job = useJob('The capture could not be verified');
-  const { lastVerifiedAt } = capture;
+  const checks = useRecord(capture.id).data?.history;
 
   async function verify(): Promise<void> {
     const result = await verifyCapture(archive, capture.id);
@@ -28,17 +30,21 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
 
   return (
     <View style={[layout.wrap, layout.inset, styles.bar, { borderBottomColor: usePalette().rule }]}>
-      <View style={[layout.tight, styles.status]}>
+      <View>
         <IntegrityBadge integrity={capture.integrity} testID="detail-integrity" />
-        <AppText kind="detail" colour="muted" testID="detail-verified-at">
-          {lastVerifiedAt === null
-            ? 'Never verified'
-            : `Last verified ${localSecond(lastVerifiedAt)}`}
+      </View>
+      <View style={styles.times}>
+        {typeof capture.receivedAt === 'number' && (
+          <AppText kind="label" style={styles.small} testID="detail-received">
+            {`Received ${localTime(capture.receivedAt)}`}
+          </AppText>
+        )}
+        <AppText kind="detail" colour="muted" style={styles.small} testID="detail-verified-at">
+          {checks && describeLastCheck(capture, checks)}
         </AppText>
       </View>
       <Button
         label="Verify now"
-        look="outline"
         disabled={job.running}
         onPress={() => job.start(verify)}
         testID="verify-now"
@@ -48,7 +54,8 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
 }
 
 const styles = StyleSheet.create({
-  bar: { justifyContent: 'space-between', paddingBottom: 10, borderBottomWidth: 1 },
+  bar: { borderBottomWidth: 1 },
   // On a narrow phone the date wraps first, since the button would take a whole row.
-  status: { flexGrow: 1, flexBasis: 150 },
+  times: { flexGrow: 1, flexBasis: 80, paddingVertical: 4 },
+  small: { fontSize: 12, lineHeight: 15 },
 });

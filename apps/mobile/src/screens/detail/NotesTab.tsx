@@ -28,7 +28,7 @@ function Editors({
   const notes = useAutosave(stored.notes, (text) => saveNotes(archive, id, text));
   useImperativeHandle(editorRef, () => notes);
   const tagEntry = useTagEntry(id);
-  useLeaveGuard(notes.status === 'unsaved' || tagEntry.hasText, notes.flush, tagEntry.add);
+  useLeaveGuard(notes.status === 'unsaved' || tagEntry.hasText, notes.flush, tagEntry.settle);
   return (
     <Scrolling>
       <Field

@@ -11,10 +11,14 @@ import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
+import { Cautions } from '../shared/Cautions';
 import { FIXED, usePagedRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
 
-export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
+export function TextTab({
+  capture,
+  factsOpen,
+}: Readonly<{ capture: Capture; factsOpen: boolean }>): ReactElement {
   const source = usePagedRead<string, number>([FIXED, 'text', capture.id], (archive, start) =>
     readText(archive, capture.id, start)
   );
@@ -35,7 +39,8 @@ export function TextTab({ capture }: Readonly<{ capture: Capture }>): ReactEleme
 
   const header = (
     <>
-      <CaptureHeader capture={capture} />
+      <Cautions capture={capture} />
+      <CaptureHeader capture={capture} open={factsOpen} />
       {capture.textByteCount > 0 && (
         <View style={[layout.row, styles.sizes]}>
           <AppText kind="heading" role="heading" style={layout.fill}>

@@ -38,7 +38,7 @@ export function NewCaptureScreen({ navigation, route }: StackProps<'NewCapture'>
   const onOpened = useEffectEvent(() => startAtOnce && submit());
   useEffect(() => void onOpened(), []);
   useEffect(() => {
-    if (savedId) navigation.replace('Detail', { id: savedId });
+    if (savedId) navigation.replace('Detail', { id: savedId, justCaptured: true });
   }, [savedId, navigation]);
 
   return (

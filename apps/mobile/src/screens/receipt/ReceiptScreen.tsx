@@ -1,94 +1,61 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CopyFingerprint } from './CopyFingerprint';
+import { History } from './History';
+import { ReceiptFacts } from './ReceiptFacts';
 import { AppText } from '../../components/AppText';
-import { Fact } from '../../components/Fact';
-import { Frame } from '../../components/Frame';
-import { IntegrityBadge } from '../../components/IntegrityBadge';
+import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { Rows } from '../../components/Rows';
+import { Loading } from '../../components/States';
 import type { CaptureRecord } from '../../domain/capture/audit';
-import type { Verification } from '../../domain/capture/capture';
-import { clockWarning, receiptFacts } from '../../domain/capture/receiptFacts';
-import type { Receipt } from '../../domain/formats/receipt';
+import { historyOf } from '../../domain/capture/history';
 import type { StackProps } from '../../navigation/routes';
-import { localSecond, utcTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { useRecord } from '../shared/useRecord';
 
-const headerLines = (headers: Readonly<Record<string, string>>): string =>
-  Object.entries(headers)
-    .map(([name, value]) => `${name}: ${value}`)
-    .join('\n');
+const ADVICE = {
+  own: 'Send it to someone soon after capturing, so that there is a record of it outside this device.',
+  received: 'Compare it with any that the sender gave you earlier.',
+};
 
-function ReceiptFacts({ receipt }: Readonly<{ receipt: Receipt }>): ReactElement {
-  const { request, response } = receipt;
-  const clock = clockWarning(receipt);
+function Fingerprint({ record }: Readonly<{ record: CaptureRecord }>): ReactElement {
+  const advice = record.capture.receivedAt === null ? ADVICE.own : ADVICE.received;
   return (
-    <>
-      {clock !== null && <Notice tone="caution" text={clock} />}
-      <Panel>
-        <Fact label="Requested" text={utcTime(Date.parse(receipt.startedAt))} />
-        <Fact label="Received" text={utcTime(Date.parse(receipt.completedAt))} />
-        {receiptFacts(receipt).map(([label, text]) => (
-          <Fact key={label} label={label} text={text} />
-        ))}
-        <Fact label="Request headers" text={headerLines(request.headers)} mono />
-        <Fact label="Response headers" text={headerLines(response.headers) || 'None'} mono />
-        <Fact
-          label="Other headers, by name only"
-          text={response.otherHeaderNames.join(', ') || 'None'}
-          mono
-        />
-      </Panel>
-    </>
-  );
-}
-
-function Header({ record }: Readonly<{ record: CaptureRecord }>): ReactElement {
-  return (
-    <View style={layout.stack}>
+    <Panel heading="Fingerprint" style={styles.fingerprint}>
+      <AppText kind="mono" selectable testID="receipt-fingerprint">
+        {record.receipt.fingerprint}
+      </AppText>
       <AppText colour="muted">
-        The receipt was written at capture, and its SHA-256 is the fingerprint. Send the fingerprint
-        to someone soon after capturing, so that there is a record of it outside this device.
+        {`This is the SHA-256 of the receipt, which was written at capture. ${advice}`}
       </AppText>
-      {record.discrepancies.map((text) => (
-        <Notice key={text} tone="alarm" text={text} />
-      ))}
-      {record.trustedReceipt && <ReceiptFacts receipt={record.trustedReceipt} />}
-      <AppText kind="heading" role="heading" style={styles.heading}>
-        Verification history
-      </AppText>
-    </View>
-  );
-}
-
-function HistoryRow({ check }: Readonly<{ check: Verification }>): ReactElement {
-  return (
-    <View style={[layout.tight, styles.check]} testID="history-row">
       <View style={layout.row}>
-        <AppText style={layout.fill}>{localSecond(check.verifiedAt)}</AppText>
-        <IntegrityBadge integrity={check.result} />
+        <CopyFingerprint record={record} />
       </View>
-      {check.result === 'altered' && (
-        <Fact label="Hash found" text={check.foundSha256 ?? ''} mono />
-      )}
-    </View>
+    </Panel>
   );
 }
 
 export function ReceiptScreen({ route }: StackProps<'Receipt'>): ReactElement {
-  const { data, error, refetch } = useRecord(route.params.id);
+  const read = useRecord(route.params.id);
+  const record = read.data;
   return (
     <Frame title="Receipt and history">
-      <Rows
-        source={{ rows: data && [...data.history].reverse(), error, refetch }}
-        header={data && <Header record={data} />}
-        renderRow={(check) => <HistoryRow check={check} />}
-      />
+      {record ? (
+        <Scrolling>
+          {record.discrepancies.map((text) => (
+            <Notice key={text} tone="alarm" text={text} />
+          ))}
+          <Fingerprint record={record} />
+          <History entries={historyOf(record.history, [])} />
+          {record.trustedReceipt && <ReceiptFacts receipt={record.trustedReceipt} />}
+        </Scrolling>
+      ) : (
+        <Loading read={read} />
+      )}
     </Frame>
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: 8 }, check: { paddingTop: 12 } });
+const styles = StyleSheet.create({ fingerprint: { paddingBottom: 6 } });

@@ -15,20 +15,26 @@ export type Autosaved<Value> = Readonly<{
 }>;
 
 const PAUSE_MS = 500;
+const LONGEST_WAIT_MS = 2000;
 
-/** Saves after a pause in typing, when covered and in the background. What cannot be saved is kept. */
+/**
+ * Saves after a pause in typing, every few seconds of steady typing, when covered and in the
+ * background. What cannot be saved is kept.
+ */
 export function useAutosave<Value extends NonNullable<unknown>>(
   stored: Value,
   save: (value: Value) => Promise<void>
 ): Autosaved<Value> {
   const navigation = useNavigation();
   const pending = useRef<Value>(null);
+  const unsavedSince = useRef<number>(null);
   const [draft, setDraft] = useState<Value | null>(null);
   const [status, setStatus] = useState<Autosaved<Value>['status']>('untouched');
   const [problem, setProblem] = useState<string | null>(null);
 
   function change(value: Value): void {
     pending.current = value;
+    unsavedSince.current ??= Date.now();
     setDraft(value);
     setStatus('unsaved');
   }
@@ -36,6 +42,7 @@ export function useAutosave<Value extends NonNullable<unknown>>(
   async function flush(): Promise<boolean> {
     const value = pending.current;
     if (value === null) return true;
+    unsavedSince.current = null;
     try {
       await save(value);
     } catch (error) {
@@ -56,7 +63,9 @@ export function useAutosave<Value extends NonNullable<unknown>>(
   });
 
   useEffect(() => {
-    const timer = draft === null ? undefined : setTimeout(() => saveNow(), PAUSE_MS);
+    if (draft === null) return undefined;
+    const waited = Date.now() - (unsavedSince.current ?? Date.now());
+    const timer = setTimeout(() => saveNow(), waited >= LONGEST_WAIT_MS ? 0 : PAUSE_MS);
     return () => clearTimeout(timer);
   }, [draft]);
 

@@ -12,19 +12,22 @@ const DISCARD = {
 };
 
 /**
- * Saves before the screen closes. If a save fails, it asks before the edit is lost. A screen has
- * one guard, since each would close it.
+ * Saves before the screen closes. If the save fails, it asks before the edit is lost. A screen has
+ * one guard, since each would close it, so `mayLeave` puts any further question.
  */
-export function useLeaveGuard(unsaved: boolean, ...saves: (() => Promise<boolean>)[]): void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  save: () => Promise<boolean>,
+  mayLeave = async (): Promise<boolean> => true
+): void {
   const navigation = useNavigation();
   const ask = useAsk();
   const leaving = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
     if (leaving.current) return;
     leaving.current = true;
-    const saved = await Promise.all(saves.map((save) => save()));
-    if (saved.every(Boolean) || (await ask(DISCARD)) === 'confirm')
-      navigation.dispatch(data.action);
+    const settled = (await save()) || (await ask(DISCARD)) === 'confirm';
+    if (settled && (await mayLeave())) navigation.dispatch(data.action);
     leaving.current = false;
   });
 

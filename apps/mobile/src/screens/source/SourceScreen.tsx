@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { readSource } from '../../application/library/browse';
+import { readSource } from '../../application/library/readSource';
 import { AppText } from '../../components/AppText';
 import { Frame } from '../../components/Frame';
+import { Notice } from '../../components/Notice';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
 import type { StackProps } from '../../navigation/routes';
+import { layout } from '../../theme/metrics';
 import { FIXED, useRead } from '../shared/reads';
+
+const ALTERED = 'This file is altered. It no longer matches the SHA-256 recorded at capture.';
 
 export function SourceScreen({ route }: StackProps<'Source'>): ReactElement {
   const { id } = route.params;
@@ -15,9 +20,14 @@ export function SourceScreen({ route }: StackProps<'Source'>): ReactElement {
   );
   return (
     <Frame title="Source">
+      {data?.altered && (
+        <View style={[layout.inset, styles.warning]}>
+          <Notice tone="alarm" text={ALTERED} testID="source-altered" />
+        </View>
+      )}
       <Rows
         testID="source-list"
-        source={{ rows: data, error, refetch }}
+        source={{ rows: data?.parts, error, refetch }}
         renderRow={(part) => (
           <AppText kind="mono" selectable testID="source-part">
             {part.replace(/\r?\n$/, '')}
@@ -28,3 +38,5 @@ export function SourceScreen({ route }: StackProps<'Source'>): ReactElement {
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ warning: { paddingBottom: 8 } });

@@ -3,7 +3,8 @@ import { rmSync } from 'node:fs';
 import { allCaptures, allLinks, allText } from '../../../test-utils/library';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
-import { listCaptures, loadTotals, readLinks, readSource, readText } from '../browse';
+import { listCaptures, loadTotals, readLinks, readText } from '../browse';
+import { readSource } from '../readSource';
 
 const server = withPhoneAndServer();
 const { signal } = new AbortController();
@@ -73,7 +74,7 @@ test('the source is decoded by its charset, can be cancelled, and may be missing
   const source = `<script>a < b</script>\r\n${'<p>café</p>'.repeat(3000)}`;
   const headers = { 'Content-Type': 'text/html; charset=iso-8859-1' };
   const id = await capture(archive, server.serve('/', Buffer.from(source, 'latin1'), headers));
-  expect((await readSource(archive, id, signal)).join('')).toBe(source);
+  expect((await readSource(archive, id, signal)).parts.join('')).toBe(source);
 
   const controller = new AbortController();
   controller.abort();

@@ -1,0 +1,72 @@
+import { appendFileSync, rmSync } from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+
+import {
+  captureOnScreen,
+  count,
+  find,
+  launch,
+  pageFiles,
+  see,
+  shows,
+  tap,
+} from '../../test-utils/app';
+import { article } from '../../test-utils/server';
+import { withPhoneAndServer } from '../../test-utils/testPhone';
+
+const server = withPhoneAndServer();
+
+beforeEach(async () => {
+  await launch();
+  server.serve('/paper', article('Tides'));
+  await captureOnScreen(server.serve('/doi', '', { Location: '/paper' }, 302));
+});
+
+test('the header is open after a capture, and folded from the Library', async () => {
+  expect(await find('facts-toggle')).toBeExpanded();
+  await tap('back', 'capture-row');
+  await shows('detail-title', 'Tides');
+  await shows('detail-integrity', 'Intact');
+  await count('detail-sha256', 0);
+  await tap('tab-links', 'facts-toggle');
+  await find('detail-sha256');
+  await tap('facts-toggle');
+  await count('detail-sha256', 0);
+});
+
+test('Cite is one tap away', async () => {
+  await tap('detail-cite');
+  await shows('reference', /Tides/);
+});
+
+test('a page found missing on opening does not show the time of its Intact check', async () => {
+  await shows('detail-verified-at', /^Last verified/);
+  await tap('back');
+  rmSync(pageFiles()[0]);
+  await tap('capture-row');
+  await shows('detail-verified-at', 'Found missing, and not verified since');
+  await tap('verify-now');
+  await shows('detail-verified-at', /^Last verified/);
+});
+
+test('View source warns of an altered file that has not been verified', async () => {
+  await tap('detail-menu', 'view-source');
+  await find('source-part');
+  await count('source-altered', 0);
+  await tap('back');
+  appendFileSync(pageFiles()[0], 'x');
+  await tap('detail-menu', 'view-source');
+  await see(/This file is altered/);
+});
+
+test('the Receipt screen shows the fingerprint, and copies it with the final address', async () => {
+  const { setStringAsync } = jest.requireMock('expo-clipboard');
+  const fingerprint = screen.getByTestId('detail-fingerprint').props.children;
+  await tap('view-receipt');
+  await shows('receipt-fingerprint', fingerprint);
+  await tap('copy-fingerprint');
+  const [copied] = setStringAsync.mock.lastCall;
+  expect(copied).toContain('Final address: https://pages.test/paper\n');
+  expect(copied).toContain(`Fingerprint: ${fingerprint}`);
+});

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useRef, useState } from 'react';
+
+import { DetailMenu } from './DetailMenu';
+import { FactsToggle } from './FactsToggle';
+import { IntegrityBar } from './IntegrityBar';
+import { LinksTab } from './LinksTab';
+import { type NoteEditorRef, NotesTab } from './NotesTab';
+import { TextTab } from './TextTab';
+import { Frame } from '../../components/Frame';
+import { tab, useTabBarOptions } from '../../components/tabBar';
+import type { Capture } from '../../domain/capture/capture';
+
+type Props = Readonly<{ capture: Capture; justCaptured: boolean; onDelete: () => void }>;
+
+const { Navigator, Screen } =
+  createBottomTabNavigator<Record<'Text' | 'Links' | 'Notes', undefined>>();
+
+export function DetailTabs({ capture, justCaptured, onDelete }: Props): ReactElement {
+  const screenOptions = useTabBarOptions();
+  const noteEditor: NoteEditorRef = useRef(null);
+  const [factsOpen, setFactsOpen] = useState(justCaptured);
+
+  return (
+    <Navigator
+      backBehavior="none"
+      screenOptions={screenOptions}
+      layout={({ children, state, navigation }) => {
+        // The facts stand above the text, so from another tab the toggle leads there.
+        const factsShow = factsOpen && state.index === 0;
+        function toggleFacts(): void {
+          setFactsOpen(!factsShow);
+          navigation.navigate('Text');
+        }
+        return (
+          <Frame
+            title={<FactsToggle capture={capture} open={factsShow} onPress={toggleFacts} />}
+            hasTabBar
+            actions={<DetailMenu capture={capture} noteEditor={noteEditor} onDelete={onDelete} />}
+          >
+            <IntegrityBar capture={capture} />
+            {children}
+          </Frame>
+        );
+      }}
+    >
+      <Screen name="Text" options={tab('Text', 'text-long', 'tab-text')}>
+        {() => <TextTab capture={capture} factsOpen={factsOpen} />}
+      </Screen>
+      <Screen name="Links" options={tab('Links', 'link-variant', 'tab-links')}>
+        {() => <LinksTab capture={capture} />}
+      </Screen>
+      <Screen name="Notes" options={tab('Notes & Tags', 'note-edit-outline', 'tab-notes')}>
+        {() => <NotesTab id={capture.id} editorRef={noteEditor} />}
+      </Screen>
+    </Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Tappable } from '../../components/Tappable';
+import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { localTime } from '../../support/display';
+import { readableHost } from '../../support/urls';
+import { layout } from '../../theme/metrics';
+
+type Props = Readonly<{ capture: Capture; open: boolean; onPress: () => void }>;
+
+/** The folded header. It is the screen's title, so that it takes no room from the page. */
+export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
+  return (
+    <Tappable
+      aria-expanded={open}
+      onPress={onPress}
+      style={[layout.fill, layout.row]}
+      testID="facts-toggle"
+    >
+      <View style={layout.shrink}>
+        <AppText kind="strong" numberOfLines={1} testID="detail-title">
+          {displayTitle(capture)}
+        </AppText>
+        <AppText kind="detail" colour="muted" numberOfLines={1}>
+          {`${readableHost(capture.domain)} · ${localTime(capture.capturedAt)}`}
+        </AppText>
+      </View>
+      <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="muted" />
+    </Tappable>
+  );
+}
