@@ -1,5 +1,5 @@
 import { Anchors } from './anchors';
-import { createHintReader } from './article/hints';
+import { createHintReader } from './article/hintReader';
 import { MAX_REGIONS, PAGE, regionIn } from './article/regions';
 import { ClueCollector, MAX_CLUE_LENGTH } from './clues';
 import type { Attributes, Element } from './markup/elements';
@@ -82,7 +82,8 @@ export class BodyReader {
 
   private enter(element: Element, attributes: Attributes, outer: State): State {
     const { isBlock } = element;
-    const hints = this.readHints(element, attributes);
+    // In code, a class such as "comment" is for colouring.
+    const hints = outer.style.kind === 'preformatted' ? 0 : this.readHints(element, attributes);
     const isRegion = (isBlock || hints !== 0) && this.regionCount++ < MAX_REGIONS;
     const region = isRegion ? regionIn(outer.region, element.name, hints) : outer.region;
     const style = styleInside(element, attributes, outer.style);
@@ -112,6 +113,7 @@ export class BodyReader {
       case 'break':
         return flow.breakLine(state);
       case 'image':
+        flow.writer.origin.picture = state.blockRegion;
         return this.anchors.addPicture(attributes);
       case 'item':
         flow.writer.marker = state.style.list?.nextMarker(attributes) ?? BULLET;

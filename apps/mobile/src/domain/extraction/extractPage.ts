@@ -65,8 +65,8 @@ export async function extractPage(
     const again = (resolver = resolverFor(baseHref));
     await scan((links) => again.add(links));
   }
-  const article = await findArticle(blocks, page.title, pause);
-  const isInArticle = (index: number): boolean => article[index] === true;
+  const article = await findArticle(blocks, page, pause);
+  const isInArticle = (index: number): boolean => article.has(index);
   return { ...page, ...asText(blocks, isInArticle), links: resolver?.finish(isInArticle) ?? [] };
 }
 

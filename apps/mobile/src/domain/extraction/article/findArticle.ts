@@ -1,15 +1,67 @@
+import { createClutterTest } from './clutter';
+import { findCore } from './core';
+import { textIn, widen } from './extent';
+import { findHeadline, titleMatcher } from './headline';
+import { findLead } from './lead';
+import { type Measure, measureBlocks, proseOf } from './measures';
+import { outlineOf } from './outline';
+import { hintByShape } from './shapes';
 import type { Pause } from '../../../support/pacing';
+import type { PageContent } from '../page';
 import type { BlockList } from '../text/blockList';
 
-/** For each block, whether it is in the article. */
+type Page = Pick<PageContent, 'title' | 'metadata'>;
+
+/** With less prose than this, no article stands out. */
+const LEAST_PROSE = 100;
+/** The article arrives hidden if the visible one is slight and a hidden one is far longer. */
+const HIDDEN_ARTICLE = { slightProse: 500, timesLonger: 3 };
+
+async function articleAmong(
+  measures: readonly Measure[],
+  page: Page,
+  pause: Pause
+): Promise<Measure[]> {
+  const outline = await outlineOf(measures, pause);
+  const titles = [page.title, page.metadata.tags.find(([name]) => name === 'og:title')?.[1]];
+  const headline = findHeadline(
+    outline.lines,
+    titles.filter((title) => typeof title === 'string')
+  );
+  await pause();
+  hintByShape(outline, headline);
+  await pause();
+  const core = findCore(outline, headline);
+  await pause();
+  const isClutter = createClutterTest(outline, core);
+  await pause();
+  const root = widen(core, outline, headline, isClutter);
+  await pause();
+  const text = textIn(root, outline, headline, isClutter);
+  await pause();
+  if (!headline || headline.position >= (text[0]?.position ?? 0)) return text;
+
+  const lead = findLead(outline.lines, headline, text, isClutter);
+  // The capture's title is shown above the article, so a headline that repeats it is left out.
+  const isNew = titleMatcher(page.title ?? '')(headline) === 0;
+  return [...(isNew ? [headline] : []), ...(lead ? [lead] : []), ...text];
+}
+
+/** The indices of the blocks in the article, or of all visible blocks if none stands out. */
 export async function findArticle(
   blocks: BlockList,
-  _title: string | null,
+  page: Page,
   pause: Pause
-): Promise<boolean[]> {
-  const found = [];
-  for (const { hidden } of blocks.drafts) {
-    if (found.push(!hidden) % 256 === 0) await pause();
+): Promise<Set<number>> {
+  const all = await measureBlocks(blocks, pause);
+  const visible = all.filter(({ isHidden }) => !isHidden);
+  let article = await articleAmong(visible, page, pause);
+
+  const { slightProse, timesLonger } = HIDDEN_ARTICLE;
+  if (proseOf(article) < slightProse && proseOf(all) - proseOf(visible) > slightProse) {
+    const withHidden = await articleAmong(all, page, pause);
+    if (proseOf(withHidden) > proseOf(article) * timesLonger) article = withHidden;
   }
-  return found;
+  if (proseOf(article) < LEAST_PROSE) article = visible.length > 0 ? visible : all;
+  return new Set(article.map(({ index }) => index));
 }

@@ -14,6 +14,8 @@ export type Origin = {
   /** How much of the text is in links, and how much in inline elements that are not for reading. */
   linkLength: number;
   asideLength: number;
+  /** The region of a picture that stands in the block, or just before it. */
+  picture: Region | null;
   /** The block's place among the page's blocks, once it has one. */
   index: number | null;
   /** The origin of the larger block that took this one in. */
@@ -26,6 +28,7 @@ export const newOrigin = (region: Region | null = null): Origin => ({
   region,
   linkLength: 0,
   asideLength: 0,
+  picture: null,
   index: null,
   joinedTo: null,
 });

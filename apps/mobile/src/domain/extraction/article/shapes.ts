@@ -1,0 +1,68 @@
+import { ASIDE, CAPTION, COMMENTS, PROMOTION } from './hints';
+import { holds, type Line, lineCount, type Outline, type Part, partsAround } from './outline';
+import type { Region } from './regions';
+
+const TEASER = { lines: 8, prose: 400, linkedLines: 3, linkShare: 0.9, titleLength: 20, inARow: 3 };
+const PICTURE_BOX = { lines: 2, length: 300, depth: 4 };
+const CHAPTER = { prose: 200, others: 2, linkShare: 0.2 };
+const LEAST_ARTICLE_PROSE = 200;
+
+/** A few lines that open with a link to somewhere else. */
+function isTeaser(part: Part, lines: readonly Line[]): boolean {
+  const count = lineCount(part);
+  if (count < 2 || count > TEASER.lines || part.prose > TEASER.prose) return false;
+  return lines
+    .slice(part.start, Math.min(part.start + TEASER.linkedLines, part.end))
+    .some(
+      ({ kind, length, linkShare }) =>
+        linkShare > TEASER.linkShare && (kind === 'heading' || length > TEASER.titleLength)
+    );
+}
+
+/** A picture with a line or two of text. */
+function isPictureBox(part: Part, first: Line): boolean {
+  if (!first.picture || first.kind !== 'paragraph' || part.region.name !== 'div') return false;
+  if (lineCount(part) > PICTURE_BOX.lines || part.length > PICTURE_BOX.length) return false;
+  // A picture inside a paragraph is more often a symbol in its text.
+  if (first.picture === first.region && first.region.name === 'p') return false;
+  let region: Region | null = first.picture;
+  for (let depth = 0; region && depth <= PICTURE_BOX.depth; depth++, region = region.parent) {
+    if (region === part.region) return true;
+  }
+  return false;
+}
+
+/** An `<article>` apart from the one that has the headline and some text. */
+function isOtherArticle(part: Part, own: Part): boolean {
+  if (part.region.name !== 'article' || own.prose < LEAST_ARTICLE_PROSE) return false;
+  return !holds(own, part) && !holds(part, own);
+}
+
+/** A section named after its subject, such as "related-work", is one of a run of like sections. */
+function clearChapters({ children }: Part, lines: readonly Line[]): void {
+  const chapters = children.filter(
+    (child) =>
+      child.prose > CHAPTER.prose &&
+      child.region.name === 'section' &&
+      lines[child.start]?.kind === 'heading'
+  );
+  if (chapters.filter(({ hints }) => !(hints & ASIDE)).length < CHAPTER.others) return;
+  for (const chapter of chapters) {
+    if (chapter.linkLength < chapter.length * CHAPTER.linkShare) chapter.hints &= ~ASIDE | COMMENTS;
+  }
+}
+
+/** Corrects the parts' hints by what they hold, for pages whose class names say nothing. */
+export function hintByShape({ parts, lines }: Outline, headline: Line | null): void {
+  const around = headline ? [...partsAround(headline.part)] : [];
+  const ownArticle = around.find(({ region }) => region.name === 'article');
+  for (const part of parts) {
+    const first = lines[part.start];
+    if (first && isPictureBox(part, first)) part.hints |= CAPTION;
+    if (ownArticle && isOtherArticle(part, ownArticle)) part.hints |= PROMOTION;
+    if (part.children.length < TEASER.inARow) continue;
+    clearChapters(part, lines);
+    const teasers = part.children.filter((child) => isTeaser(child, lines));
+    if (teasers.length >= TEASER.inARow) for (const teaser of teasers) teaser.hints |= PROMOTION;
+  }
+}
