@@ -20,6 +20,13 @@ function unlessAbsent<Result>(action: Promise<Result>): Promise<Result | null> {
 const exists = async (path: string): Promise<boolean> =>
   (await unlessAbsent(fs.stat(path))) !== null;
 
+async function sizeOf(path: string): Promise<number> {
+  const found = await unlessAbsent(fs.stat(path));
+  if (!found?.isDirectory()) return found?.size ?? 0;
+  const sizes = await Promise.all((await fs.readdir(path)).map((name) => sizeOf(join(path, name))));
+  return sizes.reduce((sum, size) => sum + size, 0);
+}
+
 async function digest(path: string): Promise<string> {
   const hash = createHash('sha256');
   for await (const chunk of (await fs.open(path)).createReadStream()) hash.update(chunk as Buffer);
@@ -72,13 +79,17 @@ export function fileHandlers(root: string): Record<string, Handler> {
     },
     read: async (call) => send(pathIn(call), call),
     range: async (call) => sendRange(pathIn(call), call),
-    length: async (call) => (await fs.stat(pathIn(call))).size,
+    size: async (call) => sizeOf(pathIn(call)),
     digest: async (call) => unlessAbsent(digest(pathIn(call))),
     exists: async (call) => exists(pathIn(call)),
     async move(call) {
       const [from, to] = [pathIn(call), pathIn(call, 'to')];
       if (await exists(to)) throw new Error('A file of that name already exists.');
       await fs.rename(from, await withFolder(to));
+    },
+    async copy(call) {
+      const to = await withFolder(pathIn(call, 'to'));
+      await fs.copyFile(pathIn(call), to, fs.constants.COPYFILE_EXCL);
     },
     remove: async (call) => fs.rm(pathIn(call), { recursive: true, force: true }),
     list: async (call) => (await unlessAbsent(fs.readdir(pathIn(call)))) ?? [],

@@ -1,43 +1,61 @@
+import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { buffer, json } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
+import { json } from 'node:stream/consumers';
 
-import { type Handler, Refusal } from './calls';
-import { queuedConnection, type Statement } from '../../mobile/src/support/sql';
+import { type Call, type Handler, Refusal } from './calls';
+import { queuedConnection, type SqlConnection, type Statement } from '../../mobile/src/support/sql';
 
 /** All that lets SQL name another file. Values are bound, so no text of a page is ever tested. */
-const REACHES_OUTSIDE = /attach|vacuum|load_extension|store_directory/i;
+const REACHES_OUTSIDE = /attach|vacuum[^]*into|load_extension|store_directory/i;
+const PLAIN_NAME = /^\w+\.db$/;
 
-async function* statementsIn(lines: Buffer): AsyncGenerator<Statement> {
-  for (let start = 0, end; (end = lines.indexOf('\n', start)) >= 0; start = end + 1) {
-    // Lets a cancelled call be noticed during a long transaction.
-    await setImmediate();
-    yield JSON.parse(lines.toString('utf8', start, end)) as Statement;
-  }
+function connect(path: string): SqlConnection {
+  const database = new DatabaseSync(path, { timeout: 5000 });
+  return queuedConnection(
+    async ({ sql, params = [] }) => {
+      if (REACHES_OUTSIDE.test(sql)) throw new Refusal('That SQL could reach outside the archive.');
+      return database.prepare(sql).all(...params);
+    },
+    async () => database.close()
+  );
 }
 
 export function sqlHandlers(root: string): Record<string, Handler> {
-  let database: DatabaseSync | undefined;
+  const open = new Map<string, Readonly<{ name: string; connection: SqlConnection }>>();
 
-  function open(): DatabaseSync {
-    mkdirSync(join(root, 'SQLite'), { recursive: true });
-    return new DatabaseSync(join(root, 'SQLite', 'archive.db'), { timeout: 5000 });
+  function connectionIn({ args }: Call): SqlConnection {
+    const found = open.get(args.get('connection') ?? '');
+    if (!found) throw new Error('The database is closed.');
+    return found.connection;
   }
 
-  const connection = queuedConnection(async ({ sql, params = [] }) => {
-    if (REACHES_OUTSIDE.test(sql)) throw new Refusal('That SQL could reach outside the archive.');
-    database ??= open();
-    return database.prepare(sql).all(...params);
-  });
+  async function close(key: string): Promise<void> {
+    const found = open.get(key);
+    open.delete(key);
+    await found?.connection.close();
+  }
 
   return {
-    async query({ request }) {
-      const { sql, params } = (await json(request)) as Statement;
-      return connection.query(sql, params);
+    async openDatabase({ args }) {
+      const name = args.get('name') ?? '';
+      if (!PLAIN_NAME.test(name)) throw new Refusal("That name is outside the archive's folder.");
+      // A tab that was closed or reloaded leaves its connections behind.
+      for (const [key, earlier] of open) if (earlier.name === name) await close(key);
+      mkdirSync(join(root, 'SQLite'), { recursive: true });
+      const key = randomUUID();
+      open.set(key, { name, connection: connect(join(root, 'SQLite', name)) });
+      return key;
     },
-    transact: async ({ request, signal }) =>
-      connection.transact(statementsIn(await buffer(request)), signal),
+    closeDatabase: ({ args }) => close(args.get('connection') ?? ''),
+    async query(call) {
+      const { sql, params } = (await json(call.request)) as Statement;
+      return connectionIn(call).query(sql, params);
+    },
+    async transact(call) {
+      const statements = (await json(call.request)) as Statement[];
+      return connectionIn(call).transact(statements);
+    },
   };
 }

@@ -1,11 +1,40 @@
 import type { Store } from '../db/store';
 import type { Queue } from '../support/queue';
 
-/** An open library. Every use case takes it as its first argument. */
-export type Archive = Readonly<{
-  store: Store;
-  /** Held by any step during which a page file and its rows could disagree, or are compared. */
-  exclusively: Queue;
-  /** The folders of this launch's exports, and the captures in each. */
-  exports: Map<string, ReadonlySet<string>>;
+export type Progress = Readonly<{ done: number; total: number }>;
+
+/** What a rebuild from the files found. */
+export type Recovery = Readonly<{
+  /** How many captures were read back into the catalogue. */
+  captureCount: number;
+  /** A sentence for each damaged item. */
+  faults: readonly string[];
+  /** Pages that have no receipt. */
+  loosePageCount: number;
 }>;
+
+export type Repair = Progress & Readonly<{ task: 'update' | 'rebuild' }>;
+
+export type ArchiveListener = Readonly<{
+  onChange(): void;
+  /** Hears of work that holds up the whole library, and then null. */
+  onRepairing(repair: Repair | null): void;
+  onRecovered(recovery: Recovery): void;
+}>;
+
+/** An open library. Every use case takes it as its first argument. */
+export type Archive = ArchiveListener &
+  Readonly<{
+    /** Runs calls to the databases. If one proves damaged, it is rebuilt and `work` runs again. */
+    withStore<Result>(work: (store: Store) => Promise<Result>): Promise<Result>;
+    /** Held by any step during which a capture's files and its row could disagree. */
+    exclusively: Queue;
+    /** The captures whose text has yet to be read from their pages. */
+    unread: Set<string>;
+    /** The captures whose text is being read and stored now. */
+    reading: Map<string, Promise<unknown>>;
+    /** Starts the background work, unless it is running, and waits until there is none left. */
+    catchUp(): Promise<void>;
+    /** The folders of this launch's exports, and the captures in each. */
+    exports: Map<string, ReadonlySet<string>>;
+  }>;

@@ -11,6 +11,7 @@ const LOOKS: Readonly<Record<Integrity, readonly [IconName, text: Colour, ground
   intact: ['shield-check', 'brand', 'brandWash'],
   altered: ['shield-alert', 'alarm', 'alarmWash'],
   missing: ['file-question', 'caution', 'cautionWash'],
+  unreadable: ['file-alert', 'alarm', 'alarmWash'],
   unverified: ['shield-outline', 'ink', 'rule'],
 };
 

@@ -11,8 +11,8 @@ type Props = Readonly<{
   label: string;
   /** From 0 to 1, where it is known. */
   fraction?: number;
-  onCancel: () => void;
-  cancelTestID: string;
+  onCancel?: () => void;
+  cancelTestID?: string;
 }>;
 
 export function Progress({ label, fraction, onCancel, cancelTestID }: Props): ReactElement {
@@ -26,9 +26,11 @@ export function Progress({ label, fraction, onCancel, cancelTestID }: Props): Re
       <View style={[styles.track, { backgroundColor: palette.rule }]}>
         <View style={{ flex: fraction ?? 0, backgroundColor: palette.brand }} />
       </View>
-      <TapGuard>
-        <Button label="Cancel" look="outline" onPress={onCancel} testID={cancelTestID} />
-      </TapGuard>
+      {onCancel && (
+        <TapGuard>
+          <Button label="Cancel" look="outline" onPress={onCancel} testID={cancelTestID} />
+        </TapGuard>
+      )}
     </View>
   );
 }

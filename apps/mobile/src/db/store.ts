@@ -1,29 +1,31 @@
 import type { SqlConnection } from '../support/sql';
-import { AnnotationRepository } from './repositories/annotations';
-import { CaptureRepository } from './repositories/captures';
-import { ContentRepository } from './repositories/content';
-import { DossierRepository } from './repositories/dossiers';
-import { ListingRepository } from './repositories/listings';
+import { Catalogue } from './catalogue/catalogue';
+import { namingDamage } from './catalogue/damage';
+import { openCatalogue } from './catalogue/openCatalogue';
+import { Tags } from './catalogue/tags';
+import { ContentStore } from './content/contentStore';
+import { Listings } from './search/listings';
+
+export type Connections = Readonly<Record<'catalogue' | 'content', SqlConnection>>;
 
 export type Store = Readonly<{
-  captures: CaptureRepository;
-  listings: ListingRepository;
-  content: ContentRepository;
-  annotations: AnnotationRepository;
-  dossiers: DossierRepository;
+  catalogue: Catalogue;
+  tags: Tags;
+  content: ContentStore;
+  listings: Listings;
+  /** The catalogue was made when this store was opened, and has yet to be filled from the files. */
+  isNew: boolean;
 }>;
 
-/** The repositories over one migrated connection. `onCommit` hears of every change. */
-export function createStore(connection: SqlConnection, onCommit: () => void): Store {
-  const db: SqlConnection = {
-    query: connection.query,
-    transact: (statements, signal) => connection.transact(statements, signal).then(onCommit),
-  };
+export async function openStore(connections: Connections): Promise<Store> {
+  const db = namingDamage(connections.catalogue);
+  const isNew = await openCatalogue(db);
+  const content = await ContentStore.open(connections.content);
   return {
-    captures: new CaptureRepository(db),
-    listings: new ListingRepository(db),
-    content: new ContentRepository(db),
-    annotations: new AnnotationRepository(db),
-    dossiers: new DossierRepository(db),
+    catalogue: new Catalogue(db),
+    tags: new Tags(db),
+    content,
+    listings: new Listings(db, content),
+    isNew,
   };
 }

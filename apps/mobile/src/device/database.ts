@@ -2,7 +2,11 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { queuedConnection, type SqlConnection } from '../support/sql';
 
-export async function connectToDatabase(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('archive.db');
-  return queuedConnection(({ sql, params = [] }) => database.getAllAsync(sql, [...params]));
+/** Opens a database in `documents/SQLite`, or makes an empty one. */
+export async function connectToDatabase(name: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
+  return queuedConnection(
+    ({ sql, params = [] }) => database.getAllAsync(sql, [...params]),
+    () => database.closeAsync()
+  );
 }

@@ -6,6 +6,19 @@ import type { AppPath, FileStore } from './types';
 const fileAt = (path: AppPath): File => new File(uriOf(path));
 const exists = (path: AppPath): boolean => Paths.info(uriOf(path)).exists;
 
+function entryAt(path: AppPath): File | Directory | null {
+  const uri = uriOf(path);
+  const found = Paths.info(uri);
+  if (!found.exists) return null;
+  return found.isDirectory ? new Directory(uri) : new File(uri);
+}
+
+function inItsFolder(path: AppPath): File {
+  const file = fileAt(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
 async function unlessAbsent<Result>(
   path: AppPath,
   action: (file: File) => Promise<Result>
@@ -29,15 +42,10 @@ export const files: FileStore = {
   read: (path) => unlessAbsent(path, (file) => file.bytes()),
   digest: (path) => unlessAbsent(path, (file) => file.digest('SHA-256')),
   exists: async (path) => exists(path),
-  async move(from, to) {
-    const target = fileAt(to);
-    target.parentDirectory.create({ intermediates: true, idempotent: true });
-    await fileAt(from).move(target);
-  },
-  async remove(path) {
-    const found = Paths.info(uriOf(path));
-    if (found.exists) (found.isDirectory ? new Directory(uriOf(path)) : fileAt(path)).delete();
-  },
+  size: async (path) => entryAt(path)?.size ?? 0,
+  move: async (from, to) => fileAt(from).move(inItsFolder(to)),
+  copy: async (from, to) => fileAt(from).copy(inItsFolder(to)),
+  remove: async (path) => entryAt(path)?.delete(),
   async list(folder) {
     return exists(folder) ? new Directory(uriOf(folder)).list().map((entry) => entry.name) : [];
   },

@@ -12,6 +12,8 @@ export const files: FileStore = {
   },
   digest: (path) => ask('digest', { path }),
   exists: (path) => ask('exists', { path }),
+  size: (path) => ask('size', { path }),
+  copy: (path, to) => ask('copy', { path, to }),
   move: (path, to) => ask('move', { path, to }),
   remove: (path) => ask('remove', { path }),
   list: (path) => ask('list', { path }),

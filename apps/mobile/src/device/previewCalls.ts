@@ -11,7 +11,7 @@ export function callAddress(name: string, args: Arguments = {}): string {
   return `/device/${name}?${new URLSearchParams({ ...args, token, tab })}`;
 }
 
-export async function call(
+async function send(
   name: string,
   args?: Arguments,
   body?: BodyInit,
@@ -25,6 +25,14 @@ export async function call(
   if (!response.ok) throw new Error(await response.text());
   return response;
 }
+
+/** The first call takes the archive over from any other tab. */
+let takingOver: Promise<Response> | undefined;
+
+export const call: typeof send = async (...request) => {
+  await (takingOver ??= send('takeOver'));
+  return send(...request);
+};
 
 export async function ask<Answer>(
   name: string,

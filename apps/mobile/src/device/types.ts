@@ -1,26 +1,10 @@
 import type { Unpacking } from '../domain/http/body';
 import type { HeaderMap } from '../domain/http/exchange';
 import type { Bytes } from '../support/bytes';
+import type { AppPath, FileWriter } from '../support/files';
 import type { RangeReader } from '../support/ranges';
 
-/** A path inside the app's documents directory or its cache directory. */
-export type AppPath = `${'documents' | 'cache'}/${string}`;
-
-export type FileWriter = Readonly<{ write(bytes: Bytes): Promise<void>; close(): Promise<void> }>;
-
-/** `read` and `digest` give null for an absent file, and throw for one that cannot be read. */
-export type FileStore = Readonly<{
-  create(path: AppPath): Promise<FileWriter>;
-  read(path: AppPath): Promise<Bytes | null>;
-  digest(path: AppPath): Promise<string | null>;
-  exists(path: AppPath): Promise<boolean>;
-  /** Makes the target's folder, and never replaces a file. */
-  move(from: AppPath, to: AppPath): Promise<void>;
-  /** Removes a file or a whole folder. An absent one is not an error. */
-  remove(path: AppPath): Promise<void>;
-  list(folder: AppPath): Promise<string[]>;
-  freeBytes(): Promise<number>;
-}>;
+export type { AppPath, FileStore, FileWriter } from '../support/files';
 
 export type HttpResponse = Readonly<{
   status: number;

@@ -19,6 +19,7 @@ import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
 import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
+import { LooseFilesScreen } from '../screens/settings/LooseFilesScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
 import { TimelineScreen } from '../screens/versions/TimelineScreen';
@@ -58,6 +59,7 @@ export function AppStack(): ReactElement {
         <Screen name="Bibliography" component={BibliographyScreen} />
         <Screen name="Package" component={PackageScreen} />
         <Screen name="Timeline" component={TimelineScreen} />
+        <Screen name="LooseFiles" component={LooseFilesScreen} />
         <Screen name="RenameTag" component={RenameTagScreen} />
       </Navigator>
     </NavigationContainer>

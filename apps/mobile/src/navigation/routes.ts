@@ -39,6 +39,7 @@ export type StackRoutes = {
   Bibliography: { scope: ExportScope };
   Package: { scope: ExportScope };
   Timeline: { url: string };
+  LooseFiles: undefined;
   RenameTag: { tag: Tag };
 };
 

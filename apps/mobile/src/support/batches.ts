@@ -12,3 +12,20 @@ export function* batches<Item>(items: Iterable<Item>, size: number): Generator<B
   }
   if (batch.length > 0) yield [batch, start];
 }
+
+const AT_ONCE = 32;
+
+/** Works on a few items at a time. After a failure it waits for those few, and then throws. */
+export async function mapInBatches<Item, Result>(
+  items: Iterable<Item>,
+  work: (item: Item) => Promise<Result>
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const [batch] of batches(items, AT_ONCE)) {
+    for (const outcome of await Promise.allSettled(batch.map(work))) {
+      if (outcome.status === 'rejected') throw outcome.reason;
+      results.push(outcome.value);
+    }
+  }
+  return results;
+}

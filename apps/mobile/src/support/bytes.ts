@@ -1,8 +1,11 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 const encoder = new TextEncoder();
 
 export const utf8 = (text: string): Bytes => encoder.encode(text);
+export const fromUtf8 = (bytes: Bytes): string => utf8toStringLoose(bytes);
 
 export function joinBytes(pieces: readonly Uint8Array[]): Bytes {
   const joined = new Uint8Array(pieces.reduce((length, piece) => length + piece.length, 0));

@@ -9,3 +9,14 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+/** Runs a job on request, never twice at once. All requests during a run share the next one. */
+export function createRerunner(job: () => Promise<void>): () => Promise<void> {
+  const queue = createQueue();
+  let next: Promise<void> | null = null;
+  return () =>
+    (next ??= queue(() => {
+      next = null;
+      return job();
+    }));
+}

@@ -6,17 +6,19 @@ import { capture } from './testPhone';
 import { saveNotes } from '../application/annotations/annotate';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
-import { deleteCapture } from '../application/library/deleteCaptures';
+import { deleteCaptures } from '../application/library/deleteCaptures';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 
-const { task, url, id, dieAt, announceAt, ...settings } = JSON.parse(process.argv[2]);
+const { task, url, id, dieAt, announceAt, catchesUp, ...settings } = JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
 const controls = { signal: new AbortController().signal, onProgress: () => {} };
 
 function countSteps() {
   let steps = 0;
-  phone.beforeStep = () => {
+  phone.beforeStep = (step, subject) => {
+    // A kill before a read leaves what a kill before the next write does.
+    if (['read', 'digest'].includes(step) || /^\s*(SELECT|PRAGMA)/.test(subject)) return;
     if (++steps === dieAt) process.kill(process.pid, 'SIGKILL');
     if (steps === announceAt) report('now');
   };
@@ -30,8 +32,12 @@ const TASKS = {
   },
   async delete(archive, which = id) {
     report('deleting', which);
-    await deleteCapture(archive, which);
+    await deleteCaptures(archive, [which]);
     report('deleted', which);
+  },
+  async note(archive) {
+    await saveNotes(archive, id, `Note on ${id}`);
+    report('noted', id);
   },
   async export(archive, which = id) {
     await exportCapture(archive, which, 'both', true);
@@ -45,7 +51,9 @@ const TASKS = {
       report('noted', saved);
       await TASKS.export(archive, saved);
       await verifyAll(archive, controls.signal, controls.onProgress);
-      const [oldest, , third] = await archive.store.captures.ids();
+      const [oldest, , third] = await archive.withStore(({ listings }) =>
+        listings.ids({ sort: 'oldest' })
+      );
       if (third) await TASKS.delete(archive, oldest);
     }
   },
@@ -55,7 +63,8 @@ async function main() {
   Object.assign(phone, settings);
   if (task === 'open' || task === 'everything') countSteps();
   const archive = await openArchive();
-  if (task === 'open') return;
+  if (task === 'open') return catchesUp && archive.catchUp();
+  await archive.catchUp();
   if (task !== 'everything') countSteps();
   await TASKS[task](archive);
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { basename, relative } from 'node:path';
+import { relative } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
 import { Platform } from 'react-native';
@@ -7,9 +7,11 @@ import { Platform } from 'react-native';
 import { phone } from './phone/state';
 import { closeDatabases, documentsPath, filesUnder, sha256Of } from './testPhone';
 import { listCaptures, readLinks, readText } from '../application/library/browse';
+import { loadRecord } from '../application/library/loadRecords';
 import { openArchive } from '../application/storage/openArchive';
+import { readDetails } from '../domain/formats/details';
 
-export const databasePath = () => documentsPath('SQLite', 'archive.db');
+export const databasePath = (name = 'catalogue.db') => documentsPath('SQLite', name);
 
 /** Runs the tests in `body` once as an iPhone and once as an Android phone. */
 export function onBothPlatforms(body) {
@@ -29,8 +31,8 @@ export function relaunch() {
 }
 
 /** Asks the database directly, on a connection of the test's own. */
-export function inspect(sql, ...params) {
-  const database = new DatabaseSync(databasePath());
+export function inspectIn(name, sql, ...params) {
+  const database = new DatabaseSync(databasePath(name));
   try {
     return Array.from(database.prepare(sql).all(...params), (row) => ({ ...row }));
   } finally {
@@ -38,11 +40,13 @@ export function inspect(sql, ...params) {
   }
 }
 
-/** The hash of every file but the database's, by its path on the phone. */
+export const inspect = (sql, ...params) => inspectIn('catalogue.db', sql, ...params);
+
+/** The hash of every file but the databases and the reserve, by its path on the phone. */
 export const filesOnPhone = () =>
   Object.fromEntries(
     filesUnder(phone.root)
-      .filter((path) => !basename(path).startsWith('archive.db'))
+      .filter((path) => !/\/documents\/(SQLite\/|reserve$)/.test(path))
       .map((path) => [relative(phone.root, path), sha256Of(readFileSync(path))])
   );
 
@@ -82,35 +86,46 @@ export const failureOf = (work) =>
     (error) => error.message
   );
 
-/** Every `seq` that has an entry in the index or a block. */
-export function capturesWithContent() {
-  const database = new DatabaseSync(databasePath());
-  database.exec("CREATE VIRTUAL TABLE temp.entries USING fts5vocab (main, gram_index, 'instance')");
-  const sql = `SELECT doc AS seq FROM entries UNION SELECT id >> 14 FROM text_blocks
-    UNION SELECT id >> 14 FROM link_blocks ORDER BY seq`;
-  const rows = Array.from(database.prepare(sql).all(), (row) => ({ ...row }));
-  database.close();
-  return rows;
-}
+export const recordOf = loadRecord;
+export const allRecords = async (archive) =>
+  Promise.all((await idsFound(archive)).map((id) => loadRecord(archive, id)));
+export const receiptText = ({ receipt }) => Buffer.from(receipt.bytes).toString();
 
-export function expectSoundDatabase() {
-  expect(inspect('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
-  expect(inspect('PRAGMA foreign_key_check')).toEqual([]);
-  inspect("INSERT INTO gram_index (gram_index) VALUES ('integrity-check')");
-  expect(capturesWithContent()).toEqual(inspect('SELECT seq FROM captures ORDER BY seq'));
-}
-
-/** Checks the database, its index and the files against each other, and gives the captures. */
-export async function expectConsistent(archive) {
-  expectSoundDatabase();
-  const captures = await allCaptures(archive);
-  const found = filesOnPhone();
-  const pages = captures.map((row) => [`documents/${row.filePath}`, row.sha256]);
-  // A row may lack its file, which the caller judges. No file may lack its row.
-  expect(Object.fromEntries(pages)).toMatchObject(found);
-  const dossiers = await archive.store.dossiers.load(captures.map((row) => row.id));
-  expect(dossiers.map(({ receipt }) => JSON.parse(receipt.text).sha256)).toEqual(
-    captures.map((row) => row.sha256)
+/** A capture's details as its file has them. It must have just one such file. */
+export function filedDetails(id) {
+  const paths = filesUnder(documentsPath('records')).filter((path) =>
+    path.includes(`${id}.details-`)
   );
-  return captures.map((row) => ({ ...row, hasFile: `documents/${row.filePath}` in found }));
+  expect(paths).toHaveLength(1);
+  return readDetails(readFileSync(paths[0]));
+}
+
+/** Lets the background finish, checks the databases and files against each other, and gives the captures. */
+export async function expectConsistent(archive) {
+  await archive.catchUp();
+  for (const name of ['catalogue.db', 'content.db']) {
+    expect(inspectIn(name, 'PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  }
+  expect(inspect('PRAGMA foreign_key_check')).toEqual([]);
+  const captures = await allCaptures(archive);
+  const ids = captures.map((row) => row.id);
+  const withText = await archive.withStore(async ({ content }) => [...content.versions().keys()]);
+  expect(withText.sort()).toEqual([...ids].sort());
+
+  const found = filesOnPhone();
+  const isOwned = (path) =>
+    ids.some((id) => /^documents\/(captures|records)\//.test(path) && path.includes(`/${id}.`));
+  expect(Object.keys(found).filter((path) => !isOwned(path))).toEqual([]);
+  for (const { details } of await archive.withStore(({ catalogue }) => catalogue.load(ids))) {
+    const filed = filedDetails(details.id);
+    expect({ ...filed, tags: filed.tags.length }).toEqual({
+      ...details,
+      tags: details.tags.length,
+    });
+    expect(found[`documents/records/${details.id}.receipt.json`]).toBe(details.fingerprint);
+  }
+  return captures.map((row) => ({
+    ...row,
+    hasFile: found[`documents/captures/${row.id}.html`] === row.sha256,
+  }));
 }

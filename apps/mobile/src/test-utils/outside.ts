@@ -15,13 +15,12 @@ export function programPath(name) {
 }
 
 /**
- * A `describe` for tests that need things from outside the project: 'testdata', or programs by
- * name. Without them the tests skip and say why, and under CI they fail.
+ * A `describe` for tests that need things from outside the project: 'testdata', 'root', or
+ * programs by name. Without them the tests skip and say why, and under CI they fail.
  */
 export function describeWith(needs, title, body) {
-  const absent = needs.filter((need) =>
-    need === 'testdata' ? !existsSync(testData) : !programPath(need)
-  );
+  const present = { testdata: existsSync(testData), root: process.getuid?.() === 0 };
+  const absent = needs.filter((need) => !(present[need] ?? programPath(need)));
   if (absent.length === 0) return describe(title, body);
   const reason = `${title}: not found on this machine: ${absent.join(', ')}`;
   if (process.env.CI === 'true') {

@@ -4,14 +4,15 @@ import { join } from 'node:path';
 import {
   allCaptures,
   allLinks,
+  allRecords,
   allText,
-  expectSoundDatabase,
   filesOnPhone,
   idsFound,
-  inspect,
+  receiptText,
 } from './library';
 import { repoRoot } from './outside';
 import { documentsPath, resetPhone } from './testPhone';
+import { listTags } from '../application/annotations/annotate';
 
 /** Makes this a fresh phone that holds the library which a format version wrote. */
 export function installLibrary(version) {
@@ -20,17 +21,21 @@ export function installLibrary(version) {
   cpSync(fixture, documentsPath(), { recursive: true });
 }
 
-/** The schema, and all that the app can show of a library. */
+/** All that the app can show of a library. */
 export async function everythingShown(archive) {
-  expectSoundDatabase();
+  await archive.catchUp();
   const ids = await idsFound(archive);
   const content = (id) => Promise.all([allText(archive, id), allLinks(archive, id)]);
+  const searches = ['e', 'lodz', 'twopence', 'uberprufen'];
   return {
-    captures: await allCaptures(archive),
-    files: filesOnPhone(),
-    schema: inspect('SELECT name, sql FROM sqlite_schema ORDER BY name'),
-    dossiers: await archive.store.dossiers.load(ids),
+    captures: (await allCaptures(archive)).map(({ seq, ...capture }) => capture),
+    records: (await allRecords(archive)).map((record) => ({
+      ...record,
+      receipt: receiptText(record),
+    })),
+    tags: (await listTags(archive)).map(({ name, captureCount }) => [name, captureCount]),
     content: await Promise.all(ids.map(content)),
-    found: await Promise.all(['e', 'lodz', 'twopence'].map((search) => idsFound(archive, search))),
+    found: await Promise.all(searches.map((search) => idsFound(archive, search))),
+    pages: Object.entries(filesOnPhone()).filter(([path]) => path.includes('/captures/')),
   };
 }

@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { phone } from './phone/state';
 import { startServer } from './server';
 import { capturePage } from '../application/capture/capturePage';
+import { savePage } from '../application/capture/savePage';
 
 export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
@@ -21,7 +22,7 @@ export const filesUnder = (folder) =>
     : [];
 
 export function closeDatabases() {
-  for (const database of phone.openDatabases.splice(0)) database.close();
+  for (const database of phone.openDatabases.splice(0)) if (database.isOpen) database.close();
 }
 
 /** Wipes the phone, as a fresh install would find it. */
@@ -65,3 +66,25 @@ export const capture = (archive, url, controls = {}) =>
     acceptWarnings: async () => true,
     ...controls,
   });
+
+/** The capture use case from the point at which a plain response has arrived. */
+export function saveWithoutRequest(archive, url, body) {
+  const exchange = {
+    startedAt: Date.now(),
+    completedAt: Date.now(),
+    requestHeaders: {},
+    finalUrl: url,
+    redirects: [],
+    status: 200,
+    headers: new Map([['content-type', 'text/html']]),
+    unpacked: 'no',
+    lengthChecked: false,
+  };
+  const page = {
+    body: new Uint8Array(Buffer.from(body)),
+    exchange,
+    requestedUrl: url,
+    acceptedWarnings: [],
+  };
+  return savePage(archive, page, new AbortController().signal);
+}

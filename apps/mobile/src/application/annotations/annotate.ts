@@ -1,8 +1,10 @@
-import { newId } from '../../device/hashing';
 import type { CountedTag, Tag } from '../../domain/capture/capture';
+import type { Details } from '../../domain/capture/details';
+import { withoutTag, withTag } from '../../domain/capture/tags';
 import type { CitationFields } from '../../domain/citation/fields';
 import { type Checked, checkNote, checkTagName } from '../../validation/annotations';
 import type { Archive } from '../archive';
+import { commitEdits, editDetails, publishEdits } from '../storage/editDetails';
 import { explainingFullDisk } from '../storage/storageSpace';
 
 export type Annotations = Readonly<{ notes: string; tags: readonly Tag[] }>;
@@ -12,52 +14,77 @@ function accepted(checked: Checked): string {
   return checked.value;
 }
 
-const saving = (write: () => Promise<void>): Promise<void> =>
-  explainingFullDisk('save this change', write);
+const retagged = (details: Details, tags: readonly string[]): Details =>
+  tags === details.tags ? details : { ...details, tags };
 
-export async function loadAnnotations({ store }: Archive, id: string): Promise<Annotations> {
-  const [notes, tags] = await Promise.all([
-    store.annotations.notes(id),
-    store.annotations.tagsOf(id),
-  ]);
-  return { notes, tags };
+export function loadAnnotations(archive: Archive, id: string): Promise<Annotations> {
+  return archive.withStore(async ({ catalogue, tags }) => {
+    const [entry] = await catalogue.load([id]);
+    return { notes: entry?.details.notes ?? '', tags: await tags.of(id) };
+  });
 }
 
-export const listTags = ({ store }: Archive): Promise<CountedTag[]> => store.annotations.allTags();
+export const listTags = (archive: Archive): Promise<CountedTag[]> =>
+  archive.withStore(({ tags }) => tags.all());
 
-export async function saveNotes({ store }: Archive, id: string, typed: string): Promise<void> {
-  const text = accepted(checkNote(typed));
-  await saving(() => store.annotations.saveNotes(id, text));
+export async function saveNotes(archive: Archive, id: string, typed: string): Promise<void> {
+  const notes = accepted(checkNote(typed));
+  await editDetails(archive, [id], (details) => ({ ...details, notes }));
 }
 
-export async function addTag({ store }: Archive, id: string, typed: string): Promise<void> {
+export async function addTag(
+  archive: Archive,
+  ids: readonly string[],
+  typed: string
+): Promise<void> {
   const name = accepted(checkTagName(typed));
-  await saving(() => store.annotations.addTag(id, { id: newId(), name }));
+  await editDetails(archive, ids, (details) => retagged(details, withTag(details.tags, name)));
 }
 
-export const removeTag = ({ store }: Archive, id: string, tagId: string): Promise<void> =>
-  saving(() => store.annotations.removeTag(id, tagId));
+export const removeTag = (archive: Archive, id: string, name: string): Promise<void> =>
+  editDetails(archive, [id], (details) => retagged(details, withoutTag(details.tags, name)));
 
-/** Renaming to another tag's name merges the two if `acceptMerge` agrees. False if it does not. */
+/** Gives every capture with a tag another in its place, or none, all in one commit. */
+async function replaceTag(archive: Archive, tagId: string, name: string | null): Promise<void> {
+  await archive.exclusively(async () => {
+    const tag = await archive.withStore(({ tags }) => tags.get(tagId));
+    if (!tag) return;
+    const ids = await archive.withStore(({ tags }) => tags.captureIds(tagId));
+    function edit(details: Details): Details {
+      const others = withoutTag(details.tags, tag?.name ?? '');
+      return retagged(details, name === null ? others : withTag(others, name));
+    }
+    await explainingFullDisk('save this change', () =>
+      commitEdits(archive, ids, edit, ({ tags }, entries) => tags.replace(tagId, name, entries))
+    );
+  });
+  await publishEdits(archive);
+}
+
+/**
+ * Renaming to another tag's name merges the two if `acceptMerge` agrees. Gives the tag that is left,
+ * or null if it does not agree.
+ */
 export async function renameTag(
-  { store }: Archive,
+  archive: Archive,
   tagId: string,
   typed: string,
   acceptMerge: (namesake: Tag) => Promise<boolean>
-): Promise<boolean> {
+): Promise<Tag | null> {
   const name = accepted(checkTagName(typed));
-  const namesake = await store.annotations.tagNamed(name);
+  const namesake = await archive.withStore(({ tags }) => tags.named(name));
   const merging = namesake !== null && namesake.id !== tagId;
-  if (merging && !(await acceptMerge(namesake))) return false;
-  await saving(() => store.annotations.renameTag(tagId, merging ? namesake.name : name));
-  return true;
+  if (merging && !(await acceptMerge(namesake))) return null;
+  const survivor = merging ? namesake : { id: tagId, name };
+  await replaceTag(archive, tagId, survivor.name);
+  return survivor;
 }
 
-export const deleteTag = ({ store }: Archive, tagId: string): Promise<void> =>
-  saving(() => store.annotations.deleteTag(tagId));
+export const deleteTag = (archive: Archive, tagId: string): Promise<void> =>
+  replaceTag(archive, tagId, null);
 
 export const saveCitation = (
-  { store }: Archive,
+  archive: Archive,
   id: string,
-  fields: CitationFields
-): Promise<void> => saving(() => store.dossiers.saveCitation(id, fields));
+  citation: CitationFields | null
+): Promise<void> => editDetails(archive, [id], (details) => ({ ...details, citation }));

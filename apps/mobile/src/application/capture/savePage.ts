@@ -1,30 +1,27 @@
 import type { Download } from './download';
-import type { NewCapture } from '../../db/repositories/newCapture';
-import { files } from '../../device/files';
 import { newId, sha256 } from '../../device/hashing';
 import { appIdentity, operatingSystem } from '../../device/system';
 import type { CaptureFacts } from '../../domain/capture/capture';
-import { prefillCitation } from '../../domain/citation/prefill';
-import { EXTRACTOR_VERSION, extractPage, NO_CONTENT } from '../../domain/extraction/extractPage';
-import type { PageContent } from '../../domain/extraction/page';
-import { writeReceipt } from '../../domain/formats/receipt';
-import { type Bytes, utf8 } from '../../support/bytes';
-import { Cancelled, createPause } from '../../support/pacing';
+import { detailsFromReceipt, withCheck } from '../../domain/capture/details';
+import { readPage } from '../../domain/capture/readPage';
+import { writeJson } from '../../domain/formats/json';
+import { makeReceipt } from '../../domain/formats/receipt';
+import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
-import { filePathFor, incomingPath, storedPath, writeAndReadBack } from '../storage/pageFiles';
+import { addCaptures } from '../storage/addCaptures';
+import { storeContent, whileReading } from '../storage/deriveContent';
+import { drawingOnReserve } from '../storage/reserve';
 import { explainingFullDisk } from '../storage/storageSpace';
 
 export type AcceptedPage = Download &
   Readonly<{ requestedUrl: string; acceptedWarnings: readonly string[] }>;
 
-/** A page that extraction cannot read is still saved. Cancel is noticed again at the commit. */
-function readContent(body: Bytes, facts: CaptureFacts, signal: AbortSignal): Promise<PageContent> {
-  return extractPage(body, facts.contentType, facts.finalUrl, createPause(signal)).catch(
-    () => NO_CONTENT
-  );
-}
-
-async function prepare(id: string, page: AcceptedPage, signal: AbortSignal): Promise<NewCapture> {
+async function save(
+  archive: Archive,
+  id: string,
+  page: AcceptedPage,
+  signal: AbortSignal
+): Promise<void> {
   const { body, exchange, requestedUrl, acceptedWarnings } = page;
   const facts: CaptureFacts = {
     id,
@@ -36,48 +33,26 @@ async function prepare(id: string, page: AcceptedPage, signal: AbortSignal): Pro
     byteCount: body.length,
     sha256: await sha256(body),
   };
-  const [, content] = await Promise.all([
-    writeAndReadBack(incomingPath(id), body, facts.sha256),
-    readContent(body, facts, signal),
-  ]);
   const circumstances = {
     app: appIdentity(),
     operatingSystem: operatingSystem(),
     acceptedWarnings,
   };
-  const text = writeReceipt(facts, exchange, circumstances);
-  return {
-    facts,
-    content,
-    filePath: filePathFor(id),
-    utcOffsetMinutes: -new Date(facts.capturedAt).getTimezoneOffset(),
-    verifiedAt: Date.now(),
-    receipt: { text, fingerprint: await sha256(utf8(text)) },
-    extractorVersion: EXTRACTOR_VERSION,
-    citation: prefillCitation(content, requestedUrl),
-  };
-}
+  const made = makeReceipt(facts, exchange, circumstances);
+  const receipt = writeJson(made);
 
-/** Commits the rows, then renames the file into place. If the rename fails, the rows go again. */
-async function commit({ store }: Archive, capture: NewCapture, signal: AbortSignal): Promise<void> {
-  const { id } = capture.facts;
-  await store.captures.insert(capture, signal).catch(async (error: unknown) => {
-    // Cancel can arrive just after the commit, and then the capture stands.
-    if (!(await store.captures.get(id))) throw signal.aborted ? new Cancelled() : error;
-  });
-  await files.move(incomingPath(id), storedPath(capture)).catch(async (error: unknown) => {
-    if (await files.exists(storedPath(capture))) return;
-    await store.captures.delete(id);
-    throw error;
-  });
-}
+  const pause = createPause(signal);
+  const disposition = exchange.headers.get('content-disposition');
+  const { content, summary } = await readPage(body, facts, disposition, pause);
+  const unchecked = { ...detailsFromReceipt(made, await sha256(receipt)), ...summary };
+  // The text goes in first, so that the capture can be found from the moment that it is listed.
+  await storeContent(archive, unchecked, content, pause);
+  await pause();
 
-async function clearUp({ store }: Archive, id: string): Promise<void> {
-  // A file whose rows could not be taken back stays, for the next launch to put in place.
-  if (await store.captures.get(id)) return;
-  await files.remove(incomingPath(id));
-  // Rows that were rolled back can still lie in the log, and take up space there.
-  await store.captures.emptyLog();
+  // The capture is added only if its file reads back with this hash.
+  const check = { verifiedAt: Date.now(), result: 'intact', foundSha256: facts.sha256 } as const;
+  const details = withCheck(unchecked, check);
+  await addCaptures(archive, [{ details, receipt, page: body, pageSha256: facts.sha256 }]);
 }
 
 /** Stores a page whole or not at all, and gives its id. */
@@ -87,16 +62,16 @@ export async function savePage(
   signal: AbortSignal
 ): Promise<string> {
   const id = newId();
-  try {
-    // A full disk has to be recognised before the partial file gives its space back.
-    await explainingFullDisk('save this capture', async () => {
-      const capture = await prepare(id, page, signal);
-      await archive.exclusively(() => commit(archive, capture, signal));
-    });
-    return id;
-  } catch (error) {
-    // The next launch clears up whatever cannot be cleared now.
-    await clearUp(archive, id).catch(() => undefined);
-    throw error;
-  }
+  await whileReading(archive, id, async () => {
+    try {
+      await explainingFullDisk('save this capture', () => save(archive, id, page, signal));
+    } catch (error) {
+      // The next launch clears up whatever cannot be cleared now.
+      const removeText = (): Promise<void> =>
+        archive.withStore(({ content }) => content.remove([id]));
+      await drawingOnReserve(removeText).catch(() => undefined);
+      throw error;
+    }
+  });
+  return id;
 }

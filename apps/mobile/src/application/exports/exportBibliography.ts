@@ -1,5 +1,5 @@
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
-import { capturesIn, eachRecord, type ExportScope, findingsFor } from './exportScope';
+import { capturesIn, type ExportScope, findingsFor } from './exportScope';
 import { sha256 } from '../../device/hashing';
 import type { AppPath } from '../../device/types';
 import type { Capture } from '../../domain/capture/capture';
@@ -9,6 +9,7 @@ import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { fileStem, timeStamp } from '../../domain/formats/fileNames';
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
+import { eachRecord } from '../library/loadRecords';
 import { writeAndReadBack } from '../storage/pageFiles';
 
 const NO_LIMIT = 2 ** 31;

@@ -1,5 +1,5 @@
 import { type PreparedExport, prepareExport } from './exportFolders';
-import { findingsFor, loadRecord } from './exportScope';
+import { findingsFor } from './exportScope';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import type { AppPath, SharedFile } from '../../device/types';
@@ -7,6 +7,7 @@ import { describeCapture, faultsOf } from '../../domain/capture/description';
 import { pageFileName, recordFileName } from '../../domain/formats/fileNames';
 import { writeRecord } from '../../domain/formats/provenance';
 import type { Archive } from '../archive';
+import { loadRecord } from '../library/loadRecords';
 import { storedPath, unreadable, writeAndReadBack, writeText } from '../storage/pageFiles';
 
 export type ExportKind = 'html' | 'provenance' | 'both';

@@ -29,10 +29,13 @@ export async function discardExport(
   await files.remove(`${EXPORTS}/${folderName}`);
 }
 
-/** Removes the exports of earlier launches, and any of this launch that holds the given capture. */
-export async function clearExports(archive: Archive, captureId?: string): Promise<void> {
+/** Removes the exports of earlier launches, and any of this launch that holds one of these captures. */
+export async function clearExports(
+  archive: Archive,
+  captureIds: readonly string[] = []
+): Promise<void> {
   for (const [folderName, ids] of archive.exports) {
-    if (captureId && ids.has(captureId)) archive.exports.delete(folderName);
+    if (captureIds.some((id) => ids.has(id))) archive.exports.delete(folderName);
   }
   for (const folderName of await files.list(EXPORTS)) {
     // The preview's folder is one that the user chose, and may hold things of their own.

@@ -64,7 +64,7 @@ async function fillBag(
     const paths = exhibitPaths(exhibit);
     if (page && found) await bag.add(paths.page, page, found);
     await bag.add(paths.record, utf8(writeRecord(exhibit)));
-    await bag.add(paths.receipt, utf8(receipt.text), foundFingerprint);
+    await bag.add(paths.receipt, receipt.bytes, foundFingerprint);
     await bag.add(paths.text, text);
 
     const item = toCslItem(citation, capture);

@@ -1,11 +1,13 @@
-import { eachRecord } from './exportScope';
 import { files } from '../../device/files';
-import type { CaptureRecord } from '../../domain/capture/audit';
 import { displayTitle } from '../../domain/capture/capture';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
+import { plainText } from '../../domain/extraction/blocks';
+import { batches } from '../../support/batches';
 import { type Bytes, joinBytes, utf8 } from '../../support/bytes';
 import { messageOf } from '../../support/errors';
 import type { Archive } from '../archive';
-import { readText } from '../library/browse';
+import { eachRecord } from '../library/loadRecords';
+import { withContent } from '../storage/deriveContent';
 import { storedPath } from '../storage/pageFiles';
 
 /** All that a package takes from storage for one capture. `page` is null where it is missing. */
@@ -15,13 +17,10 @@ const AHEAD_CAPTURES = 8;
 const AHEAD_BYTES = 4 * 1024 * 1024;
 
 async function wholeText(archive: Archive, id: string): Promise<Bytes> {
-  const pieces: Bytes[] = [];
-  for (let start: number | null = 0; start !== null;) {
-    const { rows, next } = await readText(archive, id, start);
-    pieces.push(utf8(rows.join('')));
-    start = next;
-  }
-  return joinBytes(pieces);
+  const stored = await withContent(archive, id, ({ content }) => content.read(id));
+  return joinBytes(
+    Array.from(batches(plainText(stored?.blocks ?? []), 100), ([lines]) => utf8(lines.join('')))
+  );
 }
 
 async function readSource(archive: Archive, record: CaptureRecord): Promise<PackageSource> {

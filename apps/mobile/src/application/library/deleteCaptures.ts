@@ -1,25 +1,17 @@
-import { files } from '../../device/files';
-import { messageOf } from '../../support/errors';
 import type { Archive } from '../archive';
 import { clearExports } from '../exports/exportFolders';
-import { filePathFor, incomingPath, storedPath } from '../storage/pageFiles';
+import { erase } from '../storage/erase';
+import { keepReserve } from '../storage/reserve';
 import { explainingFullDisk } from '../storage/storageSpace';
 
-/** Removes the file, then the rows. Cut short at any point, it can be run again to finish. */
-export function deleteCapture(archive: Archive, id: string): Promise<void> {
-  const { captures } = archive.store;
-  return archive.exclusively(() =>
-    explainingFullDisk('finish deleting this capture', async () => {
-      if (!(await captures.get(id))) return captures.emptyLog();
-      await clearExports(archive, id);
-      await files.remove(incomingPath(id));
-      // The path comes from the id, so that a damaged row cannot point Delete at other pages.
-      await files.remove(storedPath({ filePath: filePathFor(id) }));
-      await captures.delete(id).catch(async (cause: unknown) => {
-        await captures.markMissing(id).catch(() => undefined);
-        const state = "This capture's file is removed, but its text and details are not.";
-        throw new Error(`${state} ${messageOf(cause)}`, { cause });
-      });
+/** Removes all that the app holds of some captures. Cut short, it is finished at the next launch. */
+export async function deleteCaptures(archive: Archive, ids: readonly string[]): Promise<void> {
+  await Promise.allSettled(ids.map((id) => archive.reading.get(id)));
+  await archive.exclusively(() =>
+    explainingFullDisk('finish deleting', async () => {
+      await clearExports(archive, ids);
+      await erase(archive, ids);
+      await keepReserve();
     })
   );
 }

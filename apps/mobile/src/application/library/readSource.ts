@@ -4,7 +4,7 @@ import { decodeInSlices } from '../../domain/extraction/decode';
 import { createPartCutter } from '../../domain/extraction/textParts';
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
-import { loadRecord } from '../exports/exportScope';
+import { loadRecord } from './loadRecords';
 import { storedPath, unreadable } from '../storage/pageFiles';
 
 export type Source = Readonly<{

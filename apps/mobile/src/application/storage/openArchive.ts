@@ -1,59 +1,53 @@
-import { CAPTURES, INCOMING, incomingPath, storedPath } from './pageFiles';
+import type { Store } from '../../db/store';
+import { createQueue, createRerunner } from '../../support/queue';
+import type { Archive, ArchiveListener } from '../archive';
+import { keepDatabases } from './databases';
+import { markers } from './pageFiles';
+import { reconcile, syncWithFiles } from './reconcile';
 import { explainingFullDisk } from './storageSpace';
-import { FORMAT_VERSION, migrateFrom, readFormatVersion } from '../../db/migrate';
-import { createStore } from '../../db/store';
-import { connectToDatabase } from '../../device/database';
-import { files } from '../../device/files';
-import { isId } from '../../device/hashing';
-import { createQueue } from '../../support/queue';
-import { explainingDamage, type OnMigrating, type SqlConnection } from '../../support/sql';
-import type { Archive } from '../archive';
+import { updateEarlierLibrary } from './update';
+import { doUpkeep } from './upkeep';
 import { clearExports } from '../exports/exportFolders';
 
-/** A capture cut off after its commit is finished. One cut off before it is removed. */
-async function settle({ store }: Archive, id: string): Promise<void> {
-  const capture = await store.captures.get(id);
-  if (capture) await files.move(incomingPath(id), storedPath(capture));
-  else await files.remove(incomingPath(id));
-}
+const ignore = (): void => undefined;
 
-async function settleIncoming(archive: Archive): Promise<void> {
-  const names = await files.list(INCOMING);
-  const ids = names.flatMap((name) => /^.*(?=\.html$)/.exec(name) ?? []).filter(isId);
-  await Promise.allSettled(ids.map((id) => settle(archive, id)));
-}
+/** Opens the library, after updating or rebuilding it if need be. Call `catchUp` once it shows. */
+export async function openArchive(listener: Partial<ArchiveListener> = {}): Promise<Archive> {
+  const queue = createQueue();
+  let reconciling: Promise<void> | undefined;
+  let [isOpen, isUpdating] = [false, true];
 
-async function connectAndMigrate(onMigrating: OnMigrating): Promise<SqlConnection> {
-  const connection = explainingDamage(await connectToDatabase());
-  const version = await readFormatVersion(connection);
-  if (version > FORMAT_VERSION) {
-    throw new Error('It was saved by a newer version of the app. Update the app to open it.');
+  async function fill(store: Store, earlierFaults: readonly string[]): Promise<void> {
+    const found = await syncWithFiles(archive, store);
+    const recovery = { ...found, faults: [...earlierFaults, ...found.faults] };
+    const isNews = recovery.faults.length + (store.isNew ? found.loosePageCount : 0) > 0;
+    if (isNews || (found.captureCount > 0 && !isUpdating)) archive.onRecovered(recovery);
+    if (!isOpen) return;
+    archive.onChange();
+    void archive.catchUp();
   }
-  if (version === 0 && (await files.list(CAPTURES)).length > 0) {
-    throw new Error('Its pages are there, but its database is empty or absent.');
-  }
-  await migrateFrom(version, connection, onMigrating);
-  return connection;
-}
 
-/** Opens the library. A database that cannot be used is reported, and nothing is touched. */
-export async function openArchive(
-  onChange: () => void = () => undefined,
-  onMigrating: OnMigrating = () => undefined
-): Promise<Archive> {
-  // Even the first read writes, to set up the log's index.
-  const connection = await explainingFullDisk('open the archive', () =>
-    connectAndMigrate(onMigrating)
-  );
-  const store = createStore(connection, onChange);
-  const archive: Archive = { store, exclusively: createQueue(), exports: new Map() };
-  // Reading a row shows up a damaged schema before any file is moved on the database's word.
-  await store.listings.find({ sort: 'newest' }, null, 1);
+  const archive: Archive = {
+    onChange: ignore,
+    onRepairing: ignore,
+    onRecovered: ignore,
+    ...listener,
+    withStore: keepDatabases(fill),
+    // The first screen need not wait for the catalogue to be checked, but a change to it must.
+    exclusively: (job) => queue(() => (reconciling ??= reconcile(archive).catch(ignore)).then(job)),
+    unread: new Set(),
+    reading: new Map(),
+    catchUp: createRerunner(() => doUpkeep(archive).catch(ignore)),
+    exports: new Map(),
+  };
+
+  await updateEarlierLibrary(archive);
+  isUpdating = false;
+  await explainingFullDisk('open the archive', () => archive.withStore(async () => undefined));
   // Tidying can fail on a full disk, when the user most needs to get in. The next launch retries.
-  await Promise.allSettled([
-    settleIncoming(archive),
-    clearExports(archive),
-    store.captures.emptyLog(),
-  ]);
+  await clearExports(archive).catch(ignore);
+  // A Delete that was cut short must not show its captures again.
+  if ((await markers.unfinishedIds()).length > 0) await archive.exclusively(async () => undefined);
+  isOpen = true;
   return archive;
 }

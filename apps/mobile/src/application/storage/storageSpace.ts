@@ -7,6 +7,14 @@ const DISK_FULL = /ENOSPC|EDQUOT|no space left|disk is full|enough space|out of 
 /** Phones have no error code for a full disk, so a failed write with this little left is one. */
 const NEARLY_FULL_BYTES = 2 * 1024 * 1024;
 
+export class NotEnoughStorage extends Error {}
+
+export async function isFullDisk(error: unknown): Promise<boolean> {
+  if (error instanceof Cancelled) return false;
+  if (error instanceof NotEnoughStorage || DISK_FULL.test(messageOf(error))) return true;
+  return (await files.freeBytes()) < NEARLY_FULL_BYTES;
+}
+
 /** Runs a write. If the disk is full, the error is "Not enough storage to <purpose>." */
 export async function explainingFullDisk<Result>(
   purpose: string,
@@ -14,9 +22,8 @@ export async function explainingFullDisk<Result>(
 ): Promise<Result> {
   try {
     return await write();
-  } catch (error) {
-    if (error instanceof Cancelled) throw error;
-    const full = DISK_FULL.test(messageOf(error)) || (await files.freeBytes()) < NEARLY_FULL_BYTES;
-    throw full ? new Error(`Not enough storage to ${purpose}.`, { cause: error }) : error;
+  } catch (cause) {
+    if (!(await isFullDisk(cause))) throw cause;
+    throw new NotEnoughStorage(`Not enough storage to ${purpose}.`, { cause });
   }
 }

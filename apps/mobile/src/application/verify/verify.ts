@@ -1,73 +1,116 @@
 import { files } from '../../device/files';
-import { type Capture, type CheckResult, judgeHash } from '../../domain/capture/capture';
-import { batches } from '../../support/batches';
-import type { Archive } from '../archive';
-import { storedPath, unreadable } from '../storage/pageFiles';
+import { type Audited, judge } from '../../domain/capture/audit';
+import { type CheckResult, isFaulty, type Verification } from '../../domain/capture/capture';
+import { type Details, sealedFacts, withCheck } from '../../domain/capture/details';
+import { pagePath } from '../../records/paths';
+import { batches, mapInBatches } from '../../support/batches';
+import type { Archive, Progress } from '../archive';
+import { captureDeleted } from '../library/loadRecords';
+import { deriveContent } from '../storage/deriveContent';
+import { commitEdits, publishEdits } from '../storage/editDetails';
+import { loadStored } from '../storage/loadStored';
+import { unreadable } from '../storage/pageFiles';
+import { reconcile } from '../storage/reconcile';
 import { explainingFullDisk } from '../storage/storageSpace';
 
-export type Tally = Readonly<Record<CheckResult | 'unreadable', number>>;
-export type VerifyProgress = Readonly<{ done: number; total: number }>;
+export type Outcome = CheckResult | 'unreadable';
+export type Tally = Readonly<Record<Outcome, number>>;
 
-const FILES_AT_ONCE = 32;
+/** `check` is null where a file could not be read, which is neither missing nor altered. */
+type Checked = Readonly<{ details: Details; check: Verification | null }>;
 
-/** Hashes the files of those captures that still exist, and records each one that could be read. */
-function verifyBatch(
-  { store, exclusively }: Archive,
-  ids: readonly string[]
-): Promise<PromiseSettledResult<{ result: CheckResult }>[]> {
-  return exclusively(async () => {
-    const outcomes = await Promise.allSettled(
-      (await store.captures.storedFiles(ids)).map(async (file) => ({
-        id: file.id,
-        ...judgeHash(file.sha256, await files.digest(storedPath(file))),
-      }))
+const CAPTURES_AT_ONCE = 32;
+const NONE: Tally = { intact: 0, altered: 0, missing: 0, unreadable: 0 };
+
+const outcomeOf = ({ check }: Checked): Outcome => check?.result ?? 'unreadable';
+
+async function checkFiles(stored: Audited): Promise<Checked> {
+  const { details, receipt } = stored;
+  const found = await files.digest(pagePath(details.id)).catch(() => undefined);
+  return {
+    details,
+    check: found === undefined || !receipt.isReadable ? null : judge(stored, found),
+  };
+}
+
+/** The row takes the receipt's facts too, so a damaged one is mended. */
+function withOutcome(row: Details, { details, check }: Checked): Details {
+  const mended = { ...row, ...sealedFacts(details) };
+  return check ? withCheck(mended, check) : { ...mended, integrity: 'unreadable' };
+}
+
+/** Checks those of the captures that still exist, and records the outcomes. */
+async function verifyBatch(archive: Archive, ids: readonly string[]): Promise<Outcome[]> {
+  const all = await archive.exclusively(async () => {
+    const checked = await mapInBatches(await loadStored(archive, ids), checkFiles);
+    const byId = new Map(checked.map((each) => [each.details.id, each]));
+    await explainingFullDisk('record the result', () =>
+      commitEdits(archive, [...byId.keys()], (row) => withOutcome(row, byId.get(row.id) as Checked))
     );
-    const checks = outcomes.flatMap((o) => (o.status === 'fulfilled' ? [o.value] : []));
-    await explainingFullDisk('record the result', () => store.captures.recordVerifications(checks));
-    return outcomes;
+    return checked;
   });
+  // The text of a page that has gone bad is kept in a file, and one that is well again is read anew.
+  for (const each of all) {
+    if (isFaulty(outcomeOf(each)) === isFaulty(each.details.integrity)) continue;
+    archive.unread.add(each.details.id);
+    await deriveContent(archive, each.details.id).catch(() => undefined);
+  }
+  return all.map(outcomeOf);
 }
 
-export async function verifyCapture(archive: Archive, id: string): Promise<CheckResult> {
-  const [outcome] = await verifyBatch(archive, [id]);
-  if (!outcome) throw new Error('This capture has been deleted.');
-  return outcome.status === 'fulfilled' ? outcome.value.result : unreadable(outcome.reason);
-}
-
-/** Verifies every capture. Cancelled, it gives the counts so far, which have been recorded. */
-export async function verifyAll(
+/** Cancelled, it gives the counts so far, which have been recorded. */
+export async function verifyCaptures(
   archive: Archive,
-  signal: AbortSignal,
-  onProgress: (progress: VerifyProgress) => void
+  ids: readonly string[],
+  signal?: AbortSignal,
+  onProgress?: (progress: Progress) => void
 ): Promise<Tally> {
-  const ids = await archive.store.captures.ids();
-  const tally = { intact: 0, altered: 0, missing: 0, unreadable: 0 };
-  for (const [batch, done] of batches(ids, FILES_AT_ONCE)) {
-    onProgress({ done, total: ids.length });
-    if (signal.aborted) break;
-    for (const outcome of await verifyBatch(archive, batch)) {
-      tally[outcome.status === 'fulfilled' ? outcome.value.result : 'unreadable']++;
+  const tally = { ...NONE };
+  try {
+    for (const [batch, done] of batches(ids, CAPTURES_AT_ONCE)) {
+      onProgress?.({ done, total: ids.length });
+      if (signal?.aborted) break;
+      for (const outcome of await verifyBatch(archive, batch)) tally[outcome]++;
     }
+  } finally {
+    await publishEdits(archive);
   }
   return tally;
 }
 
-async function hasLostItsFile(capture: Capture | null): Promise<boolean> {
-  if (!capture || capture.integrity === 'missing') return false;
-  return !(await files.exists(storedPath(capture)));
+export async function verifyCapture(archive: Archive, id: string): Promise<CheckResult> {
+  const [outcome] = await verifyBatch(archive, [id]);
+  await publishEdits(archive);
+  if (!outcome) throw captureDeleted();
+  return outcome === 'unreadable' ? unreadable() : outcome;
 }
 
-/** Loads a capture. An absent file makes it missing at once, without a verification. */
-export async function openCapture(archive: Archive, id: string): Promise<Capture | null> {
-  const { captures } = archive.store;
-  const capture = await captures.get(id);
-  if (!(await hasLostItsFile(capture))) return capture;
-  // The file may only be on its way in or out, so look again once nothing is moving it.
-  return archive.exclusively(async () => {
-    const settled = await captures.get(id);
-    if (!settled || !(await hasLostItsFile(settled))) return settled;
-    // On a full disk the state cannot be stored, but it is still shown.
-    await captures.markMissing(id).catch(() => undefined);
-    return { ...settled, integrity: 'missing' as const };
-  });
+/** First brings the databases into line with the files, so that no capture is passed over. */
+export async function verifyAll(
+  archive: Archive,
+  signal: AbortSignal,
+  onProgress: (progress: Progress) => void
+): Promise<Tally> {
+  await archive.exclusively(() =>
+    explainingFullDisk('record the result', () => reconcile(archive))
+  );
+  const all = await archive.withStore(({ catalogue }) => catalogue.standings());
+  const tally = await verifyCaptures(
+    archive,
+    all.map(({ id }) => id),
+    signal,
+    onProgress
+  );
+  void archive.catchUp();
+  return tally;
+}
+
+/** How many captures are in each state, and since when all have been checked, if they have. */
+export async function loadStates(
+  archive: Archive
+): Promise<Readonly<{ counts: Tally; checkedSince: number | null }>> {
+  const rows = await archive.withStore(({ catalogue }) => catalogue.stateCounts());
+  const counts = { ...NONE, ...Object.fromEntries(rows.map((row) => [row.integrity, row.count])) };
+  const oldest = Math.min(...rows.map((row) => row.checkedSince));
+  return { counts, checkedSince: rows.length > 0 && oldest > 0 ? oldest : null };
 }

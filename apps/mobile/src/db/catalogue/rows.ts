@@ -51,8 +51,6 @@ export function toCapture(row: CaptureRow): Capture {
     createdAt: row.created_at,
     updatedAt: row.updated_at,
     domain: row.domain,
-    filePath: `captures/${row.id}.html`,
-    linkCount: 0,
     lastVerifiedAt: row.last_verified_at,
   };
 }

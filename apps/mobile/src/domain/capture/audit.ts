@@ -1,19 +1,26 @@
-import type { Capture, CaptureFacts } from './capture';
-import type { StoredRecord } from './storedRecord';
-import { hostOf } from '../../support/urls';
+import type { CaptureFacts, Verification } from './capture';
+import type { Details } from './details';
+import { type Bytes, fromUtf8 } from '../../support/bytes';
 import { factsInReceipt, type Receipt } from '../formats/receipt';
 
-/** A record whose row has been checked against its receipt, and the receipt against its hash. */
-export type CaptureRecord = StoredRecord &
-  Readonly<{
-    /** Null where the receipt cannot be trusted. Otherwise `capture` holds the receipt's facts. */
-    trustedReceipt: Receipt | null;
-    foundFingerprint: string;
-    discrepancies: readonly string[];
-  }>;
+/** A receipt's file as it was found. An absent one has no bytes. */
+export type FoundReceipt = Readonly<{
+  bytes: Bytes;
+  foundFingerprint: string;
+  isReadable: boolean;
+}>;
 
-const FACT_NAMES: Readonly<Record<keyof CaptureFacts, string>> = {
-  id: 'capture id',
+/** Details that have been checked against their receipt, and the receipt against its fingerprint. */
+export type Audited = Readonly<{
+  /** With the receipt's facts, where that can be trusted. */
+  details: Details;
+  receipt: FoundReceipt;
+  trustedReceipt: Receipt | null;
+  discrepancies: readonly string[];
+}>;
+
+/** Not the id, since an imported capture takes a new one if its own is in use. */
+const FACT_NAMES: Readonly<Record<Exclude<keyof CaptureFacts, 'id'>, string>> = {
   requestedUrl: 'requested address',
   finalUrl: 'final address',
   capturedAt: 'capture time',
@@ -23,29 +30,48 @@ const FACT_NAMES: Readonly<Record<keyof CaptureFacts, string>> = {
   sha256: 'page hash',
 };
 
-function readReceipt(text: string): Readonly<{ receipt: Receipt; facts: CaptureFacts }> | null {
+/** Bytes that match their fingerprint are those that came in, and were validated then. */
+function parseSealed(bytes: Bytes): readonly [Receipt, CaptureFacts] | null {
   try {
-    const receipt = JSON.parse(text) as Receipt;
-    return { receipt, facts: factsInReceipt(receipt) };
+    const receipt = JSON.parse(fromUtf8(bytes)) as Receipt;
+    return [receipt, factsInReceipt(receipt)];
   } catch {
     return null;
   }
 }
 
-export function auditRecord(record: StoredRecord, foundFingerprint: string): CaptureRecord {
-  const { capture: row, receipt } = record;
-  const read = foundFingerprint === receipt.fingerprint ? readReceipt(receipt.text) : null;
-  if (!read) {
-    const discrepancies = ['The stored receipt does not match the fingerprint made at capture.'];
-    return { ...record, trustedReceipt: null, foundFingerprint, discrepancies };
+export function audit(details: Details, receipt: FoundReceipt): Audited {
+  const parsed = receipt.foundFingerprint === details.fingerprint && parseSealed(receipt.bytes);
+  if (!parsed) {
+    const fault = receipt.isReadable
+      ? 'The stored receipt does not match the fingerprint made at capture.'
+      : 'The stored receipt exists but could not be read.';
+    return { details, receipt, trustedReceipt: null, discrepancies: [fault] };
   }
-  const { facts } = read;
-  const discrepancies = (Object.keys(FACT_NAMES) as (keyof CaptureFacts)[])
-    .filter((key) => row[key] !== facts[key])
+  const [trustedReceipt, facts] = parsed;
+  const discrepancies = (Object.keys(FACT_NAMES) as (keyof typeof FACT_NAMES)[])
+    .filter((key) => details[key] !== facts[key])
     .map(
       (key) =>
         `The ${FACT_NAMES[key]} in the app's database does not match the receipt. The receipt's is used.`
     );
-  const capture: Capture = { ...row, ...facts, id: row.id, domain: hostOf(facts.finalUrl) };
-  return { ...record, capture, trustedReceipt: read.receipt, foundFingerprint, discrepancies };
+  return {
+    details: { ...details, ...facts, id: details.id },
+    receipt,
+    trustedReceipt,
+    discrepancies,
+  };
+}
+
+/**
+ * Judges the hash that a page has now, or null for an absent one. Intact means that the page matches
+ * the receipt, and the receipt its fingerprint.
+ */
+export function judge(
+  { details, trustedReceipt }: Readonly<{ details: CaptureFacts; trustedReceipt: Receipt | null }>,
+  foundSha256: string | null
+): Verification {
+  const matches = trustedReceipt !== null && foundSha256 === details.sha256;
+  const result = foundSha256 === null ? 'missing' : matches ? 'intact' : 'altered';
+  return { verifiedAt: Date.now(), result, foundSha256 };
 }

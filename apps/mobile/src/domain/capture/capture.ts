@@ -1,5 +1,8 @@
-export type CheckResult = 'intact' | 'altered' | 'missing';
-export type Integrity = CheckResult | 'unverified';
+export const CHECK_RESULTS = ['intact', 'altered', 'missing'] as const;
+export const INTEGRITIES = [...CHECK_RESULTS, 'unreadable', 'unverified'] as const;
+
+export type CheckResult = (typeof CHECK_RESULTS)[number];
+export type Integrity = (typeof INTEGRITIES)[number];
 
 /** The facts that are fixed when a page is captured. */
 export type CaptureFacts = Readonly<{
@@ -13,17 +16,14 @@ export type CaptureFacts = Readonly<{
   sha256: string;
 }>;
 
-/** A capture's row. Its text, links, notes, tags and receipt are loaded apart. */
+/** A capture's row. Its text, links, notes and receipt are loaded apart. */
 export type Capture = CaptureFacts &
   Readonly<{
     domain: string;
     title: string | null;
     /** Where the user was at capture, in minutes east of UTC. */
     utcOffsetMinutes: number;
-    /** Relative to the documents directory. */
-    filePath: string;
     textByteCount: number;
-    linkCount: number;
     tags: readonly string[];
     fingerprint: string;
     caution: string | null;
@@ -57,14 +57,16 @@ export const INTEGRITY_LABELS: Readonly<Record<Integrity, string>> = {
   intact: 'Intact',
   altered: 'Altered',
   missing: 'Missing',
+  unreadable: 'Unreadable',
   unverified: 'Unverified',
 };
 
-/** Judges the hash found now, or null for an absent file, against the recorded one. */
-export function judgeHash(recorded: string, foundSha256: string | null): Verification {
-  const result = foundSha256 === null ? 'missing' : foundSha256 === recorded ? 'intact' : 'altered';
-  return { verifiedAt: Date.now(), result, foundSha256 };
-}
+export const isFaulty = (integrity: Integrity): boolean =>
+  integrity !== 'intact' && integrity !== 'unverified';
+
+/** When this device last checked a capture. */
+export const lastCheckTime = (checks: readonly Verification[]): number | null =>
+  checks.filter((check) => !check.bySender).pop()?.verifiedAt ?? null;
 
 export function displayTitle(capture: Pick<Capture, 'title' | 'requestedUrl'>): string {
   return capture.title ?? capture.requestedUrl;

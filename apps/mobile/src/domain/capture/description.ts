@@ -1,5 +1,6 @@
-import type { CaptureRecord } from './audit';
-import { judgeHash, type Verification } from './capture';
+import { judge } from './audit';
+import type { Verification } from './capture';
+import type { CaptureRecord } from './captureRecord';
 import { fileStem } from '../formats/fileNames';
 
 export type Disclosure = Readonly<{ notes: boolean; tags: boolean }>;
@@ -19,12 +20,14 @@ export function describeCapture(
   foundSha256: string | null,
   disclose: Disclosure
 ): Description {
-  const { capture, notes, tags } = record;
+  const { capture, notes, tags, quotations, trustedReceipt } = record;
   return {
     ...record,
-    check: judgeHash(capture.sha256, foundSha256),
+    check: judge({ details: capture, trustedReceipt }, foundSha256),
     fileStem: fileStem(capture.domain, capture.capturedAt),
+    capture: disclose.tags ? capture : { ...capture, tags: [] },
     notes: disclose.notes ? notes : '',
+    quotations: disclose.notes ? quotations : [],
     tags: disclose.tags ? tags : [],
     withheld: { notes: !disclose.notes && notes !== '', tags: !disclose.tags && tags.length > 0 },
   };
@@ -37,6 +40,8 @@ const FILE_FAULTS = {
 } as const;
 
 /** What the user and the reader must be told before they rely on an export. */
-export function faultsOf({ check, discrepancies }: Description): string[] {
-  return [...FILE_FAULTS[check.result], ...discrepancies];
+export function faultsOf({ capture, check, discrepancies }: Description): string[] {
+  // A capture is also altered when only its receipt is, which is among the discrepancies.
+  const page = check.foundSha256 === capture.sha256 ? 'intact' : check.result;
+  return [...FILE_FAULTS[page], ...discrepancies];
 }

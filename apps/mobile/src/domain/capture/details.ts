@@ -1,5 +1,6 @@
 import type { CaptureFacts, Integrity, Verification } from './capture';
 import type { CitationFields } from '../citation/fields';
+import { factsInReceipt, type Receipt } from '../formats/receipt';
 
 export const EVENT_KINDS = ['restored', 'received', 'repaired', 'recovered'] as const;
 
@@ -49,3 +50,63 @@ export type Details = CaptureFacts &
     /** When the user last edited it. */
     updatedAt: number;
   }>;
+
+/** A capture as its receipt alone describes it: not yet read, checked or edited. */
+export function detailsFromReceipt(receipt: Receipt, fingerprint: string): Details {
+  const facts = factsInReceipt(receipt);
+  return {
+    ...facts,
+    fingerprint,
+    title: null,
+    // A receipt does not say where the user was, so this is where the device is.
+    utcOffsetMinutes: 0 - new Date(facts.capturedAt).getTimezoneOffset(),
+    crc32: null,
+    textByteCount: 0,
+    caution: null,
+    cautionDismissed: false,
+    receivedAt: null,
+    integrity: 'unverified',
+    checks: [],
+    events: [],
+    notes: '',
+    tags: [],
+    citation: null,
+    quotations: [],
+    createdAt: facts.capturedAt,
+    updatedAt: facts.capturedAt,
+  };
+}
+
+/** What no edit may change. */
+export function sealedFacts(details: Details): CaptureFacts & Pick<Details, 'fingerprint'> {
+  const { id, requestedUrl, finalUrl, capturedAt, httpStatus, contentType } = details;
+  const { byteCount, sha256, fingerprint } = details;
+  return {
+    id,
+    requestedUrl,
+    finalUrl,
+    capturedAt,
+    httpStatus,
+    contentType,
+    byteCount,
+    sha256,
+    fingerprint,
+  };
+}
+
+/** Logs a check that this device made, whose result becomes the capture's state. */
+export const withCheck = (details: Details, check: Verification): Details => ({
+  ...details,
+  integrity: check.result,
+  checks: [...details.checks, check],
+});
+
+const USER_EDITS = ['notes', 'tags', 'citation', 'quotations', 'cautionDismissed'] as const;
+
+/** Sets `updatedAt` if the user's own part has changed, unless the edit has set it. */
+export function stampUserEdit(before: Details, after: Details): Details {
+  const isEdited = USER_EDITS.some((name) => before[name] !== after[name]);
+  return isEdited && before.updatedAt === after.updatedAt
+    ? { ...after, updatedAt: Date.now() }
+    : after;
+}

@@ -1,9 +1,9 @@
 import { utcTime } from '../../support/display';
+import type { CaptureRecord } from '../capture/captureRecord';
 import { wasRedirected } from '../capture/cautions';
-import type { StoredRecord } from '../capture/storedRecord';
 
 /** A few lines to send to someone soon after capturing, as an outside record of the capture. */
-export function fingerprintMessage({ capture, receipt }: StoredRecord): string {
+export function fingerprintMessage({ capture, receipt }: CaptureRecord): string {
   return [
     `Address: ${capture.requestedUrl}`,
     ...(wasRedirected(capture) ? [`Final address: ${capture.finalUrl}`] : []),

@@ -1,3 +1,7 @@
+import * as v from 'valibot';
+
+import { JSON_VALUES, readJson } from './json';
+import type { Bytes } from '../../support/bytes';
 import { isoTime } from '../../support/display';
 import type { CaptureFacts } from '../capture/capture';
 import type { Exchange, Redirect, Unpacked } from '../http/exchange';
@@ -28,20 +32,18 @@ export type Receipt = Readonly<{
   acceptedWarnings: readonly string[];
 }>;
 
-/** A receipt as it is stored: its exact text, and the SHA-256 of that text in UTF-8. */
-export type SealedReceipt = Readonly<{ text: string; fingerprint: string }>;
-
 /** Other headers keep only their names, since a value such as a cookie can identify the user. */
 const KEPT_HEADER =
   /^(date|age|last-modified|etag|expires|cache-control|content-.*|repr-digest|link|server|vary|via|memento-datetime)$/;
 
-export function writeReceipt(
+/** Written as indented JSON, whose SHA-256 is the capture's fingerprint. */
+export function makeReceipt(
   facts: CaptureFacts,
   exchange: Exchange,
   circumstances: Pick<Receipt, 'app' | 'operatingSystem' | 'acceptedWarnings'>
-): string {
+): Receipt {
   const headers = [...exchange.headers].sort(([a], [b]) => (a < b ? -1 : 1));
-  const receipt: Receipt = {
+  return {
     format: RECEIPT_FORMAT,
     captureId: facts.id,
     sha256: facts.sha256,
@@ -60,8 +62,47 @@ export function writeReceipt(
     body: { unpacked: exchange.unpacked, lengthChecked: exchange.lengthChecked },
     ...circumstances,
   };
-  return `${JSON.stringify(receipt, null, 2)}\n`;
 }
+
+const { id, sha256, byteCount, httpsUrl, isoTime: time, name, status } = JSON_VALUES;
+const NAMED = v.strictObject({ name, version: v.nullable(v.string()) });
+
+const RECEIPT = v.strictObject({
+  format: v.literal(RECEIPT_FORMAT),
+  captureId: id,
+  sha256,
+  byteCount,
+  requestedUrl: httpsUrl,
+  finalUrl: httpsUrl,
+  redirects: v.pipe(
+    v.array(
+      v.strictObject({
+        url: httpsUrl,
+        status: v.picklist([301, 302, 303, 307, 308]),
+        location: name,
+      })
+    ),
+    v.maxLength(20)
+  ),
+  startedAt: time,
+  completedAt: time,
+  request: v.strictObject({ method: v.literal('GET'), headers: v.record(v.string(), v.string()) }),
+  response: v.strictObject({
+    status,
+    headers: v.record(v.pipe(v.string(), v.regex(KEPT_HEADER)), v.string()),
+    otherHeaderNames: v.array(v.string()),
+  }),
+  body: v.strictObject({
+    unpacked: v.picklist(['yes', 'no', 'unknown']),
+    lengthChecked: v.boolean(),
+  }),
+  app: NAMED,
+  operatingSystem: NAMED,
+  acceptedWarnings: v.array(name),
+});
+
+/** Null if the file is damaged, or of another format. */
+export const readReceipt = (bytes: Bytes): Receipt | null => readJson<Receipt>(RECEIPT, bytes);
 
 export function factsInReceipt(receipt: Receipt): CaptureFacts {
   return {

@@ -41,7 +41,7 @@ async function plantLibrary() {
   ]) {
     server.serve('/tree', article(title, `<p>Écorce of ${title}</p>`));
     ids.push(await capture(archive, `https://${host}/tree`));
-    for (const tag of tags) await addTag(archive, ids.at(-1), tag);
+    for (const tag of tags) await addTag(archive, ids.slice(-1), tag);
   }
   closeDatabases();
   return ids;

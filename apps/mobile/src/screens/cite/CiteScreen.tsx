@@ -14,7 +14,7 @@ import { useAsk } from '../../components/Dialogs';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/States';
-import type { CaptureRecord } from '../../domain/capture/audit';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import type { BibliographyFormat } from '../../domain/citation/bibliography';
 import { isCitable, toCslItem } from '../../domain/citation/cslItem';
 import { type CitationStyle, formatReference, referenceHtml } from '../../domain/citation/styles';

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { CopyButton } from '../../components/CopyButton';
 import { Fact } from '../../components/Fact';
 import { Panel } from '../../components/Panel';
-import type { CaptureRecord } from '../../domain/capture/audit';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import { wasRedirected } from '../../domain/capture/cautions';
 import type { StackNavigation } from '../../navigation/routes';
 import { countOf, exactLocalTime, localTime, utcTime } from '../../support/display';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
 import { DetailTabs } from './DetailTabs';
-import { openCapture } from '../../application/verify/verify';
+import { openCapture } from '../../application/library/openCapture';
 import { Frame } from '../../components/Frame';
 import { Loading } from '../../components/States';
 import type { StackProps } from '../../navigation/routes';

@@ -59,10 +59,11 @@ function LinkRow({ link }: Readonly<{ link: ListedLink }>): ReactElement {
 }
 
 export function LinksTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
-  const { id, linkCount } = capture;
+  const { id } = capture;
   const source = usePagedRead<ListedLink, number>([LIVE, 'links', id], (archive, start) =>
     readLinks(archive, id, start)
   );
+  const linkCount = source.rows?.length ?? 0;
   const header = (
     <AppText kind="heading" role="heading" style={styles.count} testID="link-count">
       {linkCount >= MAX_LINKS && 'The first '}

@@ -43,7 +43,7 @@ export function useTagEntry(id: string): TagEntry {
     }
   }
 
-  const store = (name: string): Promise<boolean> => succeeds(addTag(archive, id, name));
+  const store = (name: string): Promise<boolean> => succeeds(addTag(archive, [id], name));
 
   async function add(name: string): Promise<boolean> {
     if (!checkTagName(name).ok) return false;
@@ -67,7 +67,7 @@ export function useTagEntry(id: string): TagEntry {
   }
 
   async function remove(tag: Tag): Promise<void> {
-    if (await succeeds(removeTag(archive, id, tag.id))) setRemoved(tag.name);
+    if (await succeeds(removeTag(archive, id, tag.name))) setRemoved(tag.name);
   }
 
   async function undoRemoval(): Promise<void> {

@@ -1,58 +1,72 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Archive } from '../../application/archive';
+import { NotOpened } from './NotOpened';
+import { RecoveryContext, useRecoveries } from './RecoveryNotice';
+import { Repairing } from './Repairing';
+import type { Archive, Repair } from '../../application/archive';
+import { keepingAwake } from '../../application/keepAwake';
 import { openArchive } from '../../application/storage/openArchive';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Loading, Empty } from '../../components/States';
+import { Loading } from '../../components/States';
 import { layout } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
 import { ArchiveContext } from '../shared/archiveContext';
 import { createReadCache, refreshLiveReads } from '../shared/reads';
 
-/** Opens the archive and shows its children, or says why it cannot be opened. */
+/** The first screen is drawn before the background work starts. */
+const UPKEEP_DELAY_MS = 500;
+
+/** Opens the archive and shows its children, but not while it is being updated or rebuilt. */
 export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): ReactElement {
   const [cache] = useState(createReadCache);
-  const [{ moved, toMove }, setMigration] = useState({ moved: 0, toMove: 0 });
+  const [repair, onRepairing] = useState<Repair | null>(null);
+  const recoveries = useRecoveries();
+  const { ground } = usePalette();
   const open = (): Promise<Archive> =>
-    openArchive(
-      () => void refreshLiveReads(cache),
-      (done, total) => setMigration({ moved: done, toMove: total })
-    );
+    keepingAwake(() =>
+      openArchive({
+        onChange: () => void refreshLiveReads(cache),
+        onRepairing,
+        onRecovered: recoveries.add,
+      })
+    ).finally(() => onRepairing(null));
   const opening = useQuery({ queryKey: ['archive'], queryFn: open }, cache);
-  if (opening.data) {
-    return (
-      <QueryClientProvider client={cache}>
-        <ArchiveContext value={opening.data}>{children}</ArchiveContext>
-      </QueryClientProvider>
-    );
-  }
+  const { data: archive, error } = opening;
+
+  useEffect(() => {
+    const timer = archive && setTimeout(archive.catchUp, UPKEEP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [archive]);
+
   return (
-    <ScrollView contentContainerStyle={styles.centre}>
-      {opening.error ? (
-        <Empty
-          icon="database-alert-outline"
-          title="Your archive could not be opened"
-          text={opening.error.message}
-        >
-          <AppText style={layout.centred}>
-            Your saved pages have not been touched. Removing the app would delete them.
-          </AppText>
-          <Button label="Try again" look="outline" onPress={() => opening.refetch()} />
-        </Empty>
-      ) : toMove > 0 ? (
-        <Empty
-          icon="database-sync-outline"
-          title="Updating your archive"
-          text="This happens once. If you close the app, it goes on from there at the next launch."
-        >
-          <AppText>{`${moved.toLocaleString()} of ${toMove.toLocaleString()}`}</AppText>
-        </Empty>
-      ) : (
-        <Loading read={opening} />
+    <>
+      {archive && (
+        <QueryClientProvider client={cache}>
+          <ArchiveContext value={archive}>
+            <RecoveryContext value={recoveries}>
+              <View style={layout.fill} aria-hidden={repair !== null}>
+                {children}
+              </View>
+            </RecoveryContext>
+          </ArchiveContext>
+        </QueryClientProvider>
       )}
-    </ScrollView>
+      {(!archive || repair) && (
+        <ScrollView
+          style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
+          contentContainerStyle={styles.centre}
+        >
+          {repair ? (
+            <Repairing {...repair} />
+          ) : error ? (
+            <NotOpened reason={error.message} onRetry={() => opening.refetch()} />
+          ) : (
+            <Loading read={opening} />
+          )}
+        </ScrollView>
+      )}
+    </>
   );
 }
 

@@ -9,7 +9,7 @@ import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Loading } from '../../components/States';
-import type { CaptureRecord } from '../../domain/capture/audit';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import { historyOf } from '../../domain/capture/history';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';

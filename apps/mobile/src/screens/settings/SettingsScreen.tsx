@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { StoragePanel } from './StoragePanel';
 import { VerifyAllPanel } from './VerifyAllPanel';
 import { appVersion } from '../../application/about';
 import { loadTotals } from '../../application/library/browse';
 import { AppText } from '../../components/AppText';
-import { Fact } from '../../components/Fact';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Panel } from '../../components/Panel';
 import { Loading } from '../../components/States';
-import { countOf, groupDigits, shortSize } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { LIVE, useRead } from '../shared/reads';
 
@@ -19,9 +17,6 @@ const PRIVACY = [
   'So your archive may not survive a change of phone, and an export cannot yet be loaded back. Export what you cannot afford to lose.',
 ];
 
-const storedSize = (bytes: number): string =>
-  countOf(bytes, 'byte') + (bytes < 1024 ? '' : ` (${shortSize(bytes)})`);
-
 export function SettingsScreen(): ReactElement {
   const totals = useRead([LIVE, 'totals'], loadTotals);
   return (
@@ -29,20 +24,7 @@ export function SettingsScreen(): ReactElement {
       <Scrolling>
         {totals.data ? (
           <>
-            <Panel heading="Your archive">
-              <View style={[layout.wrap, styles.totals]}>
-                <Fact
-                  label="Captures"
-                  text={groupDigits(totals.data.captureCount)}
-                  testID="total-captures"
-                />
-                <Fact
-                  label="Pages stored"
-                  text={storedSize(totals.data.byteCount)}
-                  testID="total-bytes"
-                />
-              </View>
-            </Panel>
+            <StoragePanel {...totals.data} />
             <VerifyAllPanel captureCount={totals.data.captureCount} />
           </>
         ) : (
@@ -62,5 +44,3 @@ export function SettingsScreen(): ReactElement {
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({ totals: { columnGap: 32 } });

@@ -1,65 +1,58 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { type Tally, verifyAll, type VerifyProgress } from '../../application/verify/verify';
+import { StateCounts } from './StateCounts';
+import type { Progress as Counted } from '../../application/archive';
+import { loadStates, verifyAll } from '../../application/verify/verify';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IntegrityBadge } from '../../components/IntegrityBadge';
-import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Progress } from '../../components/Progress';
-import { countOf, groupDigits } from '../../support/display';
+import { countOf, groupDigits, localTime } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { useArchive } from '../shared/archiveContext';
+import { LIVE, useRead } from '../shared/reads';
 import { useJob } from '../shared/useJob';
 
-type Outcome = Readonly<{ tally: Tally; cancelled: boolean }>;
+type Run = Readonly<{ count: number; endedAt: number; cancelled: boolean }>;
 
-const RESULTS = ['intact', 'altered', 'missing'] as const;
-
-function Summary({ tally, cancelled }: Outcome): ReactElement {
-  const checked = countOf(tally.intact + tally.altered + tally.missing, 'capture');
+/** The counts are the Library's own, so a later check or Delete never leaves them behind. */
+function Summary({ count, endedAt, cancelled }: Run): ReactElement | null {
+  const counts = useRead([LIVE, 'states', endedAt], loadStates).data?.counts;
+  if (!counts) return null;
   return (
-    <View style={layout.stack} aria-live="polite" testID="verify-summary">
+    <View style={layout.tight} aria-live="polite" testID="verify-summary">
       <AppText kind="strong">
-        {cancelled ? `Cancelled after ${checked}` : `Verified ${checked}`}
+        {cancelled ? 'Cancelled after' : 'Verified'} {countOf(count, 'capture')}
       </AppText>
-      {RESULTS.map((result) => (
-        <View key={result} style={layout.row}>
-          <View style={layout.fill}>
-            <IntegrityBadge integrity={result} />
-          </View>
-          <AppText kind="strong" testID={`count-${result}`}>
-            {groupDigits(tally[result])}
-          </AppText>
-        </View>
-      ))}
-      {tally.unreadable > 0 && (
-        <Notice
-          tone="alarm"
-          text={`${countOf(tally.unreadable, 'file')} could not be read, and kept the earlier state.`}
-        />
-      )}
+      <AppText kind="detail" colour="muted">
+        {localTime(endedAt)}. The Library now holds:
+      </AppText>
+      <StateCounts counts={counts} />
     </View>
   );
 }
 
 export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number }>): ReactElement {
   const archive = useArchive();
-  const job = useJob<VerifyProgress>('Verification stopped');
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const job = useJob<Counted>('Verification stopped');
+  const [lastRun, setLastRun] = useState<Run | null>(null);
+  const checkedSince = useRead([LIVE, 'states'], loadStates).data?.checkedSince;
   const { done, total } = job.progress ?? { done: 0, total: captureCount };
 
   const run = (): void =>
     job.start(async (signal, report) => {
-      setOutcome(null);
-      setOutcome({ tally: await verifyAll(archive, signal, report), cancelled: signal.aborted });
+      setLastRun(null);
+      const tally = await verifyAll(archive, signal, report);
+      const count = Object.values(tally).reduce((sum, each) => sum + each);
+      setLastRun({ count, endedAt: Date.now(), cancelled: signal.aborted });
     });
 
   return (
     <Panel heading="Integrity">
       <AppText colour="muted">
-        Hash every stored file again, and compare it with its recorded SHA-256.
+        Hash every page and receipt again, and compare each with the hash made at capture.
+        {checkedSince && !lastRun ? ` All have been checked since ${localTime(checkedSince)}.` : ''}
       </AppText>
       {job.running ? (
         <Progress
@@ -77,7 +70,7 @@ export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number
           testID="verify-all"
         />
       )}
-      {outcome && <Summary {...outcome} />}
+      {lastRun && <Summary {...lastRun} />}
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useArchive } from './archiveContext';
-import { deleteCapture } from '../../application/library/deleteCaptures';
+import { deleteCaptures } from '../../application/library/deleteCaptures';
 import { useAsk } from '../../components/Dialogs';
 import { type Capture, displayTitle } from '../../domain/capture/capture';
 import { messageOf } from '../../support/errors';
@@ -22,7 +22,7 @@ export function useDelete(): Deleting {
     });
     if (answer !== 'confirm') return;
     setDeletingId(capture.id);
-    await deleteCapture(archive, capture.id).catch((error: unknown) => {
+    await deleteCaptures(archive, [capture.id]).catch((error: unknown) => {
       setDeletingId(null);
       return ask({ title: 'The delete did not finish', message: messageOf(error) });
     });

@@ -56,6 +56,10 @@ export class Directory extends Entry {
     return new Directory(phone.pickedFolder);
   }
 
+  get size() {
+    return this.list().reduce((sum, entry) => sum + entry.size, 0);
+  }
+
   createFile(name) {
     const file = new File(`${this.uri}/${encodeURIComponent(name)}`);
     file.create();
@@ -78,6 +82,10 @@ export class File extends Entry {
   static async pickFileAsync() {
     const uri = phone.pickedFile;
     return uri ? { result: new File(uri), canceled: false } : { result: null, canceled: true };
+  }
+
+  get size() {
+    return fs.statSync(this.path, { throwIfNoEntry: false })?.size ?? 0;
   }
 
   get parentDirectory() {

@@ -21,5 +21,8 @@ export async function openDatabaseAsync(name: string) {
       const rows = database.prepare(sql).all(...params.map(asOnIos));
       return Array.from(rows, (row) => ({ ...row }));
     },
+    async closeAsync() {
+      if (database.isOpen) database.close();
+    },
   };
 }

@@ -8,8 +8,9 @@ import { allCaptures, allText, filesOnPhone, onBothPlatforms } from '../../../te
 import { seeded } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../../storage/openArchive';
-import { openCapture, verifyCapture } from '../../verify/verify';
+import { verifyCapture } from '../../verify/verify';
 
 const server = withPhoneAndServer();
 const paths = () => server.requests.map((request) => request.path);

@@ -9,8 +9,9 @@ import {
 } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../../storage/openArchive';
-import { openCapture, verifyCapture } from '../../verify/verify';
+import { verifyCapture } from '../../verify/verify';
 
 const server = withPhoneAndServer();
 const collapse = (text) => text?.replace(/\s+/g, ' ').trim() ?? null;

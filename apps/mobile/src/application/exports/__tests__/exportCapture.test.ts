@@ -16,11 +16,11 @@ import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
+import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { shareExport } from '../exportFolders';
-import { loadRecord } from '../exportScope';
 
 const server = withPhoneAndServer();
 const PAGE = Buffer.concat([Buffer.from(article('Tides')), Buffer.from([0xff, 0, 13, 10])]);

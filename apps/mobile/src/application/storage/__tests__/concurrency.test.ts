@@ -9,7 +9,7 @@ import { addTag, listTags, loadAnnotations, saveNotes } from '../../annotations/
 import { exportCapture } from '../../exports/exportCapture';
 import { exportPackage, planPackage } from '../../exports/exportPackage';
 import { loadTotals } from '../../library/browse';
-import { deleteCapture } from '../../library/deleteCaptures';
+import { deleteCaptures } from '../../library/deleteCaptures';
 import { verifyAll } from '../../verify/verify';
 import { openArchive } from '../openArchive';
 
@@ -45,10 +45,10 @@ test('capture, Verify all, search, export, notes and delete, all at once', async
     times(15, () => capture(archive, url)),
     exportPackage(archive, planned, WITH_NOTES, controls),
     times(5, (index) => exportCapture(archive, kept[index], 'html', true)),
-    times(10, (index) => deleteCapture(archive, doomed[index])),
+    times(10, (index) => deleteCaptures(archive, [doomed[index]])),
     times(40, async (index) => {
       for (const draft of [1, 2, 3]) await saveNotes(archive, earlier[index], `${index}.${draft}`);
-      await addTag(archive, earlier[index], index % 2 ? 'tides' : 'TIDES');
+      await addTag(archive, [earlier[index]], index % 2 ? 'tides' : 'TIDES');
     }),
   ]).finally(() => (busy = false));
   const [[added, evidence, pages]] = await Promise.all([working, watching]);
@@ -81,7 +81,7 @@ test.each([
     let deleting;
     let steps = 0;
     phone.beforeStep = () => {
-      if (++steps === at) deleting = deleteCapture(archive, id);
+      if (++steps === at) deleting = deleteCaptures(archive, [id]);
     };
     const prepared = await makeExport(archive, id).catch((error) =>
       expect(error.message).toMatch(/deleted/)

@@ -8,6 +8,7 @@ import { withCrashWorker } from '../../../test-utils/crashes';
 import {
   allLinks,
   expectConsistent,
+  filedDetails,
   filesHolding,
   idsFound,
   relaunch,
@@ -16,10 +17,15 @@ import { seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
-import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  closeDatabases,
+  documentsPath,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { loadAnnotations } from '../../annotations/annotate';
-import { deleteCapture } from '../../library/deleteCaptures';
-import { openCapture } from '../../verify/verify';
+import { deleteCaptures } from '../../library/deleteCaptures';
+import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../openArchive';
 
 const server = withPhoneAndServer();
@@ -69,18 +75,11 @@ const restartAndCheck = (root, reports) =>
     for (const { id, hasFile } of captures) {
       expect(reported('deleted')).not.toContain(id);
       expect(await allLinks(archive, id)).toHaveLength(1);
-      expect((await openCapture(archive, id)).integrity).toBe(
-        hasFile || spared(id) ? 'intact' : 'missing'
-      );
-      if (!hasFile) await deleteCapture(archive, id);
+      expect([hasFile, (await openCapture(archive, id)).integrity]).toEqual([true, 'intact']);
     }
-    const whole = captures.filter((row) => row.hasFile).map((row) => row.id);
-    expect(
-      reported('deleting')
-        .filter((id) => !whole.includes(id))
-        .flatMap(filesHolding)
-    ).toEqual([]);
-    return captures.map((row) => (row.hasFile ? 'whole' : 'missing')).join(' ');
+    const erased = reported('deleting').filter((id) => !ids.includes(id));
+    expect(erased.flatMap(filesHolding)).toEqual([]);
+    return captures.map(({ id }) => (filedDetails(id).notes ? 'noted' : 'whole')).join(' ');
   });
 
 /** Runs every lane to its end before failing, so that no worker outlives its test. */
@@ -118,22 +117,32 @@ describe('killed before each step', () => {
     TIME_LIMIT
   );
 
-  test(
-    'of an upgrade from the first format',
-    async () => {
-      installLibrary(1);
+  test.each([
+    ['an update from the first format', 1, () => {}],
+    [
+      'a rebuild, and the reading of its text',
+      3,
+      () => rmSync(documentsPath('SQLite'), { recursive: true }),
+    ],
+  ])(
+    'of %s',
+    async (_, version, spoil) => {
+      installLibrary(version);
       const undisturbed = JSON.stringify(await everythingShown(await openArchive()));
-      installLibrary(1);
+      installLibrary(version);
+      spoil();
       const check = (root) => onPhone(root, everythingShown).then(JSON.stringify);
+      const orders = { task: 'open', catchesUp: version === 3 };
 
-      expect(await killAtEveryStep({ task: 'open' }, check)).toEqual([undisturbed]);
+      expect(await killAtEveryStep(orders, check)).toEqual([undisturbed]);
     },
     TIME_LIMIT
   );
 
   test.each([
     ['capture', ['whole whole', 'whole whole whole']],
-    ['delete', ['whole whole', 'missing whole', 'whole']],
+    ['delete', ['whole whole', 'whole']],
+    ['note', ['whole whole', 'noted whole']],
     ['export', ['whole whole']],
   ])(
     'of %s',
@@ -153,7 +162,7 @@ test(
   'killed at 200 random moments, on libraries that live on from one crash to the next',
   async () => {
     const moment = fc.record({
-      announceAt: fc.integer({ min: 1, max: 100 }),
+      announceAt: fc.integer({ min: 1, max: 250 }),
       delay: fc.integer({ min: 0, max: 5 }),
     });
     const moments = await fc.sample(moment, { ...seeded(200), unbiased: true });
@@ -169,7 +178,7 @@ test(
         await onPhone(root, async (archive) => {
           for (const id of (await idsFound(archive)).slice(0, -2)) {
             reports.push(`deleting ${id}`);
-            await deleteCapture(archive, id);
+            await deleteCaptures(archive, [id]);
           }
         });
       }

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
-import { FORMAT_VERSION } from '../../../db/migrate';
-import { allCaptures, allLinks, allText, inspect } from '../../../test-utils/library';
+import { FORMAT_VERSION } from '../../../db/catalogue/openCatalogue';
+import { allCaptures, allLinks, allText, inspect, inspectIn } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { installLibrary } from '../../../test-utils/storedLibraries';
@@ -13,7 +13,7 @@ import { listTags, loadAnnotations } from '../../annotations/annotate';
 import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
 import { exportPackage, planPackage } from '../../exports/exportPackage';
-import { deleteCapture } from '../../library/deleteCaptures';
+import { deleteCaptures } from '../../library/deleteCaptures';
 import { verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
 
@@ -29,8 +29,10 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
 
   beforeEach(async () => {
     installLibrary(version);
-    [{ user_version: storedVersion }] = inspect('PRAGMA user_version');
+    const database = version < 3 ? 'archive.db' : 'catalogue.db';
+    [{ user_version: storedVersion }] = inspectIn(database, 'PRAGMA user_version');
     archive = await openArchive();
+    await archive.catchUp();
     [weirs, ferries, tolls, locks, maree] = await allCaptures(archive);
   });
 
@@ -114,7 +116,7 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
 
   test('takes a new capture and a Delete', async () => {
     await capture(archive, server.serve('/new', article('New eels')));
-    await deleteCapture(archive, weirs.id);
+    await deleteCaptures(archive, [weirs.id]);
 
     expect(await titlesFound('eels')).toEqual(['New eels']);
   });

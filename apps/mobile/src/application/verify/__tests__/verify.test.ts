@@ -1,12 +1,21 @@
-import { appendFileSync, mkdirSync, promises, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-import { allCaptures, relaunch } from '../../../test-utils/library';
+import { allCaptures, inspect, recordOf, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { deleteCapture } from '../../library/deleteCaptures';
+import {
+  capture,
+  documentsPath,
+  pagePath,
+  sha256Of,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
+import { exportCapture } from '../../exports/exportCapture';
+import { deleteCaptures } from '../../library/deleteCaptures';
+import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../../storage/openArchive';
-import { openCapture, verifyAll, verifyCapture } from '../verify';
+import { loadStates, verifyAll, verifyCapture } from '../verify';
 
 const server = withPhoneAndServer();
 const PAGE = article('Ford');
@@ -19,7 +28,8 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-const record = async () => (await archive.store.dossiers.load([id]))[0];
+const record = () => recordOf(archive, id);
+const receiptPath = () => documentsPath('records', `${id}.receipt.json`);
 
 function makeUnreadable(which) {
   rmSync(pagePath(which));
@@ -58,7 +68,53 @@ test('a file that cannot be read is an error, and neither missing nor altered', 
 
   await expect(verifyCapture(archive, id)).rejects.toThrow('exists but could not be read');
   await openCapture(archive, id);
-  expect(await record()).toEqual(original);
+  expect(await record()).toEqual({
+    ...original,
+    capture: { ...original.capture, integrity: 'unreadable' },
+  });
+});
+
+describe('Intact is by the receipt, not by the row', () => {
+  const FORGED = article('Forged');
+  const exported = async () => {
+    const { files } = await exportCapture(archive, id, 'provenance', true);
+    return JSON.parse(readFileSync(join(phone.root, files[0].path)));
+  };
+
+  test('a page that was changed along with its row is altered, everywhere', async () => {
+    writeFileSync(pagePath(id), FORGED);
+    inspect('UPDATE captures SET sha256 = ?', sha256Of(FORGED));
+
+    expect(await exported()).toMatchObject({ integrity: 'altered', sha256: sha256Of(PAGE) });
+    expect(await verifyCapture(archive, id)).toBe('altered');
+    expect(await allCaptures(archive)).toMatchObject([{ sha256: sha256Of(PAGE) }]);
+    expect((await record()).discrepancies).toEqual([]);
+  });
+
+  test('and so it is with the receipt and the fingerprint in the row changed to match', async () => {
+    const receipt = readFileSync(receiptPath(), 'utf8').replace(sha256Of(PAGE), sha256Of(FORGED));
+    writeFileSync(pagePath(id), FORGED);
+    writeFileSync(receiptPath(), receipt);
+    inspect('UPDATE captures SET sha256 = ?, fingerprint = ?', sha256Of(FORGED), sha256Of(receipt));
+
+    expect(await exported()).toMatchObject({ integrity: 'altered', sha256: sha256Of(PAGE) });
+    expect(await verifyCapture(archive, id)).toBe('altered');
+  });
+
+  test('a damaged receipt makes an unchanged page altered', async () => {
+    appendFileSync(receiptPath(), ' ');
+
+    expect(await exported()).toMatchObject({ integrity: 'altered' });
+    expect(await verifyCapture(archive, id)).toBe('altered');
+  });
+
+  test('a damaged row does not, and is mended', async () => {
+    const { fingerprint } = await openCapture(archive, id);
+    inspect("UPDATE captures SET fingerprint = 'x', sha256 = 'y'");
+
+    expect(await verifyCapture(archive, id)).toBe('intact');
+    expect(await openCapture(archive, id)).toMatchObject({ fingerprint, sha256: sha256Of(PAGE) });
+  });
 });
 
 test('opening shows an absent file as missing, without counting as a verification', async () => {
@@ -77,22 +133,8 @@ test('opening does not hash, so an altered file waits for Verify', async () => {
   expect((await openCapture(archive, id)).integrity).toBe('intact');
 });
 
-test('a capture opened between its commit and its rename is not taken for missing', async () => {
-  const { promise: opened, resolve } = Promise.withResolvers();
-  const move = jest.spyOn(promises, 'rename');
-  move.mockImplementationOnce(async (from, to) => {
-    const [, newest] = await allCaptures(archive);
-    resolve(Promise.all([openCapture(archive, newest.id), verifyCapture(archive, newest.id)]));
-    await allCaptures(archive);
-    await move(from, to);
-  });
-  await capture(archive, url);
-
-  expect(await opened).toMatchObject([{ integrity: 'intact' }, 'intact']);
-});
-
 test('a deleted capture cannot be opened or verified', async () => {
-  await deleteCapture(archive, id);
+  await deleteCaptures(archive, [id]);
 
   expect(await openCapture(archive, id)).toBeNull();
   await expect(verifyCapture(archive, id)).rejects.toThrow('This capture has been deleted.');
@@ -115,7 +157,8 @@ describe('Verify all', () => {
     expect(tally).toEqual({ intact: 36, altered: 2, missing: 1, unreadable: 1 });
     expect(progress[0]).toEqual({ done: 0, total: 40 });
     const faulty = (await allCaptures(archive)).filter((row) => row.integrity !== 'intact');
-    expect(faulty.map((row) => row.id)).toEqual([ids[5], ids[31], ids[39]]);
+    expect(faulty.map((row) => row.id)).toEqual([ids[0], ids[5], ids[31], ids[39]]);
+    expect((await loadStates(archive)).counts).toEqual(tally);
     expect(readFileSync(pagePath(ids[39]), 'utf8')).toBe(`${PAGE}!`);
   });
 

@@ -1,0 +1,63 @@
+import type { Arrival } from './addCaptures';
+import type { EarlierCapture, EarlierLibrary, EarlierText } from '../../db/earlier/earlierLibrary';
+import { files } from '../../device/files';
+import { sha256 } from '../../device/hashing';
+import { audit } from '../../domain/capture/audit';
+import type { Content } from '../../domain/capture/content';
+import type { Details } from '../../domain/capture/details';
+import { noContent } from '../../domain/capture/readPage';
+import type { CitationFields } from '../../domain/citation/fields';
+import { paragraphsOf } from '../../domain/extraction/paragraphs';
+import { pagePath } from '../../records/paths';
+import { utf8 } from '../../support/bytes';
+import { isDamage } from '../../support/sql';
+
+/** A fingerprint that is lost becomes one that no receipt matches. */
+const NO_FINGERPRINT = '0'.repeat(64);
+
+function detailsOf(row: EarlierCapture): Details {
+  const { seq, receipt, prefilled, edited, checks, tags, fingerprint, ...same } = row;
+  return {
+    ...same,
+    fingerprint: /^[0-9a-f]{64}$/.test(fingerprint) ? fingerprint : NO_FINGERPRINT,
+    crc32: null,
+    caution: null,
+    cautionDismissed: false,
+    receivedAt: null,
+    checks: JSON.parse(checks) as Details['checks'],
+    events: [],
+    tags: JSON.parse(tags) as string[],
+    citation: edited ? (JSON.parse(edited) as CitationFields) : null,
+    quotations: [],
+  };
+}
+
+function contentOf(
+  { text, links }: EarlierText,
+  prefilled: string | null,
+  details: Details
+): Content {
+  const empty = noContent(details);
+  const citation = prefilled ? (JSON.parse(prefilled) as CitationFields) : empty.citation;
+  return { ...empty, citation, links, blocks: [...paragraphsOf(text)] };
+}
+
+/** A capture of format 1 or 2, whose page stays where it is. Null if its rows are damaged. */
+export async function toArrival(library: EarlierLibrary, id: string): Promise<Arrival | null> {
+  try {
+    const row = await library.capture(id);
+    if (!row) return null;
+    const bytes = utf8(row.receipt);
+    const found = { bytes, foundFingerprint: await sha256(bytes), isReadable: true };
+    const { details } = audit(detailsOf(row), found);
+    // The state may be out of date, so the page itself says whether its text can be read again.
+    const isIntact = (await files.digest(pagePath(id)).catch(() => null)) === details.sha256;
+    const keptText = isIntact
+      ? undefined
+      : contentOf(await library.text(row.seq), row.prefilled, details);
+    return { details, receipt: bytes, page: null, keptText };
+  } catch (error) {
+    if (isDamage(error) || error instanceof SyntaxError) return null;
+    throw error;
+  }
+}
