@@ -30,6 +30,11 @@ const deviceOnly = {
   ],
   message: 'Only src/device touches the network, files, SQLite or the share sheet.',
 };
+const fetchesShares = {
+  name: 'expo-sharing',
+  importNames: ['useIncomingShare', 'getResolvedSharedPayloadsAsync'],
+  message: 'It requests the shared address before the user has tapped. Use getSharedPayloads.',
+};
 const noNode = { group: ['node:*'], message: 'A phone has no Node modules.' };
 const noReact = {
   group: ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', '@expo/*'],
@@ -64,7 +69,7 @@ function layerRules([layer, allowed]) {
     files: [`${app}/${layer}/**`],
     ignores: tests,
     rules: {
-      'no-restricted-imports': ['error', { patterns }],
+      'no-restricted-imports': ['error', { paths: [fetchesShares], patterns }],
       'no-restricted-globals': [
         'error',
         ...absentOnHermes,
@@ -80,6 +85,7 @@ export default defineConfig([
   {
     settings: { 'import/resolver': { typescript: {} }, 'import/ignore': ['node_modules'] },
     rules: {
+      'no-restricted-imports': ['error', { paths: [fetchesShares] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

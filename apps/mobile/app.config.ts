@@ -4,6 +4,23 @@ import { version } from '../../package.json';
 
 const IDENTIFIER = 'org.pagearchive.app';
 
+/** An address, text, or the ZIP of a package or backup. */
+const SHARE_TARGETS = {
+  ios: {
+    enabled: true,
+    appGroupId: `group.${IDENTIFIER}`,
+    activationRule: {
+      supportsText: true,
+      supportsWebUrlWithMaxCount: 1,
+      supportsFileWithMaxCount: 1,
+    },
+  },
+  android: {
+    enabled: true,
+    singleShareMimeTypes: ['text/plain', 'application/zip', 'application/x-zip-compressed'],
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Page Archive',
   slug: 'page-archive',
@@ -35,7 +52,11 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { favicon: './assets/icon.png' },
-  plugins: ['./plugins/withAndroidPrivacy.ts', './plugins/withIosPrivacy.ts'],
+  plugins: [
+    './plugins/withAndroidPrivacy.ts',
+    './plugins/withIosPrivacy.ts',
+    ['expo-sharing', SHARE_TARGETS],
+  ],
 };
 
 export default config;

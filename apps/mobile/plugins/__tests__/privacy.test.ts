@@ -54,6 +54,16 @@ describe('Android', () => {
     expect(manifest()).toContain('android:scheme="pagearchive"');
   });
 
+  test('is a share target for text and ZIP files, and for nothing else', () => {
+    const filters = manifest().match(/<intent-filter.*?<\/intent-filter>/gs);
+    const types = filters
+      .filter((filter) => /action\.SEND/.test(filter))
+      .flatMap((filter) => filter.match(/(?<=mimeType=")[^"]+/g) ?? []);
+    expect(types).toEqual(['text/plain', 'application/zip', 'application/x-zip-compressed']);
+    expect(manifest()).toContain('android:launchMode="singleTask"');
+    expect(rules('values/strings')).toMatch(/share_into_scheme[^>]*>pagearchive</);
+  });
+
   test('stays out of cloud backups, and allows a transfer between devices', () => {
     expect(manifest()).toContain('android:allowBackup="true"');
     expect(manifest()).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
@@ -76,6 +86,27 @@ describe('iOS', () => {
     );
     expect(beforeStart).toContain('URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0');
     expect(beforeStart).toContain('isExcludedFromBackup = true');
+  });
+
+  test('has a share extension, whose only entitlement is the group that it shares with the app', () => {
+    const plist = generated('ios/expo-sharing-extension/Info.plist');
+    expect(plist.match(/(?<=NSExtensionActivationSupports)\w+/g)).toEqual([
+      'Text',
+      'WebURLWithMaxCount',
+      'FileWithMaxCount',
+    ]);
+    expect(plist).toMatch(/MainTargetUrlScheme<\/key>\s*<string>pagearchive</);
+    expect(plist).not.toContain('UsageDescription');
+    for (const target of ['PageArchive', 'expo-sharing-extension']) {
+      const entitlements = generated(`ios/${target}/${target}.entitlements`);
+      expect(entitlements.match(/(?<=<(key|string)>)[^<]+/g)).toEqual([
+        'com.apple.security.application-groups',
+        'group.org.pagearchive.app',
+      ]);
+    }
+    expect(generated('ios/PageArchive.xcodeproj/project.pbxproj')).toContain(
+      'org.pagearchive.app.expo-sharing-extension'
+    );
   });
 
   test('refuses cleartext, and asks for nothing of its own', () => {
