@@ -2,16 +2,23 @@ import type { Capture, CaptureFacts } from './capture';
 import { withoutFragment } from '../../support/urls';
 import { isHtml } from '../extraction/mediaType';
 import type { PageContent } from '../extraction/page';
+import { refreshTarget } from '../walls/metaRefresh';
+import { recogniseWall, type WallKind } from '../walls/recogniseWall';
+import type { Addresses } from '../walls/redirects';
 
 type Response = Pick<CaptureFacts, 'httpStatus' | 'contentType'>;
 type Cautioned = Response & Pick<Capture, 'caution' | 'cautionDismissed'>;
+type Words = readonly [what: string, why: string];
 
 /** The keys are stored in a capture's details, so none may be renamed. */
-const CAUTIONS = {
+const CAUTIONS: Readonly<Record<WallKind, Words>> = {
   'bot-check': ['a bot check', 'The site may have refused the app instead of sending the page.'],
   consent: ['a consent page', 'The site may show the page only after a choice about cookies.'],
   'sign-in': ['a sign-in page', 'The site may show the page only to its members.'],
-  'needs-scripts': ['an empty shell', 'The site may need scripts to show the page.'],
+  'needs-scripts': [
+    'an empty shell',
+    'It has almost no text of its own. The site may need scripts to show the page.',
+  ],
   'little-text': [
     'an empty page',
     'It has almost no text. The site may need scripts or a sign-in.',
@@ -20,17 +27,16 @@ const CAUTIONS = {
   parked: ['a parked domain', 'The site that was at this address may be gone.'],
   'home-page': ['the home page', 'The address was redirected, so its own page may be gone.'],
   forwarding: ['a forwarding page', 'It seems only to lead to another address.'],
-} as const;
+};
 
-export type CautionKind = keyof typeof CAUTIONS;
+/** These say more than the status of a refusal does. */
+const EXPLAIN_A_REFUSAL: readonly WallKind[] = ['bot-check', 'consent', 'sign-in', 'parked'];
 
-const LITTLE_TEXT_LENGTH = 200;
-
-const isKnown = (caution: string): caution is CautionKind => Object.hasOwn(CAUTIONS, caution);
+const isKnown = (caution: string): caution is WallKind => Object.hasOwn(CAUTIONS, caution);
 const isSuccess = (status: number): boolean => status >= 200 && status < 300;
 
 /** A backup or package from a later version may name a kind that this one does not know. */
-const wordsFor = (caution: string): readonly [what: string, why: string] =>
+const wordsFor = (caution: string): Words =>
   isKnown(caution) ? CAUTIONS[caution] : ['the wrong page', 'Read it before you rely on it.'];
 
 function notHtml(contentType: string | null): string {
@@ -46,18 +52,17 @@ export function warningsBeforeSaving({ httpStatus, contentType }: Response): str
 }
 
 /** Names the reason why a response may not be the page that the user meant to keep. */
-export function detectCaution(page: PageContent, facts: CaptureFacts): CautionKind | null {
-  if (!isSuccess(facts.httpStatus)) return 'error-page';
-  if (!isHtml(facts.contentType)) return null;
-  let length = 0;
-  for (const { text } of page.blocks)
-    if ((length += text.length) >= LITTLE_TEXT_LENGTH) return null;
-  return 'little-text';
+export function detectCaution(page: PageContent, facts: Response & Addresses): WallKind | null {
+  const kind = isHtml(facts.contentType) ? recogniseWall(page, facts) : null;
+  if (isSuccess(facts.httpStatus)) return kind;
+  return kind !== null && EXPLAIN_A_REFUSAL.includes(kind) ? kind : 'error-page';
 }
 
 /** Where a page that only forwards by meta refresh leads. */
-export function forwardsTo(_page: PageContent, _finalUrl: string): string | null {
-  return null;
+export function forwardsTo(page: PageContent, finalUrl: string): string | null {
+  const target = refreshTarget(page.machinery.refresh, finalUrl);
+  if (target === null) return null;
+  return recogniseWall(page, { requestedUrl: finalUrl, finalUrl }) === 'forwarding' ? target : null;
 }
 
 function describeCautions({ httpStatus, contentType, caution }: Cautioned): string[] {
@@ -92,6 +97,6 @@ export function shortCaution(
   return `May be ${wordsFor(capture.caution)[0]}`;
 }
 
-export function wasRedirected(capture: Pick<CaptureFacts, 'requestedUrl' | 'finalUrl'>): boolean {
+export function wasRedirected(capture: Addresses): boolean {
   return withoutFragment(capture.requestedUrl) !== withoutFragment(capture.finalUrl);
 }
