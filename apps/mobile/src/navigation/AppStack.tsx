@@ -13,10 +13,12 @@ import { useColorScheme } from 'react-native';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
 import { watchCaptureLinks } from '../application/capture/captureLinks';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { BibliographyScreen } from '../screens/bibliography/BibliographyScreen';
 import { CiteScreen } from '../screens/cite/CiteScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { LooseFilesScreen } from '../screens/settings/LooseFilesScreen';
@@ -59,6 +61,8 @@ export function AppStack(): ReactElement {
         <Screen name="Bibliography" component={BibliographyScreen} />
         <Screen name="Package" component={PackageScreen} />
         <Screen name="Timeline" component={TimelineScreen} />
+        <Screen name="Backup" component={BackupScreen} />
+        <Screen name="Import" component={ImportScreen} />
         <Screen name="LooseFiles" component={LooseFilesScreen} />
         <Screen name="RenameTag" component={RenameTagScreen} />
       </Navigator>

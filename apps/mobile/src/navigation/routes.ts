@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { ExportScope } from '../application/exports/exportScope';
+import type { OutsideFile } from '../application/imports/chooseFile';
 import type { Tag } from '../domain/capture/capture';
 import type { Passage } from '../domain/search/passage';
 
@@ -40,6 +41,8 @@ export type StackRoutes = {
   Package: { scope: ExportScope };
   Timeline: { url: string };
   LooseFiles: undefined;
+  Backup: undefined;
+  Import: { file: OutsideFile };
   RenameTag: { tag: Tag };
 };
 

@@ -9,7 +9,7 @@ export type Checked = Readonly<{ ok: true; value: string } | { ok: false; messag
 const characterCount = (text: string): number => [...text].length;
 
 /** SQLite on iOS ends a string at a NUL, and UTF-8 cannot hold half a surrogate pair. */
-const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
+export const storable = (text: string): string => text.replace(/[\0\ud800-\udfff]/gu, '\ufffd');
 
 export const singleLine = (typed: string): string => storable(oneLine(typed)).normalize('NFC');
 

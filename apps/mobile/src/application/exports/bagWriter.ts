@@ -1,8 +1,9 @@
-import type { ZipWriter } from './zipWriter';
 import { sha256 } from '../../device/hashing';
 import {
+  BAG_INFO,
   CAPTURED_LIST,
   DECLARATION,
+  DECLARATION_FILE,
   type HashedFile,
   MANIFEST,
   type PackageFacts,
@@ -10,11 +11,18 @@ import {
   writeBagInfo,
   writeHashList,
 } from '../../domain/formats/bag';
+import { ZipWriter } from '../../domain/formats/zip/zipWriter';
 import { type Bytes, utf8 } from '../../support/bytes';
+import type { FileWriter } from '../../support/files';
+import type { Pause } from '../../support/pacing';
+
+/** Bytes, with the checksums of them that are known already. */
+export type Packable = Readonly<{ bytes: Bytes; sha256?: string; crc32?: number | null }>;
 
 /** Packs a bag's payload as it comes, then the tag files that describe it. */
 export class BagWriter {
   private readonly payload: HashedFile[] = [];
+  private readonly recorded: HashedFile[] = [];
   private payloadBytes = 0;
 
   constructor(
@@ -22,25 +30,51 @@ export class BagWriter {
     private readonly facts: PackageFacts
   ) {}
 
-  async add(path: string, bytes: Bytes, knownSha256?: string): Promise<void> {
-    this.payload.push(await this.pack(path, bytes, knownSha256));
-    this.payloadBytes += bytes.length;
+  async add(path: string, file: Packable): Promise<void> {
+    this.payload.push(await this.pack(path, file));
+    this.payloadBytes += file.bytes.length;
   }
 
-  async finish(hashesAtCapture: readonly HashedFile[]): Promise<void> {
+  /** Adds a page or a receipt, if it is not missing, and lists the hash that it had at capture. */
+  async addCaptured(path: string, file: Packable | null, atCapture: string): Promise<void> {
+    this.recorded.push({ path, sha256: atCapture });
+    if (file) await this.add(path, file);
+  }
+
+  async finish(): Promise<void> {
     const size = { byteCount: this.payloadBytes, fileCount: this.payload.length };
+    const packText = (path: string, text: string): Promise<HashedFile> =>
+      this.pack(path, { bytes: utf8(text) });
     const tagFiles = [
-      await this.pack('bagit.txt', utf8(DECLARATION)),
-      await this.pack('bag-info.txt', utf8(writeBagInfo(this.facts, size))),
-      await this.pack(MANIFEST, utf8(writeHashList(this.payload))),
-      await this.pack(CAPTURED_LIST, utf8(writeHashList(hashesAtCapture))),
+      await packText(DECLARATION_FILE, DECLARATION),
+      await packText(BAG_INFO, writeBagInfo(this.facts, size)),
+      await packText(MANIFEST, writeHashList(this.payload)),
+      await packText(CAPTURED_LIST, writeHashList(this.recorded)),
     ];
-    await this.pack(TAG_MANIFEST, utf8(writeHashList(tagFiles)));
+    await packText(TAG_MANIFEST, writeHashList(tagFiles));
     await this.zip.finish();
   }
 
-  private async pack(path: string, bytes: Bytes, knownSha256?: string): Promise<HashedFile> {
-    await this.zip.add(`${this.facts.name}/${path}`, bytes);
-    return { path, sha256: knownSha256 ?? (await sha256(bytes)) };
+  private async pack(path: string, file: Packable): Promise<HashedFile> {
+    await this.zip.add(`${this.facts.name}/${path}`, file.bytes, file.crc32);
+    return { path, sha256: file.sha256 ?? (await sha256(file.bytes)) };
+  }
+}
+
+/** Streams a bag to a file, which it closes whether or not `fill` succeeds. */
+export async function writeBag<Result>(
+  file: FileWriter,
+  facts: PackageFacts,
+  pause: Pause,
+  fill: (bag: BagWriter) => Promise<Result>
+): Promise<Result> {
+  const zip = new ZipWriter(file, facts.madeAt, pause);
+  try {
+    const bag = new BagWriter(zip, facts);
+    const result = await fill(bag);
+    await bag.finish();
+    return result;
+  } finally {
+    await zip.close();
   }
 }

@@ -1,10 +1,9 @@
 import { type PreparedExport, prepareExport } from './exportFolders';
 import { findingsFor } from './exportScope';
+import { hashed } from './hashed';
 import { files } from '../../device/files';
-import { sha256 } from '../../device/hashing';
 import type { AppPath, SharedFile } from '../../device/types';
 import { describeCapture, faultsOf } from '../../domain/capture/description';
-import { pageFileName, recordFileName } from '../../domain/formats/fileNames';
 import { writeRecord } from '../../domain/formats/provenance';
 import type { Archive } from '../archive';
 import { loadRecord } from '../library/loadRecords';
@@ -21,19 +20,19 @@ export function exportCapture(
 ): Promise<PreparedExport> {
   return prepareExport(archive, [id], async (folder) => {
     const record = await loadRecord(archive, id);
-    const page = await files.read(storedPath(record.capture)).catch(unreadable);
-    const found = page && (await sha256(page));
+    const page = await hashed(await files.read(storedPath(record.capture)).catch(unreadable));
     const disclose = { notes: withAnnotations, tags: withAnnotations };
-    const description = describeCapture(record, found, disclose);
+    const description = describeCapture(record, page, disclose);
 
     const shared: SharedFile[] = [];
-    if (kind !== 'provenance' && page && found) {
-      const path: AppPath = `${folder}/${pageFileName(description.fileStem)}`;
-      await writeAndReadBack(path, page, found);
-      shared.push({ path, mimeType: 'text/html' });
+    if (kind !== 'provenance' && page) {
+      const { name, mimeType } = description.pageFile;
+      const path: AppPath = `${folder}/${name}`;
+      await writeAndReadBack(path, page.bytes, page.sha256);
+      shared.push({ path, mimeType });
     }
     if (kind !== 'html' || !page) {
-      const path: AppPath = `${folder}/${recordFileName(description.fileStem)}`;
+      const path: AppPath = `${folder}/${description.recordName}`;
       await writeText(path, writeRecord(description));
       shared.push({ path, mimeType: 'application/json' });
     }

@@ -45,11 +45,11 @@ export async function clearExports(
 }
 
 /** Gives `write` a new folder, and removes the folder unless the export is whole. */
-export async function prepareExport(
+export async function prepareExport<Contents extends ExportContents>(
   archive: Archive,
   ids: readonly string[],
-  write: (folder: AppPath) => Promise<ExportContents>
-): Promise<PreparedExport> {
+  write: (folder: AppPath) => Promise<Contents>
+): Promise<Contents & PreparedExport> {
   const folderName = newId();
   // Waits out any capture or delete that is between its file and its rows.
   await archive.exclusively(async () => archive.exports.set(folderName, new Set(ids)));

@@ -1,10 +1,8 @@
-import { BagWriter } from './bagWriter';
+import { type BagWriter, writeBag } from './bagWriter';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
-import { eachSource } from './packageSources';
-import { ZipWriter } from './zipWriter';
+import { eachSource, type PackageSource } from './packageSources';
 import { files } from '../../device/files';
-import { sha256 } from '../../device/hashing';
 import { appIdentity } from '../../device/system';
 import type { AppPath } from '../../device/types';
 import type { Capture } from '../../domain/capture/capture';
@@ -15,20 +13,27 @@ import {
   type Exhibit,
   exhibitNumber,
   exhibitPaths,
-  type HashedFile,
-  hashesAtCapture,
   type PackageFacts,
+  REFERENCES,
+  REPORT,
 } from '../../domain/formats/bag';
 import { timeStamp } from '../../domain/formats/fileNames';
 import { checkPackageLimits, MAX_PACKAGE_CAPTURES } from '../../domain/formats/packageLimits';
 import { writeRecord } from '../../domain/formats/provenance';
+import { ZIP_TYPE } from '../../domain/formats/zip/zipWriter';
+import type { Markup } from '../../domain/report/html';
 import { Report } from '../../domain/report/report';
 import { utf8 } from '../../support/bytes';
 import { createPause } from '../../support/pacing';
 import { singleLine } from '../../validation/annotations';
 import type { Archive } from '../archive';
 
-export type PackageOptions = Disclosure & Readonly<{ collectedBy: string }>;
+export type PackageOptions = Disclosure &
+  Readonly<{
+    collectedBy: string;
+    /** Further sections of the report, which follow its index. */
+    sections?: readonly Markup[];
+  }>;
 
 export type PackageControls = Readonly<{
   signal: AbortSignal;
@@ -45,68 +50,58 @@ export async function planPackage(
   return captures;
 }
 
-async function fillBag(
-  archive: Archive,
-  bag: BagWriter,
-  report: Report,
-  ids: readonly string[],
-  { onProgress, ...disclose }: Disclosure & Pick<PackageControls, 'onProgress'>
-): Promise<Finding[]> {
-  const items: CslItem[] = [];
-  const recorded: HashedFile[] = [];
-  const findings: Finding[] = [];
-  for await (const { record, page, text } of eachSource(archive, ids)) {
-    const { capture, citation, receipt, foundFingerprint } = record;
-    const found = page && (await sha256(page));
-    const number = exhibitNumber(items.length, ids.length);
-    const exhibit: Exhibit = { ...describeCapture(record, found, disclose), number };
-
-    const paths = exhibitPaths(exhibit);
-    if (page && found) await bag.add(paths.page, page, found);
-    await bag.add(paths.record, utf8(writeRecord(exhibit)));
-    await bag.add(paths.receipt, receipt.bytes, foundFingerprint);
-    await bag.add(paths.text, text);
-
-    const item = toCslItem(citation, capture);
-    report.add(exhibit, item);
-    items.push(item);
-    recorded.push(...hashesAtCapture(exhibit));
-    findings.push(...findingsFor(capture, faultsOf(exhibit)));
-    onProgress(items.length);
-  }
-  await bag.add('data/references.json', utf8(BIBLIOGRAPHY_FORMATS['csl-json'].write(items)));
-  await bag.add('data/report.html', report.finish());
-  await bag.finish(recorded);
-  return findings;
+async function addExhibit(bag: BagWriter, exhibit: Exhibit, source: PackageSource): Promise<void> {
+  const { capture, receipt, foundFingerprint } = exhibit;
+  const { page, text } = source;
+  const paths = exhibitPaths(exhibit);
+  const crc32 = page?.sha256 === capture.sha256 ? exhibit.crc32 : null;
+  await bag.addCaptured(paths.page, page && { ...page, crc32 }, capture.sha256);
+  await bag.add(paths.record, { bytes: utf8(writeRecord(exhibit)) });
+  const sealed = { bytes: receipt.bytes, sha256: foundFingerprint };
+  await bag.addCaptured(paths.receipt, sealed, receipt.fingerprint);
+  await bag.add(paths.text, { bytes: text });
 }
 
 /** Streams an evidence package to disk, one capture at a time. */
 export function exportPackage(
   archive: Archive,
   captures: readonly Capture[],
-  { collectedBy, ...disclose }: PackageOptions,
+  { collectedBy, sections = [], ...disclose }: PackageOptions,
   { signal, onProgress }: PackageControls
 ): Promise<PreparedExport> {
   const ids = captures.map((capture) => capture.id);
   const madeAt = Date.now();
   const facts: PackageFacts = {
+    kind: 'package',
     name: `evidence-${timeStamp(madeAt)}`,
     madeAt,
     app: appIdentity(),
     collectedBy: singleLine(collectedBy),
   };
+
+  async function fill(bag: BagWriter): Promise<Finding[]> {
+    const report = new Report(facts);
+    const items: CslItem[] = [];
+    const findings: Finding[] = [];
+    for await (const source of eachSource(archive, ids)) {
+      const { record, page } = source;
+      const number = exhibitNumber(items.length, ids.length);
+      const exhibit: Exhibit = { ...describeCapture(record, page, disclose), number };
+      await addExhibit(bag, exhibit, source);
+      const item = toCslItem(record.citation, record.capture);
+      report.add(exhibit, item);
+      items.push(item);
+      findings.push(...findingsFor(record.capture, faultsOf(exhibit)));
+      onProgress(items.length);
+    }
+    await bag.add(REFERENCES, { bytes: utf8(BIBLIOGRAPHY_FORMATS['csl-json'].write(items)) });
+    await bag.add(REPORT, { bytes: report.finish(sections) });
+    return findings;
+  }
+
   return prepareExport(archive, ids, async (folder) => {
     const path: AppPath = `${folder}/${facts.name}.zip`;
-    const zip = new ZipWriter(await files.create(path), madeAt, createPause(signal));
-    try {
-      const bag = new BagWriter(zip, facts);
-      const findings = await fillBag(archive, bag, new Report(facts), ids, {
-        ...disclose,
-        onProgress,
-      });
-      return { files: [{ path, mimeType: 'application/zip' }], findings };
-    } finally {
-      await zip.close();
-    }
+    const findings = await writeBag(await files.create(path), facts, createPause(signal), fill);
+    return { files: [{ path, mimeType: ZIP_TYPE }], findings };
   });
 }

@@ -1,2 +1,2 @@
-export { pickFile as chooseFile } from '../../device/pickFile';
+export { openOutsideFile, pickFile as chooseFile } from '../../device/pickFile';
 export type { OutsideFile } from '../../device/types';

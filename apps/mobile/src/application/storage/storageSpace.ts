@@ -1,4 +1,5 @@
 import { files } from '../../device/files';
+import { shortSize } from '../../support/display';
 import { messageOf } from '../../support/errors';
 import { Cancelled } from '../../support/pacing';
 
@@ -26,4 +27,13 @@ export async function explainingFullDisk<Result>(
     if (!(await isFullDisk(cause))) throw cause;
     throw new NotEnoughStorage(`Not enough storage to ${purpose}.`, { cause });
   }
+}
+
+/** Refuses at once what plainly cannot fit. */
+export async function requireSpace(bytes: number, purpose: string): Promise<void> {
+  const free = await files.freeBytes();
+  if (bytes <= free) return;
+  throw new NotEnoughStorage(
+    `Not enough storage to ${purpose}. It needs about ${shortSize(bytes)}, and ${shortSize(free)} is free.`
+  );
 }

@@ -5,6 +5,7 @@ import type { Capture, Integrity } from '../../domain/capture/capture';
 import type { SqlConnection } from '../../support/sql';
 
 export type Totals = Readonly<{ captureCount: number; byteCount: number }>;
+export type Changes = Readonly<{ count: number; earliest: number | null }>;
 export type Standing = Revisions & Pick<Capture, 'id' | 'integrity'>;
 export type StateCount = Readonly<{
   integrity: Integrity;
@@ -77,6 +78,28 @@ export class Catalogue {
       'SELECT count(*) AS captureCount, total(byte_count) AS byteCount FROM captures'
     );
     return totals ?? { captureCount: 0, byteCount: 0 };
+  }
+
+  /** Of every capture, the oldest first. */
+  sizes(): Promise<Pick<Capture, 'id' | 'byteCount'>[]> {
+    return this.db.query(
+      'SELECT id, byte_count AS byteCount FROM captures ORDER BY captured_at, seq'
+    );
+  }
+
+  async idsByFingerprint(): Promise<Map<string, string>> {
+    const sql = 'SELECT id, fingerprint FROM captures';
+    const rows = await this.db.query<Pick<Capture, 'id' | 'fingerprint'>>(sql);
+    return new Map(rows.map(({ id, fingerprint }) => [fingerprint, id]));
+  }
+
+  /** How many captures were made or edited after a time, and when the first of them last was. */
+  async changedSince(time: number): Promise<Changes> {
+    const [changes] = await this.db.query<Changes>(
+      'SELECT count(*) AS count, min(updated_at) AS earliest FROM captures WHERE updated_at > ?',
+      [time]
+    );
+    return changes ?? { count: 0, earliest: null };
   }
 
   stateCounts(): Promise<StateCount[]> {

@@ -1,7 +1,8 @@
 import { judge } from './audit';
 import type { Verification } from './capture';
 import type { CaptureRecord } from './captureRecord';
-import { fileStem } from '../formats/fileNames';
+import type { Bytes } from '../../support/bytes';
+import { fileStem, type PageFile, pageFileOf, recordFileName } from '../formats/fileNames';
 
 export type Disclosure = Readonly<{ notes: boolean; tags: boolean }>;
 
@@ -10,21 +11,25 @@ export type Description = CaptureRecord &
   Readonly<{
     /** The export's own check of the page. It is not stored. */
     check: Verification;
-    fileStem: string;
+    pageFile: PageFile;
+    recordName: string;
     /** True where there is something that the user chose to leave out. */
     withheld: Disclosure;
   }>;
 
+/** `page` is null where it is missing. */
 export function describeCapture(
   record: CaptureRecord,
-  foundSha256: string | null,
+  page: Readonly<{ bytes: Bytes; sha256: string }> | null,
   disclose: Disclosure
 ): Description {
   const { capture, notes, tags, quotations, trustedReceipt } = record;
+  const stem = fileStem(capture.domain, capture.capturedAt);
   return {
     ...record,
-    check: judge({ details: capture, trustedReceipt }, foundSha256),
-    fileStem: fileStem(capture.domain, capture.capturedAt),
+    check: judge({ details: capture, trustedReceipt }, page?.sha256 ?? null),
+    pageFile: pageFileOf(stem, capture.contentType, page?.bytes ?? null),
+    recordName: recordFileName(stem),
     capture: disclose.tags ? capture : { ...capture, tags: [] },
     notes: disclose.notes ? notes : '',
     quotations: disclose.notes ? quotations : [],

@@ -1,4 +1,6 @@
+import type { Bytes } from '../../support/bytes';
 import { isoTime } from '../../support/display';
+import { fileType } from '../extraction/mediaType';
 
 const MAX_HOST_LENGTH = 80;
 
@@ -14,5 +16,31 @@ export function fileStem(domain: string, capturedAt: number): string {
   return `${UNSAFE_START.test(host) ? '_' : ''}${host}-${timeStamp(capturedAt)}`;
 }
 
-export const pageFileName = (stem: string): string => `${stem}.html`;
+/** Types that run nothing when opened, which leaves out SVG and XML. HTML is the exception. */
+const EXTENSIONS: ReadonlyMap<string, string> = new Map([
+  ['text/html', 'html'],
+  ['text/plain', 'txt'],
+  ['text/csv', 'csv'],
+  ['application/json', 'json'],
+  ['application/pdf', 'pdf'],
+  ['image/png', 'png'],
+  ['image/jpeg', 'jpg'],
+  ['image/gif', 'gif'],
+  ['image/webp', 'webp'],
+  ['image/avif', 'avif'],
+  ['audio/mpeg', 'mp3'],
+  ['video/mp4', 'mp4'],
+]);
+
+export type PageFile = Readonly<{ name: string; mimeType: string }>;
+
+/** What a page is called outside the app. `page` is null where it is missing. */
+export function pageFileOf(stem: string, contentType: string | null, page: Bytes | null): PageFile {
+  const mimeType = fileType(page ?? new Uint8Array(0), contentType);
+  const extension = EXTENSIONS.get(mimeType);
+  return extension
+    ? { name: `${stem}.${extension}`, mimeType }
+    : { name: `${stem}.bin`, mimeType: 'application/octet-stream' };
+}
+
 export const recordFileName = (stem: string): string => `${stem}.provenance.json`;

@@ -1,6 +1,7 @@
 import { closingSection } from './closing';
 import { cautionsOf, exhibitSection, verdictWord } from './exhibitSection';
 import { address, code, markup, type Markup, quoted, row } from './html';
+import { originsOf, type Remark } from './origins';
 import { stylesheet } from './stylesheet';
 import { type Bytes, joinBytes, utf8 } from '../../support/bytes';
 import { countOf, groupDigits, utcTime } from '../../support/display';
@@ -11,6 +12,7 @@ import { clip } from '../extraction/strings';
 import type { Exhibit, PackageFacts } from '../formats/bag';
 
 const LONGEST_IN_INDEX = 160;
+const LONGEST_NAMED_WHOLE = 10;
 
 /** The index only points to a capture, whose own section has its title and address in full. */
 const shortened = (text: string): string =>
@@ -21,7 +23,8 @@ export class Report {
   private readonly indexRows: Bytes[] = [];
   private readonly sections: Bytes[] = [];
   private readonly faults: Markup[] = [];
-  private readonly cautioned = new Map<string, string[]>();
+  /** The numbers of the captures that each remark is about. */
+  private readonly remarks = new Map<string, Remark & { numbers: string[] }>();
 
   constructor(private readonly facts: PackageFacts) {}
 
@@ -35,22 +38,25 @@ export class Report {
         markup`<div>At capture: ${code(capture.sha256)}</div><div>At export: ${code(check.foundSha256 ?? '')}</div>`;
       this.faults.push(markup`<li><b>Capture ${number}.</b> ${faults.join(' ')}${hashes}</li>`);
     }
-    for (const caution of cautions) {
-      const numbers = this.cautioned.get(caution) ?? [];
-      numbers.push(number);
-      this.cautioned.set(caution, numbers);
+    const origins = originsOf(exhibit);
+    for (const remark of [...origins, ...cautions.map((text) => ({ label: 'Caution', text }))]) {
+      const known = this.remarks.get(remark.text) ?? { ...remark, numbers: [] };
+      known.numbers.push(number);
+      this.remarks.set(remark.text, known);
     }
     const word = faults.length > 0 ? markup`<b>${verdictWord(exhibit)}</b>` : verdictWord(exhibit);
-    const indexRow = markup`<tr><td><a href="#c${number}">${number}</a></td><td>${quoted(shortened(displayTitle(capture)))}<small>${address(shortened(capture.requestedUrl))}</small></td><td>${utcTime(capture.capturedAt).slice(0, 16)}</td><td>${word}${cautions.length > 0 && markup`<small><b>See caution</b></small>`}</td></tr>\n`;
+    const indexRow = markup`<tr><td><a href="#c${number}">${number}</a></td><td>${quoted(shortened(displayTitle(capture)))}<small>${address(shortened(capture.requestedUrl))}</small></td><td>${utcTime(capture.capturedAt).slice(0, 16)}</td><td>${word}${origins.map(({ label }) => markup`<small><b>${label}</b></small>`)}${cautions.length > 0 && markup`<small><b>See caution</b></small>`}</td></tr>\n`;
     this.indexRows.push(utf8(indexRow.html));
     this.sections.push(utf8(exhibitSection(exhibit, item).html));
   }
 
-  finish(): Bytes {
+  /** `further` sections stand between the index and the captures. */
+  finish(further: readonly Markup[]): Bytes {
     return joinBytes([
       utf8(this.opening().html),
       ...this.indexRows,
       utf8('</tbody></table>\n'),
+      ...further.map(({ html }) => utf8(html)),
       ...this.sections,
       utf8(`${closingSection(this.facts.name).html}</body></html>\n`),
     ]);
@@ -68,13 +74,19 @@ export class Report {
       : `All ${groupDigits(total)} captures are intact: each matches the SHA-256 recorded when it was saved.`;
   }
 
+  private named(numbers: readonly string[]): string {
+    if (numbers.length === 1) return `capture ${numbers.join()}`;
+    const isAll = numbers.length === this.sections.length && numbers.length > LONGEST_NAMED_WHOLE;
+    return isAll ? 'all captures' : `captures ${numbers.join(', ')}`;
+  }
+
   private opening(): Markup {
     const { name, madeAt, app, collectedBy } = this.facts;
-    const cautions = [...this.cautioned].map(
-      ([caution, numbers]) =>
-        markup`<li><b>Caution, capture${numbers.length > 1 && 's'} ${numbers.join(', ')}.</b> ${caution}</li>`
+    const shared = [...this.remarks.values()].map(
+      ({ label, text, numbers }) =>
+        markup`<li><b>${label}, ${this.named(numbers)}.</b> ${text}</li>`
     );
-    const remarks = [...this.faults, ...cautions];
+    const remarks = [...this.faults, ...shared];
     return markup`<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">

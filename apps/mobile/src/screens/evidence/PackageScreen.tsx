@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Choices, PackageChoices } from './PackageChoices';
+import { type Choices, lacksName, PackageChoices } from './PackageChoices';
 import { exportPackage, planPackage } from '../../application/exports/exportPackage';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -15,21 +15,19 @@ import { groupDigits } from '../../support/display';
 import { CaptureSummary } from '../library/CaptureSummary';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
-import { useJob } from '../shared/useJob';
-import { useSharing } from '../shared/useSharing';
+import { useExport } from '../shared/useExport';
 
 export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
   const { scope } = route.params;
   const archive = useArchive();
-  const share = useSharing();
-  const job = useJob<number>('The package was not made');
+  const job = useExport<number>('The package was not made');
   const [choices, setChoices] = useState<Choices>({ notes: false, tags: false, name: null });
   const plan = useRead([LIVE, 'package', scope], () => planPackage(archive, scope));
 
   const pack = (captures: readonly Capture[]): void =>
-    job.start(async (signal, onProgress) => {
+    job.start((signal, onProgress) => {
       const options = { notes: choices.notes, tags: choices.tags, collectedBy: choices.name ?? '' };
-      await share(await exportPackage(archive, captures, options, { signal, onProgress }));
+      return exportPackage(archive, captures, options, { signal, onProgress });
     });
 
   const { data: captures, error, refetch } = plan;
@@ -82,7 +80,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
           label="Share package"
           icon="export-variant"
           look="brand"
-          disabled={job.running}
+          disabled={job.running || lacksName(choices)}
           onPress={() => pack(captures)}
           testID="package-share"
         />

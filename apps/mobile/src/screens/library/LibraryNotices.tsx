@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupReminder } from '../backup/BackupReminder';
 import { RecoveryNotice } from '../launch/RecoveryNotice';
 
 /** What the app has to say above the list. Each part draws nothing unless it has news. */
@@ -7,6 +8,7 @@ export function LibraryNotices(): ReactElement {
   return (
     <>
       <RecoveryNotice />
+      <BackupReminder />
     </>
   );
 }

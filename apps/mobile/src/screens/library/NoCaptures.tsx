@@ -5,6 +5,7 @@ import type { Filter } from './useFilter';
 import { Button } from '../../components/Button';
 import { Empty } from '../../components/States';
 import type { StackNavigation } from '../../navigation/routes';
+import { OpenFileButton } from '../import/OpenFileButton';
 
 /** Stands in place of an empty list, and says why it is empty. */
 export function NoCaptures({ filter }: Readonly<{ filter: Filter }>): ReactElement {
@@ -37,6 +38,7 @@ export function NoCaptures({ filter }: Readonly<{ filter: Filter }>): ReactEleme
         look="brand"
         onPress={() => navigation.navigate('NewCapture')}
       />
+      <OpenFileButton testID="library-import" />
     </Empty>
   );
 }

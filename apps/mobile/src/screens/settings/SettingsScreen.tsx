@@ -9,12 +9,12 @@ import { Frame, Scrolling } from '../../components/Frame';
 import { Panel } from '../../components/Panel';
 import { Loading } from '../../components/States';
 import { layout } from '../../theme/metrics';
+import { BackupPanel } from '../backup/BackupPanel';
 import { LIVE, useRead } from '../shared/reads';
 
 const PRIVACY = [
   'There is no account, sync or analytics. The only network activity is a capture that you ask for, and it sends no cookies.',
-  'Everything is stored on this device, and is kept out of cloud backups. Nothing leaves unless you export it.',
-  'So your archive may not survive a change of phone, and an export cannot yet be loaded back. Export what you cannot afford to lose.',
+  'Everything is stored on this device, and is kept out of cloud backups. Nothing leaves unless you export it or back it up.',
 ];
 
 export function SettingsScreen(): ReactElement {
@@ -25,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         {totals.data ? (
           <>
             <StoragePanel {...totals.data} />
+            <BackupPanel captureCount={totals.data.captureCount} />
             <VerifyAllPanel captureCount={totals.data.captureCount} />
           </>
         ) : (

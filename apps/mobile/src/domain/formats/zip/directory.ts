@@ -1,6 +1,4 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-
-import type { Bytes } from '../../../support/bytes';
+import { type Bytes, fromUtf8 } from '../../../support/bytes';
 import { groupDigits } from '../../../support/display';
 import type { Pause } from '../../../support/pacing';
 import type { RangeReader } from '../../../support/ranges';
@@ -51,7 +49,7 @@ const uint64 = (view: DataView, at: number): number =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
 export const nameOf = (bytes: Bytes): string =>
-  utf8toStringLoose(bytes).replaceAll('\\', '/').replace(/^\.\//, '');
+  fromUtf8(bytes).replaceAll('\\', '/').replace(/^\.\//, '');
 
 export async function readExactly(file: RangeReader, at: number, length: number): Promise<Bytes> {
   if (at + length > file.size) throw damagedZip();

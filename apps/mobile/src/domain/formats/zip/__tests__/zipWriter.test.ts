@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import * as fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
-import { run } from '../../../test-utils/exports';
-import { describeWith, seeded } from '../../../test-utils/outside';
+import { run } from '../../../../test-utils/exports';
+import { describeWith, seeded } from '../../../../test-utils/outside';
 import { ZipWriter } from '../zipWriter';
 
 const KB = 1024;

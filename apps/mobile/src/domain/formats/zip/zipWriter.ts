@@ -1,27 +1,24 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
-import type { FileWriter } from '../../device/types';
-import { MAX_PACKAGE_BYTES, packageTooLarge } from '../../domain/formats/packageLimits';
-import { type Bytes, joinBytes, slices } from '../../support/bytes';
-import type { Pause } from '../../support/pacing';
+import { type Bytes, joinBytes, slices } from '../../../support/bytes';
+import { crc32 } from '../../../support/crc32';
+import type { FileWriter } from '../../../support/files';
+import type { Pause } from '../../../support/pacing';
+import { MAX_PACKAGE_BYTES, packageTooLarge } from '../packageLimits';
 
+export const ZIP_TYPE = 'application/zip';
+
+const DEFLATE = 8;
 const MAX_BLOCK_BYTES = 0xffff;
 const FLUSH_BYTES = 1024 * 1024;
 
 /**
- * An entry in Deflate at level 0, because Java's reader refuses a streamed entry that is stored,
- * and real compression is slow on a phone. Each push is one block (RFC 1951, 3.2.4). fflate's
- * `ZipDeflate` writes the same blocks, but copies every byte three times on the way.
+ * Entries are in Deflate's uncompressed blocks (RFC 1951, 3.2.4), because Java's reader refuses a
+ * streamed entry that is stored, and real compression is slow on a phone. fflate's `ZipDeflate`
+ * writes the same blocks, but copies every byte three times on the way.
  */
-class UncompressedEntry extends ZipPassThrough {
-  override compression = 8;
-
-  protected override process(block: Bytes, final: boolean): void {
-    const size = block.length;
-    this.ondata(null, Uint8Array.of(Number(final), size, size >> 8, ~size, ~size >> 8), false);
-    this.ondata(null, block, final);
-  }
-}
+const blockHeader = (size: number, isLast: boolean): Bytes =>
+  Uint8Array.of(Number(isLast), size, size >> 8, ~size, ~size >> 8);
 
 /**
  * fflate stamps entries in local time, which beside the UTC times in a package would give away the
@@ -47,29 +44,34 @@ export class ZipWriter {
     this.pendingBytes += data.length;
   });
 
+  private readonly mtime: Date;
+
   constructor(
     private readonly file: FileWriter,
-    private readonly madeAt: number,
+    madeAt: number,
     private readonly pause: Pause
-  ) {}
+  ) {
+    this.mtime = entryTime(madeAt);
+  }
 
-  async add(path: string, bytes: Bytes): Promise<void> {
-    const entry = new UncompressedEntry(path);
-    entry.mtime = entryTime(this.madeAt);
+  /** Working out the CRC is the one thing that is done to each byte, so give it if it is known. */
+  async add(filename: string, bytes: Bytes, knownCrc?: number | null): Promise<void> {
+    const crc = knownCrc ?? (await crc32(bytes, this.pause));
+    const { mtime } = this;
+    const entry: ZipInputFile = { filename, size: bytes.length, crc, compression: DEFLATE, mtime };
     this.zip.add(entry);
-    for (const slice of slices(bytes, MAX_BLOCK_BYTES)) {
-      entry.push(slice);
+    for (const block of slices(bytes, MAX_BLOCK_BYTES)) {
+      entry.ondata?.(null, blockHeader(block.length, false), false);
+      entry.ondata?.(null, block, false);
       if (this.pendingBytes >= FLUSH_BYTES) await this.flush();
-      await this.pause();
     }
-    entry.push(new Uint8Array(0), true);
+    entry.ondata?.(null, blockHeader(0, true), true);
   }
 
   async finish(): Promise<void> {
     this.zip.end();
     await this.flush();
     await this.writing;
-    await this.pause();
   }
 
   /** Closes the file, finished or not, once no write is under way. */
@@ -88,5 +90,6 @@ export class ZipWriter {
     this.writing = this.file.write(bytes);
     // A failure is thrown where `writing` is next awaited.
     this.writing.catch(() => undefined);
+    await this.pause();
   }
 }

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { capturesAre } from './useBackupStatus';
+import type { MadeBackup } from '../../application/backups/backUp';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/Fact';
+import { Footer } from '../../components/Footer';
+import { Scrolling } from '../../components/Frame';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { TapGuard } from '../../components/TapGuard';
+import { countOf } from '../../support/display';
+import { describeFindings } from '../shared/findings';
+
+export function BackupDone({ made }: Readonly<{ made: MadeBackup }>): ReactElement {
+  const navigation = useNavigation();
+  const { fileNames, captureCount, findings } = made;
+  return (
+    <>
+      <Scrolling>
+        <Panel
+          heading={`Backed up ${countOf(captureCount, 'capture')}`}
+          aria-live="polite"
+          testID="backup-done"
+        >
+          <Fact label={fileNames.length > 1 ? 'Files' : 'File'} text={fileNames.join('\n')} />
+          <AppText colour="muted">
+            It was read back and checked. See that a copy reaches somewhere other than this device.
+            To restore it, choose “Open a backup or package” in Settings.
+          </AppText>
+        </Panel>
+        {findings.length > 0 && (
+          <Notice
+            tone="caution"
+            text={`${capturesAre(findings.length)} not intact on this device. Keep any earlier backup, which may repair that.\n\n${describeFindings(findings)}`}
+            testID="backup-findings"
+          />
+        )}
+      </Scrolling>
+      <Footer>
+        <TapGuard>
+          <Button label="Done" look="brand" onPress={() => navigation.goBack()} testID="done" />
+        </TapGuard>
+      </Footer>
+    </>
+  );
+}
