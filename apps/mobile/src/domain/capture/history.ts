@@ -30,5 +30,6 @@ export function describeLastCheck(
   const last = checks.filter((check) => !check.bySender).at(-1);
   if (last?.result === integrity) return `Last verified ${localSecond(last.verifiedAt)}`;
   if (integrity === 'missing') return 'Found missing, and not verified since';
+  if (integrity === 'unreadable') return 'The last try could not read it';
   return last ? 'Not verified since it changed' : 'Never verified';
 }

@@ -18,6 +18,7 @@ import {
   tap,
   type,
 } from '../../test-utils/app';
+import { inspect } from '../../test-utils/library';
 import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
 import { withPhoneAndServer } from '../../test-utils/testPhone';
@@ -27,7 +28,7 @@ const PAGE = article(
   'Notebook',
   '<p>a &lt;b&gt;</p><a href="http://pages.test/plain">Plain</a><a href="/a#self">Self</a>'
 );
-const storedNotes = () => phone.openDatabases.at(-1).prepare('SELECT text FROM notes').get()?.text;
+const storedNotes = () => inspect("SELECT rest ->> 'notes' AS notes FROM captures")[0].notes;
 
 beforeEach(async () => {
   await launch();

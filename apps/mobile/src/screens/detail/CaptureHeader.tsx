@@ -13,6 +13,8 @@ type Props = Readonly<{ capture: Capture; open: boolean }>;
 const FAULTS: Readonly<Partial<Record<Integrity, string>>> = {
   altered: 'The stored file no longer matches the SHA-256 recorded at capture.',
   missing: 'The stored file is gone. Its text, notes and provenance are still here.',
+  unreadable:
+    'The stored file could not be read. Restart the device and verify it again, or restore it from a backup.',
 };
 
 /** What stands above the text and scrolls away with it: any fault, and the facts while open. */

@@ -1,4 +1,3 @@
-import { type SearchText, useSearchText } from './useSearchText';
 import { listTags } from '../../application/annotations/annotate';
 import { SORT } from '../../application/preferences';
 import type { Tag } from '../../domain/capture/capture';
@@ -6,6 +5,7 @@ import type { Listing, Sort } from '../../domain/search/listing';
 import type { HomeProps } from '../../navigation/routes';
 import { LIVE, useRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
+import { type SearchText, useSearchText } from '../shared/useSearchText';
 
 export type Filter = Readonly<{
   listing: Listing;

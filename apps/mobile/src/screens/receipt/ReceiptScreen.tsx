@@ -48,7 +48,7 @@ export function ReceiptScreen({ route }: StackProps<'Receipt'>): ReactElement {
             <Notice key={text} tone="alarm" text={text} />
           ))}
           <Fingerprint record={record} />
-          <History entries={historyOf(record.history, [])} />
+          <History entries={historyOf(record.history, record.events)} />
           {record.trustedReceipt && <ReceiptFacts receipt={record.trustedReceipt} />}
         </Scrolling>
       ) : (
