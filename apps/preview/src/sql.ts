@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { json } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 
 import { type Call, type Handler, Refusal } from './calls';
+import { fromPortable, toPortable } from '../../mobile/src/support/portableSql';
 import { queuedConnection, type SqlConnection, type Statement } from '../../mobile/src/support/sql';
 
 /** All that lets SQL name another file. Values are bound, so no text of a page is ever tested. */
@@ -50,11 +51,11 @@ export function sqlHandlers(root: string): Record<string, Handler> {
     },
     closeDatabase: ({ args }) => close(args.get('connection') ?? ''),
     async query(call) {
-      const { sql, params } = (await json(call.request)) as Statement;
-      return connectionIn(call).query(sql, params);
+      const { sql, params } = fromPortable<Statement>(await text(call.request));
+      return toPortable(await connectionIn(call).query(sql, params));
     },
     async transact(call) {
-      const statements = (await json(call.request)) as Statement[];
+      const statements = fromPortable<Statement[]>(await text(call.request));
       return connectionIn(call).transact(statements);
     },
   };

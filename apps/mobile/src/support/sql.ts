@@ -1,7 +1,7 @@
 import { messageOf } from './errors';
 import { createQueue } from './queue';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 export type Statement = Readonly<{ sql: string; params?: readonly SqlValue[] }>;
 
 export type SqlConnection = Readonly<{

@@ -6,9 +6,12 @@ import { Platform } from 'react-native';
 
 import { phone } from './phone/state';
 import { closeDatabases, documentsPath, filesUnder, sha256Of } from './testPhone';
-import { listCaptures, readLinks, readText } from '../application/library/browse';
+import { listCaptures } from '../application/library/browse';
 import { loadRecord } from '../application/library/loadRecords';
+import { readLinks } from '../application/library/readLinks';
+import { readBlocks } from '../application/library/readText';
 import { openArchive } from '../application/storage/openArchive';
+import { plainText } from '../domain/extraction/blocks';
 import { readDetails } from '../domain/formats/details';
 
 export const databasePath = (name = 'catalogue.db') => documentsPath('SQLite', name);
@@ -70,9 +73,11 @@ export const allCaptures = (archive, search) =>
   everyRow((after) => listCaptures(archive, { sort: 'oldest', search }, after));
 export const idsFound = async (archive, search) =>
   (await allCaptures(archive, search)).map((row) => row.id);
-export const allLinks = (archive, id) => everyRow((start) => readLinks(archive, id, start));
-export const allText = async (archive, id) =>
-  (await everyRow((start) => readText(archive, id, start))).join('');
+export const allLinks = (archive, id, filter) =>
+  everyRow((start) => readLinks(archive, id, filter, start));
+export const allBlocks = (archive, id, view = 'whole') =>
+  everyRow((cursor) => readBlocks(archive, id, view, cursor));
+export const allText = async (archive, id) => [...plainText(await allBlocks(archive, id))].join('');
 
 export async function expectNothingStored(archive) {
   expect(await allCaptures(archive)).toEqual([]);

@@ -1,13 +1,15 @@
+import { Candidates, type Exempt } from './candidates';
 import { Directory, saveShelf, shelfOf, SLOTS_PER_SHELF } from './directory';
 import { removeFilters, ShelfFilters } from './filters';
 import { clearLeftovers, markLeftovers, unmarkLeftover } from './leftovers';
 import { PageReader } from './pageReader';
 import { cutIntoParts, foldedTextOf, insertPart, type Part } from './parts';
-import { parseStored, prepareSchema } from './schema';
+import { mapIntoMemory, parseStored, prepareSchema } from './schema';
 import { TextSearch } from './textSearch';
 import type { Content, ContentSummary } from '../../domain/capture/content';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
 import type { ReadingPlace } from '../../domain/search/passage';
+import { TextFilter } from '../../domain/search/textFilter';
 import type { Pause } from '../../support/pacing';
 import { createQueue } from '../../support/queue';
 import type { SqlConnection, Statement } from '../../support/sql';
@@ -74,6 +76,12 @@ export class ContentStore {
     });
   }
 
+  /** The captures that may hold every folded term, to be narrowed down by the filters. */
+  async candidates(terms: readonly string[], exempt: Exempt): Promise<Candidates> {
+    await mapIntoMemory(this.db);
+    return new Candidates(this.db, this.directory, terms, exempt);
+  }
+
   reader(id: string): PageReader {
     return new PageReader(this.db, this.directory, id);
   }
@@ -114,9 +122,8 @@ export class ContentStore {
     const { db, directory } = this;
     const slot = directory.freeSlot();
     const shelf = shelfOf(slot);
-    const filters = await ShelfFilters.read(db, shelf);
     const labels = foldLabels(capture);
-    filters.add(slot, labels);
+    const filter = new TextFilter();
 
     const { blocks, links, ...facts } = content;
     const counts = { blockCount: blocks.length, linkCount: links.length };
@@ -124,7 +131,7 @@ export class ContentStore {
     let first: Part | undefined;
     for (const part of cutIntoParts(content)) {
       await pause();
-      filters.add(slot, foldedTextOf(part));
+      filter.add(first ? foldedTextOf(part) : `${labels} ${foldedTextOf(part)}`);
       summary.articleBlockCount += part.blocks.filter((block) => block.inArticle).length;
       summary.articleLinkCount += part.links.filter((link) => link.inArticle).length;
       if (first) await db.transact([markLeftovers([slot]), insertPart(slot, part)]);
@@ -132,6 +139,8 @@ export class ContentStore {
     }
     await pause();
 
+    const filters = await ShelfFilters.read(db, shelf);
+    filters.fill(slot, filter.bits);
     const old = directory.slotOf(capture.id);
     const entry = [capture.id, version] as const;
     const entries = directory.shelfWith(shelf, [slot], entry);

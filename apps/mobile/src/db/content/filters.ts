@@ -1,85 +1,86 @@
-import { fromHex, toHex } from '@exodus/bytes/hex.js';
-
 import { SLOTS_PER_SHELF } from './directory';
-import { addToFilter } from '../../domain/search/textFilter';
+import { damaged } from './schema';
+import { FILTER_BITS } from '../../domain/search/textFilter';
+import { joinBytes } from '../../support/bytes';
 import type { SqlConnection, Statement } from '../../support/sql';
 
 /**
  * A shelf has a 32-bit word for each bit of a filter, and each slot owns one bit of every word. So
- * one word tells of 32 captures at once. The words are stored as 64 rows of 1,000.
+ * one word tells of 32 captures at once. The words are stored 1,000 to a row, which is a page, and
+ * a row's id is the shelf times 100 plus the row's number.
  */
-const ROWS = 64;
 const WORDS_PER_ROW = 1000;
-const ROW_BYTES = WORDS_PER_ROW * 4;
-const ROW_NUMBERS = JSON.stringify(Array.from({ length: ROWS }, (_, row) => row));
-
-/** A filter of more text than this would have nearly every bit set, so it is given them all. */
-const MOST_TEXT = 1_000_000;
+const ROW_NUMBERS = [...Array(Math.ceil(FILTER_BITS / WORDS_PER_ROW)).keys()];
+const WORD_COUNT = ROW_NUMBERS.length * WORDS_PER_ROW;
 
 export const maskOf = (slot: number): number => 1 << (slot % SLOTS_PER_SHELF);
 
+const wordsIn = (rows: readonly { words: Uint8Array }[]): Int32Array =>
+  new Int32Array(joinBytes(rows.map(({ words }) => words)).buffer);
+
 /** The filters of one shelf, read to be changed and written back. */
 export class ShelfFilters {
-  private textLength = 0;
-
   private constructor(
     private readonly shelf: number,
     private readonly words: Int32Array
   ) {}
 
   static async read(db: SqlConnection, shelf: number): Promise<ShelfFilters> {
-    const rows = await db.query<{ hex: string }>(
-      'SELECT hex(words) AS hex FROM filters WHERE id BETWEEN ?1 AND ?1 + 63 ORDER BY id',
-      [shelf * ROWS]
+    const rows = await db.query<{ words: Uint8Array }>(
+      'SELECT words FROM filters WHERE id BETWEEN ?1 * 100 AND ?1 * 100 + 99 ORDER BY id',
+      [shelf]
     );
-    const bytes = new Uint8Array(ROWS * ROW_BYTES);
-    rows.forEach(({ hex }, row) => bytes.set(fromHex(hex), row * ROW_BYTES));
-    return new ShelfFilters(shelf, new Int32Array(bytes.buffer));
+    const words = rows.length > 0 ? wordsIn(rows) : new Int32Array(WORD_COUNT);
+    if (words.length !== WORD_COUNT) throw damaged('part of a filter is missing');
+    return new ShelfFilters(shelf, words);
   }
 
-  add(slot: number, folded: string): void {
-    if (this.textLength > MOST_TEXT) return;
-    this.textLength += folded.length;
-    const mask = maskOf(slot);
-    if (this.textLength <= MOST_TEXT) addToFilter(this.words, mask, folded);
-    else this.words.set(this.words.map((word) => word | mask));
+  /** The slot must be clear. */
+  fill(slot: number, bits: Uint8Array): void {
+    const [words, mask] = [this.words, maskOf(slot)];
+    for (let bit = 0; bit < FILTER_BITS; bit++) if (bits[bit]) (words[bit] as number) |= mask;
   }
 
   clear(slots: readonly number[]): void {
+    const { words } = this;
     const kept = slots.reduce((mask, slot) => mask & ~maskOf(slot), -1);
-    this.words.set(this.words.map((word) => word & kept));
+    for (let bit = 0; bit < FILTER_BITS; bit++) (words[bit] as number) &= kept;
   }
 
   save(): Statement {
     return {
       sql: `INSERT INTO filters (id, words)
-        SELECT ?1 + value, substr(unhex(?2), value * 4000 + 1, 4000) FROM json_each(?3) WHERE TRUE
+        SELECT ?1 * 100 + value, substr(?2, value * 4000 + 1, 4000) FROM json_each(?3) WHERE TRUE
         ON CONFLICT DO UPDATE SET words = excluded.words`,
-      params: [this.shelf * ROWS, toHex(new Uint8Array(this.words.buffer)), ROW_NUMBERS],
+      params: [this.shelf, new Uint8Array(this.words.buffer), JSON.stringify(ROW_NUMBERS)],
     };
   }
 }
 
 export function removeFilters(shelf: number): Statement {
-  return { sql: 'DELETE FROM filters WHERE id BETWEEN ?1 AND ?1 + 63', params: [shelf * ROWS] };
+  return {
+    sql: 'DELETE FROM filters WHERE id BETWEEN ?1 * 100 AND ?1 * 100 + 99',
+    params: [shelf],
+  };
 }
 
-/** Clears, in a word for each shelf, the slots whose filter lacks any of `bits`. */
-export async function keepSlotsWith(
+/** For each bit in `?2`, its words on the shelves in `?1`. An empty shelf has no rows. */
+const WORDS_OF_BITS = `SELECT (
+    SELECT unhex(group_concat(
+      hex(coalesce(substr(words, bit.value % 1000 * 4 + 1, 4), zeroblob(4))), ''))
+    FROM json_each(?1) shelf LEFT JOIN filters ON filters.id = shelf.value * 100 + bit.value / 1000
+  ) AS words FROM json_each(?2) bit`;
+
+/** The slots whose filters have all of `bits`, as a word for each shelf. `shelves` are in order. */
+export async function slotsWith(
   db: SqlConnection,
-  slots: Int32Array,
+  shelves: readonly number[],
   bits: readonly number[]
-): Promise<void> {
-  const shelves = [...slots.keys()].filter((shelf) => slots[shelf] !== 0);
-  const rows = await db.query<{ hex: string }>(
-    `SELECT (
-      SELECT group_concat(hex(coalesce(substr(words, bit.value % 1000 * 4 + 1, 4), zeroblob(4))), '')
-      FROM json_each(?1) shelf LEFT JOIN filters ON filters.id = shelf.value * 64 + bit.value / 1000
-    ) AS hex FROM json_each(?2) bit`,
-    [JSON.stringify(shelves), JSON.stringify(bits)]
-  );
-  for (const { hex } of rows) {
-    const words = new Int32Array(Uint8Array.from(fromHex(hex ?? '')).buffer);
-    shelves.forEach((shelf, index) => (slots[shelf] = (slots[shelf] ?? 0) & (words[index] ?? 0)));
-  }
+): Promise<Int32Array> {
+  const params = [JSON.stringify(shelves), JSON.stringify(bits)];
+  const slots = new Int32Array((shelves.at(-1) ?? 0) + 1).fill(-1);
+  wordsIn(await db.query(WORDS_OF_BITS, params)).forEach((word, index) => {
+    (slots[shelves[index % shelves.length] as number] as number) &= word;
+  });
+  return slots;
 }

@@ -1,6 +1,6 @@
-import { inOrder, type Placed } from './inOrder';
-import { allowedBy, narrow } from './restrictions';
+import { allowedBy } from './restrictions';
 import { TermSearch } from './termSearch';
+import { type Placed, Walk } from './walk';
 import { snippetOfHit, type Writings } from '../../domain/search/hitSnippet';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
 import { parseQuery } from '../../domain/search/query';
@@ -8,8 +8,6 @@ import type { SqlConnection } from '../../support/sql';
 import { withoutFragment } from '../../support/urls';
 import { type CaptureRow, toCapture } from '../catalogue/rows';
 import type { ContentStore } from '../content/contentStore';
-
-const LARGEST_FIRST_BATCH = 2000;
 
 /** Lists and searches the library, across both databases. */
 export class Listings {
@@ -29,10 +27,10 @@ export class Listings {
     if (terms.length === 0 || hits.length === 0) return hits;
     const ids = hits.map(({ id }) => id);
     const excerpts = await this.content.search.excerpts(ids, terms[0] ?? '');
-    const writings = await this.writings(ids.filter((_, index) => excerpts[index] === null));
-    return hits.map((hit, index) => ({
+    const writings = await this.writings(ids.filter((id) => !excerpts.has(id)));
+    return hits.map((hit) => ({
       ...hit,
-      snippet: snippetOfHit(hit, excerpts[index] ?? null, writings.get(hit.id), terms),
+      snippet: snippetOfHit(hit, excerpts.get(hit.id), writings.get(hit.id), terms),
     }));
   }
 
@@ -74,28 +72,25 @@ export class Listings {
 
   /** Every capture of a listing, in its order. */
   async ids(listing: Listing): Promise<string[]> {
-    return (await this.places(listing, null, Number.MAX_SAFE_INTEGER)).map(({ id }) => id);
+    return (await this.places(listing, null, Infinity)).map(({ id }) => id);
   }
 
-  /** The filters name the captures that may hold every term, and those are read in order. */
   private async places(
     listing: Listing,
     after: ListPosition | null,
     limit: number
   ): Promise<Placed[]> {
+    const { catalogue, content } = this;
     const query = parseQuery(listing.search ?? '');
-    const allowed = await allowedBy(this.catalogue, listing, query);
-    const search =
-      query.terms.length > 0 && (await TermSearch.start(this.catalogue, this.content, query.terms));
-    const among = search ? narrow(allowed, await search.candidates()) : allowed;
-    const size = Math.min(limit, LARGEST_FIRST_BATCH);
-    let found: Placed[] = [];
-    for await (const batch of inOrder(this.catalogue, listing.sort, after, among, size)) {
-      const [ids, room] = [batch.map(({ id }) => id), limit - found.length];
-      const hits = new Set(search ? await search.confirm(ids, room) : ids.slice(0, room));
-      found = found.concat(batch.filter(({ id }) => hits.has(id)));
-      if (found.length === limit) break;
+    const allowed = await allowedBy(catalogue, listing, query);
+    const walk = new Walk(catalogue, listing.sort, after);
+    if (query.terms.length > 0) {
+      return (await TermSearch.start(catalogue, content, query.terms)).first(walk, allowed, limit);
     }
-    return found;
+    let found: Placed[] = [];
+    for (let size = limit; !walk.isOver && found.length < limit; size *= 2) {
+      found = found.concat(await walk.next(allowed, size));
+    }
+    return found.slice(0, limit);
   }
 }

@@ -1,9 +1,15 @@
-import { selectIds } from './restrictions';
+import { narrow, selectIds } from './restrictions';
+import { countCaptures, type Placed, type Walk } from './walk';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
 import type { SqlConnection } from '../../support/sql';
 import type { ContentStore } from '../content/contentStore';
 
-const MAX_TERMS_ASKED = 8;
+/** In rows of the filters. It is about as long as a first batch takes to confirm. */
+const FIRST_EFFORT = 1800;
+const GROWTH = 3;
+/** A few candidates turn out not to match, so the first batch has some to spare. */
+const CANDIDATES_PER_HIT = 1.2;
+const LARGEST_FIRST_BATCH = 200;
 
 const ANNOTATED_WITH = `SELECT json_group_array(id) AS ids
   FROM annotations CROSS JOIN captures ON seq = capture_seq WHERE instr(searchable, ?)`;
@@ -13,8 +19,7 @@ async function unreadLabels(
   db: SqlConnection,
   content: ContentStore
 ): Promise<Map<string, string>> {
-  const [all] = await db.query<{ count: number }>('SELECT count(*) AS count FROM captures');
-  if (all?.count === content.size) return new Map();
+  if ((await countCaptures(db)) === content.size) return new Map();
   const ids = await selectIds(db, 'SELECT json_group_array(id) AS ids FROM captures');
   const rows = await db.query<Labelled & { id: string }>(
     `SELECT id, title, domain, address || fragment AS requestedUrl,
@@ -42,16 +47,30 @@ export class TermSearch {
     return new TermSearch(db, content, terms, await unreadLabels(db, content));
   }
 
-  async candidates(): Promise<Set<string>> {
-    const ids = await this.content.search.candidates(this.terms.slice(0, MAX_TERMS_ASKED), (term) =>
+  /**
+   * The first captures of a walk, up to `limit`, that hold every term. Common terms are best
+   * confirmed at once, and rare ones once the filters have ruled most captures out. It cannot know
+   * which it has, so it does some of each by turns, and more each time.
+   */
+  async first(walk: Walk, allowed: ReadonlySet<string> | null, limit: number): Promise<Placed[]> {
+    const candidates = await this.content.candidates(this.terms, (term) =>
       selectIds(this.db, ANNOTATED_WITH, term)
     );
-    for (const id of this.unread.keys()) ids.add(id);
-    return ids;
+    const firstSize = Math.min(limit * CANDIDATES_PER_HIT, LARGEST_FIRST_BATCH);
+    let found: Placed[] = [];
+    for (let scale = 1; !walk.isOver && found.length < limit; scale *= GROWTH) {
+      await candidates.narrow(FIRST_EFFORT * scale);
+      const among = narrow(allowed, [...candidates.ids(), ...this.unread.keys()]);
+      const batch = await walk.next(among, firstSize * scale);
+      const ids = batch.map(({ id }) => id);
+      const hits = new Set(await this.confirm(ids, Math.min(limit - found.length, ids.length)));
+      found = found.concat(batch.filter(({ id }) => hits.has(id)));
+    }
+    return found;
   }
 
   /** The first of these captures, up to `limit`, that hold every term. */
-  async confirm(ids: readonly string[], limit: number): Promise<string[]> {
+  private async confirm(ids: readonly string[], limit: number): Promise<string[]> {
     const rows = await this.db.query<{ id: string; searchable: string }>(
       `SELECT id, searchable FROM captures JOIN annotations ON capture_seq = seq
       WHERE id IN (SELECT value FROM json_each(?))`,

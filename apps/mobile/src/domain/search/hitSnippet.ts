@@ -14,7 +14,7 @@ export function notesIn({ notes = '', quotations = [] }: Writings): string[] {
 /** A snippet from the first field that holds the first term. `excerpt` is from the page's text. */
 export function snippetOfHit(
   hit: Labelled & Pick<Details, 'tags'>,
-  excerpt: string | null,
+  excerpt: string | undefined,
   writings: Writings = {},
   terms: readonly string[]
 ): SnippetPiece[] | undefined {
@@ -23,7 +23,7 @@ export function snippetOfHit(
       (found, source) => found ?? buildSnippet(source, terms),
       null
     ) ?? undefined;
-  if (excerpt !== null) return firstIn([excerpt]);
+  if (excerpt !== undefined) return firstIn([excerpt]);
   const inNotes = firstIn(notesIn(writings));
   if (inNotes) return inNotes;
   const inTag = firstIn(hit.tags);

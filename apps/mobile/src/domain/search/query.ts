@@ -27,8 +27,10 @@ function endOfPhrase(text: string, start: number): number {
     (at === start || /[\s([:—]/.test(text.charAt(at - 1))) && /\S/.test(text.charAt(at + 1));
   let [depth, end] = [1, -1];
   for (const { index } of text.slice(start).matchAll(QUOTES)) {
-    if (!opens(start + index)) [depth, end] = [Math.max(0, depth - 1), start + index];
-    else if (depth++ === 0) return end;
+    const at = start + index;
+    if (depth === 0 && /[\s:]/.test(text.charAt(at - 1))) return end;
+    if (opens(at)) depth++;
+    else [depth, end] = [Math.max(0, depth - 1), at];
   }
   return depth === 0 || end === text.length - 1 ? end : text.length;
 }

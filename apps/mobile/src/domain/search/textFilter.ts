@@ -1,48 +1,97 @@
+/** Filters are stored, so a change in this file needs a new `FOLD_VERSION`. */
+export const FILTER_BITS = 65_536;
+const LAST_BIT = FILTER_BITS - 1;
+
+/** Two hashes, whose products stay among the small integers that an interpreter is quick with. */
+const [A, B] = [20_077, 12_347];
+
+/** How much a bit tells of a text. */
+const [SINGLE, PAIR, TRIPLE, LONG_RUN, PHRASE] = [1, 2, 3, 4, 5];
+
+/** A search for one or two characters has nothing else to go by, so these set several bits. */
+const BITS_PER_SHORT_RUN = 5;
+/** Ideographs, kana and Hangul say more with each character, so their runs stop at two. */
+const FIRST_WIDE = 0x2e80;
+const SPACE = 0x20;
+
+/** More text than this would set nearly every bit, so it is given them all. */
+const MOST_TEXT = 1_000_000;
+
 /**
- * A Bloom filter of a text. Each short run of folded characters sets one bit, so a text can hold a
- * term only if its filter has all of the term's bits. Filters are stored, so a change here needs a
- * new `FOLD_VERSION`.
+ * A Bloom filter of folded text. Each run of up to six characters in a word sets a bit or more.
+ * For phrases, so does each space with the two characters on either side, and each two of those in
+ * a row. A text can hold a term only if its filter has every bit that the term's has.
  */
-export const FILTER_BITS = 63_997;
+export class TextFilter {
+  /** Zero where a bit is not set, and otherwise how much it tells. */
+  readonly bits = new Uint8Array(FILTER_BITS);
 
-const LONGEST_RUN = 6;
-const BESIDE_SPACE = 3;
-/** Small enough that hashing never leaves the integers that an interpreter is quick with. */
-const MULTIPLIER = 12_347;
+  private textLength = 0;
 
-/** The most characters that one bit depends on. */
-export const LONGEST_GRAM = BESIDE_SPACE * 2 + 1;
+  add(folded: string): this {
+    this.textLength += folded.length;
+    if (this.textLength > MOST_TEXT) this.bits.fill(SINGLE);
+    else {
+      this.addWords([...new Set(folded.split(' '))].join(' '));
+      this.addSpaces(folded);
+    }
+    return this;
+  }
 
-type Visit = (bit: number, length: number) => void;
+  /** The bits that are set, the most telling first. */
+  list(): number[] {
+    return [PHRASE, LONG_RUN, TRIPLE, PAIR, SINGLE].flatMap((kind) => indexesOf(this.bits, kind));
+  }
 
-function visitBits(text: string, visit: Visit): void {
-  for (const word of new Set(text.split(' '))) {
-    for (let start = 0; start < word.length; start++) {
-      const last = Math.min(start + LONGEST_RUN, word.length);
-      for (let at = start, hash = 1; at < last; at++) {
-        hash = ((hash + word.charCodeAt(at)) * MULTIPLIER) % FILTER_BITS;
-        visit(hash, at - start + 1);
+  /** `a3` is hash A of the last three characters, and so on. */
+  private addWords(words: string): void {
+    const { bits } = this;
+    const shortRuns = new Uint8Array(FILTER_BITS);
+    let [a1, a2, a3, a4, a5, b2, length] = [0, 0, 0, 0, 0, 0, 0];
+    for (let at = 0; at < words.length; at++) {
+      const code = words.charCodeAt(at);
+      if (code === SPACE) {
+        a1 = length = 0;
+        continue;
+      }
+      length = code < FIRST_WIDE ? length + 1 : 0;
+      if (length >= 6) bits[(a5 * A + code) & LAST_BIT] = LONG_RUN;
+      if (length >= 5) bits[(a5 = (a4 * A + code) & LAST_BIT)] = LONG_RUN;
+      if (length >= 4) bits[(a4 = (a3 * A + code) & LAST_BIT)] = LONG_RUN;
+      if (length >= 3) {
+        bits[(a3 = (a2 * A + code) & LAST_BIT)] = TRIPLE;
+        bits[(b2 * B + code) & LAST_BIT] = TRIPLE;
+      }
+      b2 = (a1 * B + code) & LAST_BIT;
+      shortRuns[(a2 = (a1 * A + code) & LAST_BIT)] = PAIR;
+      shortRuns[(a1 = code)] = SINGLE;
+    }
+    for (const kind of [SINGLE, PAIR]) {
+      for (let hash of indexesOf(shortRuns, kind)) {
+        for (let n = 0; n < BITS_PER_SHORT_RUN; n++)
+          bits[(hash = (hash * B + 1) & LAST_BIT)] = kind;
       }
     }
   }
-  let space = text.indexOf(' ', BESIDE_SPACE);
-  for (; space >= 0 && space + BESIDE_SPACE < text.length; space = text.indexOf(' ', space + 1)) {
-    let hash = 1;
-    for (let at = space - BESIDE_SPACE; at <= space + BESIDE_SPACE; at++) {
-      hash = ((hash + text.charCodeAt(at)) * MULTIPLIER) % FILTER_BITS;
+
+  private addSpaces(text: string): void {
+    const { bits } = this;
+    const last = text.length - 3;
+    let previous = -1;
+    for (let at = text.indexOf(' ', 2); at >= 0 && at <= last; at = text.indexOf(' ', at + 1)) {
+      const before = (text.charCodeAt(at - 2) * B + text.charCodeAt(at - 1)) & LAST_BIT;
+      const after = (text.charCodeAt(at + 1) * B + text.charCodeAt(at + 2)) & LAST_BIT;
+      const hash = (before * A + after) & LAST_BIT;
+      bits[hash] = PHRASE;
+      if (previous >= 0) bits[(previous * A + hash) & LAST_BIT] = PHRASE;
+      previous = hash;
     }
-    visit(hash, LONGEST_GRAM);
   }
 }
 
-/** Sets `mask` in the word of each bit of a folded text. */
-export function addToFilter(words: Int32Array, mask: number, folded: string): void {
-  visitBits(folded, (bit) => (words[bit] = (words[bit] ?? 0) | mask));
-}
-
-/** The bits that a text must have to hold a folded term, the most telling first. */
-export function bitsOf(term: string): number[] {
-  const bits: [bit: number, length: number][] = [];
-  visitBits(term, (bit, length) => bits.push([bit, length]));
-  return [...new Set(bits.sort((a, b) => b[1] - a[1]).map(([bit]) => bit))];
+function indexesOf(values: Uint8Array, value: number): number[] {
+  const indexes = [];
+  for (let at = values.indexOf(value); at >= 0; at = values.indexOf(value, at + 1))
+    indexes.push(at);
+  return indexes;
 }

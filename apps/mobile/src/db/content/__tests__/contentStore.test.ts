@@ -70,8 +70,9 @@ async function readBack(store, id) {
 }
 
 async function holders(store, term) {
-  const candidates = await store.search.candidates([term], async () => []);
-  const wanted = [...candidates].map((id) => ({ id, terms: [term] }));
+  const candidates = await store.candidates([term], async () => []);
+  await candidates.narrow(Infinity);
+  const wanted = candidates.ids().map((id) => ({ id, terms: [term] }));
   return store.search.confirm(wanted, wanted.length);
 }
 
@@ -124,7 +125,7 @@ it('leaves nothing of removed captures, and gives their space back', async () =>
   await store.remove(ids.filter((id) => id.startsWith('gone')));
   expect(everyByte().includes('gone')).toBe(false);
   expect(await holders(store, 'kept98x')).toEqual(['kept98x']);
-  expect((await store.search.candidates(['number'], async () => [])).size).toBe(66);
+  expect(await holders(store, 'number')).toHaveLength(66);
 
   await store.remove(ids);
   expect(statSync(file()).size).toBe(emptySize);
