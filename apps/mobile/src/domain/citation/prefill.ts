@@ -1,72 +1,83 @@
-import { readDate } from './dates';
 import { readDoi } from './doi';
-import { CITATION_LIMITS, type CitationFields } from './fields';
-import { wholeName } from './names';
+import {
+  CITATION_LIMITS,
+  type CitationFields,
+  type CitationKind,
+  type ExtraField,
+  kindHas,
+} from './fields';
+import { englishness } from './language';
 import type { PageContent } from '../extraction/page';
+import { chooseAuthors } from './sources/authors';
 import { toAuthors } from './sources/bylines';
+import { writesDayFirst } from './sources/findDates';
 import { jsonLd } from './sources/jsonLd';
-import { citationTags, dublinCore, indexTags, openGraph } from './sources/metaTags';
-import { isCompany, siteMatcher, trimTitle, withoutSlogan } from './sources/siteNames';
+import { citationTags, dublinCore, indexTags, openGraph, otherTags } from './sources/metaTags';
+import { pageBylines } from './sources/pageBylines';
+import { dateOfValue, publicationDate } from './sources/pageDates';
+import { type PageHead, readHead } from './sources/pageHead';
+import { isCompany, siteMatcher, withoutSlogan } from './sources/siteNames';
 import type { Source, SourceField } from './sources/source';
-import { comparable } from './text';
+import { titleOf } from './sources/title';
+import { revisionAddress, revisionDate } from './sources/wiki';
 import { oneLine } from '../../support/whitespace';
 
 const MOST_VALUES = 20;
-/** What a site prints when it has no date. */
-const EPOCH = '1970-01-01';
+
+/** The usable values of a field in all sources, the most trusted first. */
+type Values = (field: SourceField, limit: number) => string[];
 
 /** Each field comes from the highest-ranked source that has a usable value, or stays empty. */
-export function prefillCitation(
-  page: Pick<PageContent, 'title' | 'metadata'>,
-  requestedUrl: string
-): CitationFields {
+export function prefillCitation(page: PageContent, requestedUrl: string): CitationFields {
   const tags = indexTags(page.metadata.tags);
   const sources: readonly Source[] = [
     citationTags(tags),
     dublinCore(tags),
     jsonLd(page.metadata.jsonLd, page.title ?? ''),
     openGraph(tags),
+    otherTags(page.metadata.tags),
     { headline: [page.title ?? ''], credits: [] },
   ];
-  const values = (field: SourceField, limit: number): string[] =>
+  const values: Values = (field, limit) =>
     sources.flatMap((source) => usable(source[field] ?? [], limit));
 
-  const [journal] = values('journal', CITATION_LIMITS.container);
-  const inJournal = (field: 'volume' | 'issue' | 'pages'): string =>
-    (journal && values(field, CITATION_LIMITS[field])[0]) ?? '';
+  const [kind, work] = kindOfWork(values, /wiki/i.test(tags('generator').join()));
   const fullSiteNames = values('site', CITATION_LIMITS.container).filter(
     (name) => !name.includes('://')
   );
   const sites = fullSiteNames.map(withoutSlogan).filter(Boolean);
-  const authors =
-    sources.map(({ credits }) => toAuthors(credits, sites)).find((list) => list.length > 0) ?? [];
-
-  const isSite = siteMatcher([journal ?? '', ...sites, ...fullSiteNames], requestedUrl);
-  const authorNames = new Set(authors.map((author) => comparable(wholeName(author))));
-  const isAuthor = (text: string): boolean => authorNames.has(comparable(text));
+  const isSite = siteMatcher([work ?? '', ...sites, ...fullSiteNames], requestedUrl);
   const headlines = values('headline', CITATION_LIMITS.title);
-  const trimmed = headlines
-    .filter((headline) => !isSite(headline))
-    .map((headline) => trimTitle(headline, isSite, isAuthor));
-  const titles = [...values('title', CITATION_LIMITS.title), ...trimmed.map(({ title }) => title)];
-  const siteInTitle = usable(
-    trimmed.map(({ site }) => site),
-    CITATION_LIMITS.container
-  );
+  const head = readHead(page, { headlines, isSite });
 
+  const isWiki = kind === 'entry-encyclopedia';
+  const credits = sources.map((source) => source.credits);
+  const authors = isWiki ? [] : chooseAuthors(credits, () => pageBylines(head, page.clues), isSite);
+  const named = titleOf(head.heading, headlines, isSite, authors);
+  const title = values('title', CITATION_LIMITS.title)[0] ?? named.title;
+  const [siteInTitle] = usable(named.sites, CITATION_LIMITS.container);
+
+  const extra = (field: Exclude<ExtraField, 'editors'>): string =>
+    kindHas(kind, field) ? (values(field, CITATION_LIMITS[field])[0] ?? '') : '';
   return {
-    kind: journal ? 'article-journal' : 'webpage',
-    // A home page's only title is the site's name.
-    title: titles.find(Boolean) ?? headlines[0] ?? '',
+    kind,
+    title,
+    ...(isForeign(title, page.language) && { keepTitle: true }),
     authors,
-    container:
-      journal ?? sites.find((site) => !isCompany(site)) ?? siteInTitle[0] ?? sites[0] ?? '',
-    published: values('published', CITATION_LIMITS.published).map(dateIn).find(Boolean) ?? '',
+    ...(kindHas(kind, 'editors') && {
+      editors: toAuthors(
+        tags('citation_editor').map((name) => ({ name, isPerson: true })),
+        isSite
+      ),
+      publisher: extra('publisher'),
+    }),
+    container: work ?? sites.find((site) => !isCompany(site)) ?? siteInTitle ?? sites[0] ?? '',
+    published: dateOf(page, kind, values, head, requestedUrl),
     doi: values('doi', CITATION_LIMITS.doi).map(readDoi).find(Boolean) ?? '',
-    url: requestedUrl,
-    volume: inJournal('volume'),
-    issue: inJournal('issue'),
-    pages: inJournal('pages'),
+    url: (isWiki && revisionAddress(page.links, requestedUrl)) || requestedUrl,
+    volume: extra('volume'),
+    issue: extra('issue'),
+    pages: extra('pages'),
   };
 }
 
@@ -78,7 +89,48 @@ function usable(values: readonly string[], limit: number): string[] {
     .filter((value) => value && value.length <= limit);
 }
 
-function dateIn(line: string): string {
-  const reading = readDate(line);
-  return 'date' in reading && reading.date !== EPOCH ? reading.date : '';
+/** The kind of source, and the journal, proceedings or book that it is part of. */
+function kindOfWork(values: Values, isWiki: boolean): readonly [CitationKind, string?] {
+  const kinds = [
+    ['journal', 'article-journal'],
+    ['proceedings', 'paper-conference'],
+    ['book', 'chapter'],
+  ] as const;
+  for (const [field, kind] of kinds) {
+    const [name] = values(field, CITATION_LIMITS.container);
+    if (name) return [kind, name];
+  }
+  return [isWiki ? 'entry-encyclopedia' : 'webpage'];
+}
+
+function dateOf(
+  page: PageContent,
+  kind: CitationKind,
+  values: Values,
+  head: PageHead,
+  url: string
+): string {
+  const given = (field: SourceField): string[] => values(field, CITATION_LIMITS.published);
+  const firstOf = (field: SourceField): string => given(field).map(dateOfValue).find(Boolean) ?? '';
+  if (kind === 'entry-encyclopedia') return revisionDate(page) || firstOf('modified');
+  // A paper's page also shows when it was received and accepted, so its metadata has the last word.
+  const ofAPaper = kind === 'webpage' ? '' : firstOf('published');
+  const dayFirst = writesDayFirst(page.language);
+  return (
+    ofAPaper ||
+    publicationDate({
+      declared: given('published'),
+      vague: given('dated'),
+      clues: page.clues,
+      head,
+      url,
+      dayFirst,
+    })
+  );
+}
+
+/** A title that the page's language shows to be foreign, though its own words do not. */
+function isForeign(title: string, language: string): boolean {
+  const balance = /^(?:en|$)/i.test(language) ? 1 : englishness(title);
+  return balance >= 0 && balance < 1;
 }

@@ -1,6 +1,6 @@
 import type { Author } from './fields';
 import { isEastAsian, takeSuffix, tidyAuthor } from './names';
-import { joinPresent, wordSet } from './text';
+import { joinPresent, withFirstCapitals, wordSet } from './text';
 import { oneLine } from '../../support/whitespace';
 
 const BETWEEN_NAMES = / ?[;、，&] ?| \/ |,? (?:and|AND|und|et|och|og|with) /;
@@ -116,12 +116,7 @@ function familyAndGiven(name: string, isIndexed: boolean): readonly [string, str
   // Capitals mark the family name, wherever it stands: "Wei LI" and "DUPONT Marie".
   const marked = words.filter(isMarkedFamilyName);
   if (marked.length > 0 && name !== name.toUpperCase()) {
-    const family = marked
-      .join(' ')
-      .replace(
-        /(\p{Lu})(\p{Lu}+)/gu,
-        (_, first: string, rest: string) => first + rest.toLowerCase()
-      );
+    const family = withFirstCapitals(marked.join(' '));
     return [family, words.filter((word) => !marked.includes(word)).join(' ')];
   }
   // With no particle, or with no capitals to show one, the family name is the last word.

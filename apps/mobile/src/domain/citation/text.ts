@@ -14,3 +14,8 @@ export function wordSet(words: string): ReadonlySet<string> {
 export function withoutCommas(text: string): string {
   return text.replace(/ ?,[, ]*/g, ' ').trim();
 }
+
+/** "DUPONT-LEE" becomes "Dupont-Lee". */
+export function withFirstCapitals(text: string): string {
+  return text.replace(/\p{Lu}+/gu, (word) => word.charAt(0) + word.slice(1).toLowerCase());
+}

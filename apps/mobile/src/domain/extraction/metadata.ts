@@ -11,7 +11,7 @@ export const MAX_METADATA_LENGTH = 1_000_000;
 const MAX_NAME_LENGTH = 100;
 
 const CITED =
-  /^(?:(?:citation|bepress_citation)_|(?:dc|dcterms|prism|eprints)[.:]|(?:og|article|book):|(?:author|date|pubdate|publisher|doi|application-name)$)/;
+  /^(?:(?:citation|bepress_citation)_|(?:dc|dcterms|prism|eprints)[.:]|(?:og|article|book):|(?:doi|byl|byline|generator|application-name)$)|author|publish|created|(?:^|[._:-]|pub)date/;
 /** No citation reads these, and a large paper has enough of them to crowd out its authors. */
 const BULKY = /citation_(?:reference|author_)/;
 

@@ -1,16 +1,20 @@
 import { prefillRealPages } from '../../../test-utils/citations';
-import { describeWith } from '../../../test-utils/outside';
+import { percentage, prefilled } from '../../../test-utils/citationScores';
+import { extracted } from '../../../test-utils/extraction';
+import { labelledPages } from '../../../test-utils/labelledPages';
+import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { checkCitation } from '../../../validation/citationForm';
 import { wholeName } from '../names';
+import { prefillCitation } from '../prefill';
 
-/** Readability finds these bylines in the page's body, which is not one of the ranked sources. */
-const BYLINE_NOT_IN_METADATA = [
-  'readability-cnet-svg-classes.html',
-  'readability-google-sre-book-1.html',
-  'readability-lemonde-1.html',
-  'readability-yahoo-2.html',
-  'readability-yahoo-4.html',
-];
+/** Readability finds these bylines in the page's body, where the app is not sure enough of them. */
+const BYLINE_LEFT_EMPTY = ['readability-google-sre-book-1.html', 'readability-yahoo-4.html'];
+/** The names alone, where Readability keeps the words around them. */
+const NAMES = {
+  'readability-cnet-svg-classes.html': ['César Salza'],
+  'readability-lemonde-1.html': ['Martin Untersinger'],
+  'readability-yahoo-2.html': ['Nataliya Vasilyeva'],
+};
 
 /** What the test data's highest-ranked source says of each field. */
 function expectedFields({ file, scholarlyMeta, metadata }) {
@@ -19,9 +23,9 @@ function expectedFields({ file, scholarlyMeta, metadata }) {
   const byline = metadata?.byline && [metadata.byline.replace(/ \(http.*\)/, '')];
   const fields = {
     title: tag('citation_title', 'dc.title')?.[0],
-    authors: BYLINE_NOT_IN_METADATA.includes(file)
+    authors: BYLINE_LEFT_EMPTY.includes(file)
       ? []
-      : (tag('citation_author', 'dc.creator') ?? byline),
+      : (tag('citation_author', 'dc.creator') ?? NAMES[file] ?? byline),
     container: (tag('citation_journal_title')?.[0] ?? metadata?.siteName)?.toLowerCase(),
     published: date?.slice(0, 10).replaceAll('/', '-'),
     doi: tag('citation_doi', 'dc.identifier')?.[0].match(/10\.\d+\/.+/)?.[0],
@@ -53,6 +57,33 @@ describeWith(['testdata'], 'prefill on real pages', () => {
     for (const { fields } of pages) {
       expect(fields.title).not.toBe('');
       expect(checkCitation(fields)).toEqual({ ok: true, fields });
+    }
+  });
+});
+
+describeWith(['testdata'], 'prefill on labelled pages', () => {
+  test('keeps its scores', async () => {
+    const answers = [];
+    for await (const page of labelledPages(testDataPath('articles'))) answers.push(prefilled(page));
+    expect(percentage(answers, 'title', 'right')).toBeGreaterThan(86);
+    expect(percentage(answers, 'byline', 'right')).toBeGreaterThan(68);
+    expect(percentage(answers, 'byline', 'wrong')).toBeLessThan(15);
+    expect(percentage(answers, 'published', 'right')).toBeGreaterThan(85);
+    expect(percentage(answers, 'published', 'wrong')).toBeLessThan(8);
+  }, 180_000);
+
+  test('passes the reported cases', async () => {
+    const cases = readTestJson('cases-2.json').filter(({ kind }) => kind === 'cite');
+    expect(cases).not.toHaveLength(0);
+    for (const { input, expected } of cases) {
+      const [{ bodyText, headers }] = input.responses;
+      const page = await extracted(Buffer.from(bodyText), headers['Content-Type'], input.url);
+      const fields = prefillCitation(page, input.url);
+      expect({
+        ...fields,
+        year: Number.parseInt(fields.published),
+        families: fields.authors.map(({ family }) => family),
+      }).toMatchObject(expected);
     }
   });
 });

@@ -11,7 +11,10 @@ function prefill({ title = null, tags = {}, ld = [], url = 'https://www.coast.te
     [values].flat().map((value) => [name, value])
   );
   const jsonLd = ld.map((data) => (typeof data === 'string' ? data : JSON.stringify(data)));
-  return prefillCitation({ title, metadata: { tags: pairs, jsonLd } }, url);
+  return prefillCitation(
+    { title, metadata: { tags: pairs, jsonLd }, language: '', blocks: [], clues: [], links: [] },
+    url
+  );
 }
 const article = (properties) => ({ '@type': 'NewsArticle', headline: 'Tides', ...properties });
 
@@ -120,8 +123,14 @@ test.each([
   ['Written by: Ann Abel (https://coast.test/ann)', [person('Abel', 'Ann')]],
   ['Ann Abel - ann@coast.test', [person('Abel', 'Ann')]],
   ['Byron Abel', [person('Abel', 'Byron')]],
-  ['Ann Abel, Senior Writer', [{ literal: 'Ann Abel, Senior Writer' }]],
-  ['Ann Abel and Bo Berg', [{ literal: 'Ann Abel and Bo Berg' }]],
+  ['Ann Abel, Senior Writer', [person('Abel', 'Ann')]],
+  ['Ann Abel and Bo Berg', [person('Abel', 'Ann'), person('Berg', 'Bo')]],
+  ['ANN ABEL, AP', [person('Abel', 'Ann')]],
+  ['Dr. Ann Abel', [person('Abel', 'Ann')]],
+  ['Ann Abel PhD', [person('Abel', 'Ann')]],
+  ['Wei LI', [person('Li', 'Wei')]],
+  ['Coast Notes - Ann Abel', [person('Abel', 'Ann')]],
+  ['Food and Drug Administration', [{ literal: 'Food and Drug Administration' }]],
   ['Coast Notes', [{ literal: 'Coast Notes' }]],
   ['https://social.test/ann', []],
   ['admin', []],
@@ -156,7 +165,7 @@ test.each([
   });
 });
 
-test.each(['03/04/2020', '0001-01-01T00:00:00Z', '1970-01-01', '2021-02-30', '1600000000'])(
+test.each(['0001-01-01T00:00:00Z', '1970-01-01', '2021-02-30', '1600000000'])(
   'the date %s is left empty',
   (date) => expect(prefill({ tags: { 'dc.date': date } }).published).toBe('')
 );

@@ -13,13 +13,15 @@ const MOST_NODES = 2000;
 const MOST_TYPES = 8;
 /** A type may be a whole address, and only its end is read. */
 const TYPE_ENDING = 20;
-const ARTICLE = /(?:Article|Posting|Report|Recipe|Review)$/;
+const ARTICLE = /(?:Article|Posting|Report|Chapter|Recipe|Review)$/;
 const PAGE = /Page$/;
 
 export function jsonLd(scripts: readonly string[], pageTitle: string): Source {
   const nodes = topNodes(scripts);
   const follow = follower(nodes);
-  const works = [sole(nodes, ARTICLE), sole(nodes, PAGE)].filter((node) => node !== undefined);
+  const works = [sole(nodes, ARTICLE, pageTitle), sole(nodes, PAGE, pageTitle)].filter(
+    (node) => node !== undefined
+  );
   const read = (from: readonly Node[], ...keys: string[]): string[] =>
     from.flatMap((node) => keys.map((key) => text(node[key])));
 
@@ -34,8 +36,11 @@ export function jsonLd(scripts: readonly string[], pageTitle: string): Source {
     headline: works.flatMap((work) => titlesOf(work, pageTitle)),
     credits: [...new Set(authors.find((list) => list.length > 0))].map(credit),
     journal: read(ofType(wholes, /Periodical$/), 'name'),
+    book: read(ofType(wholes.slice(1), /Book$/), 'name'),
+    publisher: read(publishers, 'name'),
     site: read([...ofType(nodes, /WebSite$/), ...publishers], 'name'),
-    published: read(works, 'datePublished'),
+    published: read(works, 'datePublished', 'dateCreated'),
+    modified: read(works, 'dateModified'),
     doi: read(works, 'identifier', 'sameAs', '@id'),
     volume: read(wholes, 'volumeNumber'),
     issue: read(wholes, 'issueNumber'),
@@ -86,11 +91,12 @@ function follower(nodes: readonly Node[]): Follow {
       .map((node) => (node.name ? node : (byId.get(node['@id']) ?? node)));
 }
 
-/** The node that describes this page. Several with different titles make a listing of others. */
-function sole(nodes: readonly Node[], type: RegExp): Node | undefined {
+/** The node that describes this page. Of several with different titles, most are of other pages. */
+function sole(nodes: readonly Node[], type: RegExp, pageTitle: string): Node | undefined {
   const titled = ofType(nodes, type).filter((node) => node.headline ?? node.name ?? node.author);
-  const titles = new Set(titled.map((node) => text(node.headline ?? node.name)));
-  return titles.size === 1 ? titled[0] : undefined;
+  const titles = titled.map((node) => text(node.headline ?? node.name));
+  if (new Set(titles).size === 1) return titled[0];
+  return titled[titles.findIndex((title) => title !== '' && pageTitle.startsWith(title))];
 }
 
 /** Wikipedia and others put a summary in `headline`, and the title in `name`. */
@@ -103,12 +109,7 @@ function titlesOf(work: Node, pageTitle: string): string[] {
 function credit(node: Node): Credit {
   const [family, given] = [text(node.familyName), text(node.givenName)];
   if (family && given) return { name: `${family}, ${given}`, isPerson: true };
-  const name = text(node.name);
-  // In a display name, a comma usually starts a job title or the next author.
-  return {
-    name,
-    isPerson: ofType([node], /Person$/).length > 0 && !/^[^ ,]* [^,]*,(?! [JS]r)/.test(name),
-  };
+  return { name: text(node.name), isPerson: ofType([node], /Person$/).length > 0 };
 }
 
 function ofType(nodes: readonly Node[], type: RegExp): Node[] {

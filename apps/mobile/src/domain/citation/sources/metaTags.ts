@@ -29,6 +29,9 @@ export function citationTags(tags: Tags): Source {
     title: tags('citation_title'),
     credits: credits([tags('citation_author'), true], [tags('citation_authors'), true]),
     journal: tags('citation_journal_title'),
+    proceedings: tags('citation_conference_title', 'citation_conference'),
+    book: tags('citation_inbook_title', 'citation_book_title'),
+    publisher: tags('citation_publisher'),
     published: tags(
       'citation_publication_date',
       'citation_date',
@@ -61,6 +64,7 @@ export function dublinCore(tags: Tags): Source {
       'dc.date.created',
       'dc.created'
     ),
+    dated: tags('dc.date'),
     doi: tags('dc.identifier.doi', 'prism.doi', 'dc.identifier'),
     volume: tags('prism.volume', 'dc.source.volume'),
     issue: tags('prism.number', 'dc.source.issue'),
@@ -75,5 +79,21 @@ export function openGraph(tags: Tags): Source {
     // A publisher is often a company and not the site, so it comes last.
     site: tags('og:site_name', 'application-name', 'dc.publisher'),
     published: tags('article:published_time', 'og:article:published_time', 'date'),
+    dated: tags('date'),
+  };
+}
+
+const PUBLICATION_TAG =
+  /pub\w*(?:date|time|at$)|published(?!type)|date\w*(?:pub|orig|creat)|created|release.date|[.:_-]date$/;
+const OTHER_DATE_TAG = /modif|updat|expir|revis|last|copyright/;
+const AUTHOR_TAG = /^(?:byl|byline)$|^(?!citation|smartbanner).*[.:_-]author$/;
+
+/** Publishing systems each coin their own names, such as `x-pub-date` and `x.author`. */
+export function otherTags(tags: PageMetadata['tags']): Source {
+  const named = (isWanted: (name: string) => boolean): string[] =>
+    tags.filter(([name]) => isWanted(name)).map(([, content]) => content);
+  return {
+    credits: credits([named((name) => AUTHOR_TAG.test(name)).slice(0, 1), false]),
+    published: named((name) => PUBLICATION_TAG.test(name) && !OTHER_DATE_TAG.test(name)),
   };
 }

@@ -1,7 +1,7 @@
 import { comparable } from '../text';
 
 /** In a split, the separators land at the odd positions. */
-const SEPARATOR = /( ?[|｜] ?| (?:[-–—·•»:]|::) )/;
+export const SEPARATOR = /( ?[|｜] ?| (?:[-–—·•»:]|::) )/;
 /** Separators that prose does not use. */
 const BAR = /[|｜·•»]/;
 

@@ -12,8 +12,14 @@ export type SourceField =
   /** A title made for display, which may carry the site's name. */
   | 'headline'
   | 'journal'
+  | 'proceedings'
+  | 'book'
+  | 'publisher'
   | 'site'
   | 'published'
+  /** Those of the `published` values that might be any date. */
+  | 'dated'
+  | 'modified'
   | 'doi'
   | 'volume'
   | 'issue'
