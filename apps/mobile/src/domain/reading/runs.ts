@@ -1,3 +1,5 @@
+import type { Passage } from '../search/passage';
+
 export type Range<Kind> = readonly [start: number, end: number, kind: Kind];
 
 /** The range that covers each unit of a text. Where ranges overlap, the later one wins. */
@@ -24,4 +26,21 @@ export function runsOf<Kind>(
     from = to;
   }
   return runs;
+}
+
+/** The ranges that passages take up in each block, by the block's position. */
+export function rangesByBlock<Kind>(
+  groups: readonly (readonly [kind: Kind, passages: readonly Passage[]])[]
+): Map<number, Range<Kind>[]> {
+  const byBlock = new Map<number, Range<Kind>[]>();
+  for (const [kind, passages] of groups) {
+    for (const { block, start, end, endBlock = block } of passages) {
+      for (let at = block; at <= endBlock; at++) {
+        const ranges = byBlock.get(at) ?? [];
+        ranges.push([at === block ? start : 0, at === endBlock ? end : Infinity, kind]);
+        byBlock.set(at, ranges);
+      }
+    }
+  }
+  return byBlock;
 }

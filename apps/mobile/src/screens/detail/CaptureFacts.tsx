@@ -26,7 +26,7 @@ export function CaptureFacts({ record }: Readonly<{ record: CaptureRecord }>): R
         <Fact label="Final address (redirected)" text={readableAddress(capture.finalUrl)} />
       )}
       <Fact label="Captured" text={`${exactLocalTime(capturedAt)}\n${utcTime(capturedAt)}`} />
-      {typeof receivedAt === 'number' && (
+      {receivedAt !== null && (
         <Fact
           label="Origin"
           text={`Someone's evidence package, imported ${localTime(receivedAt)}. This device did not see the server.`}

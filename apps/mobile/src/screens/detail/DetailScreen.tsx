@@ -11,7 +11,7 @@ import { useDelete } from '../shared/useDelete';
 import { useRecord } from '../shared/useRecord';
 
 export function DetailScreen({ navigation, route }: StackProps<'Detail'>): ReactElement {
-  const { id, justCaptured = false } = route.params;
+  const { id, justCaptured = false, search, passage } = route.params;
   const read = useRead([LIVE, 'capture', id], (archive) => openCapture(archive, id));
   const record = useRecord(id).data;
   const { deletingId, askToDelete } = useDelete();
@@ -35,6 +35,7 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
     <DetailTabs
       capture={capture}
       justCaptured={justCaptured}
+      purpose={{ search, passage }}
       onDelete={() => askToDelete(capture)}
     />
   );

@@ -7,22 +7,42 @@ import { IntegrityBar } from './IntegrityBar';
 import { LinksTab } from './LinksTab';
 import { type NoteEditorRef, NotesTab } from './NotesTab';
 import { TextTab } from './TextTab';
+import { chooseOpening, type Purpose } from '../../application/library/opening';
 import { Frame } from '../../components/Frame';
+import { Loading } from '../../components/States';
 import { tab, useTabBarOptions } from '../../components/tabBar';
 import type { Capture } from '../../domain/capture/capture';
+import { FIXED, useRead } from '../shared/reads';
 
-type Props = Readonly<{ capture: Capture; justCaptured: boolean; onDelete: () => void }>;
+type Props = Readonly<{
+  capture: Capture;
+  justCaptured: boolean;
+  purpose: Purpose;
+  onDelete: () => void;
+}>;
 
 const { Navigator, Screen } =
   createBottomTabNavigator<Record<'Text' | 'Links' | 'Notes', undefined>>();
 
-export function DetailTabs({ capture, justCaptured, onDelete }: Props): ReactElement {
+export function DetailTabs({ capture, justCaptured, purpose, onDelete }: Props): ReactElement {
   const screenOptions = useTabBarOptions();
   const noteEditor: NoteEditorRef = useRef(null);
   const [factsOpen, setFactsOpen] = useState(justCaptured);
+  const opening = useRead([FIXED, 'opening', capture.id, purpose], (archive) =>
+    chooseOpening(archive, capture.id, purpose)
+  );
 
+  // A Library hit decides which tab comes first.
+  if (purpose.search && opening.isPending) {
+    return (
+      <Frame title="Capture">
+        <Loading read={opening} />
+      </Frame>
+    );
+  }
   return (
     <Navigator
+      initialRouteName={opening.data?.onNote ? 'Notes' : 'Text'}
       backBehavior="none"
       screenOptions={screenOptions}
       layout={({ children, state, navigation }) => {
@@ -45,10 +65,10 @@ export function DetailTabs({ capture, justCaptured, onDelete }: Props): ReactEle
       }}
     >
       <Screen name="Text" options={tab('Text', 'text-long', 'tab-text')}>
-        {() => <TextTab capture={capture} factsOpen={factsOpen} />}
+        {() => <TextTab capture={capture} opening={opening} factsOpen={factsOpen} />}
       </Screen>
       <Screen name="Links" options={tab('Links', 'link-variant', 'tab-links')}>
-        {() => <LinksTab capture={capture} />}
+        {() => <LinksTab id={capture.id} />}
       </Screen>
       <Screen name="Notes" options={tab('Notes & Tags', 'note-edit-outline', 'tab-notes')}>
         {() => <NotesTab id={capture.id} editorRef={noteEditor} />}

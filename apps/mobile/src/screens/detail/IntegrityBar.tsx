@@ -34,7 +34,7 @@ export function IntegrityBar({ capture }: Readonly<{ capture: Capture }>): React
         <IntegrityBadge integrity={capture.integrity} testID="detail-integrity" />
       </View>
       <View style={styles.times}>
-        {typeof capture.receivedAt === 'number' && (
+        {capture.receivedAt !== null && (
           <AppText kind="label" style={styles.small} testID="detail-received">
             {`Received ${localTime(capture.receivedAt)}`}
           </AppText>

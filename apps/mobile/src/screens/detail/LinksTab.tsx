@@ -1,90 +1,107 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readLinks } from '../../application/library/browse';
+import { LinkRow } from './LinkRow';
+import { useSummary } from './useSummary';
+import { countLinks, readLinks } from '../../application/library/readLinks';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Field, verbatim } from '../../components/Field';
 import { Rows } from '../../components/Rows';
 import { Empty } from '../../components/States';
-import type { Capture, ListedLink } from '../../domain/capture/capture';
+import type { ListedLink } from '../../domain/capture/capture';
 import { MAX_LINKS } from '../../domain/extraction/links';
-import type { StackNavigation } from '../../navigation/routes';
-import { countOf } from '../../support/display';
-import { isHttps } from '../../support/urls';
+import { countOf, groupDigits } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { LIVE, usePagedRead } from '../shared/reads';
+import { FIXED, LIVE, usePagedRead, useRead } from '../shared/reads';
+import { useSearchText } from '../shared/useSearchText';
 
-function LinkRow({ link }: Readonly<{ link: ListedLink }>): ReactElement {
-  const navigation = useNavigation<StackNavigation>();
-  const { url, anchorText, timesCaptured } = link;
-  return (
-    <View
-      style={[layout.row, styles.link, { borderTopColor: usePalette().rule }]}
-      testID="link-row"
-    >
-      <View style={[layout.fill, layout.tight]}>
-        {anchorText !== '' && (
-          <AppText kind="strong" numberOfLines={3}>
-            {anchorText}
-          </AppText>
-        )}
-        <AppText kind="detail" colour="muted" selectable numberOfLines={4}>
-          {url}
-        </AppText>
-        {timesCaptured > 0 && (
-          <View style={layout.row}>
-            <Button
-              label={`captured ${timesCaptured}×`}
-              icon="archive-check-outline"
-              onPress={() => navigation.navigate('Timeline', { url })}
-              testID="link-captured"
-            />
-          </View>
-        )}
-      </View>
-      {isHttps(url) && (
-        <Button
-          label={`Capture ${anchorText || url}`}
-          icon="tray-arrow-down"
-          iconOnly
-          look="outline"
-          onPress={() => navigation.navigate('NewCapture', { url, startAtOnce: true })}
-          testID="link-capture"
-        />
-      )}
-    </View>
-  );
+function countText(total: number, matching: number | null | undefined): string {
+  const all = countOf(total, 'link');
+  if (typeof matching === 'number') return `${groupDigits(matching)} of ${all}`;
+  return total >= MAX_LINKS ? `The first ${all}` : all;
 }
 
-export function LinksTab({ capture }: Readonly<{ capture: Capture }>): ReactElement {
-  const { id } = capture;
-  const source = usePagedRead<ListedLink, number>([LIVE, 'links', id], (archive, start) =>
-    readLinks(archive, id, start)
+export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
+  const { rule } = usePalette();
+  const total = useSummary(id).data?.linkCount;
+  const search = useSearchText();
+  const [articleOnly, setArticleOnly] = useState(false);
+  const filter = { text: search.settled.trim(), articleOnly };
+  const isFiltered = filter.text !== '' || articleOnly;
+  const source = usePagedRead<ListedLink, number>([LIVE, 'links', id, filter], (archive, start) =>
+    readLinks(archive, id, filter, start)
   );
-  const linkCount = source.rows?.length ?? 0;
-  const header = (
-    <AppText kind="heading" role="heading" style={styles.count} testID="link-count">
-      {linkCount >= MAX_LINKS && 'The first '}
-      {countOf(linkCount, 'link')}
-    </AppText>
+  const { data: matching } = useRead([FIXED, 'linkCount', id, filter], async (archive) =>
+    isFiltered ? countLinks(archive, id, filter) : null
   );
+
   return (
-    <Rows
-      testID="link-list"
-      source={source}
-      header={header}
-      keyExtractor={(link) => String(link.position)}
-      renderRow={(link) => <LinkRow link={link} />}
-      empty={
-        <Empty icon="link-variant-off" title="No links" text="This page links to no other page." />
-      }
-    />
+    <>
+      {total !== undefined && (
+        <View style={[layout.inset, styles.controls, { borderBottomColor: rule }]}>
+          {total > 0 && (
+            <Field
+              label="Filter links"
+              hideLabel
+              placeholder="Filter by text or address"
+              value={search.typed}
+              onChangeText={search.type}
+              enterKeyHint="search"
+              {...verbatim}
+              testID="link-filter"
+            />
+          )}
+          <View style={[layout.wrap, styles.summary]}>
+            <AppText kind="strong" role="heading" testID="link-count">
+              {countText(total, matching)}
+            </AppText>
+            {total > 0 && (
+              <View role="radiogroup" aria-label="Links shown" style={layout.row}>
+                <Chip
+                  label="All"
+                  selected={!articleOnly}
+                  onPress={() => setArticleOnly(false)}
+                  testID="links-all"
+                />
+                <Chip
+                  label="Article"
+                  selected={articleOnly}
+                  onPress={() => setArticleOnly(true)}
+                  testID="links-article"
+                />
+              </View>
+            )}
+          </View>
+        </View>
+      )}
+      <Rows
+        testID="link-list"
+        source={source}
+        keyExtractor={(link) => String(link.position)}
+        renderRow={(link) => <LinkRow link={link} />}
+        empty={
+          isFiltered ? (
+            <Empty
+              icon="filter-off-outline"
+              title="No matching links"
+              text="Change the filter to see more."
+            />
+          ) : (
+            <Empty
+              icon="link-variant-off"
+              title="No links"
+              text="This page links to no other page."
+            />
+          )
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  count: { paddingVertical: 14 },
-  link: { gap: 12, paddingVertical: 10, borderTopWidth: 1 },
+  controls: { paddingTop: 10, borderBottomWidth: 1 },
+  summary: { justifyContent: 'space-between', minHeight: 48 },
 });

@@ -1,72 +1,58 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CaptureHeader } from './CaptureHeader';
-import { TextPart } from './TextPart';
-import { readText } from '../../application/library/browse';
-import { TEXT_SIZE } from '../../application/preferences';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Rows } from '../../components/Rows';
-import { Empty } from '../../components/States';
+import { useSummary } from './useSummary';
+import type { Opening } from '../../application/library/opening';
+import { Empty, Loading } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
+import { contentCautions } from '../../domain/capture/cautions';
+import { isHtml } from '../../domain/extraction/mediaType';
 import { layout } from '../../theme/metrics';
+import { Reader } from '../reading/Reader';
 import { Cautions } from '../shared/Cautions';
-import { FIXED, usePagedRead } from '../shared/reads';
-import { usePreference } from '../shared/usePreference';
 
-export function TextTab({
-  capture,
-  factsOpen,
-}: Readonly<{ capture: Capture; factsOpen: boolean }>): ReactElement {
-  const source = usePagedRead<string, number>([FIXED, 'text', capture.id], (archive, start) =>
-    readText(archive, capture.id, start)
-  );
-  const [size = TEXT_SIZE.initial, setSize] = usePreference(TEXT_SIZE);
+type Props = Readonly<{ capture: Capture; opening: UseQueryResult<Opening>; factsOpen: boolean }>;
 
-  function sizeButton(step: 1 | -1): ReactElement {
-    const next = TEXT_SIZE.choices[TEXT_SIZE.choices.indexOf(size) + step];
-    return (
-      <Button
-        label={step > 0 ? 'Larger text' : 'Smaller text'}
-        icon={step > 0 ? 'format-font-size-increase' : 'format-font-size-decrease'}
-        iconOnly
-        disabled={!next}
-        onPress={() => next && setSize(next)}
-      />
-    );
-  }
+function NoText({ capture }: Readonly<{ capture: Capture }>): ReactElement {
+  const text = isHtml(capture.contentType)
+    ? 'The stored file can still be verified, viewed as source and exported.'
+    : 'Choose “Open with…” in the menu to see the file. It can also be verified and exported.';
+  return <Empty icon="text-box-remove-outline" title="No readable text" text={text} />;
+}
 
-  const header = (
+export function TextTab({ capture, opening, factsOpen }: Props): ReactElement {
+  const summary = useSummary(capture.id);
+  const header = <CaptureHeader capture={capture} open={factsOpen} />;
+  return (
     <>
-      <Cautions capture={capture} />
-      <CaptureHeader capture={capture} open={factsOpen} />
-      {capture.textByteCount > 0 && (
-        <View style={[layout.row, styles.sizes]}>
-          <AppText kind="heading" role="heading" style={layout.fill}>
-            Page text
-          </AppText>
-          {sizeButton(-1)}
-          {sizeButton(1)}
-        </View>
+      {contentCautions(capture).length > 0 && (
+        <ScrollView style={styles.cautions} contentContainerStyle={[layout.inset, styles.notices]}>
+          <Cautions capture={capture} />
+        </ScrollView>
+      )}
+      {opening.data && summary.data ? (
+        <Reader
+          id={capture.id}
+          summary={summary.data}
+          opening={opening.data}
+          header={header}
+          factsOpen={factsOpen}
+          empty={<NoText capture={capture} />}
+        />
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={layout.inset}>
+          {header}
+          <Loading read={summary.error ? summary : opening} />
+        </ScrollView>
       )}
     </>
   );
-  return (
-    <Rows
-      testID="text-list"
-      source={source}
-      header={header}
-      renderRow={(part) => <TextPart part={part} size={size} />}
-      empty={
-        <Empty
-          icon="text-box-remove-outline"
-          title="No readable text"
-          text="The stored file can still be verified, viewed as source and exported."
-        />
-      }
-    />
-  );
 }
 
-const styles = StyleSheet.create({ sizes: { marginTop: 8 } });
+const styles = StyleSheet.create({
+  // At a large system text size a caution would otherwise leave no room for the page.
+  cautions: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  notices: { gap: 8, paddingTop: 8 },
+});

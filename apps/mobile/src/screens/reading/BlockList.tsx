@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { type List, placeIn, type Row, scrollTo } from './scrolling';
+import type { Blocks } from './useBlocks';
+import { Loading } from '../../components/States';
+import type { Place, Target } from '../../domain/reading/target';
+import type { PlacedBlock } from '../../domain/search/passage';
+import { MARGIN } from '../../theme/metrics';
+
+type Props = Readonly<{
+  blocks: Blocks;
+  target: Target;
+  textSize: number;
+  header: ReactElement;
+  empty: ReactElement;
+  renderBlock: (block: PlacedBlock, previous: PlacedBlock | undefined) => ReactElement;
+  onMove: (place: Place | null) => void;
+}>;
+
+/** How many screens from an edge of what is loaded the next blocks are asked for. */
+const READ_AHEAD = 2;
+const SPARE_ROWS = 20;
+
+const keyOf = (row: Row): string => (row === 'header' ? row : String(row.position));
+const typeOf = (row: Row): string => (row === 'header' ? row : row.kind);
+
+/** A virtualised stretch of blocks. It goes to each new target, and back there at a new text size. */
+export function BlockList(props: Props): ReactElement {
+  const { blocks, target, textSize, header, empty, renderBlock, onMove } = props;
+  const { rows, isAtStart, error, extend } = blocks;
+  const list = useRef<List>(null);
+  const data = useMemo<Row[]>(
+    () => [...(isAtStart ? (['header'] as const) : []), ...(rows ?? [])],
+    [rows, isAtStart]
+  );
+  const [isDrawn, setDrawn] = useState(false);
+  const [isNearStart, setNearStart] = useState(false);
+  const [arrivedAt, setArrivedAt] = useState<Target>();
+  const isReady = isDrawn && rows !== undefined;
+  const hasArrived = arrivedAt === target;
+
+  const report = (): void => void (list.current && onMove(placeIn(list.current)));
+  const arrive = useEffectEvent(() => {
+    setArrivedAt(target);
+    report();
+  });
+  useEffect(() => {
+    if (!isReady || !list.current) return undefined;
+    let isLatest = true;
+    void scrollTo(list.current, target, textSize).then(() => isLatest && arrive());
+    return () => void (isLatest = false);
+  }, [isReady, target, textSize]);
+
+  // While it travels the list does not hold its place, so nothing is put in above until then.
+  const extendStart = useEffectEvent(() => extend('start'));
+  useEffect(() => {
+    if (hasArrived && isNearStart) extendStart();
+  }, [hasArrived, isNearStart]);
+
+  function onScroll(): void {
+    if (!list.current) return;
+    const screensAbove =
+      list.current.getAbsoluteLastScrollOffset() / list.current.getWindowSize().height;
+    setNearStart(screensAbove < READ_AHEAD);
+    if (hasArrived) report();
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={data}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item, index }) => {
+        const previous = data[index - 1];
+        if (item === 'header') return header;
+        return renderBlock(item, previous === 'header' ? undefined : previous);
+      }}
+      ListFooterComponent={
+        !rows || error ? <Loading read={blocks} /> : rows.length === 0 ? empty : null
+      }
+      onLoad={() => setDrawn(true)}
+      onScroll={() => isDrawn && onScroll()}
+      onEndReached={() => extend('end')}
+      onEndReachedThreshold={READ_AHEAD}
+      maxItemsInRecyclePool={SPARE_ROWS}
+      // A browser would take the jump to a match for a drag, and leave the field in mid-word.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      testID="text-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN + 4, paddingBottom: MARGIN * 3 },
+});
