@@ -14,7 +14,7 @@ export type RowSource<Row> = Read &
     resultOf?: string;
   }>;
 
-type Props<Row> = Pick<FlashListProps<Row>, 'keyExtractor' | 'testID'> &
+type Props<Row> = Pick<FlashListProps<Row>, 'drawDistance' | 'keyExtractor' | 'testID'> &
   Readonly<{
     source: RowSource<Row>;
     renderRow: (row: Row) => ReactElement;

@@ -27,6 +27,9 @@ export type SharedFile = Readonly<{ path: AppPath; mimeType: string }>;
 /** A file that the user picked or shared to the app. `isCopy` means that the app must remove it. */
 export type OutsideFile = Readonly<{ uri: string; isCopy: boolean }>;
 
+/** What another app hands over: a link that opens the app, or a share. */
+export type Incoming = Readonly<{ link: string } | { text: string } | { file: OutsideFile }>;
+
 /** A new, empty file that is written, and then either read back or removed. */
 export type NewFile = Readonly<{
   writer: FileWriter;

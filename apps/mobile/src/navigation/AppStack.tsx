@@ -12,13 +12,14 @@ import { useColorScheme } from 'react-native';
 
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
-import { watchCaptureLinks } from '../application/capture/captureLinks';
+import type { Arrivals } from './useArrivals';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { BibliographyScreen } from '../screens/bibliography/BibliographyScreen';
 import { CiteScreen } from '../screens/cite/CiteScreen';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { PackageScreen } from '../screens/evidence/PackageScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { CaptureListScreen } from '../screens/lists/CaptureListScreen';
 import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { LooseFilesScreen } from '../screens/settings/LooseFilesScreen';
@@ -36,13 +37,19 @@ function useNavigationTheme(): Theme {
   return { ...base, colors: { ...base.colors, ...colors } };
 }
 
-export function AppStack(): ReactElement {
+export function AppStack({ arrivals }: Readonly<{ arrivals: Arrivals }>): ReactElement {
   const container = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
+  const { next, onOpened } = arrivals;
   useEffect(() => {
-    if (!ready) return undefined;
-    return watchCaptureLinks((url) => container.dispatch(StackActions.push('NewCapture', { url })));
-  }, [ready, container]);
+    if (!ready || !next) return;
+    container.dispatch(
+      'file' in next
+        ? StackActions.push('Import', { file: next.file })
+        : StackActions.push('NewCapture', { url: next.text })
+    );
+    onOpened();
+  }, [ready, container, next, onOpened]);
 
   return (
     <NavigationContainer
@@ -54,6 +61,7 @@ export function AppStack(): ReactElement {
       <Navigator screenOptions={{ headerShown: false }}>
         <Screen name="Home" component={HomeTabs} />
         <Screen name="NewCapture" component={NewCaptureScreen} />
+        <Screen name="CaptureList" component={CaptureListScreen} />
         <Screen name="Detail" component={DetailScreen} />
         <Screen name="Receipt" component={ReceiptScreen} />
         <Screen name="Source" component={SourceScreen} />

@@ -26,6 +26,7 @@ export type HomeRoutes = {
 export type StackRoutes = {
   Home: NavigatorScreenParams<HomeRoutes> | undefined;
   NewCapture: { url?: string; startAtOnce?: boolean } | undefined;
+  CaptureList: { id: string };
   Detail: {
     id: string;
     /** Opens with the header unfolded. */

@@ -6,6 +6,8 @@ export const StringFormat = { HTML: 'html', PLAIN_TEXT: 'plainText' };
 /** What another app would be given on a paste. */
 export const pasteboard = { text: '', italics: [] };
 
+export const getStringAsync = jest.fn(async () => pasteboard.text);
+
 export const setStringAsync = jest.fn(async (content, { inputFormat } = {}) => {
   if (inputFormat !== StringFormat.HTML) {
     Object.assign(pasteboard, { text: content, italics: [] });

@@ -1,5 +1,6 @@
 import type { Archive } from '../archive';
 import { clearExports } from '../exports/exportFolders';
+import { refreshLists } from '../lists/captureLists';
 import { erase } from '../storage/erase';
 import { keepReserve } from '../storage/reserve';
 import { explainingFullDisk } from '../storage/storageSpace';
@@ -14,4 +15,5 @@ export async function deleteCaptures(archive: Archive, ids: readonly string[]): 
       await keepReserve();
     })
   );
+  await refreshLists(archive);
 }

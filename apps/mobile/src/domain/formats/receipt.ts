@@ -33,7 +33,7 @@ export type Receipt = Readonly<{
 }>;
 
 /** Other headers keep only their names, since a value such as a cookie can identify the user. */
-const KEPT_HEADER =
+export const KEPT_HEADER =
   /^(date|age|last-modified|etag|expires|cache-control|content-.*|repr-digest|link|server|vary|via|memento-datetime)$/;
 
 /** Written as indented JSON, whose SHA-256 is the capture's fingerprint. */

@@ -1,13 +1,13 @@
 import type { Exchange } from './exchange';
 
-const QUESTION = / — save anyway\?$/;
+export const asStatement = (warning: string): string => warning.replace(/ — save anyway\?$/, '.');
 
 /** Each warning is worded as a question. Only the first is put as one, and the rest are stated. */
 export function askOnce([title = '', ...others]: readonly string[]): Readonly<{
   title: string;
   message: string;
 }> {
-  return { title, message: others.map((warning) => warning.replace(QUESTION, '.')).join('\n') };
+  return { title, message: others.map(asStatement).join('\n') };
 }
 
 export function declinedMessage({

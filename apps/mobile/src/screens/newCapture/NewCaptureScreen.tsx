@@ -1,86 +1,80 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AddressField } from './AddressField';
+import { ListChoices } from './ListChoices';
+import { OneCapture } from './OneCapture';
+import { ReviewRow } from './ReviewRow';
 import { useCapture } from './useCapture';
-import type { CaptureProgress } from '../../application/capture/capturePage';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Fact } from '../../components/Fact';
-import { Field, verbatim } from '../../components/Field';
-import { Frame, Scrolling } from '../../components/Frame';
-import { Notice } from '../../components/Notice';
-import { Progress } from '../../components/Progress';
+import { Frame } from '../../components/Frame';
+import { Rows } from '../../components/Rows';
+import { TapGuard } from '../../components/TapGuard';
 import type { StackProps } from '../../navigation/routes';
-import { shortSize } from '../../support/display';
-import { checkAddress } from '../../validation/address';
+import { MARGIN } from '../../theme/metrics';
+import { checkText, httpsForm } from '../../validation/address';
+import { DRAW_DISTANCE } from '../lists/AddressCard';
 
-function describe(
-  progress: CaptureProgress | null
-): Readonly<{ label: string; fraction?: number }> {
-  if (progress?.step === 'saving') return { label: 'Saving and checking…', fraction: 1 };
-  if (progress?.step !== 'receiving') return { label: 'Connecting…' };
-  const { received, total } = progress;
-  return total
-    ? {
-        label: `Received ${shortSize(received)} of ${shortSize(total)}`,
-        fraction: received / total,
-      }
-    : { label: `Received ${shortSize(received)}` };
-}
-
-export function NewCaptureScreen({ navigation, route }: StackProps<'NewCapture'>): ReactElement {
+export function NewCaptureScreen({ route }: StackProps<'NewCapture'>): ReactElement {
   const { url = '', startAtOnce = false } = route.params ?? {};
   const [typed, setTyped] = useState(url);
-  const [savedId, setSavedId] = useState<string | null>(null);
-  const { running, progress, failure, forgetFailure, capture, cancel } = useCapture(setSavedId);
-  const address = checkAddress(typed);
-  const submit = (): void => void (address.ok && !savedId && capture(typed));
+  const [asHttps, setAsHttps] = useState<ReadonlySet<string>>(new Set());
+  const checked = useMemo(() => checkText(typed, asHttps), [typed, asHttps]);
+  const list = checked.ok && checked.entries.length > 1 ? checked.entries : null;
+  const address = checked.ok ? checked.entries[0].check : checked;
+  const secure = checked.ok && !list ? httpsForm(checked.entries[0].address) : null;
+  const capturing = useCapture(address);
 
-  const onOpened = useEffectEvent(() => startAtOnce && submit());
+  const onOpened = useEffectEvent(() => startAtOnce && !list && capturing.capture());
   useEffect(() => void onOpened(), []);
-  useEffect(() => {
-    if (savedId) navigation.replace('Detail', { id: savedId, justCaptured: true });
-  }, [savedId, navigation]);
+
+  function change(text: string): void {
+    setTyped(text);
+    capturing.forgetFailure();
+    if (text === '') setAsHttps(new Set());
+  }
+
+  // The field stays in one place for one address and for many, so that it keeps its focus.
+  const form = (
+    <View style={styles.form}>
+      <AddressField
+        text={typed}
+        onChange={change}
+        onSubmit={list ? undefined : () => capturing.capture()}
+        error={!list && !address.ok && typed.trim() ? address.message : null}
+        readOnly={capturing.running}
+        autoFocus={!url}
+      />
+      {secure !== null && (
+        <Button
+          label="Try HTTPS"
+          look="outline"
+          onPress={() => change(secure)}
+          testID="try-https"
+        />
+      )}
+      {list ? <ListChoices entries={list} /> : <OneCapture {...{ typed, address, capturing }} />}
+    </View>
+  );
 
   return (
     <Frame title="New capture">
-      <Scrolling>
-        <Field
-          label="Page address"
-          placeholder="https://example.org/article"
-          value={typed}
-          onChangeText={(text) => {
-            setTyped(text);
-            forgetFailure();
-          }}
-          onSubmitEditing={submit}
-          error={!address.ok && typed.trim() ? address.message : null}
-          readOnly={running}
-          autoFocus={!url}
-          inputMode="url"
-          enterKeyHint="go"
-          testID="url-input"
-          {...verbatim}
-        />
-        {address.ok && address.requestedUrl !== typed && (
-          <Fact label="Will capture" text={address.requestedUrl} testID="resolved-url" />
+      <Rows
+        source={{ rows: list ?? [], error: null, refetch: () => undefined }}
+        keyExtractor={(entry) => entry.address}
+        header={form}
+        drawDistance={DRAW_DISTANCE}
+        renderRow={(entry) => (
+          <TapGuard layoutKey={asHttps.size}>
+            <ReviewRow
+              entry={entry}
+              onTryHttps={() => setAsHttps(new Set(asHttps).add(entry.address))}
+            />
+          </TapGuard>
         )}
-        {failure !== null && <Notice tone="alarm" text={failure} testID="capture-error" />}
-        <Button
-          label={failure === null ? 'Capture' : 'Retry'}
-          look="brand"
-          disabled={!address.ok || running}
-          onPress={submit}
-          testID="capture-submit"
-        />
-        {running ? (
-          <Progress {...describe(progress)} onCancel={cancel} cancelTestID="capture-cancel" />
-        ) : (
-          <AppText kind="detail" colour="muted">
-            One request, with no cookies. The page is stored exactly as it arrives. Its scripts do
-            not run, and its images and styles are not fetched.
-          </AppText>
-        )}
-      </Scrolling>
+      />
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: MARGIN, paddingTop: 8, paddingBottom: MARGIN } });

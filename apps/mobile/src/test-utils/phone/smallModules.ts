@@ -11,12 +11,6 @@ export const getRandomValues = (bytes) => randomFillSync(bytes);
 export const digest = async (algorithm, bytes) =>
   Uint8Array.from(createHash(algorithm.replace('-', '')).update(bytes).digest()).buffer;
 
-/** expo-network, as on a VPN */
-export const getNetworkStateAsync = async () => ({
-  isConnected: phone.online,
-  isInternetReachable: false,
-});
-
 /** expo-keep-awake, as in a release build, where nothing else keeps the screen on */
 export const awakeTags = new Set();
 export const activateKeepAwakeAsync = async (tag) => void awakeTags.add(tag);
@@ -24,10 +18,7 @@ export async function deactivateKeepAwake(tag) {
   if (!awakeTags.delete(tag)) throw new Error(`The wake lock ${tag} has not activated yet`);
 }
 
-/** expo-localization */
-export const getLocales = () => [{ languageTag: 'en-GB' }];
-
-function openShareSheet(uris) {
+export function openShareSheet(uris) {
   const paths = uris.map(pathOf);
   for (const path of paths) {
     if (!path.startsWith(`${phone.root}/cache/`) || !statSync(path).isFile()) {
@@ -36,9 +27,6 @@ function openShareSheet(uris) {
   }
   phone.shareSheets.push(paths);
 }
-
-/** expo-sharing */
-export const shareAsync = async (uri) => openShareSheet([uri]);
 
 export default {
   /** react-native-share, with a user who then cancels */

@@ -20,7 +20,7 @@ beforeEach(async () => {
   archive = await openArchive();
 });
 
-test('a capture records its facts, and its page is the only file', async () => {
+test('a capture records its facts, and its files are the page, the receipt and the details', async () => {
   const page = article('Weir survey');
   server.serve('/weir?year=1911', page, { 'Content-Type': 'text/html; charset=utf-8' });
   const before = Date.now();
@@ -37,12 +37,15 @@ test('a capture records its facts, and its page is the only file', async () => {
     contentType: 'text/html; charset=utf-8',
     byteCount: page.length,
     sha256: sha256Of(page),
-    filePath: `captures/${id}.html`,
     integrity: 'intact',
   });
   expect(stored.capturedAt).toBeGreaterThanOrEqual(before);
   expect(stored.lastVerifiedAt).toBeGreaterThanOrEqual(stored.capturedAt);
-  expect(filesOnPhone()).toEqual({ [`documents/captures/${id}.html`]: sha256Of(page) });
+  expect(filesOnPhone()).toEqual({
+    [`documents/captures/${id}.html`]: sha256Of(page),
+    [`documents/records/${id}.details-1.json`]: expect.any(String),
+    [`documents/records/${id}.receipt.json`]: expect.any(String),
+  });
 });
 
 test('one GET is sent, with the stated headers, whatever the page refers to', async () => {
@@ -108,7 +111,7 @@ test('an accepted error page or PDF is saved without a second request', async ()
     ],
   ]);
   expect(paths()).toEqual(['/a']);
-  expect(await openCapture(archive, id)).toMatchObject({ httpStatus: 404, title: null });
+  expect(await openCapture(archive, id)).toMatchObject({ httpStatus: 404, title: 'a' });
   expect(await allText(archive, id)).toBe('');
 });
 

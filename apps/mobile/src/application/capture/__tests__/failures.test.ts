@@ -4,10 +4,10 @@ import { createServer } from 'node:net';
 
 import { Cancelled } from '../../../support/pacing';
 import {
+  expectConsistent,
   expectNothingStored,
   failureOf,
   filesHolding,
-  filesOnPhone,
   idsFound,
   onBothPlatforms,
 } from '../../../test-utils/library';
@@ -20,7 +20,7 @@ import {
 } from '../../../test-utils/responses';
 import { article, startServer } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { deleteCapture } from '../../library/deleteCaptures';
+import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 
 const OFFLINE = "You're offline — capture needs a connection.";
@@ -197,20 +197,26 @@ test('Cancel at any step of saving leaves the capture whole or absent', async ()
   for (let at = 1, reached = Infinity; at <= reached; at++) {
     const cancel = new AbortController();
     reached = 0;
-    phone.beforeStep = () => ++reached === at && cancel.abort();
+    let hasBegunFiles = false;
+    phone.beforeStep = (step) => {
+      if (++reached > at) return;
+      hasBegunFiles ||= step === 'create';
+      if (reached === at) cancel.abort();
+    };
     const id = await capture(archive, url, { signal: cancel.signal }).catch((error) => {
       expect(error).toBeInstanceOf(Cancelled);
       return null;
     });
     phone.beforeStep = () => {};
 
+    expect(id !== null).toBe(hasBegunFiles);
     outcomes.push(id ? 'saved' : 'absent');
     expect(await idsFound(archive, 'oxbow')).toEqual(id ? [id] : []);
-    expect(Object.keys(filesOnPhone())).toEqual(id ? [`documents/captures/${id}.html`] : []);
-    if (id) await deleteCapture(archive, id);
+    expect(await expectConsistent(archive)).toMatchObject(id ? [{ id, hasFile: true }] : []);
+    if (id) await deleteCaptures(archive, [id]);
   }
-  // Cancel works up to the commit. After that only the rename is left.
-  expect(outcomes.join(' ')).toMatch(/^(absent ){8,}(saved ?){1,4}$/);
+  // Cancel works until the capture's first file is made.
+  expect(outcomes.join(' ')).toMatch(/^(absent ){8,}(saved ?)+$/);
 });
 
 test('a long page that is cancelled at the last moment leaves no text in the log', async () => {

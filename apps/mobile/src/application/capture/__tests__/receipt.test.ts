@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import { Platform } from 'react-native';
 
 import { version } from '../../../../../../package.json';
-import { filesHolding, onBothPlatforms } from '../../../test-utils/library';
+import { filesHolding, onBothPlatforms, receiptText, recordOf } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
@@ -11,10 +11,10 @@ import { openArchive } from '../../storage/openArchive';
 const server = withPhoneAndServer();
 const PAGE = article('Lock keeper');
 
-async function captureDossier(url) {
+async function captureRecord(url) {
   const archive = await openArchive();
-  const [record] = await archive.store.dossiers.load([await capture(archive, url)]);
-  return { ...record, facts: JSON.parse(record.receipt.text) };
+  const record = await recordOf(archive, await capture(archive, url));
+  return { ...record, facts: JSON.parse(receiptText(record)) };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -42,7 +42,7 @@ onBothPlatforms((os) => {
     server.serve('/b', '', { Location: 'https://other.test/c#part', ...personal }, 307);
     const url = server.serve('/a', '', { Location: '/b' }, 301);
     const before = Date.now();
-    const { capture: stored, receipt, facts, history } = await captureDossier(`${url}#top`);
+    const { capture: stored, receipt, facts, history } = await captureRecord(`${url}#top`);
 
     expect(facts).toEqual({
       format: 'page-capture-receipt/1',
@@ -77,7 +77,7 @@ onBothPlatforms((os) => {
     expect(Object.fromEntries(recorded)).toEqual(sent);
     expect(Date.parse(facts.startedAt)).toBeGreaterThanOrEqual(before);
     expect(Date.parse(facts.startedAt)).toBeLessThanOrEqual(stored.capturedAt);
-    expect(receipt.fingerprint).toBe(sha256Of(receipt.text));
+    expect(receipt.fingerprint).toBe(sha256Of(receipt.bytes));
     expect(history).toEqual([
       { verifiedAt: stored.lastVerifiedAt, result: 'intact', foundSha256: sha256Of(PAGE) },
     ]);
@@ -90,11 +90,11 @@ onBothPlatforms((os) => {
       response.writeHead(200, { 'Content-Type': 'text/html' }).end(PAGE)
     );
 
-    expect((await captureDossier(packed)).facts).toMatchObject({
+    expect((await captureRecord(packed)).facts).toMatchObject({
       sha256: sha256Of(PAGE),
       body: { unpacked: os === 'ios' ? 'yes' : 'unknown', lengthChecked: false },
     });
-    expect((await captureDossier(chunked)).facts.body).toEqual({
+    expect((await captureRecord(chunked)).facts.body).toEqual({
       unpacked: os === 'ios' ? 'no' : 'unknown',
       lengthChecked: false,
     });
@@ -103,7 +103,7 @@ onBothPlatforms((os) => {
 
 test("the device's offset from UTC is stored beside the receipt", async () => {
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-330);
-  const { capture: stored } = await captureDossier(server.serve('/a', PAGE));
+  const { capture: stored } = await captureRecord(server.serve('/a', PAGE));
 
   expect(stored.utcOffsetMinutes).toBe(330);
 });

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Panel } from '../../components/Panel';
+import { readableAddress } from '../../support/urls';
+import { layout } from '../../theme/metrics';
+
+type Props = Readonly<{
+  labels: readonly string[];
+  address: string;
+  /** Stands at the end of the labels' line. */
+  status?: ReactNode;
+  children?: ReactNode;
+}>;
+
+/** How far ahead a list of these is drawn, so that a chapter's footnotes are all there at once. */
+export const DRAW_DISTANCE = 6000;
+
+/** One address of a list, under review or being captured. */
+export function AddressCard({ labels, address, status, children }: Props): ReactElement {
+  return (
+    <Panel style={styles.card} testID="list-row">
+      <View style={layout.row}>
+        <AppText kind="label" colour="muted" numberOfLines={2} style={layout.fill}>
+          {labels.join(', ')}
+        </AppText>
+        {status}
+      </View>
+      {address !== '' && <AppText numberOfLines={3}>{readableAddress(address)}</AppText>}
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 4, paddingVertical: 12, marginBottom: 8 } });
