@@ -2,62 +2,53 @@ import { type Finding, type PreparedExport, prepareExport } from './exportFolder
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
 import { sha256 } from '../../device/hashing';
 import type { AppPath } from '../../device/types';
-import type { Capture } from '../../domain/capture/capture';
-import { shortCaution } from '../../domain/capture/cautions';
 import { bibliographyFile, type FileKind } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { fileStem, timeStamp } from '../../domain/formats/fileNames';
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
+import { type Citations, type CitationWatch, loadCitations } from '../library/loadCitations';
 import { eachRecord } from '../library/loadRecords';
 import { writeAndReadBack } from '../storage/pageFiles';
 
 const NO_LIMIT = 2 ** 31;
 
-export type CitationProgress = Readonly<{ done: number; total: number }>;
-type Watch = Readonly<{ signal?: AbortSignal; onProgress?: (progress: CitationProgress) => void }>;
-
-export type Citations = Readonly<{
-  items: readonly CslItem[];
-  /** By capture id, for those that may not be the page that the user meant to cite. */
-  cautions: ReadonlyMap<string, string>;
-  findings: readonly Finding[];
-}>;
-
-export async function loadCitations(
+export async function previewBibliography(
   archive: Archive,
   scope: ExportScope,
-  watch: Watch
+  watch: CitationWatch
 ): Promise<Citations> {
-  return citationsOf(archive, await capturesIn(archive, scope, NO_LIMIT), watch);
+  const captures = await capturesIn(archive, scope, NO_LIMIT);
+  return loadCitations(
+    archive,
+    captures.map(({ id }) => id),
+    watch
+  );
 }
 
-async function citationsOf(
+/** A reference manager is given each page's hash, so that is checked against its receipt. */
+async function checkedCitations(
   archive: Archive,
-  captures: readonly Capture[],
-  { signal, onProgress }: Watch
-): Promise<Citations> {
+  ids: readonly string[],
+  { signal, onProgress }: CitationWatch
+): Promise<Readonly<{ items: CslItem[]; findings: Finding[] }>> {
   const pause = createPause(signal);
   const items: CslItem[] = [];
-  const cautions = new Map<string, string>();
   const findings: Finding[] = [];
-  const ids = captures.map(({ id }) => id);
   for await (const { capture, citation, discrepancies } of eachRecord(archive, ids)) {
-    const caution = shortCaution(capture);
-    if (caution) cautions.set(capture.id, caution);
     items.push(toCslItem(citation, capture));
     findings.push(...findingsFor(capture, discrepancies));
     onProgress?.({ done: items.length, total: ids.length });
     await pause();
   }
-  return { items, cautions, findings };
+  return { items, findings };
 }
 
 export async function exportBibliography(
   archive: Archive,
   scope: ExportScope,
   kind: FileKind,
-  watch: Watch = {}
+  watch: CitationWatch = {}
 ): Promise<PreparedExport> {
   const captures = await capturesIn(archive, scope, NO_LIMIT);
   const ids = captures.map((capture) => capture.id);
@@ -67,7 +58,10 @@ export async function exportBibliography(
     : `references-${timeStamp(Date.now())}`;
 
   return prepareExport(archive, ids, async (folder) => {
-    const { items, findings } = await citationsOf(archive, captures, watch);
+    const { items, findings } =
+      typeof kind === 'string'
+        ? await checkedCitations(archive, ids, watch)
+        : { ...(await loadCitations(archive, ids, watch)), findings: [] };
     const pause = createPause(watch.signal);
     const { bytes, extension, mimeType } = await bibliographyFile(items, kind, pause);
     const path: AppPath = `${folder}/${stem}.${extension}`;

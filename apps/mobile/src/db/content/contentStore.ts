@@ -3,10 +3,11 @@ import { Directory, saveShelf, shelfOf, SLOTS_PER_SHELF } from './directory';
 import { removeFilters, ShelfFilters } from './filters';
 import { clearLeftovers, markLeftovers, unmarkLeftover } from './leftovers';
 import { PageReader } from './pageReader';
-import { cutIntoParts, foldedTextOf, insertPart, type Part } from './parts';
+import { cutIntoParts, firstPartId, foldedTextOf, insertPart, type Part } from './parts';
 import { mapIntoMemory, parseStored, prepareSchema } from './schema';
 import { TextSearch } from './textSearch';
 import type { Content, ContentSummary } from '../../domain/capture/content';
+import type { CitationFields } from '../../domain/citation/fields';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
 import type { ReadingPlace } from '../../domain/search/passage';
 import { TextFilter } from '../../domain/search/textFilter';
@@ -88,6 +89,19 @@ export class ContentStore {
 
   summary(id: string): Promise<ContentSummary | null> {
     return this.reader(id).summary();
+  }
+
+  /** The citations that the pages give, by capture id, in one query. */
+  async citations(ids: readonly string[]): Promise<Map<string, CitationFields>> {
+    const wanted = ids.flatMap((id) => {
+      const slot = this.directory.slotOf(id);
+      return slot === undefined ? [] : [[id, firstPartId(slot)]];
+    });
+    const rows = await this.db.query<{ id: string; summary: string }>(
+      `SELECT value ->> 0 AS id, summary FROM json_each(?) CROSS JOIN parts ON parts.id = value ->> 1`,
+      [JSON.stringify(wanted)]
+    );
+    return new Map(rows.map((row) => [row.id, parseStored<ContentSummary>(row.summary).citation]));
   }
 
   /** It takes its turn, so that nothing replaces the content halfway. */

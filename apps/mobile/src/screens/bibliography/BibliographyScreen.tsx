@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryRow } from './EntryRow';
 import { useBibliography } from './useBibliography';
-import {
-  type CitationProgress,
-  exportBibliography,
-} from '../../application/exports/exportBibliography';
+import { exportBibliography } from '../../application/exports/exportBibliography';
+import type { CitationProgress } from '../../application/library/loadCitations';
 import { CITATION_STYLE } from '../../application/preferences';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -1,12 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import {
-  type CitationProgress,
-  type Citations,
-  loadCitations,
-} from '../../application/exports/exportBibliography';
+import { previewBibliography } from '../../application/exports/exportBibliography';
 import type { ExportScope } from '../../application/exports/exportScope';
+import type { CitationProgress, Citations } from '../../application/library/loadCitations';
 import { formatList, type ListEntry, listHtml } from '../../domain/citation/referenceList';
 import type { CitationStyle } from '../../domain/citation/styles';
 import { createPause } from '../../support/pacing';
@@ -21,15 +18,13 @@ export type Bibliography = Readonly<{
   progress: CitationProgress | null;
 }>;
 
-const REPORT_EVERY = 100;
-
 /** The captures are read once, and only the formatting is done again for another style. */
 export function useBibliography(scope: ExportScope, style: CitationStyle): Bibliography {
   const [progress, setProgress] = useState<CitationProgress | null>(null);
   const citations = useRead([LIVE, 'citations', scope], (archive, signal) =>
-    loadCitations(archive, scope, {
+    previewBibliography(archive, scope, {
       signal,
-      onProgress: (made) => made.done % REPORT_EVERY === 0 && setProgress(made),
+      onProgress: setProgress,
     })
   );
   const { data, dataUpdatedAt } = citations;

@@ -32,7 +32,7 @@ function Citation({ record }: Readonly<{ record: CaptureRecord }>): ReactElement
   const ask = useAsk();
   const job = useExport();
   const [style = CITATION_STYLE.initial, setStyle] = usePreference<CitationStyle>(CITATION_STYLE);
-  const draft = useCitationDraft(capture.id, citation);
+  const draft = useCitationDraft(record);
   // A new form has nothing to undo.
   const [restorations, setRestorations] = useState(0);
   const item = toCslItem(draft.valid ?? citation, capture);

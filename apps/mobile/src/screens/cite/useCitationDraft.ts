@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 
 import { saveCitation } from '../../application/annotations/annotate';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import type { CitationFields } from '../../domain/citation/fields';
 import { checkCitation, type CitationErrors, citationToSave } from '../../validation/citationForm';
 import { useArchive } from '../shared/archiveContext';
@@ -27,12 +28,14 @@ export type CitationDraft = Readonly<{
  * saved. A field in error therefore goes back to what it held when the user last finished with it,
  * and not to what was saved last.
  */
-export function useCitationDraft(id: string, stored: CitationFields): CitationDraft {
+export function useCitationDraft(record: CaptureRecord): CitationDraft {
+  const { capture, citation: stored, prefilledCitation } = record;
   const archive = useArchive();
   const settled = useRef(stored);
   const form = useAutosave(stored, async (typed) => {
     const { fields, problem } = citationToSave(typed, settled.current);
-    await saveCitation(archive, id, fields);
+    // The page's own details are not an edit, and so follow when the page is read again.
+    await saveCitation(archive, capture.id, typed === prefilledCitation ? null : fields);
     if (problem) throw new Error(problem);
   });
   useLeaveGuard(form.status === 'unsaved', form.flush);
