@@ -8,11 +8,13 @@ import { align } from '../alignment/align';
 import type { Stretch } from '../alignment/stretch';
 
 /** A passage with a smaller share of the quotation is another passage. */
-const LEAST_CLOSENESS = 0.6;
+const LEAST_CLOSENESS = 0.59;
 /** A smaller share will do if so many terms in a row agree, as when two passages were spliced. */
 const TELLING_RUN = { length: 8, closeness: 0.4 };
 /** How many words may have been dropped near an end of a part. */
 const SLACK = 3;
+/** Of two passages with the same words, the one whose punctuation agrees too is nearer. */
+const TIE_BREAK = 0.001;
 
 /** In its stretches, the part is the earlier sequence and the source the later. */
 type PlacedPart = Readonly<{ span: Range } & Record<'words' | 'capitals', readonly Stretch[]>>;
@@ -132,7 +134,7 @@ export async function placeNearest(
       const typed = part.terms.slice(earlierStart, earlierEnd);
       const dropped = countWords(window.slice(laterStart, laterEnd)) - countWords(typed);
       wrong.push(...typed);
-      gapCosts += costOfGap(Math.max(0, dropped));
+      gapCosts += costOfGap(Math.max(0, dropped)) + TIE_BREAK;
     }
   }
 
