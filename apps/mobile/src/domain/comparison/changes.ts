@@ -19,6 +19,18 @@ export type Changes = Readonly<{
 
 export const isChange = ({ kind }: ComparedLine): boolean => kind !== 'same';
 
-/** A move counts once. */
-export const countChanges = (lines: readonly ComparedLine[]): number =>
-  lines.filter(({ kind }) => kind !== 'same' && kind !== 'movedAway').length;
+export const LINE_LABELS: Readonly<Record<Exclude<LineKind, 'same'>, string>> = {
+  edited: 'Edited',
+  added: 'Added',
+  removed: 'Removed',
+  movedAway: 'Moved from here',
+  movedHere: 'Moved here',
+};
+
+const SPACING_SIGNS: Readonly<Record<string, string>> = { '\n': '¶', '\t': '⇥' };
+
+/** A piece's text to show. A change of spacing or of an invisible sign gets a sign to be seen by. */
+export function shownText({ kind, text }: Piece): string {
+  if (kind === 'same' || /[^\s\p{Cf}]/u.test(text)) return text;
+  return text.replace(/[^]/gu, (space) => SPACING_SIGNS[space] ?? '␣');
+}

@@ -1,0 +1,64 @@
+import { address, code, markup, type Markup, quoted, row } from './html';
+import { countOf, utcTime } from '../../support/display';
+import { type Capture, displayTitle } from '../capture/capture';
+import { type ComparedLine, LINE_LABELS, type Piece, shownText } from '../comparison/changes';
+import { foldingOf, type Section, SECTION_TITLES } from '../comparison/sections';
+import { type Comparison, verdictSentence } from '../comparison/verdict';
+
+/** Rules and weight mark the changes, so that they survive a photocopier. */
+export const COMPARISON_STYLES = markup`
+.changes th[scope=row] { width: 9em; font-weight: normal; }
+.changes tr { break-inside: auto; }
+.changes td { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
+.changes .unchanged { color: #555; }
+.changes .folded td { font-style: italic; }
+ins { font-weight: bold; text-decoration: underline; }
+del { text-decoration: line-through; }
+del + ins { margin-inline-start: .25em; }
+`;
+
+function pieceOf(piece: Piece): Markup {
+  const text = shownText(piece);
+  if (piece.kind === 'same') return markup`${text}`;
+  return piece.kind === 'added' ? markup`<ins>${text}</ins>` : markup`<del>${text}</del>`;
+}
+
+function lineRow({ kind, pieces }: ComparedLine): Markup {
+  const text = pieces.map(pieceOf);
+  if (kind !== 'same') return row(LINE_LABELS[kind], text);
+  return markup`<tr class="unchanged"><td></td><td>${text}</td></tr>\n`;
+}
+
+function changesTable(section: Section): Markup {
+  const rows = section.groups.map(({ isChanged, lines }, index) => {
+    if (isChanged) return lines.map(lineRow);
+    const { folded, shown } = foldingOf(section, index);
+    return [
+      folded.length > 0 &&
+        markup`<tr class="unchanged folded"><td></td><td>${countOf(folded.length, 'unchanged paragraph')}</td></tr>\n`,
+      shown.map(lineRow),
+    ];
+  });
+  return markup`<h3>${SECTION_TITLES[section.name]}</h3>\n<table class="changes">${rows}</table>\n`;
+}
+
+function versionRows(side: string, capture: Capture): Markup[] {
+  const { capturedAt, requestedUrl, fingerprint } = capture;
+  return [
+    row(
+      `${side} capture`,
+      markup`${utcTime(capturedAt)}\n${quoted(displayTitle(capture))}\n${address(requestedUrl)}`
+    ),
+    row('Its fingerprint', code(fingerprint)),
+  ];
+}
+
+/** The part of an evidence package's report that says what changed between two of its captures. */
+export function comparisonSection({ earlier, later, verdict, sections }: Comparison): Markup {
+  const key = markup`<p>Both texts were extracted from the stored pages by the same method. <del>Struck-out text</del> is only in the earlier capture, and <ins>underlined text</ins> only in the later. Every change is printed.</p>\n`;
+  return markup`<section id="comparison"><h2>What changed</h2>
+<div class="verdict"><p>${verdictSentence(verdict)}</p></div>
+<table class="facts">${versionRows('Earlier', earlier)}${versionRows('Later', later)}</table>
+${sections.length > 0 && key}${sections.map(changesTable)}</section>
+`;
+}
