@@ -1,6 +1,6 @@
 import { type Changes, type ComparedLine, isChange, type Piece } from './changes';
 import { MAX_BLOCK_LENGTH } from '../extraction/blocks';
-import { clip } from '../extraction/strings';
+import { splitsPair } from '../extraction/strings';
 
 /** Neighbouring lines that all changed, or of which none did. */
 export type Group = Readonly<{ isChanged: boolean; lines: readonly ComparedLine[] }>;
@@ -32,7 +32,7 @@ function shortLines(line: ComparedLine): ComparedLine[] {
         cuts.push([]);
         room = MAX_BLOCK_LENGTH;
       }
-      const head = clip(text, room);
+      const head = text.slice(0, splitsPair(text, room) ? room - 1 : room);
       cuts.at(-1)?.push({ kind, text: head });
       [text, room] = [text.slice(head.length), room - head.length];
     }

@@ -77,7 +77,7 @@ export function verdictOnText({ earlier, later }: Versions, sections: readonly S
     return section && countOf(section.places, 'place');
   };
   const [article, rest] = [placesIn('article'), placesIn('rest')];
-  const title = earlier.title === later.title ? '' : ' The title changed too.';
+  const title = earlier.title === later.title ? '' : ' The title changed.';
   if (article) {
     const more = rest ? `, and the rest of the page in ${rest}` : '';
     return { kind: 'articleChanged', detail: `It differs in ${article}${more}.${title}` };

@@ -1,6 +1,7 @@
+import type { Passage } from '../search/passage';
 import type { Placement, Range } from './placement';
 import type { Reading } from './readings';
-import type { Excerpt, QuotedPassage } from './sourceText';
+import type { Excerpt } from './sourceText';
 import type { Term } from './terms';
 
 /** `omitted` is what an ellipsis or a bracket stands for, and `context` lies around the passage. */
@@ -14,7 +15,7 @@ export type Finding = Readonly<{
   isExact: boolean;
   closeness: number;
   reliesOn: Reading['reliesOn'];
-  passage: QuotedPassage;
+  passage: Passage;
   source: MarkedText;
   quotation: MarkedText;
   /** Words such as "not" among the omitted ones, or put in by a bracket. */

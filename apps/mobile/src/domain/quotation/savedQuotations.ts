@@ -1,8 +1,9 @@
+import type { Passage } from '../search/passage';
 import { occurrencesOf } from './exactPlacement';
 import { outlineOfTerms } from './likelyExcerpts';
 import { asOnePart } from './parts';
 import { readingsOf } from './readings';
-import { outlineOf, type QuotedPassage, SourceText } from './sourceText';
+import { outlineOf, SourceText } from './sourceText';
 import type { Pause } from '../../support/pacing';
 import type { Quotation } from '../capture/details';
 import type { Block } from '../extraction/blocks';
@@ -31,11 +32,11 @@ async function placeIn(
   source: SourceText,
   anchor: Anchor,
   pause: Pause
-): Promise<QuotedPassage | null> {
+): Promise<Passage | null> {
   const [part] = asOnePart(anchor.text);
   const outline = outlineOfTerms(part?.terms ?? []);
   if (!part || !outline) return null;
-  let [best, mostShared]: [QuotedPassage | null, number] = [null, -1];
+  let [best, mostShared]: [Passage | null, number] = [null, -1];
   for (const { text, terms, passageOf } of source.excerptsAround(outline, CONTEXT_LENGTH)) {
     for (const [first, next] of occurrencesOf(part, terms)) {
       const [start, end] = [terms[first]?.start ?? 0, terms[next - 1]?.end ?? 0];
@@ -52,8 +53,8 @@ export async function placeQuotations(
   anchors: readonly Anchor[],
   blocks: readonly Block[],
   pause: Pause
-): Promise<(QuotedPassage | null)[]> {
-  const passages = anchors.map((): QuotedPassage | null => null);
+): Promise<(Passage | null)[]> {
+  const passages = anchors.map((): Passage | null => null);
   for (const reading of readingsOf(blocks)) {
     if (!passages.includes(null)) break;
     const source = await SourceText.of(blocks, reading, pause);

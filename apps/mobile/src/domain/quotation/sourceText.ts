@@ -1,3 +1,4 @@
+import type { Passage } from '../search/passage';
 import type { Range } from './placement';
 import { isRead, type Reading, textAsRead } from './readings';
 import { type Term, termsOf } from './terms';
@@ -6,15 +7,12 @@ import type { Pause } from '../../support/pacing';
 import type { Block } from '../extraction/blocks';
 import { fold } from '../search/fold';
 
-/** Where a passage starts in its first block, and where it ends in its last. */
-export type QuotedPassage = Readonly<Record<'block' | 'start' | 'endBlock' | 'end', number>>;
-
 /** Some neighbouring blocks of a page as one text. */
 export type Excerpt = Readonly<{
   text: string;
   terms: readonly Term[];
   /** Where characters of `text` are in the page. */
-  passageOf(range: Range): QuotedPassage;
+  passageOf(range: Range): Passage;
 }>;
 
 /** Only letters and digits, folded. Texts that agree as quotations always agree in this form. */

@@ -1,0 +1,23 @@
+import type { SoughtQuotation } from './findQuotation';
+import { spread } from './likelyExcerpts';
+import { isUnspaced } from '../alignment/tokens';
+import { fold } from '../search/fold';
+
+const MOST_TERMS = 64;
+
+/**
+ * What to ask the search index for: words, and pairs of words with no punctuation between them.
+ * The quotation's source holds nearly all of them, even if a word was changed.
+ */
+export function indexTermsOf({ typed, forms }: SoughtQuotation): string[] {
+  const terms = forms.at(-1)?.parts.flatMap((part) => {
+    const words = part.terms.filter(({ isWord }) => isWord);
+    return words.flatMap(({ text, end }, index) => {
+      const next = words[index + 1];
+      const gap = typed.slice(end, next?.start);
+      const pair = next && gap.trim() === '' ? [text + (gap && ' ') + next.text] : [];
+      return pair.length > 0 && isUnspaced(text) ? pair : [text, ...pair];
+    });
+  });
+  return spread([...new Set(terms?.map((term) => fold(term)))], MOST_TERMS);
+}
