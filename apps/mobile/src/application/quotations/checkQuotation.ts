@@ -1,0 +1,83 @@
+import type { Finding } from '../../domain/quotation/finding';
+import { findQuotation, seek, type SoughtQuotation } from '../../domain/quotation/findQuotation';
+import { indexTermsOf } from '../../domain/quotation/indexTerms';
+import { isFound, type QuotationCheck, type Source } from '../../domain/quotation/verdict';
+import { createPause } from '../../support/pacing';
+import { accepted } from '../../validation/annotations';
+import { checkTypedQuotation } from '../../validation/quotation';
+import type { Archive } from '../archive';
+import { candidatesFor } from '../library/browse';
+import { readAllBlocks } from '../library/readAllBlocks';
+import { ensureContent } from '../storage/deriveContent';
+import { loadWithCurrentState } from '../verify/currentState';
+
+const MOST_SOURCES = 10;
+/** How many captures are read that lack some of the quotation's words. */
+const MOST_NEAR_CANDIDATES = 16;
+/** So few unread captures are worth waiting for. */
+const MOST_TO_READ_FIRST = 20;
+
+/** `words` is how many of the quotation's words and pairs of words the capture may hold. */
+type Candidate = readonly [id: string, words: number];
+type Match = Readonly<{ id: string; finding: Finding }>;
+
+/** Every capture that may hold all of the quotation's words, and then those that may hold most. */
+async function rankCandidates(archive: Archive, sought: SoughtQuotation): Promise<Candidate[]> {
+  const terms = indexTermsOf(sought);
+  if (terms.length === 0) return [];
+  const ranked = [...(await candidatesFor(archive, terms))].sort((a, b) => b[1] - a[1]);
+  const withAll = ranked.filter(([, words]) => words === terms.length).length;
+  return ranked.slice(0, withAll + MOST_NEAR_CANDIDATES);
+}
+
+async function bestMatches(
+  archive: Archive,
+  sought: SoughtQuotation,
+  candidates: readonly Candidate[],
+  signal: AbortSignal
+): Promise<Match[]> {
+  const pause = createPause(signal);
+  const found: Match[] = [];
+  let nearest: Match | undefined;
+  let wordsWhenFound = 0;
+  for (const [id, words] of candidates) {
+    if (words < wordsWhenFound || found.length === MOST_SOURCES) break;
+    const finding = await findQuotation(sought, await readAllBlocks(archive, id, pause), pause);
+    if (finding && isFound(finding)) {
+      found.push({ id, finding });
+      wordsWhenFound = words;
+    } else if (finding && finding.closeness > (nearest?.finding.closeness ?? 0)) {
+      nearest = { id, finding };
+    }
+    await pause();
+  }
+  return found.length === 0 && nearest ? [nearest] : found;
+}
+
+/** An intact source comes first, then one that shows the words, then the first that had them. */
+function byWeight(a: Source, b: Source): number {
+  const doubts = ({ capture, reliesOn }: Source): number =>
+    2 * Number(capture.integrity !== 'intact') + Number(reliesOn !== 'visible');
+  return doubts(a) - doubts(b) || a.capture.capturedAt - b.capture.capturedAt;
+}
+
+/** Looks for a quotation in one capture, or with no `id`, in all of them. */
+export async function checkQuotation(
+  archive: Archive,
+  typed: string,
+  id: string | undefined,
+  signal: AbortSignal
+): Promise<QuotationCheck> {
+  const sought = seek(accepted(checkTypedQuotation(typed)));
+  if (id === undefined && archive.unread.size <= MOST_TO_READ_FIRST) {
+    // One that cannot be read stays unread, and the verdict says so.
+    for (const unread of [...archive.unread]) await ensureContent(archive, unread).catch(() => {});
+  }
+  const candidates = id === undefined ? await rankCandidates(archive, sought) : [[id, 0] as const];
+  const unreadCount = id === undefined ? archive.unread.size : 0;
+  const sources: Source[] = [];
+  for (const match of await bestMatches(archive, sought, candidates, signal)) {
+    sources.push({ ...match.finding, capture: await loadWithCurrentState(archive, match.id) });
+  }
+  return { sources: sources.sort(byWeight), unreadCount };
+}

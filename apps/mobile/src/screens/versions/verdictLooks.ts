@@ -1,0 +1,11 @@
+import type { IconName } from '../../components/Icon';
+import type { Verdict } from '../../domain/comparison/verdict';
+import type { Colour } from '../../theme/palette';
+
+export const VERDICT_LOOKS: Readonly<Record<Verdict['kind'], readonly [IconName, Colour]>> = {
+  sameBytes: ['equal', 'brand'],
+  sameText: ['equal', 'brand'],
+  sameArticle: ['approximately-equal', 'brand'],
+  articleChanged: ['not-equal-variant', 'caution'],
+  notCompared: ['alert-circle-outline', 'alarm'],
+};
