@@ -91,7 +91,7 @@ export function SavedQuotations({ id, onOpen }: Props): ReactElement {
             onRemove={() => remove(each.quotation)}
           />
         ))}
-        {removed && <UndoBar removed="the quotation" onUndo={() => restore(removed)} />}
+        {removed && <UndoBar removed={removed.text} onUndo={() => restore(removed)} />}
       </TapGuard>
     </View>
   );

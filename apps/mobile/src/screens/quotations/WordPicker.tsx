@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { directionOf } from '../../domain/extraction/direction';
+import { directionOf } from '../../domain/reading/script';
 import type { Quotable } from '../../domain/quotation/selection';
 import { usePalette } from '../../theme/palette';
 import { viewDirection } from '../reading/direction';
