@@ -16,8 +16,8 @@ export type Match = {
 /** The most that may differ, counting both pages. */
 export const MAX_CHANGED = { characters: 2_000_000, lines: 50_000 };
 
-const SIMILARITY_OF_EDIT = 0.4;
-const SIMILARITY_OF_MOVE = 0.7;
+/** How alike two lines must be to be one, by how likely that is from where they stand. */
+const SIMILARITY = { inSamePlace: 0.2, inSameStretch: 0.4, moved: 0.7 };
 /** A shorter line is like another, or part of another, by chance. */
 const DISTINCTIVE_LENGTH = 20;
 
@@ -58,7 +58,8 @@ async function matchStretch(
 ): Promise<Match[]> {
   const unmoved = (lines: readonly Line[]): string[] =>
     lines.map((line) => (moves.has(line) ? '' : line.text));
-  const edits = await pairSimilar(unmoved(removed), unmoved(added), SIMILARITY_OF_EDIT, pause);
+  const least = SIMILARITY[removed.length + added.length === 2 ? 'inSamePlace' : 'inSameStretch'];
+  const edits = await pairSimilar(unmoved(removed), unmoved(added), least, pause);
   const matches: Match[] = [];
   let [a, b] = [0, 0];
   for (const [nextA, nextB] of [
@@ -116,7 +117,7 @@ async function addEditedMoves(matches: readonly Match[], pause: Pause): Promise<
   const pairs = await pairSimilar(
     removed.map(({ earlier }) => earlier?.text ?? ''),
     added.map(({ later }) => later?.text ?? ''),
-    SIMILARITY_OF_MOVE,
+    SIMILARITY.moved,
     pause
   );
   for (const [a, b] of pairs) {
