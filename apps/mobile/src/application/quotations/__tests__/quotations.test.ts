@@ -1,0 +1,122 @@
+import { appendFileSync, rmSync } from 'node:fs';
+
+import { anchorOf } from '../../../domain/quotation/selection';
+import { quotationVerdict, warningsOf } from '../../../domain/quotation/verdict';
+import { Cancelled } from '../../../support/pacing';
+import { exportedRecord, makePackage } from '../../../test-utils/exports';
+import { filesHolding, idsFound, recordOf, relaunch } from '../../../test-utils/library';
+import { article } from '../../../test-utils/server';
+import { pagePath, saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { deleteCaptures } from '../../library/deleteCaptures';
+import { openArchive } from '../../storage/openArchive';
+import { checkQuotation } from '../checkQuotation';
+import { loadQuotable, locateQuotations, removeQuotation, saveQuotation } from '../savedQuotations';
+
+withPhoneAndServer();
+const NEVER = new AbortController().signal;
+const SENTENCE = 'The ferry will not sail after 31 October, the harbour master said.';
+
+let archive, id;
+const add = (title, text) =>
+  saveWithoutRequest(archive, `https://pages.test/${title}`, article(title, `<p>${text}</p>`));
+const check = (typed, only) => checkQuotation(archive, typed, only, NEVER);
+const labelOf = async (typed, only) => quotationVerdict(await check(typed, only)).label;
+
+beforeEach(async () => {
+  archive = await openArchive();
+  id = await add('Ferry', SENTENCE);
+});
+
+describe('checking', () => {
+  test('finds the source among many captures that have all of its words', async () => {
+    const reversed = SENTENCE.split(' ').reverse().join(' ');
+    for (let n = 0; n < 25; n++) await add(`Decoy${n}`, reversed);
+    const found = await check('ferry will not sail … the harbour master said');
+    expect(found.sources.map(({ capture }) => capture.id)).toEqual([id]);
+    expect(quotationVerdict(found).detail).toMatch(/^It is in “Ferry”, captured .*\. Intact\.$/);
+    expect(await labelOf('ferry will sail after 31 October')).toBe('Differs');
+    expect(await labelOf('October ferry master sail')).toBe('Not found');
+  });
+
+  test('checks against one capture only, if it is given one', async () => {
+    const other = await add('Bridge', SENTENCE.replace('31', '30'));
+    expect(await labelOf(SENTENCE, other)).toBe('Differs');
+    expect(await labelOf(SENTENCE, id)).toBe('Found');
+  });
+
+  test.each([
+    ['altered', (path) => appendFileSync(path, ' ')],
+    ['missing', rmSync],
+  ])('says that a source is %s, and puts an intact one first', async (state, damage) => {
+    const copy = await add('Copy', SENTENCE);
+    damage(pagePath(id));
+    const { sources } = await check(SENTENCE);
+    expect(sources.map(({ capture }) => capture.id)).toEqual([copy, id]);
+    expect(sources.map(warningsOf)).toEqual([[], [expect.stringContaining(`is ${state}`)]]);
+  });
+
+  test('reads a few unread captures first, and says when there are more', async () => {
+    const forget = async (ids) => {
+      await archive.withStore(({ content }) => content.remove(ids));
+      ids.forEach((each) => archive.unread.add(each));
+    };
+    await forget([id]);
+    expect(await labelOf(SENTENCE)).toBe('Found');
+
+    const ids = [id];
+    for (let n = 0; n < 20; n++) ids.push(await add(`Other${n}`, 'Nothing of note.'));
+    await archive.catchUp();
+    await forget(ids);
+    expect(quotationVerdict(await check(SENTENCE)).detail).toMatch('yet to read 21 captures');
+  });
+
+  test('refuses no words or too many, and can be cancelled', async () => {
+    await expect(check(' … ')).rejects.toThrow('Enter the words to check.');
+    await expect(check('word '.repeat(1100))).rejects.toThrow('at most 5,000 characters');
+    const cancelled = checkQuotation(archive, SENTENCE, undefined, AbortSignal.abort());
+    await expect(cancelled).rejects.toBeInstanceOf(Cancelled);
+  });
+});
+
+describe('a saved quotation', () => {
+  const COMMENT = 'Contradicts <b>Zebedee</b>';
+  let quotation;
+  beforeEach(async () => {
+    const anchor = anchorOf(await loadQuotable(archive, id, 0, NEVER), 1, 4);
+    quotation = { ...anchor, id: 'q1', comment: COMMENT, savedAt: 1 };
+    await saveQuotation(archive, id, quotation);
+  });
+
+  test('outlasts a launch, is placed and searched, and can be edited and removed', async () => {
+    archive = await relaunch();
+    const { quotations } = await recordOf(archive, id);
+    expect(quotations).toMatchObject([{ text: 'ferry will not sail', comment: COMMENT }]);
+    expect(await locateQuotations(archive, id, quotations, NEVER)).toEqual([
+      { block: 0, start: 4, endBlock: 0, end: 23 },
+    ]);
+    expect(await idsFound(archive, 'zebedee')).toEqual([id]);
+
+    await saveQuotation(archive, id, { ...quotation, comment: '' });
+    expect((await recordOf(archive, id)).quotations).toHaveLength(1);
+    expect(await idsFound(archive, 'zebedee')).toEqual([]);
+    await removeQuotation(archive, id, 'q1');
+    expect((await recordOf(archive, id)).quotations).toEqual([]);
+  });
+
+  test('is in a package only with the notes, and never in the provenance record', async () => {
+    const withheld = await makePackage(archive, { id });
+    const texts = [...withheld.entries.values()].map(String);
+    expect(texts.filter((text) => text.includes('Zebedee'))).toEqual([]);
+    expect(withheld.report.facts().Quotations).toMatch(/withheld/i);
+
+    const disclosed = await makePackage(archive, { id }, { notes: true });
+    expect(disclosed.report.facts().Quotations).toContain('“ferry will not sail”');
+    expect(disclosed.report.facts().Quotations).toContain(COMMENT);
+    expect(JSON.stringify(await exportedRecord(archive, id))).not.toContain('Zebedee');
+  });
+
+  test('goes with its capture', async () => {
+    await deleteCaptures(archive, [id]);
+    expect(filesHolding('Zebedee')).toEqual([]);
+  });
+});
