@@ -11,15 +11,16 @@ const LEAST_SHARE = 0.2;
 /** A part this short may have no two words in a row left that agree. */
 const FEW_WORDS = 4;
 const LETTERS_PER_WORD = 8;
+const MOST_OMITTED_WORDS = 2000;
 
 export const outlineOfTerms = (terms: readonly Term[]): string =>
   outlineOf(terms.map(({ text }) => text).join(''));
 
 /** About the most letters of a source that a quotation can cover. */
 export function extentOf(parts: readonly Part[]): number {
-  const lengthOf = ({ terms, reach }: Part): number =>
-    outlineOfTerms(terms).length + reach * LETTERS_PER_WORD;
-  return parts.reduce((sum, part) => sum + lengthOf(part), 0);
+  const omitted = parts.reduce((sum, { reach }) => sum + reach, 0);
+  const own = outlineOfTerms(parts.flatMap(({ terms }) => terms)).length;
+  return own + Math.min(omitted, MOST_OMITTED_WORDS) * LETTERS_PER_WORD;
 }
 
 /** At most `count` items, taken evenly from start to end. */

@@ -12,7 +12,7 @@ export type Part = Readonly<{
 }>;
 
 /** What an ellipsis may leave out. Beside a mere word or two, it would find anything anywhere. */
-export const ELLIPSIS_REACH = { long: 500, short: 25 };
+const ELLIPSIS_REACH = { long: 500, short: 25 };
 const FEW_WORDS = 2;
 const BRACKET_REACH = 12;
 

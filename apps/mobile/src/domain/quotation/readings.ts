@@ -4,6 +4,7 @@ import type { Block, Mark } from '../extraction/blocks';
 /** A way to read a page: which of its marked text counts, and whether its hidden text does. */
 export type Reading = Readonly<{
   keeps: readonly Mark[2][];
+  articleOnly?: true;
   /** The kind of text that a quotation must rely on, if only this reading has it. */
   reliesOn: 'visible' | 'hidden' | 'deleted';
 }>;
@@ -11,11 +12,19 @@ export type Reading = Readonly<{
 /** The page as it stands, read past its footnote marks. */
 export const PLAIN_READING: Reading = { keeps: ['inserted'], reliesOn: 'visible' };
 
+function isArticleInterrupted(blocks: readonly Block[]): boolean {
+  const resumes = ({ inArticle }: Block, at: number): boolean =>
+    inArticle && !blocks[at - 1]?.inArticle;
+  return blocks.filter(resumes).length > 1;
+}
+
 /** The readings that give this page different texts, the most natural first. */
 export function readingsOf(blocks: readonly Block[]): Reading[] {
   const has = (kind: Mark[2]): boolean =>
     blocks.some(({ marks }) => marks?.some((mark) => mark[2] === kind));
   const readings = [PLAIN_READING];
+  // A quotation may run on past a caption or an advert.
+  if (isArticleInterrupted(blocks)) readings.push({ ...PLAIN_READING, articleOnly: true });
   // A browser copies a footnote's number with the text around it.
   if (has('footnote')) readings.push({ keeps: ['inserted', 'footnote'], reliesOn: 'visible' });
   if (blocks.some(isOutOfSight)) readings.push({ keeps: ['inserted'], reliesOn: 'hidden' });
@@ -26,13 +35,13 @@ export function readingsOf(blocks: readonly Block[]): Reading[] {
   return readings;
 }
 
-export const isRead = (block: Block, { reliesOn }: Reading): boolean =>
-  reliesOn === 'hidden' || !isOutOfSight(block);
-
-const blank = (text: string): string => ' '.repeat(text.length);
+export const isRead = (block: Block, { articleOnly, reliesOn }: Reading): boolean =>
+  articleOnly ? block.inArticle : reliesOn === 'hidden' || !isOutOfSight(block);
 
 /** The brackets and label that extraction puts around marked text. */
 const WRAPPING = /^\[(?:[a-z]+: )?|\]$/g;
+
+const blank = (text: string): string => ' '.repeat(text.length);
 
 /** A block's text in a reading. By default what is skipped becomes spaces, so places stay true. */
 export function textAsRead({ text, marks = [] }: Block, { keeps }: Reading, skip = blank): string {

@@ -37,7 +37,8 @@ export function quotationVerdict({ sources, unreadCount }: QuotationCheck): Quot
   const [best] = sources;
   if (best && isFound(best)) {
     const { capture } = best;
-    const detail = `It is in “${displayTitle(capture)}”, captured ${localTime(capture.capturedAt)}. ${INTEGRITY_LABELS[capture.integrity]}.`;
+    const where = best.reliesOn === 'hidden' ? 'only in the hidden text of' : 'in';
+    const detail = `It is ${where} “${displayTitle(capture)}”, captured ${localTime(capture.capturedAt)}. ${INTEGRITY_LABELS[capture.integrity]}.`;
     return { label: 'Found', detail };
   }
   const unread =

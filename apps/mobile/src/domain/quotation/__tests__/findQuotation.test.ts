@@ -103,6 +103,11 @@ test.each([
   expect(await checked(typed, PAGE)).toMatchObject({ isExact: true, reliesOn });
 });
 
+test('reads on past a caption within the article', async () => {
+  const page = ['The tide turned at noon.', '~Photo: the pier', 'By dusk it was out.'];
+  expect(verdictOf(await checked('turned at noon. By dusk it was', page))).toBe('Found');
+});
+
 test('takes an ellipsis or a bracket to be the source’s own where it is', async () => {
   const finding = await checked('wait... for a[i] to fill', ['You wait… for a[i] to fill up.']);
   expect(finding.isExact).toBe(true);
