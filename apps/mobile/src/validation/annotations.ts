@@ -6,6 +6,12 @@ const MAX_TAG_LENGTH = 40;
 
 export type Checked = Readonly<{ ok: true; value: string } | { ok: false; message: string }>;
 
+/** The value, for a use case that must not go on without one. */
+export function accepted(checked: Checked): string {
+  if (!checked.ok) throw new Error(checked.message);
+  return checked.value;
+}
+
 const characterCount = (text: string): number => [...text].length;
 
 /** SQLite on iOS ends a string at a NUL, and UTF-8 cannot hold half a surrogate pair. */

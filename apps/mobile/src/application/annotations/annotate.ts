@@ -2,17 +2,12 @@ import type { CountedTag, Tag } from '../../domain/capture/capture';
 import type { Details } from '../../domain/capture/details';
 import { withoutTag, withTag } from '../../domain/capture/tags';
 import type { CitationFields } from '../../domain/citation/fields';
-import { type Checked, checkNote, checkTagName } from '../../validation/annotations';
+import { accepted, checkNote, checkTagName } from '../../validation/annotations';
 import type { Archive } from '../archive';
 import { commitEdits, editDetails, publishEdits } from '../storage/editDetails';
 import { explainingFullDisk } from '../storage/storageSpace';
 
 export type Annotations = Readonly<{ notes: string; tags: readonly Tag[] }>;
-
-function accepted(checked: Checked): string {
-  if (!checked.ok) throw new Error(checked.message);
-  return checked.value;
-}
 
 const retagged = (details: Details, tags: readonly string[]): Details =>
   tags === details.tags ? details : { ...details, tags };

@@ -4,6 +4,7 @@ import type { CaptureRecord } from './captureRecord';
 import type { Bytes } from '../../support/bytes';
 import { fileStem, type PageFile, pageFileOf, recordFileName } from '../formats/fileNames';
 
+/** Saved quotations go with the notes. */
 export type Disclosure = Readonly<{ notes: boolean; tags: boolean }>;
 
 /** The one description of a capture from which every exported file is derived. */
@@ -14,7 +15,7 @@ export type Description = CaptureRecord &
     pageFile: PageFile;
     recordName: string;
     /** True where there is something that the user chose to leave out. */
-    withheld: Disclosure;
+    withheld: Disclosure & Readonly<{ quotations: boolean }>;
   }>;
 
 /** `page` is null where it is missing. */
@@ -34,7 +35,7 @@ export function describeCapture(
     notes: disclose.notes ? notes : '',
     quotations: disclose.notes ? quotations : [],
     tags: disclose.tags ? tags : [],
-    withheld: { notes: !disclose.notes && notes !== '', tags: !disclose.tags && tags.length > 0 },
+    withheld: { notes: !disclose.notes && notes !== '', quotations: !disclose.notes && quotations.length > 0, tags: !disclose.tags && tags.length > 0 },
   };
 }
 

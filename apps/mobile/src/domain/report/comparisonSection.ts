@@ -5,18 +5,6 @@ import { type ComparedLine, LINE_LABELS, type Piece, shownText } from '../compar
 import { foldingOf, type Section, SECTION_TITLES } from '../comparison/sections';
 import { type Comparison, verdictSentence } from '../comparison/verdict';
 
-/** Rules and weight mark the changes, so that they survive a photocopier. */
-export const COMPARISON_STYLES = markup`
-.changes th[scope=row] { width: 9em; font-weight: normal; }
-.changes tr { break-inside: auto; }
-.changes td { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
-.changes .unchanged { color: #555; }
-.changes .folded td { font-style: italic; }
-ins { font-weight: bold; text-decoration: underline; }
-del { text-decoration: line-through; }
-del + ins { margin-inline-start: .25em; }
-`;
-
 function pieceOf(piece: Piece): Markup {
   const text = shownText(piece);
   if (piece.kind === 'same') return markup`${text}`;

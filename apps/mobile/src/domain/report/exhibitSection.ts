@@ -62,6 +62,9 @@ export function exhibitSection(exhibit: Exhibit, item: CslItem): Markup {
   const files = [...(check.result === 'missing' ? [] : [page]), ...Object.values(others)];
   const names = files.map((path) => path.slice(path.lastIndexOf('/') + 1));
   const clock = capture.receivedAt === null ? "the device's clock" : "the sender's clock";
+  const quotations = exhibit.quotations
+    .map(({ text, comment }) => `“${text}”${comment && `\nComment: ${comment}`}`)
+    .join('\n\n');
   const annotation = (isWithheld: boolean, text: string): Markup | string =>
     isWithheld ? markup`<i>Withheld</i>` : text ? markup`<div class="typed">${text}</div>` : 'None';
 
@@ -90,6 +93,7 @@ ${[
   ),
   row('Tags', annotation(withheld.tags, exhibit.tags.join('\n'))),
   row('Notes', annotation(withheld.notes, exhibit.notes)),
+  (withheld.quotations || quotations !== '') && row('Quotations', annotation(withheld.quotations, quotations)),
   row(
     `Files in ${captureFolder(number)}`,
     names.map((name) => markup`<code class="name">${name}</code> `)

@@ -1,3 +1,4 @@
+import { useVersionItems } from '../versions/useVersionItems';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -23,6 +24,7 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   const [switchedOn = false, setSwitchedOn] = usePreference(INCLUDE_ANNOTATIONS);
   const showedSwitch = hasAnnotations(useAnnotations(id).data, typedNote);
   const exports = useCaptureExports(id, noteEditor, { showedSwitch, switchedOn });
+  const versionItems = useVersionItems(capture);
 
   function openMenu(): void {
     setTypedNote(noteEditor.current?.value ?? '');
@@ -32,7 +34,8 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   const cite = (): void => navigation.navigate('Cite', { id });
   const items: MenuItem[] = [
     ...exports.items,
-    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },
+    ...versionItems,
+    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', run: cite },
     {
       label: 'View source',
       icon: 'code-tags',

@@ -21,9 +21,11 @@ type Props = Readonly<{
   choices: Choices;
   onChange: (choices: Choices) => void;
   locked: boolean;
+  isComparison: boolean;
 }>;
 
-export function PackageChoices({ captures, choices, onChange, locked }: Props): ReactElement {
+export function PackageChoices(props: Props): ReactElement {
+  const { captures, choices, onChange, locked, isComparison } = props;
   const choose = (change: Partial<Choices>): void => onChange({ ...choices, ...change });
   const size = shortSize(estimatePackageBytes(captures));
   return (
@@ -31,6 +33,7 @@ export function PackageChoices({ captures, choices, onChange, locked }: Props): 
       <View>
         <Toggle
           label="Include notes"
+          detail="With saved quotations"
           value={choices.notes}
           onChange={(notes) => choose({ notes })}
           disabled={locked}
@@ -68,6 +71,7 @@ export function PackageChoices({ captures, choices, onChange, locked }: Props): 
           One ZIP file with a printable report. For each capture it discloses the page and its text,
           its addresses, times and hashes, the server&apos;s main headers, its verification history
           and its citation. It also shows this device&apos;s language and system version.
+          {isComparison && ' The report also prints every change between the two captures.'}
         </AppText>
       </Panel>
       <AppText kind="heading" role="heading" testID="package-summary">

@@ -1,3 +1,5 @@
+import { compareCaptures } from '../../application/versions/compareCaptures';
+import { comparisonSection } from '../../domain/report/comparisonSection';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,16 +20,18 @@ import { LIVE, useRead } from '../shared/reads';
 import { useExport } from '../shared/useExport';
 
 export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
-  const { scope } = route.params;
+  const { scope, comparison } = route.params;
   const archive = useArchive();
   const job = useExport<number>('The package was not made');
   const [choices, setChoices] = useState<Choices>({ notes: false, tags: false, name: null });
   const plan = useRead([LIVE, 'package', scope], () => planPackage(archive, scope));
 
   const pack = (captures: readonly Capture[]): void =>
-    job.start((signal, onProgress) => {
+    job.start(async (signal, onProgress) => {
       const options = { notes: choices.notes, tags: choices.tags, collectedBy: choices.name ?? '' };
-      return exportPackage(archive, captures, options, { signal, onProgress });
+      const compared = comparison ? [await compareCaptures(archive, comparison, signal)] : [];
+      const sections = compared.map(comparisonSection);
+      return exportPackage(archive, captures, { ...options, sections }, { signal, onProgress });
     });
 
   const { data: captures, error, refetch } = plan;
@@ -57,6 +61,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
             choices={choices}
             onChange={setChoices}
             locked={job.running}
+            isComparison={comparison !== undefined}
           />
         }
         keyExtractor={(capture) => capture.id}

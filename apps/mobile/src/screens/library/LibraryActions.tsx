@@ -11,6 +11,13 @@ export function LibraryActions({ filter }: Readonly<{ filter: Filter }>): ReactE
   const navigation = useNavigation<StackNavigation>();
   return (
     <>
+      <Button
+        label="Check a quotation"
+        icon="comment-quote-outline"
+        iconOnly
+        onPress={() => navigation.navigate('CheckQuotation')}
+        testID="check-quotation"
+      />
       <ExportListed listing={filter.listing} search={filter.search.typed} />
       <Button
         label="New capture"

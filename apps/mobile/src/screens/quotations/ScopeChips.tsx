@@ -10,7 +10,7 @@ import { type Capture, displayTitle } from '../../domain/capture/capture';
 import { localTime } from '../../support/display';
 import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
-import { useSearchText } from '../library/useSearchText';
+import { useSearchText } from '../shared/useSearchText';
 import { LIVE, useRead } from '../shared/reads';
 import { useRecord } from '../shared/useRecord';
 
@@ -37,7 +37,7 @@ function Chosen({ id }: Readonly<{ id: string }>): ReactElement {
 }
 
 function Chooser({ onChoose }: Readonly<{ onChoose: (id: string) => void }>): ReactElement {
-  const search = useSearchText(undefined);
+  const search = useSearchText();
   const { data } = useRead([LIVE, 'choices', search.settled], (archive) =>
     listCaptures(archive, { sort: 'newest', search: search.settled })
   );
