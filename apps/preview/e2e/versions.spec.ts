@@ -5,7 +5,11 @@ import { article } from '../../mobile/src/test-utils/server';
 const version = (toll) =>
   article('Ford', `<p>From May the toll at the ford is ${toll} pence, and dogs do not pay.</p>`);
 
-test('compares two captures, then saves a quotation and checks it', async ({ page, site, user }) => {
+test('compares two captures, then saves a quotation and checks it', async ({
+  page,
+  site,
+  user,
+}) => {
   await user.capture(site.serve('/ford', version(5)));
   site.serve('/ford', version(6));
   await user.tap('detail-menu', 'capture-again');

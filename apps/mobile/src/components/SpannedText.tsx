@@ -37,14 +37,19 @@ const WEB_ROLES = { added: 'insertion', removed: 'deletion', differs: 'mark', om
 
 /** A browser's screen reader knows such spans by their role. A phone's reads one label for all. */
 const isWeb = Platform.OS === 'web';
-const roleOf = (look: Look): object => (isWeb && look !== 'context' ? { role: WEB_ROLES[look] } : {});
+const roleOf = (look: Look): object =>
+  isWeb && look !== 'context' ? { role: WEB_ROLES[look] } : {};
 const spoken = ({ text, meaning }: Span): string => (meaning ? ` (${meaning}: ${text}) ` : text);
 
 /** A paragraph in which some words are marked as differing from another text. */
 export function SpannedText({ spans, colour, testID }: Props): ReactElement {
   const looks = looksIn(usePalette());
   return (
-    <AppText colour={colour} testID={testID} aria-label={isWeb ? undefined : spans.map(spoken).join('')}>
+    <AppText
+      colour={colour}
+      testID={testID}
+      aria-label={isWeb ? undefined : spans.map(spoken).join('')}
+    >
       {spans.map(({ text, look, testID: spanID }, index) =>
         look ? (
           <Text key={index} style={looks[look]} testID={spanID} {...roleOf(look)}>

@@ -21,10 +21,13 @@ import { PackageScreen } from '../screens/evidence/PackageScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { CaptureListScreen } from '../screens/lists/CaptureListScreen';
 import { NewCaptureScreen } from '../screens/newCapture/NewCaptureScreen';
+import { CheckQuotationScreen } from '../screens/quotations/CheckQuotationScreen';
+import { QuoteScreen } from '../screens/quotations/QuoteScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { LooseFilesScreen } from '../screens/settings/LooseFilesScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
+import { CompareScreen } from '../screens/versions/CompareScreen';
 import { TimelineScreen } from '../screens/versions/TimelineScreen';
 import { usePalette } from '../theme/palette';
 
@@ -69,6 +72,10 @@ export function AppStack({ arrivals }: Readonly<{ arrivals: Arrivals }>): ReactE
         <Screen name="Bibliography" component={BibliographyScreen} />
         <Screen name="Package" component={PackageScreen} />
         <Screen name="Timeline" component={TimelineScreen} />
+        <Screen name="Compare" component={CompareScreen} />
+        <Screen name="CheckQuotation" component={CheckQuotationScreen} />
+        {/* It rises like a sheet, but is no native modal, which would cover the dialogs. */}
+        <Screen name="Quote" component={QuoteScreen} options={{ animation: 'slide_from_bottom' }} />
         <Screen name="Backup" component={BackupScreen} />
         <Screen name="Import" component={ImportScreen} />
         <Screen name="LooseFiles" component={LooseFilesScreen} />

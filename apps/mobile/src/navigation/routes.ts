@@ -7,6 +7,7 @@ import type {
 
 import type { ExportScope } from '../application/exports/exportScope';
 import type { OutsideFile } from '../application/imports/chooseFile';
+import type { VersionPair } from '../application/versions/compareCaptures';
 import type { Tag } from '../domain/capture/capture';
 import type { Passage } from '../domain/search/passage';
 
@@ -39,8 +40,15 @@ export type StackRoutes = {
   Source: { id: string };
   Cite: { id: string };
   Bibliography: { scope: ExportScope };
-  Package: { scope: ExportScope };
+  /** With `comparison`, the report prints the changes between two of its captures. */
+  Package: { scope: ExportScope; comparison?: VersionPair };
   Timeline: { url: string };
+  /** By default, the other is the capture before it. */
+  Compare: { id: string; otherId?: string };
+  /** Against one capture, or else all. */
+  CheckQuotation: { id?: string } | undefined;
+  /** A block to choose words from, or a quotation that was saved. */
+  Quote: { id: string; block: number } | { id: string; quotationId: string };
   LooseFiles: undefined;
   Backup: undefined;
   Import: { file: OutsideFile };

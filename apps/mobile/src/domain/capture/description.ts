@@ -35,7 +35,11 @@ export function describeCapture(
     notes: disclose.notes ? notes : '',
     quotations: disclose.notes ? quotations : [],
     tags: disclose.tags ? tags : [],
-    withheld: { notes: !disclose.notes && notes !== '', quotations: !disclose.notes && quotations.length > 0, tags: !disclose.tags && tags.length > 0 },
+    withheld: {
+      notes: !disclose.notes && notes !== '',
+      quotations: !disclose.notes && quotations.length > 0,
+      tags: !disclose.tags && tags.length > 0,
+    },
   };
 }
 

@@ -1,8 +1,8 @@
-import type { Passage } from '../search/passage';
 import type { Placement, Range } from './placement';
 import type { Reading } from './readings';
 import type { Excerpt } from './sourceText';
 import type { Term } from './terms';
+import type { Passage } from '../search/passage';
 
 /** `omitted` is what an ellipsis or a bracket stands for, and `context` lies around the passage. */
 export type MarkedText = readonly Readonly<{

@@ -1,4 +1,3 @@
-import type { Passage } from '../search/passage';
 import { occurrencesOf } from './exactPlacement';
 import { outlineOfTerms } from './likelyExcerpts';
 import { asOnePart } from './parts';
@@ -7,6 +6,7 @@ import { outlineOf, SourceText } from './sourceText';
 import type { Pause } from '../../support/pacing';
 import type { Quotation } from '../capture/details';
 import type { Block } from '../extraction/blocks';
+import type { Passage } from '../search/passage';
 
 /** A passage's words and those around it, by which it is placed again in any extractor's text. */
 export type Anchor = Pick<Quotation, 'text' | 'before' | 'after'>;
@@ -28,11 +28,7 @@ function contextShared(anchor: Anchor, before: string, after: string): number {
   );
 }
 
-async function placeIn(
-  source: SourceText,
-  anchor: Anchor,
-  pause: Pause
-): Promise<Passage | null> {
+async function placeIn(source: SourceText, anchor: Anchor, pause: Pause): Promise<Passage | null> {
   const [part] = asOnePart(anchor.text);
   const outline = outlineOfTerms(part?.terms ?? []);
   if (!part || !outline) return null;

@@ -1,4 +1,3 @@
-import type { Passage } from '../search/passage';
 import type { Range } from './placement';
 import { isRead, type Reading, textAsRead } from './readings';
 import { type Term, termsOf } from './terms';
@@ -6,6 +5,7 @@ import { firstIndexWhere } from '../../support/binarySearch';
 import type { Pause } from '../../support/pacing';
 import type { Block } from '../extraction/blocks';
 import { fold } from '../search/fold';
+import type { Passage } from '../search/passage';
 
 /** Some neighbouring blocks of a page as one text. */
 export type Excerpt = Readonly<{

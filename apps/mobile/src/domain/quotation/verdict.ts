@@ -27,7 +27,8 @@ export function warningsOf({ capture, reliesOn, negations }: Source): string[] {
   return [
     negations.length > 0 &&
       `An ellipsis or a bracket leaves out or puts in ${words}, which may reverse the meaning.`,
-    reliesOn === 'hidden' && 'These words are in hidden text, which a browser would not have shown.',
+    reliesOn === 'hidden' &&
+      'These words are in hidden text, which a browser would not have shown.',
     capture.integrity !== 'intact' &&
       `This capture is ${capture.integrity}. The words come from text that the app kept earlier, and the file cannot prove them.`,
   ].filter((warning) => warning !== false);

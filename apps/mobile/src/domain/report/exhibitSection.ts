@@ -93,7 +93,8 @@ ${[
   ),
   row('Tags', annotation(withheld.tags, exhibit.tags.join('\n'))),
   row('Notes', annotation(withheld.notes, exhibit.notes)),
-  (withheld.quotations || quotations !== '') && row('Quotations', annotation(withheld.quotations, quotations)),
+  (withheld.quotations || quotations !== '') &&
+    row('Quotations', annotation(withheld.quotations, quotations)),
   row(
     `Files in ${captureFolder(number)}`,
     names.map((name) => markup`<code class="name">${name}</code> `)

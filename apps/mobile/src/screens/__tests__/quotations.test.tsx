@@ -1,6 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { captureOnScreen, count, eventually, find, launch, see, shows, tap, type } from '../../test-utils/app';
+import {
+  captureOnScreen,
+  count,
+  eventually,
+  find,
+  launch,
+  see,
+  shows,
+  tap,
+  type,
+} from '../../test-utils/app';
 import { pasteboard } from '../../test-utils/clipboard';
 import { article } from '../../test-utils/server';
 import { withPhoneAndServer } from '../../test-utils/testPhone';
@@ -22,7 +32,8 @@ async function check(typed) {
 async function choose(...words) {
   await fireEvent(await see(SENTENCE), 'longPress');
   await see('Tap the first word.');
-  for (const word of words) await fireEvent.press(await screen.findByRole('checkbox', { name: word }));
+  for (const word of words)
+    await fireEvent.press(await screen.findByRole('checkbox', { name: word }));
 }
 
 test('gives each verdict, and opens the passage', async () => {

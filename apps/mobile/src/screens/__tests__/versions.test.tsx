@@ -3,7 +3,17 @@ import { appendFileSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 
-import { captureOnScreen, count, find, launch, pageFiles, see, share, shows, tap } from '../../test-utils/app';
+import {
+  captureOnScreen,
+  count,
+  find,
+  launch,
+  pageFiles,
+  see,
+  share,
+  shows,
+  tap,
+} from '../../test-utils/app';
 import { article } from '../../test-utils/server';
 import { sha256Of, withPhoneAndServer } from '../../test-utils/testPhone';
 
@@ -37,7 +47,9 @@ test('captures again with one request, and then compares and steps through the c
   await tap('detail-menu', 'compare');
   await shows('compare-verdict', /^Article changed/);
   await count('change-added', 2);
-  const [removed, added] = ['removed', 'added'].map((kind) => screen.getAllByTestId(`change-${kind}`)[0]);
+  const [removed, added] = ['removed', 'added'].map(
+    (kind) => screen.getAllByTestId(`change-${kind}`)[0]
+  );
   expect(removed).toHaveTextContent('5');
   expect(removed).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(added).toHaveStyle({ textDecorationLine: 'underline' });
@@ -82,8 +94,11 @@ test('hands a comparison over as a package, whose report keeps text as text', as
   await find('compare-verdict');
   const [zip] = Object.values(await share('compare-export', 'package-share'));
   const entries = Object.entries(unzipSync(zip));
-  const texts = (ending) => entries.filter(([name]) => name.endsWith(ending)).map(([, bytes]) => Buffer.from(bytes));
-  const [section] = texts('report.html')[0].toString().match(/<section id="comparison">[^]*?<\/section>/);
+  const texts = (ending) =>
+    entries.filter(([name]) => name.endsWith(ending)).map(([, bytes]) => Buffer.from(bytes));
+  const [section] = texts('report.html')[0]
+    .toString()
+    .match(/<section id="comparison">[^]*?<\/section>/);
 
   expect(section).toContain('Article changed. It differs in 1 place.');
   expect(section).toContain('<del>5</del><ins>&lt;script&gt;six</ins>');

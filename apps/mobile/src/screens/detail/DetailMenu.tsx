@@ -1,4 +1,3 @@
-import { useVersionItems } from '../versions/useVersionItems';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
@@ -12,6 +11,7 @@ import { Toggle } from '../../components/Toggle';
 import { type Capture, displayTitle } from '../../domain/capture/capture';
 import type { StackNavigation } from '../../navigation/routes';
 import { usePreference } from '../shared/usePreference';
+import { useVersionItems } from '../versions/useVersionItems';
 
 type Props = Readonly<{ capture: Capture; noteEditor: NoteEditorRef; onDelete: () => void }>;
 

@@ -1,10 +1,9 @@
-import { compareCaptures } from '../../application/versions/compareCaptures';
-import { comparisonSection } from '../../domain/report/comparisonSection';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Choices, lacksName, PackageChoices } from './PackageChoices';
 import { exportPackage, planPackage } from '../../application/exports/exportPackage';
+import { compareCaptures } from '../../application/versions/compareCaptures';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Frame } from '../../components/Frame';
@@ -12,6 +11,7 @@ import { Progress } from '../../components/Progress';
 import { Rows } from '../../components/Rows';
 import { Loading, Empty } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
+import { comparisonSection } from '../../domain/report/comparisonSection';
 import type { StackProps } from '../../navigation/routes';
 import { groupDigits } from '../../support/display';
 import { CaptureSummary } from '../library/CaptureSummary';

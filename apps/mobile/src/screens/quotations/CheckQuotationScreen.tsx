@@ -17,7 +17,10 @@ import { useJob } from '../shared/useJob';
 /** `id` is the one capture that was searched, if it was not all of them. */
 type Answer = Readonly<{ typed: string; id: string | undefined; check: QuotationCheck }>;
 
-export function CheckQuotationScreen({ route, navigation }: StackProps<'CheckQuotation'>): ReactElement {
+export function CheckQuotationScreen({
+  route,
+  navigation,
+}: StackProps<'CheckQuotation'>): ReactElement {
   const id = route.params?.id;
   const archive = useArchive();
   const job = useJob('The check did not finish');

@@ -5,7 +5,12 @@ import { SourceCard } from './SourceCard';
 import type { IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { VerdictPanel } from '../../components/VerdictPanel';
-import { type QuotationCheck, type QuotationVerdict, quotationVerdict, type Source } from '../../domain/quotation/verdict';
+import {
+  type QuotationCheck,
+  type QuotationVerdict,
+  quotationVerdict,
+  type Source,
+} from '../../domain/quotation/verdict';
 import type { StackNavigation } from '../../navigation/routes';
 import type { Colour } from '../../theme/palette';
 
@@ -22,16 +27,12 @@ export function CheckResult({ check }: Readonly<{ check: QuotationCheck }>): Rea
   const [best] = check.sources;
   const open = ({ capture, passage }: Source): void =>
     navigation.push('Detail', { id: capture.id, passage });
-  const panel = <VerdictPanel icon={icon} colour={colour} {...verdict} testID="quotation-verdict" />;
+  const panel = (
+    <VerdictPanel icon={icon} colour={colour} {...verdict} testID="quotation-verdict" />
+  );
   return (
     <>
-      {best ? (
-        <Tappable onPress={() => open(best)}>
-          {panel}
-        </Tappable>
-      ) : (
-        panel
-      )}
+      {best ? <Tappable onPress={() => open(best)}>{panel}</Tappable> : panel}
       {check.sources.map((source) => (
         <SourceCard key={source.capture.id} source={source} onOpen={() => open(source)} />
       ))}

@@ -65,7 +65,12 @@ export function QuoteForm({ record, anchor, saved, prompt, children }: Props): R
       <Scrolling>{children}</Scrolling>
       <Footer>
         <View style={[layout.wrap, styles.copies]}>
-          <CopyButton label="Copy" text={anchor?.text ?? ''} disabled={!anchor} testID="quote-copy" />
+          <CopyButton
+            label="Copy"
+            text={anchor?.text ?? ''}
+            disabled={!anchor}
+            testID="quote-copy"
+          />
           <CopyButton
             label="Copy with reference"
             text={anchor ? quotedWithReference(anchor, record, style) : ''}

@@ -22,7 +22,10 @@ const NO_WORDS = (
   <Empty icon="format-quote-close" title="Nothing to quote here" text="Try another paragraph." />
 );
 
-function NewQuote({ record, block }: Readonly<{ record: CaptureRecord; block: number }>): ReactElement {
+function NewQuote({
+  record,
+  block,
+}: Readonly<{ record: CaptureRecord; block: number }>): ReactElement {
   const { id } = record.capture;
   const read = useRead([FIXED, 'quotable', id, block], (archive, signal) =>
     loadQuotable(archive, id, block, signal)

@@ -39,7 +39,10 @@ function QuotationCard({ id, quotation, passage, onOpen, onRemove }: CardProps):
         </AppText>
       )}
       {passage === null && (
-        <Notice tone="caution" text="These words can no longer be placed in the text. They are kept." />
+        <Notice
+          tone="caution"
+          text="These words can no longer be placed in the text. They are kept."
+        />
       )}
       <View style={[layout.wrap, styles.actions]}>
         <Button

@@ -10,9 +10,9 @@ import { type Capture, displayTitle } from '../../domain/capture/capture';
 import { localTime } from '../../support/display';
 import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
-import { useSearchText } from '../shared/useSearchText';
 import { LIVE, useRead } from '../shared/reads';
 import { useRecord } from '../shared/useRecord';
+import { useSearchText } from '../shared/useSearchText';
 
 type Props = Readonly<{ id: string | undefined; onChoose: (id: string | undefined) => void }>;
 

@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
-import { directionOf } from '../../domain/reading/script';
 import type { Quotable } from '../../domain/quotation/selection';
+import { directionOf } from '../../domain/reading/script';
 import { usePalette } from '../../theme/palette';
 import { viewDirection } from '../reading/direction';
 
 /** `ends` holds the words that were tapped: none, the first, or the first and the last. */
-type Props = Readonly<{ quotable: Quotable; ends: readonly number[]; onTap: (word: number) => void }>;
+type Props = Readonly<{
+  quotable: Quotable;
+  ends: readonly number[];
+  onTap: (word: number) => void;
+}>;
 
-type WordProps = Pick<Props, 'onTap'> & Readonly<{ text: string; index: number; isChosen: boolean }>;
+type WordProps = Pick<Props, 'onTap'> &
+  Readonly<{ text: string; index: number; isChosen: boolean }>;
 
 const Word = memo(function Word({ text, index, isChosen, onTap }: WordProps): ReactElement {
   const { highlight, ink } = usePalette();

@@ -7,7 +7,10 @@ import { FIXED, useRead } from '../shared/reads';
 import { useRecord } from '../shared/useRecord';
 
 /** `passage` is null if the words are no longer in the text, and undefined until that is known. */
-export type PlacedQuotation = Readonly<{ quotation: Quotation; passage: Passage | null | undefined }>;
+export type PlacedQuotation = Readonly<{
+  quotation: Quotation;
+  passage: Passage | null | undefined;
+}>;
 
 export function useSavedQuotations(id: string): readonly PlacedQuotation[] {
   const { capture, quotations } = useRecord(id).data ?? {};

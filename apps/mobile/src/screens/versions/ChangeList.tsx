@@ -33,7 +33,8 @@ export function ChangeList({ sections, header }: Props): ReactElement {
   }
 
   function renderRow(row: ChangeRow): ReactElement {
-    if (row.type === 'line') return <ChangedLine line={row.line} isCurrent={row.change === current} />;
+    if (row.type === 'line')
+      return <ChangedLine line={row.line} isCurrent={row.change === current} />;
     if (row.type === 'title') {
       return (
         <AppText kind="heading" role="heading" style={styles.title}>

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { type Span, SpannedText } from '../../components/SpannedText';
-import { type ComparedLine, LINE_LABELS, type Piece, shownText } from '../../domain/comparison/changes';
+import {
+  type ComparedLine,
+  LINE_LABELS,
+  type Piece,
+  shownText,
+} from '../../domain/comparison/changes';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 

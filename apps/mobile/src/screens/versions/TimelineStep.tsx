@@ -49,5 +49,11 @@ export function TimelineStep({ earlier, later }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { marginLeft: 24, marginBottom: 10, paddingLeft: 12, paddingVertical: 6, borderLeftWidth: 2 },
+  step: {
+    marginLeft: 24,
+    marginBottom: 10,
+    paddingLeft: 12,
+    paddingVertical: 6,
+    borderLeftWidth: 2,
+  },
 });

@@ -20,14 +20,12 @@ type Props = Readonly<{
 /** One side of a comparison, with a menu of the captures that can take its place. */
 export function VersionPicker({ label, chosen, choices, onChoose }: Props): ReactElement {
   const [open, setOpen] = useState(false);
-  const items = choices.map(
-    ({ id, capturedAt }, index): MenuItem => ({
-      label: localSecond(capturedAt),
-      icon: id === chosen.id ? 'radiobox-marked' : 'radiobox-blank',
-      testID: `version-${index}`,
-      run: () => onChoose(id),
-    })
-  );
+  const items = choices.map(({ id, capturedAt }, index): MenuItem => ({
+    label: localSecond(capturedAt),
+    icon: id === chosen.id ? 'radiobox-marked' : 'radiobox-blank',
+    testID: `version-${index}`,
+    run: () => onChoose(id),
+  }));
   return (
     <>
       <Tappable

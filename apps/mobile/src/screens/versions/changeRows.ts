@@ -18,7 +18,9 @@ export function changeRows(
   const rows: ChangeRow[] = [];
   const stops: number[] = [];
   const addLines = (key: string, lines: readonly ComparedLine[], change?: number): void =>
-    lines.forEach((line, index) => rows.push({ type: 'line', key: `${key} ${index}`, line, change }));
+    lines.forEach((line, index) =>
+      rows.push({ type: 'line', key: `${key} ${index}`, line, change })
+    );
 
   for (const section of sections) {
     const { name, groups, places } = section;

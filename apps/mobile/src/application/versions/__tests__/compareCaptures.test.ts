@@ -33,7 +33,10 @@ test.each([
   [PAGE, 'Same bytes. The two files are identical.'],
   [`${PAGE}<script>nonce = 7</script>`, 'Same text. The files differ in their markup.'],
   [`${PAGE}<p hidden>Token 7</p>`, 'Same text. The files differ in their markup and hidden text.'],
-  [PAGE.replace('Ford', 'Bridge'), 'Same text. The files differ in their markup. The title changed.'],
+  [
+    PAGE.replace('Ford', 'Bridge'),
+    'Same text. The files differ in their markup. The title changed.',
+  ],
   [EDITED, 'Article changed. It differs in 1 place.'],
   [PAGE.replace('5 pence', '<del>5 pence</del>'), 'Article changed. It differs in 1 place.'],
 ])('gives its verdict on version %#', async (later, sentence) => {
@@ -67,7 +70,9 @@ test('compares two short pages, though both are flagged', async () => {
 
 test('does not call two files with no text the same text', async () => {
   const pair = await captureBoth('%PDF-1.4 a', '%PDF-1.4 b', { 'Content-Type': 'application/pdf' });
-  expect(await sentenceOn(pair)).toBe('Not compared. The two files differ, but neither has any text.');
+  expect(await sentenceOn(pair)).toBe(
+    'Not compared. The two files differ, but neither has any text.'
+  );
 });
 
 test('refuses a page with more text than the limit', async () => {
@@ -109,7 +114,10 @@ describeWith(['testdata'], 'real pages on two dates', () => {
         // A labelled phrase may take in words that stayed, so it must hold a mark or lie in one.
         const { pieces } = changed.find((line) => {
           const own = line.pieces.filter(({ kind }) => kind !== other);
-          return own.map(({ text }) => text).join('').includes(phrase);
+          return own
+            .map(({ text }) => text)
+            .join('')
+            .includes(phrase);
         });
         const marks = textsOf(pieces, side);
         const isMarked = marks.some((mark) => mark.includes(phrase) || phrase.includes(mark));
