@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,7 +10,9 @@ import { Empty, Loading } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
 import { contentCautions } from '../../domain/capture/cautions';
 import { isHtml } from '../../domain/extraction/mediaType';
+import type { StackNavigation } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
+import { useSavedPassages } from '../quotations/useSavedQuotations';
 import { Reader } from '../reading/Reader';
 import { Cautions } from '../shared/Cautions';
 
@@ -24,6 +27,8 @@ function NoText({ capture }: Readonly<{ capture: Capture }>): ReactElement {
 
 export function TextTab({ capture, opening, factsOpen }: Props): ReactElement {
   const summary = useSummary(capture.id);
+  const quotations = useSavedPassages(capture.id);
+  const navigation = useNavigation<StackNavigation>();
   const header = <CaptureHeader capture={capture} open={factsOpen} />;
   return (
     <>
@@ -39,6 +44,8 @@ export function TextTab({ capture, opening, factsOpen }: Props): ReactElement {
           opening={opening.data}
           header={header}
           factsOpen={factsOpen}
+          quotations={quotations}
+          onLongPress={(block) => navigation.navigate('Quote', { id: capture.id, block })}
           empty={<NoText capture={capture} />}
         />
       ) : (
