@@ -60,7 +60,7 @@ for (const [colorScheme, viewport] of [
     await user.tap('back');
     await user.id('search-input').fill('river');
     await visit('tag-filter', 'highlight');
-    await visit('export-listed', 'export-ris');
+    await visit('export-listed', 'export-bibliography');
     await visit('menu-cancel', 'tab-tags', 'tag-row');
     await visit('tag-menu', 'rename-tag', 'tag-name');
     await visit('back', 'tab-settings', 'verify-all', 'verify-summary');

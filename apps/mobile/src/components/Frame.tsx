@@ -14,6 +14,8 @@ type FrameProps = Readonly<{
   main?: boolean;
   /** A tab bar keeps the content clear of the home bar by itself. */
   hasTabBar?: boolean;
+  /** Puts a main tab into a mode, such as selecting, with a button that ends it. */
+  onClose?: () => void;
   actions?: ReactNode;
   children: ReactNode;
 }>;
@@ -23,6 +25,7 @@ export function Frame({
   title,
   main,
   hasTabBar = main,
+  onClose,
   actions,
   children,
 }: FrameProps): ReactElement {
@@ -41,9 +44,14 @@ export function Frame({
             testID="back"
           />
         )}
+        {onClose && (
+          <View style={styles.close}>
+            <Button label="Close" icon="close" iconOnly onPress={onClose} testID="close" />
+          </View>
+        )}
         {typeof title === 'string' ? (
           <AppText
-            kind={main ? 'title' : 'heading'}
+            kind={main && !onClose ? 'title' : 'heading'}
             role="heading"
             numberOfLines={1}
             style={layout.fill}
@@ -78,5 +86,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   mainBar: { minHeight: 68, paddingHorizontal: MARGIN, paddingTop: 8 },
   bar: { minHeight: 56, paddingHorizontal: 6, gap: 4 },
+  close: { marginLeft: -10 },
   content: { padding: MARGIN, paddingTop: 8, gap: MARGIN },
 });

@@ -26,6 +26,7 @@ import { QuoteScreen } from '../screens/quotations/QuoteScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { LooseFilesScreen } from '../screens/settings/LooseFilesScreen';
 import { SourceScreen } from '../screens/source/SourceScreen';
+import { AddTagScreen } from '../screens/tags/AddTagScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
 import { CompareScreen } from '../screens/versions/CompareScreen';
 import { TimelineScreen } from '../screens/versions/TimelineScreen';
@@ -80,6 +81,7 @@ export function AppStack({ arrivals }: Readonly<{ arrivals: Arrivals }>): ReactE
         <Screen name="Import" component={ImportScreen} />
         <Screen name="LooseFiles" component={LooseFilesScreen} />
         <Screen name="RenameTag" component={RenameTagScreen} />
+        <Screen name="AddTag" component={AddTagScreen} />
       </Navigator>
     </NavigationContainer>
   );

@@ -9,17 +9,12 @@ import type { ExportScope } from '../application/exports/exportScope';
 import type { OutsideFile } from '../application/imports/chooseFile';
 import type { VersionPair } from '../application/versions/compareCaptures';
 import type { Tag } from '../domain/capture/capture';
+import type { Listing } from '../domain/search/listing';
 import type { Passage } from '../domain/search/passage';
 
 export type HomeRoutes = {
   /** A new `visit` clears the search, so that a tag opens on all of its captures. */
-  Library:
-    | {
-        tagId?: string;
-        state?: 'intact' | 'altered' | 'missing' | 'unreadable' | 'flagged';
-        visit?: number;
-      }
-    | undefined;
+  Library: (Pick<Listing, 'tagId' | 'state'> & { visit?: number }) | undefined;
   Tags: undefined;
   Settings: undefined;
 };
@@ -53,6 +48,7 @@ export type StackRoutes = {
   Backup: undefined;
   Import: { file: OutsideFile };
   RenameTag: { tag: Tag };
+  AddTag: { ids: readonly string[] };
 };
 
 export type StackNavigation = NativeStackNavigationProp<StackRoutes>;

@@ -24,6 +24,8 @@ export type Glance = Readonly<{
 const MOST_TEXT = 20_000;
 export const MOST_PROSE = 5000;
 const SHORTEST_PARAGRAPH = 80;
+/** A paragraph shows what it is about within its first sentence or two. */
+const TOPIC_LENGTH = 200;
 const LONGEST_BANNER = 1500;
 const LONGEST_MESSAGE = 600;
 const LONGEST_NAME = 200;
@@ -33,12 +35,13 @@ const OPENING_LINES = 3;
 const SEPARATOR = /\s[-–—·•»/]\s|[|｜\n]|::|[!.]\s/;
 const TRIMMINGS = /^(?:w?h?oops|sorry|uh.oh|ups)\b[ ,:]*|[!.?…。！]{1,4}$/g;
 const QUOTED = /[“„«"][^“”„«»"\n]{1,200}[”“»"]/g;
-const IDEOGRAPHS = /[ぁ-ヿ一-鿿가-힣]/g;
+const STARTS_WITH_IDEOGRAPHS = /^.{0,8}[ぁ-ヿ一-鿿가-힣]/;
 
 const plain = (text: string): string => text.toLowerCase().replace(/[’‘]/g, "'");
 
 /** An ideograph says about as much as three letters. */
-const lengthOf = (text: string): number => text.length + 2 * (text.match(IDEOGRAPHS)?.length ?? 0);
+const lengthOf = (text: string): number =>
+  text.length * (STARTS_WITH_IDEOGRAPHS.test(text) ? 3 : 1);
 
 const linesOf = (blocks: readonly Block[]): string =>
   plain(blocks.map(({ text }) => text).join('\n')).replace(QUOTED, '');
@@ -75,7 +78,8 @@ export function glanceAt(page: PageContent): Glance | null {
     textLength += length;
     if (length >= SHORTEST_PARAGRAPH) {
       paragraphLength += length;
-      if (CONSENT_TALK.test(block.text.toLowerCase())) consentLength += length;
+      if (CONSENT_TALK.test(block.text.slice(0, TOPIC_LENGTH).toLowerCase()))
+        consentLength += length;
       proseLength = paragraphLength - Math.min(consentLength, LONGEST_BANNER);
     }
     if (textLength > MOST_TEXT || proseLength > MOST_PROSE) return null;

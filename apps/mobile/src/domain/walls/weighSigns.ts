@@ -48,16 +48,21 @@ function isSubject(name: string, { glance, finalUrl }: Evidence): boolean {
   return isInAddress && glance.proseLength > SHORT_PROSE;
 }
 
+const isMostlyBanner = ({ names, consentLength, textLength }: Glance): boolean =>
+  consentLength > textLength / 2 && !names.some((name) => POLICY_NAME.test(name));
+
 function findSigns(signs: Signs, evidence: Evidence): Found {
   const { page, glance, places } = evidence;
-  const saying = signs.sayings.some((each) => each.test(glance.messages));
-  return {
+  const found = {
     place: places.some((place) => signs.places.test(place)),
     name: glance.names.some((name) => signs.names.test(name) && !isSubject(name, evidence)),
     vendor: page.machinery.sources.some((source) => signs.sources?.test(source.toLowerCase())),
-    opening: saying && signs.sayings.some((each) => each.test(glance.opening)),
-    saying,
   };
+  // Looking for sayings is the slow part, and on a longer page they alone would decide nothing.
+  if (total(found) === 0 && glance.proseLength >= SHORT_PROSE && !isMostlyBanner(glance))
+    return found;
+  const says = (text: string): boolean => signs.sayings.some((saying) => saying.test(text));
+  return { ...found, opening: says(glance.opening), saying: says(glance.messages) };
 }
 
 /** Many sites have a password field in every page's margin, so alone it needs a nearly bare page. */
@@ -69,10 +74,8 @@ function signInPoints(evidence: Evidence): number {
 
 /** A banner's buttons count only where the banner is most of the page, and the page is no policy. */
 function consentPoints(evidence: Evidence): number {
-  const { names, consentLength, textLength } = evidence.glance;
   const { place, name, saying } = findSigns(CONSENT, evidence);
-  const isAllBanner = consentLength > textLength / 2 && !names.some((n) => POLICY_NAME.test(n));
-  return total({ place, name, banner: saying && isAllBanner });
+  return total({ place, name, banner: saying && isMostlyBanner(evidence.glance) });
 }
 
 /** The kind of wall with the most signs, if they outweigh what the page has to say for itself. */

@@ -108,7 +108,9 @@ describe('with three captures', () => {
   test('a screen reader deletes a row without the swipe, after a confirmation', async () => {
     await lists('Cedar', 'Alder', 'Birch');
     const askToDelete = () =>
-      fireEvent(screen.getAllByTestId('capture-row')[0], 'accessibilityAction');
+      fireEvent(screen.getAllByTestId('capture-row')[0], 'accessibilityAction', {
+        nativeEvent: { actionName: 'delete' },
+      });
     await askToDelete();
     await tap('dialog-cancel');
     expect(pageFiles()).toHaveLength(3);
@@ -135,6 +137,48 @@ describe('with three captures', () => {
     await see('Merge “law” into “Rivers”?');
     await tap('dialog-confirm');
     await shows('tag-row', 'Rivers2 captures');
+  });
+
+  test('the filter follows a tag into the one that it is merged with', async () => {
+    await press('law');
+    await lists('Alder', 'Birch');
+    await tap('tab-tags', 'tag-menu', 'rename-tag');
+    await type('tag-name', 'rivers');
+    await tap('tag-rename', 'dialog-confirm');
+    await count('tag-row', 1);
+    await tap('tab-library');
+    await eventually(() => expect(screen.getByRole('radio', { name: 'Rivers' })).toBeChecked());
+    await lists('Alder', 'Birch');
+  });
+
+  test('a tag that no capture has leaves the filter row', async () => {
+    await count('tag-filter', 2);
+    await type('search-input', 'alder');
+    await lists('Alder');
+    await tap('capture-row', 'tab-notes');
+    await press('Remove tag Rivers');
+    await count('tag-chip', 1);
+    await tap('back');
+    await count('tag-filter', 1);
+    await shows('row-tags', 'law');
+  });
+
+  test('the export menu counts what the search finds', async () => {
+    await type('search-input', 'domain:pages.test');
+    await tap('export-listed');
+    await see('Export 2 captures');
+  });
+
+  test('the list is filtered by state', async () => {
+    appendFileSync(pagePath(ids[0]), 'x');
+    await tap('tab-settings', 'verify-all');
+    await shows('count-altered', '1');
+    await tap('tab-library', 'state', 'state-altered');
+    await lists('Birch');
+    await tap('state', 'state-missing');
+    await see('No matching captures');
+    await tap('show-all');
+    await lists('Cedar', 'Alder', 'Birch');
   });
 
   test('deleting the tag in use keeps its captures and lifts the filter', async () => {

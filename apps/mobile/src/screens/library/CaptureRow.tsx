@@ -24,17 +24,41 @@ function DeleteHint(): ReactElement {
   );
 }
 
-export const CaptureRow = memo(function CaptureRow({
-  capture,
-}: Readonly<{ capture: ListedCapture }>): ReactElement {
+type Props = Readonly<{
+  capture: ListedCapture;
+  /** What was searched for, so that the capture opens at its match. */
+  search?: string;
+  /** Undefined unless captures are being selected. */
+  selected?: boolean;
+  onSelect?: (id: string) => void;
+}>;
+
+export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
+  const { capture, search, selected, onSelect } = props;
+  const { id, requestedUrl, sameUrlCount } = capture;
   const navigation = useNavigation<StackNavigation>();
   const swipeable = useRef<SwipeableMethods>(null);
   const { deletingId, askToDelete } = useDelete();
-  const deleting = deletingId === capture.id;
-  const openTimeline = (): void => navigation.navigate('Timeline', { url: capture.requestedUrl });
+  const deleting = deletingId === id;
+  const selecting = selected !== undefined;
+
+  const open = (): void =>
+    navigation.navigate('Detail', { id, search: search?.trim() || undefined });
+  const select = (): void => onSelect?.(id);
+  const openTimeline = (): void => navigation.navigate('Timeline', { url: requestedUrl });
+  // What a long press, a swipe and the link do, for someone who uses a screen reader.
+  const actions = [
+    { name: 'select', label: 'Select', run: select },
+    { name: 'delete', label: 'Delete', run: () => askToDelete(capture) },
+    ...(sameUrlCount > 1
+      ? [{ name: 'timeline', label: 'Show its timeline', run: openTimeline }]
+      : []),
+  ];
+
   return (
     <Swipeable
       ref={swipeable}
+      enabled={!selecting}
       containerStyle={styles.row}
       overshootRight={false}
       renderRightActions={() => <DeleteHint />}
@@ -46,19 +70,25 @@ export const CaptureRow = memo(function CaptureRow({
       {/* React Native's own Pressable would also fire at the end of a swipe. */}
       <Pressable
         role="button"
+        aria-pressed={selected}
+        accessibilityState={{ selected }}
         testID="capture-row"
         disabled={deleting}
-        onPress={() => navigation.navigate('Detail', { id: capture.id })}
-        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
-        onAccessibilityAction={() => askToDelete(capture)}
+        onPress={selecting ? select : open}
+        onLongPress={select}
+        accessibilityActions={selecting ? [] : actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+        }
         style={({ pressed }) => (pressed || deleting) && dimmed}
       >
         <CaptureSummary
           capture={capture}
           snippet={capture.snippet}
+          selected={selected}
           remark={
-            capture.sameUrlCount > 1 && (
-              <TimelineLink count={capture.sameUrlCount} onPress={openTimeline} />
+            sameUrlCount > 1 && (
+              <TimelineLink count={sameUrlCount} onPress={selecting ? undefined : openTimeline} />
             )
           }
         />

@@ -57,6 +57,20 @@ export function CaptureSummary({ capture, snippet, remark, selected }: Props): R
           ))}
         </AppText>
       )}
+      {capture.tags.length > 0 && (
+        <View style={styles.line}>
+          <Icon name="tag-outline" size={15} colour="muted" />
+          <AppText
+            kind="detail"
+            colour="muted"
+            numberOfLines={1}
+            style={layout.fill}
+            testID="row-tags"
+          >
+            {capture.tags.join(', ')}
+          </AppText>
+        </View>
+      )}
       {caution !== null && (
         <View style={styles.line}>
           <Icon name="alert-outline" size={15} colour="caution" />

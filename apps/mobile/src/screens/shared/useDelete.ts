@@ -2,11 +2,23 @@ import { useState } from 'react';
 
 import { useArchive } from './archiveContext';
 import { deleteCaptures } from '../../application/library/deleteCaptures';
+import type { Question } from '../../components/Dialog';
 import { useAsk } from '../../components/Dialogs';
 import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { countOf } from '../../support/display';
 import { messageOf } from '../../support/errors';
 
 type Deleting = Readonly<{ deletingId: string | null; askToDelete(capture: Capture): void }>;
+
+export function deleteQuestion(count: number, title?: string): Question {
+  const one = `${title === undefined ? 'It' : `“${title}”`} and its notes`;
+  return {
+    title: count === 1 ? 'Delete this capture?' : `Delete ${countOf(count, 'capture')}?`,
+    message: `${count === 1 ? one : 'They and their notes'} will be removed from this device. This cannot be undone.`,
+    confirm: 'Delete',
+    destructive: true,
+  };
+}
 
 export function useDelete(): Deleting {
   const archive = useArchive();
@@ -14,12 +26,7 @@ export function useDelete(): Deleting {
   const [deletingId, setDeletingId] = useState<string | null>(null);
 
   async function confirmAndDelete(capture: Capture): Promise<void> {
-    const answer = await ask({
-      title: 'Delete this capture?',
-      message: `“${displayTitle(capture)}” and its notes will be removed from this device. This cannot be undone.`,
-      confirm: 'Delete',
-      destructive: true,
-    });
+    const answer = await ask(deleteQuestion(1, displayTitle(capture)));
     if (answer !== 'confirm') return;
     setDeletingId(capture.id);
     await deleteCaptures(archive, [capture.id]).catch((error: unknown) => {

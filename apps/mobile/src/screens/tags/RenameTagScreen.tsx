@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { followMerge } from './followMerge';
 import { renameTag } from '../../application/annotations/annotate';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
@@ -31,8 +32,10 @@ export function RenameTagScreen({ navigation, route }: StackProps<'RenameTag'>):
 
   const rename = (): void =>
     job.start(async (signal) => {
-      const renamed = name.ok && (await renameTag(archive, tag.id, typed, acceptMerge));
-      if (renamed && !signal.aborted) navigation.goBack();
+      const survivor = name.ok && (await renameTag(archive, tag.id, typed, acceptMerge));
+      if (!survivor || signal.aborted) return;
+      followMerge(navigation, tag.id, survivor.id);
+      navigation.goBack();
     });
 
   return (
