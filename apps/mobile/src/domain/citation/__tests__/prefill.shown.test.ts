@@ -76,6 +76,7 @@ test.each([
     { head: meta('date', '2022-05-09'), under: '<p>March 4, 2021</p>' },
     '2021-03-04',
   ],
+  ['of an event', { under: '<p>Open until March 4, 2021</p>' }, ''],
   [
     'in a sentence',
     {

@@ -20,7 +20,7 @@ const JOB_AFTER_NAME =
 const AGENCY = /^([^ ,]+ [^,]+)[,/] ?(?:[a-z]{2,4}|[A-Z]{2,4})$/;
 /** Capitalised words that stand beside a byline, and in nobody's name. */
 const LABEL_WORDS =
-  /\b(?:by|more|all|articles?|posts?|read|view|share|follow|comments?|updated?|published|home|contact|about|letzte|alle|artikel|beiträge|kommentare?|mehr|teilen|kontakt)\b/i;
+  /\b(?:by|more|all|articles?|posts?|read|view|share|follow|comments?|updated?|published|home|contact|about|letzte|veröffentlicht|geschrieben|foto|photo|alle|artikel|beiträge|kommentare?|mehr|teilen|kontakt)\b/i;
 const NAME_WORDS =
   /^\p{Lu}[\p{L}\p{M}.'’-]*(?: (?:\p{Ll}{1,3} ){0,2}\p{Lu}[\p{L}\p{M}.'’-]*){1,3}$/u;
 

@@ -1,6 +1,6 @@
 import { readDate } from '../dates';
 import { dateInAddress, findDates, type FoundDate } from './findDates';
-import type { PageHead } from './pageHead';
+import { LONGEST_LINE, type PageHead } from './pageHead';
 import type { Clue } from '../../extraction/page';
 
 /** What sites print when they have no date. */
@@ -9,7 +9,11 @@ export const CHANGED =
   /updat|modif|edited|revis|aktualis|geändert|bearbeitet|stand:|mis à jour|mise à jour|actualiz|atualiz|aggiorn|bijgewerkt|aktualiz|обновл|更新|수정/i;
 const PUBLISHED =
   /publi|posted|creat|veröffentlich|erschienen|gepostet|erstellt|pubblic|opublik|опубликов|发布|發布|公開|投稿|입력/i;
+/** What stands before the date of an event or a deadline. */
+const NOT_OF_THE_PAGE =
+  /(?:\d\.? ?[–-]|\b(?:until|till|since|starts?|ends?|deadline|when|born|died|bis|zum|ab|seit|termin|wann|beginn|jusqu'au|depuis|hasta|desde):?) ?$/;
 const IN_UTC = /(?:Z|\+00:?00)$/;
+const HAS_OFFSET = /:\d\d[+-](?!00:?00)\d\d:?\d\d$/;
 const DAY_MS = 86_400_000;
 
 /** The stored form of a date that a tag or an attribute gives, or empty. */
@@ -40,7 +44,7 @@ export function publicationDate(sightings: Sightings): string {
   const inClues = (some: readonly Clue[]): FoundDate[] =>
     some.flatMap((clue) => datesOf(clue, dayFirst));
   const inLines = (lines: readonly string[]): FoundDate[] =>
-    lines.filter(isDateLine).flatMap((line) => findDates(line, dayFirst));
+    lines.flatMap((line) => datesInLine(line, dayFirst));
 
   const printed = inLines(head.lines);
   const atTheHead = [...inClues(head.clues), ...printed];
@@ -67,7 +71,12 @@ export function publicationDate(sightings: Sightings): string {
 
   const [first = ''] = candidates;
   const best = candidates.find((date) => date.startsWith(`${first}-`)) ?? first;
-  const shown = [inAddress, ...datesIn(printed.filter(isFirstDate))].filter(isADay);
+  const localTimes = declared.filter((value) => HAS_OFFSET.test(value)).map(dateOfValue);
+  const shown = [
+    inAddress,
+    ...datesIn(printed.filter(isFirstDate)),
+    ...localTimes.filter((date) => Math.abs(daysBetween(best, date)) <= 1),
+  ].filter(isADay);
   if (!isADay(best) || shown.includes(best)) return best;
   return shown.slice(0, 1).find((date) => corrects(date, best, sightings)) ?? best;
 }
@@ -75,13 +84,15 @@ export function publicationDate(sightings: Sightings): string {
 /** Whether the day that a page shows is to be believed over the one in its metadata. */
 function corrects(shown: string, date: string, { declared, vague }: Sightings): boolean {
   const values = declared.filter((value) => dateOfValue(value) === date);
-  const daysLater = (Date.parse(shown) - Date.parse(date)) / DAY_MS;
+  const daysLater = daysBetween(date, shown);
   // A time in UTC can fall on another day than the publisher's.
   if (Math.abs(daysLater) === 1) return daysLater < 0 || values.some((value) => IN_UTC.test(value));
   // A tag that says only "date" often holds the day of the last change.
   return daysLater < 0 && values.length > 0 && values.every((value) => vague.includes(value));
 }
 
+const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 const isADay = (date: string): boolean => /^\d{4}-\d\d-\d\d$/.test(date);
 
 function isMicrodata({ attributes, isAside }: Clue): boolean {
@@ -90,15 +101,15 @@ function isMicrodata({ attributes, isAside }: Clue): boolean {
 
 function datesOf({ attributes, text }: Clue, dayFirst: boolean): FoundDate[] {
   const { datetime, content, title, itemprop = '', class: names = '' } = attributes;
-  const inText = isDateLine(text) ? findDates(text, dayFirst) : [];
+  const inText = datesInLine(text, dayFirst);
   const date = dateOfValue(datetime ?? content ?? title ?? '');
   const found = date ? [{ date, label: inText[0]?.label ?? '' }] : inText;
   return found.map((each) => ({ ...each, label: `${itemprop} ${names} ${each.label}` }));
 }
 
-/** A sentence that mentions a date is not a date line. */
-function isDateLine(line: string): boolean {
-  return (
-    line.length <= 60 || (line.length <= 200 && (!/\D[.!?。]$/.test(line) || PUBLISHED.test(line)))
-  );
+/** A sentence that mentions a date is not a date line, unless it speaks of publishing. */
+function datesInLine(line: string, dayFirst: boolean): FoundDate[] {
+  const isSentence = line.length > 40 && /\D[.!?。]$/.test(line) && !/[ap]\.m\.$/.test(line);
+  if (line.length > LONGEST_LINE || (isSentence && !PUBLISHED.test(line))) return [];
+  return findDates(line, dayFirst).filter(({ label }) => !NOT_OF_THE_PAGE.test(label));
 }

@@ -17,7 +17,7 @@ export type PageHead = Readonly<{
 
 const MOST_BLOCKS = 1500;
 const MOST_CLUES = 40;
-const LONGEST_LINE = 200;
+export const LONGEST_LINE = 200;
 const BLOCKS_BEFORE = 4;
 const BLOCKS_AFTER = 12;
 const BESIDE_HEADING = 8;
