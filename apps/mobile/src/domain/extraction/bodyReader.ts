@@ -1,6 +1,6 @@
 import { Anchors } from './anchors';
 import { createHintReader } from './article/hintReader';
-import { MAX_REGIONS, PAGE, regionIn } from './article/regions';
+import { PAGE, Regions } from './article/regions';
 import { ClueCollector, MAX_CLUE_LENGTH } from './clues';
 import type { Attributes, Element } from './markup/elements';
 import { OpenElements } from './markup/openElements';
@@ -40,7 +40,7 @@ export class BodyReader {
       clue: null,
     }
   );
-  private regionCount = 0;
+  private readonly regions = new Regions();
   private isAfterFormula = false;
 
   open(element: Element, attributes: Attributes): void {
@@ -84,8 +84,8 @@ export class BodyReader {
     const { isBlock } = element;
     // In code, a class such as "comment" is for colouring.
     const hints = outer.style.kind === 'preformatted' ? 0 : this.readHints(element, attributes);
-    const isRegion = (isBlock || hints !== 0) && this.regionCount++ < MAX_REGIONS;
-    const region = isRegion ? regionIn(outer.region, element.name, hints) : outer.region;
+    const isRegion = isBlock || hints !== 0;
+    const region = isRegion ? this.regions.open(outer.region, element.name, hints, attributes.class) : outer.region;
     const style = styleInside(element, attributes, outer.style);
     const isHidden = this.isHidden(element, attributes, outer);
     const state: State = {

@@ -6,6 +6,8 @@ export type ClutterTest = (line: Line) => boolean;
 /** A part with this much of the core's prose is the article, whatever its class says. */
 const MAJOR_SHARE = 0.4;
 const MOST_LINKS = { group: 0.65, paragraph: 0.8, afterLabel: 0.5 };
+/** A group with this much prose is no mere list of links. */
+const LEAST_PROSE_SHARE = 0.25;
 const MOST_ASIDE = 0.6;
 const MAX_CREDIT_LENGTH = 200;
 
@@ -43,8 +45,9 @@ export function createClutterTest({ parts, lines }: Outline, core: Part): Clutte
 
   function isClutter(part: Part): boolean {
     const isHinted = (part.hints & telling) !== 0 && !(part.hints & (BODY | NOTES));
-    const isLinkList = lineCount(part) > 1 && part.linkLength > part.length * MOST_LINKS.group;
+    const isLinkList = lineCount(part) > 1 && part.prose < part.length * LEAST_PROSE_SHARE && part.linkLength > part.length * MOST_LINKS.group;
     if (!isHinted && (!isLinkList || part.region.allHints & NOTES)) return false;
+    if (part.region.look !== 0 && part.region.look === core.region.look && !isLinkList) return false;
     const isMajor = holds(core, part) && part.prose > core.prose * MAJOR_SHARE;
     return !isMajor && !holds(part, core) && !isExhibit(part, lines);
   }

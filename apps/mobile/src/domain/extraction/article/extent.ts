@@ -1,4 +1,5 @@
 import type { ClutterTest } from './clutter';
+import { NOTES } from './hints';
 import { proseOf } from './measures';
 import { holdsLine, type Line, type Outline, type Part, partsAround } from './outline';
 
@@ -6,11 +7,22 @@ import { holdsLine, type Line, type Outline, type Part, partsAround } from './ou
 const NEEDED_GAIN = { first: 0.15, later: 0.1 };
 /** Against its prose stand each line that it adds, and a little of the clutter. */
 const COSTS = { line: 20, clutterShare: 0.3, clutterLength: 100 };
+/** Prose that is set in the same way as the core's is likely to be more of it. */
+const LIKENESS_BONUS = 4;
 /** With less of the prose than this above the headline, the article starts below it. */
 const MOST_PROSE_ABOVE_HEADLINE = 0.15;
 const SOLID = { prose: 30, linkShare: 0.3 };
 const APPEAL = /follow (?:us|@|him|her)|subscri|sign up|newsletter|click here|share (?:it|this)/i;
 const MAX_APPEAL_LENGTH = 200;
+
+/** The look of the core, and that of its paragraphs where most share one. */
+function looksOf({ region, children, prose }: Part): Set<number> {
+  const proseByLook = new Map([[region.look, prose]]);
+  for (const child of children) {
+    proseByLook.set(child.region.look, (proseByLook.get(child.region.look) ?? 0) + child.prose);
+  }
+  return new Set([...proseByLook].flatMap(([look, sum]) => (look && sum > prose / 2 ? [look] : [])));
+}
 
 /** The core, or the part around it if the text goes on there, as it does between advertisements. */
 export function widen(
@@ -19,6 +31,9 @@ export function widen(
   headline: Line | null,
   isClutter: ClutterTest
 ): Part {
+  const looks = looksOf(core);
+  const isLikeCore = ({ region }: Line): boolean =>
+    [region, region.parent].some((each) => each !== null && looks.has(each.look));
   const top = headline && headline.position < core.end ? headline.position : 0;
   let [best, inner] = [core, core];
   let [gain, needed] = [0, core.prose * NEEDED_GAIN.first];
@@ -28,6 +43,9 @@ export function widen(
     for (const line of before.concat(lines.slice(inner.end, outer.end))) {
       const { prose, length } = line;
       if (isClutter(line)) gain -= Math.min(length, COSTS.clutterLength) * COSTS.clutterShare;
+      else if (isLikeCore(line)) gain += prose * LIKENESS_BONUS;
+      else if (line.region.allHints & NOTES) gain += length;
+      else if (line.kind !== 'paragraph' && line.kind !== 'item') gain += prose;
       else gain += prose - (length - prose) - COSTS.line;
     }
     if (gain > needed) [best, needed] = [outer, gain + core.prose * NEEDED_GAIN.later];
@@ -38,12 +56,14 @@ export function widen(
 
 /** The article neither starts nor ends on a stray label, date or link. */
 function isSolid({ kind, prose, endsSentence, linkShare, region }: Line): boolean {
+  if (kind === 'item' && region.allHints & NOTES) return true;
   if (prose > 0 && (prose > SOLID.prose || endsSentence || region.name === 'p')) return true;
   return kind !== 'paragraph' && kind !== 'heading' && linkShare < SOLID.linkShare;
 }
 
+/** It asks the reader for something, or introduces what has been left out. */
 const isAppeal = ({ length, opening, linkShare }: Line): boolean =>
-  linkShare > 0 && length < MAX_APPEAL_LENGTH && APPEAL.test(opening);
+  length < MAX_APPEAL_LENGTH && (opening.endsWith(':') || (linkShare > 0 && APPEAL.test(opening)));
 
 /** The lines of the article's text, from the part that holds it. */
 export function textIn(

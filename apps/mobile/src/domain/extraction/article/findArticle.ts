@@ -3,6 +3,7 @@ import { findCore } from './core';
 import { textIn, widen } from './extent';
 import { findHeadline, titleMatcher } from './headline';
 import { findLead } from './lead';
+import { isListing } from './listing';
 import { type Measure, measureBlocks, proseOf } from './measures';
 import { outlineOf } from './outline';
 import { hintByShape } from './shapes';
@@ -39,6 +40,7 @@ async function articleAmong(
   await pause();
   const text = textIn(root, outline, headline, isClutter);
   await pause();
+  if (isListing(outline, core, headline, text)) return [];
   if (!headline || headline.position >= (text[0]?.position ?? 0)) return text;
 
   const lead = findLead(outline.lines, headline, text, isClutter);

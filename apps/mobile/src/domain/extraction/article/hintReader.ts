@@ -20,7 +20,7 @@ const WORDS: readonly (readonly [Hints, string])[] = [
     hint.FURNITURE,
     `aside breadcr* complementary consent contentinfo cookie* copyright dialog
     footer* gdpr login mainnav masthead menu* modal nav navbar navbox navi navigat* overlay pager
-    pagination popup rail search sidebar* skip subnav toc toolbar topnav`,
+    pagination popup rail search sidebar* skip subnav toolbar topnav`,
   ],
   [
     hint.PROMOTION,
@@ -52,6 +52,7 @@ const HIDING_NAME =
   /^(?:(?:is-|u-)?(?:hidden|hide|invisible)|(?:sr|print)-only|screen-reader.*|.*visually-?hidden)$/;
 /** A class that files an article under a topic, or tells of a state, says nothing of its part. */
 const SILENT_NAME = /^(?:tag|category|has|no|with|is|format|type|status)-|:/;
+const SLUG = /^\w+-\w+-/;
 const WORD = /[A-Z]?[a-z]+|[A-Z]+(?![a-z])/g;
 const MAX_NAMES_LENGTH = 400;
 const MAX_REMEMBERED = 5000;
@@ -81,6 +82,11 @@ function hintsInWord(written: string): Hints {
   return BY_WORD.get(word) ?? BY_WORD.get(`${STEM.exec(word)?.[0]}*`) ?? 0;
 }
 
+/** The id of a heading or its section is made of the heading's words, which may be any. */
+function isNamedAfterText({ role, name }: Element, id: string, classes = ''): boolean {
+  return role === 'heading' || ((name === 'section' || classes === 'section') && SLUG.test(id));
+}
+
 /** A reader for one page, which repeats its class names and their words many times over. */
 export function createHintReader(): (element: Element, attributes: Attributes) => Hints {
   const inWord = remembering(hintsInWord);
@@ -99,8 +105,7 @@ export function createHintReader(): (element: Element, attributes: Attributes) =
   return (element, { class: classes, id, role, itemprop }) =>
     (BY_ELEMENT.get(element.name) ?? 0) |
     (classes ? inNames(classes) : 0) |
-    // A heading's id is made from its words, which may be about anything.
-    (id && element.role !== 'heading' ? inNames(id) : 0) |
+    (id && !isNamedAfterText(element, id, classes) ? inNames(id) : 0) |
     (role ? inNames(role) : 0) |
     (itemprop ? inNames(itemprop) : 0);
 }

@@ -24,8 +24,10 @@ export const CONTROL = 1 << 10;
 export const UNSEEN = 1 << 11;
 /** A sidebar's box on most sites, but page builders wrap each paragraph in one. */
 export const WIDGET = 1 << 12;
+/** It has the shape of a link to another article with a summary, and is one of several. */
+export const TEASER = 1 << 13;
 
 /** It is about something other than this article. */
-export const ELSEWHERE = COMMENTS | FURNITURE | PROMOTION;
+export const ELSEWHERE = COMMENTS | FURNITURE | PROMOTION | TEASER;
 /** It is no part of the article's text. */
 export const ASIDE = ELSEWHERE | CREDIT | FILING | CAPTION | CONTROL | UNSEEN | WIDGET;

@@ -3,7 +3,7 @@ import { ASIDE, LEAD, WIDGET } from './hints';
 import type { Line } from './outline';
 
 const MAX_LINES_BEFORE_TEXT = 25;
-const LEAST_LENGTH = { hinted: 80, unhinted: 130 };
+const LEAST_LENGTH = { hinted: 60, unhinted: 100 };
 const MOST_LINKS_OR_ASIDE = 0.3;
 /** Many pages make their summary of the text's first words. */
 const REPEAT = { lines: 3, length: 40 };

@@ -37,19 +37,17 @@ const LEAST_PROSE_LENGTH = 25;
 const MOST_LINKS_IN_PROSE = 0.6;
 const PROSE_IN_TABLES = 0.5;
 
-function proseIn(
-  kind: Block['kind'],
-  length: number,
-  linkShare: number,
-  isSentence: boolean
-): number {
+function proseIn({ kind, headerRows }: Draft, length: number, linkShare: number, isSentence: boolean): number {
+  // A table with headings holds data, though each of its cells be a link.
+  if (headerRows) return length * PROSE_IN_TABLES;
   const own = length * (1 - linkShare);
   if (kind === 'heading' || own < LEAST_PROSE_LENGTH || linkShare > MOST_LINKS_IN_PROSE) return 0;
   const likelihood = isSentence ? 1 : Math.min(own / SURE_PROSE_LENGTH, 1);
   return own * likelihood * (kind === 'table' ? PROSE_IN_TABLES : 1);
 }
 
-function measure({ kind, text, level, hidden }: Draft, origin: Origin, index: number): Measure {
+function measure(draft: Draft, origin: Origin, index: number): Measure {
+  const { kind, text, level, hidden } = draft;
   const sample = text.charAt(text.length / 4) + text.charAt(text.length / 2);
   const length = text.length * (DENSE_SCRIPT.test(sample) ? LETTERS_PER_DENSE_CHARACTER : 1);
   const linkShare = Math.min(origin.linkLength / text.length, 1);
@@ -66,7 +64,7 @@ function measure({ kind, text, level, hidden }: Draft, origin: Origin, index: nu
     linkShare,
     asideShare: Math.min(origin.asideLength / text.length, 1),
     endsSentence,
-    prose: proseIn(kind, length, linkShare, endsSentence),
+    prose: proseIn(draft, length, linkShare, endsSentence),
   };
 }
 

@@ -1,8 +1,8 @@
-import { ASIDE, CAPTION, COMMENTS, PROMOTION } from './hints';
+import { ASIDE, CAPTION, COMMENTS, PROMOTION, TEASER } from './hints';
 import { holds, type Line, lineCount, type Outline, type Part, partsAround } from './outline';
 import type { Region } from './regions';
 
-const TEASER = { lines: 8, prose: 400, linkedLines: 3, linkShare: 0.9, titleLength: 20, inARow: 3 };
+const TEASER_SHAPE = { lines: 8, prose: 400, linkedLines: 3, linkShare: 0.9, titleLength: 20, inARow: 3 };
 const PICTURE_BOX = { lines: 2, length: 300, depth: 4 };
 const CHAPTER = { prose: 200, others: 2, linkShare: 0.2 };
 const LEAST_ARTICLE_PROSE = 200;
@@ -10,12 +10,12 @@ const LEAST_ARTICLE_PROSE = 200;
 /** A few lines that open with a link to somewhere else. */
 function isTeaser(part: Part, lines: readonly Line[]): boolean {
   const count = lineCount(part);
-  if (count < 2 || count > TEASER.lines || part.prose > TEASER.prose) return false;
+  if (count < 2 || count > TEASER_SHAPE.lines || part.prose > TEASER_SHAPE.prose) return false;
   return lines
-    .slice(part.start, Math.min(part.start + TEASER.linkedLines, part.end))
+    .slice(part.start, Math.min(part.start + TEASER_SHAPE.linkedLines, part.end))
     .some(
       ({ kind, length, linkShare }) =>
-        linkShare > TEASER.linkShare && (kind === 'heading' || length > TEASER.titleLength)
+        linkShare > TEASER_SHAPE.linkShare && (kind === 'heading' || length > TEASER_SHAPE.titleLength)
     );
 }
 
@@ -60,9 +60,9 @@ export function hintByShape({ parts, lines }: Outline, headline: Line | null): v
     const first = lines[part.start];
     if (first && isPictureBox(part, first)) part.hints |= CAPTION;
     if (ownArticle && isOtherArticle(part, ownArticle)) part.hints |= PROMOTION;
-    if (part.children.length < TEASER.inARow) continue;
+    if (part.children.length < TEASER_SHAPE.inARow) continue;
     clearChapters(part, lines);
     const teasers = part.children.filter((child) => isTeaser(child, lines));
-    if (teasers.length >= TEASER.inARow) for (const teaser of teasers) teaser.hints |= PROMOTION;
+    if (teasers.length >= TEASER_SHAPE.inARow) for (const teaser of teasers) teaser.hints |= TEASER;
   }
 }
