@@ -12,18 +12,23 @@ export type List<Item> = Iterable<Item> & Readonly<{ length: number }>;
 export class CompactList<Item> implements List<Item> {
   private readonly packs: Bytes[] = [];
   private loose: Item[] = [];
+  private looseSize = 0;
+  private count = 0;
 
-  /** A pack is best a few tens of kilobytes. */
-  constructor(private readonly itemsPerPack: number) {}
+  /** A pack is best a few tens of kilobytes. Its size is in items, unless `push` is told another. */
+  constructor(private readonly packSize: number) {}
 
   get length(): number {
-    return this.packs.length * this.itemsPerPack + this.loose.length;
+    return this.count;
   }
 
-  push(item: Item): void {
-    if (this.loose.push(item) < this.itemsPerPack) return;
+  push(item: Item, size = 1): void {
+    this.count++;
+    this.loose.push(item);
+    if ((this.looseSize += size) < this.packSize) return;
     this.packs.push(utf8(JSON.stringify(this.loose)));
     this.loose = [];
+    this.looseSize = 0;
   }
 
   *[Symbol.iterator](): Generator<Item> {

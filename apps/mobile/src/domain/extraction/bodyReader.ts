@@ -42,6 +42,7 @@ export class BodyReader {
   );
   private readonly regions = new Regions();
   private isAfterFormula = false;
+  private inReadingBracket = false;
 
   open(element: Element, attributes: Attributes): void {
     this.elements.open(element, attributes);
@@ -57,16 +58,17 @@ export class BodyReader {
   }
 
   text(text: string): void {
+    if (this.inReadingBracket) return;
     const { state } = this.elements;
     if (this.isAfterFormula) this.isAfterFormula = text.trim() === '';
-    this.flows.of(state).write(text, state);
+    this.flows.write(text, state);
   }
 
   finish(): { blocks: BlockList; clues: Clue[] } {
     this.anchors.close();
     this.elements.closeAll();
     const blocks = this.flows.finish();
-    return { blocks, clues: this.clues.finish(blocks.origins.length) };
+    return { blocks, clues: this.clues.finish(blocks.drafts.length) };
   }
 
   /**
@@ -81,26 +83,32 @@ export class BodyReader {
   }
 
   private enter(element: Element, attributes: Attributes, outer: State): State {
-    const { isBlock } = element;
+    const { isBlock, role } = element;
     // In code, a class such as "comment" is for colouring.
-    const hints = outer.style.kind === 'preformatted' ? 0 : this.readHints(element, attributes);
-    const isRegion = isBlock || hints !== 0;
-    const region = isRegion ? this.regions.open(outer.region, element.name, hints, attributes.class) : outer.region;
-    const style = styleInside(element, attributes, outer.style);
+    const isMute = outer.style.kind === 'preformatted' || this.regions.isFull;
+    const hints = isMute ? 0 : this.readHints(element, attributes);
     const isHidden = this.isHidden(element, attributes, outer);
+    const isClue = this.clues.wants(element, attributes, hints);
+    this.isAfterFormula = false;
+    const changesHiding = isHidden !== outer.style.isHidden;
+    if (role === 'inline' && hints === 0 && !changesHiding && !isClue) return outer;
+
+    const region =
+      isBlock || hints !== 0
+        ? this.regions.open(outer.region, element.name, hints, attributes.class)
+        : outer.region;
+    const style = role === 'block' ? outer.style : styleInside(element, attributes, outer.style);
     const state: State = {
-      style: isHidden === style.isHidden ? style : { ...style, isHidden },
+      style: changesHiding ? { ...style, isHidden } : style,
       region,
       blockRegion: isBlock ? region : outer.blockRegion,
-      startsHiding: isHidden && !outer.style.isHidden && !isBlock,
+      startsHiding: changesHiding && isHidden && !isBlock,
       notation: null,
       clue: null,
     };
-    this.isAfterFormula = false;
     this.passEdge(element, state, outer);
-    if (element.role !== 'inline' && element.role !== 'block')
-      this.start(element, attributes, state);
-    if (this.clues.wants(element, attributes, hints)) {
+    if (role !== 'inline' && role !== 'block') this.start(element, attributes, state);
+    if (isClue) {
       state.clue = this.flows.of(state).openLabel(MAX_CLUE_LENGTH);
       this.clues.open(element, attributes, state, state.clue);
     }
@@ -115,6 +123,9 @@ export class BodyReader {
       case 'image':
         flow.writer.origin.picture = state.blockRegion;
         return this.anchors.addPicture(attributes);
+      case 'readingBracket':
+        this.inReadingBracket = true;
+        return;
       case 'item':
         flow.writer.marker = state.style.list?.nextMarker(attributes) ?? BULLET;
         return;
@@ -126,12 +137,15 @@ export class BodyReader {
         this.anchors.tableDepth++;
     }
     if (TABLE_PARTS.has(element.role)) flow.tables.enter(element, attributes, state.region);
-    if (isNotation(element, attributes)) state.notation = flow.openNotation(element, attributes);
+    if (isNotation(element, attributes))
+      state.notation = this.flows.openNotation(element, attributes, state);
     if (element.role === 'link') this.anchors.open(attributes, flow);
   }
 
   private leave(element: Element, state: State, outer: State): void {
+    if (state === outer) return;
     const { role } = element;
+    if (role === 'block' && !state.clue) return this.passEdge(element, state, outer);
     const flow = this.flows.of(state);
     if (state.clue) {
       flow.closeLabel(state.clue);
@@ -143,6 +157,7 @@ export class BodyReader {
       this.isAfterFormula = element.name === 'math';
     }
     this.passEdge(element, state, outer);
+    if (role === 'readingBracket') this.inReadingBracket = false;
     if (role === 'item') flow.writer.marker = null;
     if (!element.isBlock || !TABLE_PARTS.has(role)) return;
     flow.tables.leave(element);

@@ -1,5 +1,5 @@
-import { findArticle } from './article/findArticle';
-import { type Block, plainText } from './blocks';
+import { type ArticleTest, findArticle } from './article/findArticle';
+import type { Block } from './blocks';
 import { decodeAs, detectEncoding } from './decode';
 import { LinkResolver } from './links';
 import { mapList } from './mapList';
@@ -8,7 +8,6 @@ import type { PageContent } from './page';
 import { readPlainLines } from './plainLines';
 import { type LinkSink, type ScannedMarkup, scanMarkup } from './scanMarkup';
 import type { BlockList } from './text/blockList';
-import { createPartCutter } from './textParts';
 import type { List } from '../../support/compactList';
 import type { Pause } from '../../support/pacing';
 
@@ -19,7 +18,6 @@ export const NO_CONTENT: PageContent = {
   title: null,
   language: '',
   blocks: [],
-  textParts: [],
   links: [],
   metadata: { tags: [], jsonLd: [] },
   clues: [],
@@ -47,7 +45,7 @@ export async function extractPage(
   await pause();
   const slices = (): Iterable<string> => decodeAs(bytes, encoding);
   if (kind === 'text') {
-    return { ...NO_CONTENT, ...asText(await readPlainLines(slices(), pause), () => true) };
+    return { ...NO_CONTENT, blocks: blocksOf(await readPlainLines(slices(), pause), () => true) };
   }
 
   const scan = (takeLinks: LinkSink): Promise<ScannedMarkup> =>
@@ -65,20 +63,14 @@ export async function extractPage(
     const again = (resolver = resolverFor(baseHref));
     await scan((links) => again.add(links));
   }
-  const article = await findArticle(blocks, page, pause);
-  const isInArticle = (index: number): boolean => article.has(index);
-  return { ...page, ...asText(blocks, isInArticle), links: resolver?.finish(isInArticle) ?? [] };
+  const isInArticle = await findArticle(blocks, page, pause);
+  const links = resolver?.finish((index) => isInArticle(index, false)) ?? [];
+  return { ...page, blocks: blocksOf(blocks, isInArticle), links };
 }
 
-function asText(
-  { drafts }: BlockList,
-  isInArticle: (index: number) => boolean
-): Pick<PageContent, 'textParts' | 'blocks'> {
-  const blocks: List<Block> = mapList(drafts, (draft, index) => ({
+function blocksOf({ drafts }: BlockList, isInArticle: ArticleTest): List<Block> {
+  return mapList(drafts, (draft, index) => ({
     ...draft,
-    inArticle: isInArticle(index),
+    inArticle: isInArticle(index, draft.hidden === true),
   }));
-  const cutter = createPartCutter();
-  for (const text of plainText(blocks)) cutter.push(text);
-  return { blocks, textParts: cutter.finish() };
 }

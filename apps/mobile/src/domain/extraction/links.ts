@@ -3,6 +3,7 @@ import { percentEncodeAfterEncoding } from '@exodus/bytes/whatwg.js';
 import type { RawLink } from './anchors';
 import { mapList } from './mapList';
 import type { PageLink } from './page';
+import { plainUrlResolver } from './plainUrls';
 import { detach } from './strings';
 import { blockIndex, type Origin } from './text/passage';
 import { CompactList, type List } from '../../support/compactList';
@@ -16,10 +17,10 @@ export const MAX_LINKS = 100_000;
 export const MAX_LINKS_LENGTH = 32_000_000;
 
 /** Later mentions of a link do not count towards its being in the article. */
-const MAX_MENTIONS = 100_000;
+const MAX_MENTIONS = 20_000;
 const LINKS_PER_PACK = 256;
 const REMEMBERED_HREFS = 2048;
-const CHARACTERS_PER_PAUSE = 2048;
+const CHARACTERS_PER_PAUSE = 4096;
 const EXCLUDED_SCHEME = /^(?:javascript|mailto|tel):/;
 const SAME_PAGE = /^[\0- ]*(?:#|$)/;
 /** No host is this long, and the time that Punycode takes grows with the square of the length. */
@@ -27,25 +28,21 @@ const IMPOSSIBLE_HOST = /^[\0- ]*(?:(?:https?|wss?|ftp|file):|[/\\]{2})[/\\]*[^/
 const NON_ASCII = /[^\0-\x7f]+/g;
 const QUERY = /^([^?#]*\?)([^#]*)/;
 
-/** What is known of a link from all the places where the page has it. */
-type Mentions = {
-  /** How good the text that it has so far is. */
-  rank: number;
-  /** Better text than it had at first. */
-  laterText: string | null;
-  readonly origins: Origin[];
-};
-
+/** Text is better than a picture's `alt`, and that is better than nothing. */
 const rankOf = ({ text, alt }: RawLink): number => (text ? 2 : alt ? 1 : 0);
 
-/** Lists absolute URLs, each once, at its first position. */
+/** Lists absolute URLs, each once, at its first position, with the first text that it has. */
 export class LinkResolver {
   private readonly base: string;
+  private readonly resolvePlain: (href: string) => string | null;
   private readonly links = new CompactList<PageLink>(LINKS_PER_PACK);
-  private readonly byUrl = new Map<string, Mentions>();
+  private readonly positionByUrl = new Map<string, number>();
   /** Null for an href that is left out. */
-  private readonly byHref = new Map<string, Mentions | null>();
-  private mentionCount = 0;
+  private readonly positionByHref = new Map<string, number | null>();
+  /** By position: the rank of each link's text, and any better text that it has further on. */
+  private readonly ranks: number[] = [];
+  private readonly laterTexts = new Map<number, string>();
+  private readonly mentions: (readonly [position: number, origin: Origin])[] = [];
   private spent = 0;
   private sincePause = 0;
 
@@ -56,6 +53,7 @@ export class LinkResolver {
     private readonly pause: Pause
   ) {
     this.base = baseUrl(baseHref, finalUrl);
+    this.resolvePlain = plainUrlResolver(this.base);
   }
 
   async add(rawLinks: readonly RawLink[]): Promise<void> {
@@ -66,50 +64,63 @@ export class LinkResolver {
         this.sincePause = 0;
         await this.pause();
       }
-      let mentions = this.byHref.get(link.href);
-      if (mentions === undefined) {
-        if (this.byHref.size === REMEMBERED_HREFS) this.byHref.clear();
-        mentions = this.list(link);
-        this.byHref.set(detach(link.href), mentions);
+      let position = this.positionByHref.get(link.href);
+      if (position === undefined) {
+        if (this.positionByHref.size === REMEMBERED_HREFS) this.positionByHref.clear();
+        const href = detach(link.href);
+        this.positionByHref.set(href, (position = this.list(href, link)));
       }
-      if (mentions) this.mention(mentions, link);
+      if (position !== null) this.mention(position, link);
     }
   }
 
   finish(isInArticle: (block: number) => boolean): List<PageLink> {
-    const all = [...this.byUrl.values()];
-    return mapList(this.links, ({ url, anchorText }, index) => {
-      const link = { url, anchorText: all[index]?.laterText ?? anchorText };
-      const inArticle = all[index]?.origins.some((origin) => isInArticle(blockIndex(origin) ?? -1));
-      return inArticle ? { ...link, inArticle } : link;
-    });
+    const { links, laterTexts, mentions } = this;
+    const inArticle = new Set<number>();
+    for (const [position, origin] of mentions) {
+      if (isInArticle(blockIndex(origin) ?? -1)) inArticle.add(position);
+    }
+    return withLaterFacts(links, laterTexts, inArticle);
   }
 
   private isFull(): boolean {
-    return this.spent > MAX_LINKS_LENGTH || this.byUrl.size === MAX_LINKS;
+    return this.spent > MAX_LINKS_LENGTH || this.links.length === MAX_LINKS;
   }
 
-  private list(link: RawLink): Mentions | null {
-    const { href } = link;
+  private list(href: string, link: RawLink): number | null {
     if (isOversized(href) || SAME_PAGE.test(href)) return null;
-    const url = resolveUrl(withQueryIn(this.encoding, href), this.base)?.href ?? '';
+    const url =
+      this.resolvePlain(href) ??
+      resolveUrl(withQueryIn(this.encoding, href), this.base)?.href ??
+      '';
     this.spent += Math.max(url.length, this.base.length);
     if (this.isFull() || url === '' || EXCLUDED_SCHEME.test(url)) return null;
-    let mentions = this.byUrl.get(url);
-    if (!mentions) {
-      this.byUrl.set(url, (mentions = { rank: rankOf(link), laterText: null, origins: [] }));
-      this.links.push({ url, anchorText: link.text || link.alt });
-    }
-    return mentions;
+    const known = this.positionByUrl.get(url);
+    if (known !== undefined) return known;
+    this.positionByUrl.set(url, this.links.length);
+    this.links.push({ url, anchorText: link.text || link.alt });
+    return this.ranks.push(rankOf(link)) - 1;
   }
 
-  private mention(mentions: Mentions, link: RawLink): void {
-    if (rankOf(link) > mentions.rank) {
-      mentions.rank = rankOf(link);
-      mentions.laterText = detach(link.text || link.alt);
+  private mention(position: number, link: RawLink): void {
+    if (rankOf(link) > (this.ranks[position] ?? 0)) {
+      this.ranks[position] = rankOf(link);
+      this.laterTexts.set(position, detach(link.text || link.alt));
     }
-    if (link.origin && this.mentionCount++ < MAX_MENTIONS) mentions.origins.push(link.origin);
+    if (link.origin && this.mentions.length < MAX_MENTIONS)
+      this.mentions.push([position, link.origin]);
   }
+}
+
+function withLaterFacts(
+  links: List<PageLink>,
+  laterTexts: ReadonlyMap<number, string>,
+  inArticle: ReadonlySet<number>
+): List<PageLink> {
+  return mapList(links, ({ url, anchorText }, position) => {
+    const link = { url, anchorText: laterTexts.get(position) ?? anchorText };
+    return inArticle.has(position) ? { ...link, inArticle: true } : link;
+  });
 }
 
 function isOversized(href: string): boolean {

@@ -7,8 +7,6 @@ export type PageContent = Readonly<{
   /** The `lang` of the page as it gives it, or empty. */
   language: string;
   blocks: List<Block>;
-  /** The readable text in order. Joined with nothing between them, the parts are the whole text. */
-  textParts: List<string>;
   links: List<PageLink>;
   metadata: PageMetadata;
   /** In document order. */

@@ -16,7 +16,7 @@ const MAX_LANGUAGE_LENGTH = 35;
 /** Takes a slice's links, and the page's `<base>` if it has been met. */
 export type LinkSink = (links: readonly RawLink[], baseHref: string | null) => Promise<void>;
 
-export type ScannedMarkup = Omit<PageContent, 'blocks' | 'links' | 'textParts'> &
+export type ScannedMarkup = Omit<PageContent, 'blocks' | 'links'> &
   Readonly<{ baseHref: string | null; blocks: BlockList }>;
 
 /** One pass over a page's markup. Its text does not depend on where the slices fall. */

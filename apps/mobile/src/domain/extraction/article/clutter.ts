@@ -45,9 +45,13 @@ export function createClutterTest({ parts, lines }: Outline, core: Part): Clutte
 
   function isClutter(part: Part): boolean {
     const isHinted = (part.hints & telling) !== 0 && !(part.hints & (BODY | NOTES));
-    const isLinkList = lineCount(part) > 1 && part.prose < part.length * LEAST_PROSE_SHARE && part.linkLength > part.length * MOST_LINKS.group;
+    const isLinkList =
+      lineCount(part) > 1 &&
+      part.prose < part.length * LEAST_PROSE_SHARE &&
+      part.linkLength > part.length * MOST_LINKS.group;
     if (!isHinted && (!isLinkList || part.region.allHints & NOTES)) return false;
-    if (part.region.look !== 0 && part.region.look === core.region.look && !isLinkList) return false;
+    if (part.region.look !== 0 && part.region.look === core.region.look && !isLinkList)
+      return false;
     const isMajor = holds(core, part) && part.prose > core.prose * MAJOR_SHARE;
     return !isMajor && !holds(part, core) && !isExhibit(part, lines);
   }

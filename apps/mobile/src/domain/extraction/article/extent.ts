@@ -21,7 +21,9 @@ function looksOf({ region, children, prose }: Part): Set<number> {
   for (const child of children) {
     proseByLook.set(child.region.look, (proseByLook.get(child.region.look) ?? 0) + child.prose);
   }
-  return new Set([...proseByLook].flatMap(([look, sum]) => (look && sum > prose / 2 ? [look] : [])));
+  return new Set(
+    [...proseByLook].flatMap(([look, sum]) => (look && sum > prose / 2 ? [look] : []))
+  );
 }
 
 /** The core, or the part around it if the text goes on there, as it does between advertisements. */

@@ -17,6 +17,8 @@ type Page = Pick<PageContent, 'title' | 'metadata'>;
 const LEAST_PROSE = 100;
 /** The article arrives hidden if the visible one is slight and a hidden one is far longer. */
 const HIDDEN_ARTICLE = { slightProse: 500, timesLonger: 3 };
+/** An article that gets this far through the measured blocks has not ended. */
+const STILL_GOING = 0.9;
 
 async function articleAmong(
   measures: readonly Measure[],
@@ -49,12 +51,14 @@ async function articleAmong(
   return [...(isNew ? [headline] : []), ...(lead ? [lead] : []), ...text];
 }
 
-/** The indices of the blocks in the article, or of all visible blocks if none stands out. */
+/** Says whether a block is in the article. Where none stands out, all visible blocks are. */
+export type ArticleTest = (index: number, isHidden: boolean) => boolean;
+
 export async function findArticle(
   blocks: BlockList,
   page: Page,
   pause: Pause
-): Promise<Set<number>> {
+): Promise<ArticleTest> {
   const all = await measureBlocks(blocks, pause);
   const visible = all.filter(({ isHidden }) => !isHidden);
   let article = await articleAmong(visible, page, pause);
@@ -65,5 +69,11 @@ export async function findArticle(
     if (proseOf(withHidden) > proseOf(article) * timesLonger) article = withHidden;
   }
   if (proseOf(article) < LEAST_PROSE) article = visible.length > 0 ? visible : all;
-  return new Set(article.map(({ index }) => index));
+
+  const indices = new Set(article.map(({ index }) => index));
+  const last = article.at(-1);
+  // Only the start of a huge page is measured. An article that is still going there runs on.
+  const runsOn = last !== undefined && last.index > all.length * STILL_GOING;
+  return (index, isHidden) =>
+    index < all.length ? indices.has(index) : runsOn && (!isHidden || last.isHidden);
 }

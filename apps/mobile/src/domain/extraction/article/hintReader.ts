@@ -99,7 +99,7 @@ export function createHintReader(): (element: Element, attributes: Attributes) =
   });
   const inNames = remembering((names) => {
     let hints = 0;
-    for (const name of names.slice(0, MAX_NAMES_LENGTH).split(/\s+/)) hints |= inName(name);
+    for (const name of names.slice(0, MAX_NAMES_LENGTH).split(' ')) hints |= inName(name);
     return hints;
   });
   return (element, { class: classes, id, role, itemprop }) =>

@@ -3,7 +3,7 @@ import type { Pause } from '../../../support/pacing';
 import type { Block } from '../blocks';
 import { detach } from '../strings';
 import type { BlockList } from '../text/blockList';
-import { type Draft, newOrigin, type Origin } from '../text/passage';
+import type { Draft, Origin } from '../text/passage';
 
 /** What the finder knows of a block. Lengths count a Chinese character as several letters. */
 export type Measure = Readonly<{
@@ -37,7 +37,12 @@ const LEAST_PROSE_LENGTH = 25;
 const MOST_LINKS_IN_PROSE = 0.6;
 const PROSE_IN_TABLES = 0.5;
 
-function proseIn({ kind, headerRows }: Draft, length: number, linkShare: number, isSentence: boolean): number {
+function proseIn(
+  { kind, headerRows }: Draft,
+  length: number,
+  linkShare: number,
+  isSentence: boolean
+): number {
   // A table with headings holds data, though each of its cells be a link.
   if (headerRows) return length * PROSE_IN_TABLES;
   const own = length * (1 - linkShare);
@@ -51,7 +56,8 @@ function measure(draft: Draft, origin: Origin, index: number): Measure {
   const sample = text.charAt(text.length / 4) + text.charAt(text.length / 2);
   const length = text.length * (DENSE_SCRIPT.test(sample) ? LETTERS_PER_DENSE_CHARACTER : 1);
   const linkShare = Math.min(origin.linkLength / text.length, 1);
-  const endsSentence = SENTENCE_END.test(text.slice(-ENDING_LENGTH));
+  const endsSentence =
+    length >= LEAST_PROSE_LENGTH && SENTENCE_END.test(text.slice(-ENDING_LENGTH));
   return {
     index,
     kind,
@@ -75,7 +81,9 @@ export async function measureBlocks(
   const measures: Measure[] = [];
   for (const draft of drafts) {
     const index = measures.length;
-    measures.push(measure(draft, origins[index] ?? newOrigin(), index));
+    const origin = origins[index];
+    if (!origin) break;
+    measures.push(measure(draft, origin, index));
     if (index % BLOCKS_PER_PAUSE === 0) await pause();
   }
   return measures;

@@ -61,7 +61,7 @@ export async function outlineOf(measures: readonly Measure[], pause: Pause): Pro
   const page = partFor(PAGE);
   for (const measure of measures) {
     const part = partFor(measure.region);
-    part.end = lines.push({ position: lines.length, part, ...measure });
+    part.end = lines.push({ ...measure, position: lines.length, part });
     part.length += measure.length;
     part.linkLength += measure.length * measure.linkShare;
     part.prose += measure.prose;

@@ -2,7 +2,14 @@ import { ASIDE, CAPTION, COMMENTS, PROMOTION, TEASER } from './hints';
 import { holds, type Line, lineCount, type Outline, type Part, partsAround } from './outline';
 import type { Region } from './regions';
 
-const TEASER_SHAPE = { lines: 8, prose: 400, linkedLines: 3, linkShare: 0.9, titleLength: 20, inARow: 3 };
+const TEASER_SHAPE = {
+  lines: 8,
+  prose: 400,
+  linkedLines: 3,
+  linkShare: 0.9,
+  titleLength: 20,
+  inARow: 3,
+};
 const PICTURE_BOX = { lines: 2, length: 300, depth: 4 };
 const CHAPTER = { prose: 200, others: 2, linkShare: 0.2 };
 const LEAST_ARTICLE_PROSE = 200;
@@ -15,7 +22,8 @@ function isTeaser(part: Part, lines: readonly Line[]): boolean {
     .slice(part.start, Math.min(part.start + TEASER_SHAPE.linkedLines, part.end))
     .some(
       ({ kind, length, linkShare }) =>
-        linkShare > TEASER_SHAPE.linkShare && (kind === 'heading' || length > TEASER_SHAPE.titleLength)
+        linkShare > TEASER_SHAPE.linkShare &&
+        (kind === 'heading' || length > TEASER_SHAPE.titleLength)
     );
 }
 

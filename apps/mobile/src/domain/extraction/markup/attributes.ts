@@ -17,7 +17,8 @@ export function keepAttribute(
 ): void {
   const name = writtenName.toLowerCase();
   if (!element.attributes.has(name) || attributes[name] !== undefined) return;
-  let value = clip(writtenValue, MAX_ATTRIBUTE_LENGTH);
+  let value = writtenValue;
+  if (value.length > MAX_ATTRIBUTE_LENGTH) value = clip(value, MAX_ATTRIBUTE_LENGTH);
   // Dropping a NUL, as in text, would turn a broken link into a link to somewhere else.
   if (value.includes('\0')) value = value.split('\0').join('\ufffd');
   attributes[name] = value.includes('&') ? decodeHTMLAttribute(value) : value;

@@ -51,7 +51,7 @@ const OTHERS_BY_ROLE = {
   formula: `menclose mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded mprescripts mroot
     mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr munder munderover none`,
   /** Its text is no part of the line that it stands in: a reading, or a stand-in for media. */
-  unshown: 'audio datalist mphantom rp rt video',
+  unshown: 'audio datalist mphantom rt video',
   /** Besides the spec's four, stand-ins and descriptions that a browser never shows. */
   dropped: `annotation annotation-xml desc iframe metadata noembed noframes noscript script style
     template`,
@@ -61,6 +61,8 @@ const OTHERS_BY_ROLE = {
   root: 'body html',
   foreign: 'math svg',
   island: 'foreignobject',
+  /** Brackets around a reading, for browsers that cannot set it above its word. */
+  readingBracket: 'rp',
   ignored: 'area col embed g head link param path source track use wbr',
 };
 

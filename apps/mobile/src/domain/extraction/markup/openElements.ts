@@ -76,7 +76,7 @@ export class OpenElements<State> {
   }
 
   open(element: Element, attributes: Attributes): void {
-    this.endImplied(element);
+    if (element.isBlock || IMPLIED_ENDS.has(element.family)) this.endImplied(element);
     const parent = this.top;
     const state = this.visitor.enter(element, attributes, parent.state);
     if (element.isVoid || parent.depth === MAX_DEPTH) {
@@ -118,9 +118,8 @@ export class OpenElements<State> {
   }
 
   private endImplied(element: Element): void {
-    if (element.isBlock && this.depthOf(PARAGRAPH) > this.top.wallDepth) {
-      this.popTo(this.depthOf(PARAGRAPH));
-    }
+    const paragraph = this.innermost[PARAGRAPH];
+    if (paragraph && element.isBlock && paragraph.depth > this.top.wallDepth) this.end(paragraph);
     if (element.role === 'heading' && this.top.element.role === 'heading') this.end(this.top);
     const implied = IMPLIED_ENDS.get(element.family);
     if (implied === undefined) return;

@@ -10,10 +10,14 @@ export type Tokens = Readonly<{
 }>;
 
 const ATTRIBUTE = `[ \\t\\r\\n]+([\\w:.@-]+)(?:="([^"]*)"|='([^']*)'|=([^\\s"'>][^\\s>]*))?`;
+/** The commonest of the attributes that are not read, passed over within a match. */
+const UNREAD =
+  '(?: (?:data-[\\w-]*|target|width|height|srcset|sizes|loading|d|aria-label)="[^"]*")*';
 const END = '(?:[ \\t\\r\\n]*(/?)>)?';
 /** Both have the same groups, so that a tag with one attribute takes one match. */
-const TAG_START = new RegExp(`<(/?)([a-zA-Z][\\w:-]*)(?:${ATTRIBUTE})?${END}`, 'y');
-const NEXT_ATTRIBUTE = new RegExp(`()()${ATTRIBUTE}${END}`, 'y');
+const START_TAG = new RegExp(`<([a-zA-Z][\\w:-]*)${UNREAD}(?:${ATTRIBUTE}${UNREAD})?${END}`, 'y');
+const NEXT_ATTRIBUTE = new RegExp(`()${ATTRIBUTE}${UNREAD}${END}`, 'y');
+const END_TAG = /<\/[a-zA-Z][\w:-]*>/y;
 
 /**
  * Reads text and well-formed tags from `start`, and returns where it met anything else. With no
@@ -24,30 +28,38 @@ export function readUsualMarkup(source: string, start: number, tokens: Tokens): 
     const tagStart = source.indexOf('<', position);
     const textEnd = tagStart < 0 ? source.length : tagStart;
     if (textEnd > position) tokens.text(source.slice(position, textEnd));
-    position = tagStart < 0 ? -1 : readTag(source, tagStart, tokens);
+    if (tagStart < 0) return textEnd;
+    const readTag = source[tagStart + 1] === '/' ? readEndTag : readStartTag;
+    position = readTag(source, tagStart, tokens);
     if (position < 0) return textEnd;
   }
 }
 
-/** The position after the tag, or -1 if it is left to the tokenizer. */
-function readTag(source: string, start: number, tokens: Tokens): number {
-  TAG_START.lastIndex = start;
-  let match = TAG_START.exec(source);
+/** Each of these returns the position after the tag, or -1 if it is left to the tokenizer. */
+function readEndTag(source: string, start: number, tokens: Tokens): number {
+  END_TAG.lastIndex = start;
+  if (!END_TAG.test(source)) return -1;
+  const end = END_TAG.lastIndex;
+  tokens.close(tokens.findElement(source.slice(start + 2, end - 1)));
+  return end;
+}
+
+function readStartTag(source: string, start: number, tokens: Tokens): number {
+  START_TAG.lastIndex = start;
+  let match = START_TAG.exec(source);
   if (match === null) return -1;
-  const isEndTag = match[1] === '/';
-  const element = tokens.findElement(match[2] ?? '');
+  const element = tokens.findElement(match[1] ?? '');
   if (element.isRawText) return -1;
 
   const attributes: AttributeDraft = {};
-  for (let end = TAG_START.lastIndex; match !== null; end = NEXT_ATTRIBUTE.lastIndex) {
-    const name = match[3];
+  for (let end = START_TAG.lastIndex; match !== null; end = NEXT_ATTRIBUTE.lastIndex) {
+    const name = match[2];
     if (name !== undefined) {
-      keepAttribute(attributes, element, name, match[4] ?? match[5] ?? match[6] ?? '');
+      keepAttribute(attributes, element, name, match[3] ?? match[4] ?? match[5] ?? '');
     }
-    const slash = match[7];
+    const slash = match[6];
     if (slash !== undefined) {
-      if (isEndTag) tokens.close(element);
-      else tokens.open(element, attributes, slash === '/');
+      tokens.open(element, attributes, slash === '/');
       return end;
     }
     NEXT_ATTRIBUTE.lastIndex = end;

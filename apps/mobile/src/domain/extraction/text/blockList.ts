@@ -6,11 +6,15 @@ import { MAX_BLOCK_LENGTH } from '../blocks';
 export const MAX_SEPARATE_BLOCKS = 50_000;
 /** Later marks are left out. The text says the same without them. */
 const MAX_MARKS = 100_000;
-const BLOCKS_PER_PACK = 64;
+/** The article is looked for among this many. */
+export const MAX_ORIGINS = 8000;
+/** In characters. Most pages have less, and are never packed. */
+const PACK_SIZE = 48_000;
+const SIZE_BESIDES_TEXT = 40;
 
-/** A page's blocks in order, each with its origin. */
+/** A page's blocks in order, and the origins of the first of them. */
 export class BlockList {
-  readonly drafts = new CompactList<Draft>(BLOCKS_PER_PACK);
+  readonly drafts = new CompactList<Draft>(PACK_SIZE);
   readonly origins: Origin[] = [];
   private markCount = 0;
   private wasHidden = false;
@@ -20,7 +24,7 @@ export class BlockList {
   add(passage: Passage): void {
     const { draft } = passage;
     if (draft.marks && (this.markCount += draft.marks.length) > MAX_MARKS) delete draft.marks;
-    if (this.origins.length < MAX_SEPARATE_BLOCKS) this.keep(passage);
+    if (this.drafts.length < MAX_SEPARATE_BLOCKS) this.keep(passage);
     else this.fill(passage);
   }
 
@@ -32,8 +36,9 @@ export class BlockList {
     const isHidden = draft.hidden === true;
     if (draft.continues && isHidden !== this.wasHidden) delete draft.continues;
     this.wasHidden = isHidden;
-    origin.index = this.origins.push(origin) - 1;
-    this.drafts.push(draft);
+    origin.index = this.drafts.length;
+    if (this.origins.length < MAX_ORIGINS) this.origins.push(origin);
+    this.drafts.push(draft, draft.text.length + SIZE_BESIDES_TEXT);
   }
 
   private fill(passage: Passage): void {

@@ -16,6 +16,8 @@ import { CUT_LOOKAHEAD, cutPoint } from '../textParts';
 type Gap = 'none' | 'space' | 'wrap' | 'line';
 
 const MAX_INDENT = 200;
+/** Later revisions get brackets alone, or a page of nothing else would triple in length. */
+const MAX_LABELS = 100_000;
 
 /** Gathers running text into blocks. A gap is written only once there is text on both sides. */
 export class BlockWriter {
@@ -35,6 +37,7 @@ export class BlockWriter {
   private marks: Mark[] = [];
   private revision: Revision | null = null;
   private revisionStart = 0;
+  private revisionCount = 0;
 
   constructor(private readonly take: (passage: Passage) => void) {}
 
@@ -138,7 +141,7 @@ export class BlockWriter {
     this.writeGap(next);
     this.revision = revision;
     this.revisionStart = this.text.length;
-    if (revision) this.text += REVISION_LABELS[revision];
+    if (revision) this.text += this.revisionCount++ < MAX_LABELS ? REVISION_LABELS[revision] : '[';
   }
 
   private endRevision(): void {

@@ -1,6 +1,6 @@
 import { BlockWriter } from './blockWriter';
 import { Label } from './label';
-import { isFormula, type Notation, plainTextOf, superscriptIn, writeOut } from './notations';
+import { addPart, type Notation, plainTextOf, writeOut } from './notations';
 import type { Passage } from './passage';
 import type { Setting } from './setting';
 import { Tables } from './tables';
@@ -20,6 +20,10 @@ export class Flow {
   constructor(take: (passage: Passage) => void) {
     this.tables = new Tables(take);
     this.writer = new BlockWriter((passage) => this.tables.add(passage));
+  }
+
+  get isEmpty(): boolean {
+    return this.notations.length === 0 && this.writer.isEmpty;
   }
 
   get isIdle(): boolean {
@@ -99,12 +103,8 @@ export class Flow {
     if (!outer) return this.write(text, setting, isFootnote);
 
     this.addToLabels(text);
-    if (isFormula(outer.element) ? outer.run.trim() : outer.run) outer.parts.push(outer.run);
-    outer.parts.push(text);
-    outer.run = '';
-    outer.superscript = superscriptIn(notation);
-    // An empty part takes room too.
-    if ((outer.length += text.length + 1) > MAX_NOTATION_LENGTH) this.giveUpNotations(setting);
+    addPart(outer, notation, text);
+    if (outer.length > MAX_NOTATION_LENGTH) this.giveUpNotations(setting);
   }
 
   private giveUpNotations(setting: Setting): void {

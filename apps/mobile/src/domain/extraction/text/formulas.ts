@@ -1,11 +1,11 @@
 import { lowered, raised } from './indices';
 import type { Attributes } from '../markup/elements';
 
-/** A number, a name, or something already in brackets. */
-const ONE_TERM = /^(?:[\d.,]+|\p{L}+|[^\p{L}\d]|\([^()]*\))[\p{No}\p{Lm}′″]*$/u;
+/** A number, a letter, or something already in brackets. */
+const ONE_TERM = /^(?:[\d.,]+|.|\([^()]*\))[\p{No}\p{Lm}′″]*$/u;
 const ENDS_IN_FRACTION = /\/(?:[^\s+−=<>,()-]+|\([^()]*\))$/;
 const STARTS_TERM = /^[\p{L}\d(√]/u;
-const DIGIT = /\d/;
+const TIMES = '\u2062';
 /** MathML's "apply function", and its invisible times, comma and plus. */
 const INVISIBLE_OPERATOR = /^[\u2061-\u2064]$/;
 /** What stands over a letter, and the combining mark for it. */
@@ -18,20 +18,24 @@ const ACCENTS = new Map(
 
 const term = (text: string): string => (text === '' || ONE_TERM.test(text) ? text : `(${text})`);
 
+const areNumbers = (before = '', after = ''): boolean =>
+  /^\d\d$/.test(before.slice(-1) + after.charAt(0));
+
 function scripts(below = '', above = ''): string {
   return (below && lowered(below)) + (above && raised(above));
 }
 
 /** Parts side by side, with a space where they would read as one number or one denominator. */
 function row(parts: readonly string[]): string {
-  const shown = parts.filter((part) => part !== '' && !INVISIBLE_OPERATOR.test(part));
+  const shown = parts
+    .map((part, at) => (part === TIMES && areNumbers(parts[at - 1], parts[at + 1]) ? '×' : part))
+    .filter((part) => part !== '' && !INVISIBLE_OPERATOR.test(part));
   return shown
     .map((part, at) => {
       const next = shown[at + 1] ?? '';
       if (ENDS_IN_FRACTION.test(part) && STARTS_TERM.test(next)) return `(${part})`;
-      const runsOn = DIGIT.test(part.slice(-1)) && DIGIT.test(next.charAt(0));
       const isName = /^\p{Ll}{2,}$/u.test(part) && /^[\p{L}\d]/u.test(next);
-      return runsOn || isName ? `${part} ` : part;
+      return areNumbers(part, next) || isName ? `${part} ` : part;
     })
     .join('');
 }
@@ -81,6 +85,8 @@ export function formula(name: string, attributes: Attributes, parts: readonly st
     case 'mtr':
     case 'mlabeledtr':
       return parts.filter((part) => part !== '').join(' ');
+    case 'mo':
+      return parts.join('');
     case 'mspace':
       return ' ';
     default:

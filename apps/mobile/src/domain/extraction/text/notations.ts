@@ -32,7 +32,7 @@ const tidy = (text: string): string => collapseWhitespace(withoutControls(text))
 
 export const plainTextOf = ({ parts, run }: Notation): string => parts.join('') + run;
 
-export function isFormula({ role, name }: Element): boolean {
+function isFormula({ role, name }: Element): boolean {
   return role === 'formula' || name === 'math';
 }
 
@@ -56,18 +56,11 @@ function footnoteIn(notation: Notation, text: string): string | null {
 }
 
 export function writeOut(notation: Notation): Written {
-  const { element, attributes, parts, run } = notation;
+  const { element, attributes, parts } = notation;
+  if (element.name === 'mtext') return { text: plainTextOf(notation), isFootnote: false };
   if (isFormula(element)) {
-    const all = run.trim() === '' ? parts : [...parts, run];
-    const isWords = element.name === 'mtext';
-    const text = isWords
-      ? all.join('')
-      : formula(
-          element.name,
-          attributes,
-          all.map((part) => (part === ' ' ? part : tidy(part)))
-        );
-    return { text, isFootnote: false };
+    endRun(notation);
+    return { text: formula(element.name, attributes, parts), isFootnote: false };
   }
   const plain = plainTextOf(notation);
   const text = tidy(plain);
@@ -81,5 +74,17 @@ export function writeOut(notation: Notation): Written {
   return { text: before + written + after, isFootnote: note !== null };
 }
 
-export const superscriptIn = (notation: Notation): string | null =>
-  notation.element.name === 'sup' ? tidy(plainTextOf(notation)) : null;
+/** Adds a child that has been written out. */
+export function addPart(notation: Notation, child: Notation, text: string): void {
+  endRun(notation);
+  notation.parts.push(text);
+  // An empty part takes room too.
+  notation.length += text.length + 1;
+  notation.superscript = child.element.name === 'sup' ? tidy(plainTextOf(child)) : null;
+}
+
+function endRun(notation: Notation): void {
+  const run = isFormula(notation.element) ? tidy(notation.run) : notation.run;
+  if (run !== '') notation.parts.push(run);
+  notation.run = '';
+}

@@ -5,7 +5,7 @@ import type { Attributes, Element } from '../markup/elements';
 
 type Cell = { column: number; isHeading: boolean; passages: Passage[]; length: number };
 /** `length` is at least that of its line. */
-type Row = { cells: Cell[]; length: number };
+type Row = { cells: Cell[]; length: number; isTooLong?: true };
 
 const MAX_COLUMNS = 200;
 /** Spans are ignored once they have made this many empty cells in a page. */
@@ -45,7 +45,7 @@ export class Tables {
 
   add(passage: Passage): void {
     const { cell, row } = this;
-    if (!cell || !row) return this.take(passage);
+    if (!cell || !row || row.isTooLong) return this.take(passage);
     const { text, kind } = passage.draft;
     cell.passages.push(passage);
     cell.length += text.length + 1;
@@ -54,7 +54,8 @@ export class Tables {
       cell.length > MAX_PLAIN_CELL_LENGTH || cell.passages.length > MAX_PLAIN_CELL_BLOCKS;
     const isProse = isLong || kind === 'heading' || kind === 'preformatted';
     const isKnown = this.hasHeadings || this.isData;
-    if (row.length > MAX_BLOCK_LENGTH - MAX_COLUMNS || (isProse && !isKnown)) this.giveUp();
+    if (isProse && !isKnown) this.giveUp();
+    else if (row.length > MAX_BLOCK_LENGTH - MAX_COLUMNS) this.giveUpRow(row);
   }
 
   enter({ role, name }: Element, attributes: Attributes, region: Region): void {
@@ -122,6 +123,14 @@ export class Tables {
     if (this.length + row.length > MAX_BLOCK_LENGTH) this.writeRows(true);
     this.rows.push(row);
     this.length += row.length;
+  }
+
+  /** No block can hold the row, so its cells stand as paragraphs between the others. */
+  private giveUpRow(row: Row): void {
+    this.writeRows(true);
+    this.passOn([{ ...row, cells: row.cells.splice(0) }]);
+    row.length = 0;
+    row.isTooLong = true;
   }
 
   private giveUp(): void {

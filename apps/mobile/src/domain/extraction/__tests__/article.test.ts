@@ -1,0 +1,130 @@
+import { articleText, passageScore, shingleScore } from '../../../test-utils/articleScores';
+import { extractedHtml } from '../../../test-utils/extraction';
+import { isSetAside, labelledPages } from '../../../test-utils/labelledPages';
+import { describeWith, testDataPath } from '../../../test-utils/outside';
+import { MAX_ORIGINS } from '../text/blockList';
+
+/** A paragraph that is known by its first word. */
+const prose = (name) =>
+  `<p>${name} walked the shore at low water through two winters and wrote down what was found at each
+  of forty marked posts. The notebooks were copied out in spring, and checked against the gauge.</p>`;
+const links = (name) =>
+  `<ul>${`<li><a href="/${name}">${name} and other pages</a>`.repeat(4)}</ul>`;
+const page = (body) =>
+  `<title>Forty marked posts | The Estuary</title>${links('Menu')}${body}<footer>${prose('Footer')}</footer>`;
+const HEADLINE = '<h1>Forty marked posts</h1>';
+const TEXT = prose('One') + prose('Two');
+
+async function firstWords(html) {
+  const { blocks } = await extractedHtml(html);
+  return blocks
+    .filter(({ inArticle }) => inArticle)
+    .map(({ text }) => text.split(/\s/)[0])
+    .join(' ');
+}
+
+test.each([
+  [
+    'a byline and a date',
+    `<div>${HEADLINE}<p class=byline>By Ann Lee</p><p>6 May</p>${TEXT}</div>`,
+  ],
+  [
+    'longer comments',
+    `<div>${HEADLINE}${TEXT}</div><div id=comments>${prose('Comment').repeat(9)}</div>`,
+  ],
+  [
+    'a wrapper with a misleading name',
+    `<div class="sidebar-layout">${HEADLINE}<div>${TEXT}</div></div>`,
+  ],
+  [
+    'clutter in the text',
+    `<div>${HEADLINE}${prose('One')}<div class=shareTools>Share this</div><p>Advertisement</p>${links('Related')}
+      <figure><img><figcaption>The pier</figcaption></figure><div><img><span>The gauge</span></div>
+      <p>Read more: <a href=/b>The other shore and its posts</a></p><p hidden>Hidden</p>${prose('Two')}
+      <p><a href=/n>Sign up</a> to hear from us every week of the year.</p></div>`,
+  ],
+  [
+    'text in two parts',
+    `${HEADLINE}<div><div><div class=part>${prose('One')}</div></div><div class=ad>Buy</div>
+      <div><div class=part>${prose('Two')}</div></div></div>`,
+  ],
+  [
+    'the next article',
+    `<article>${HEADLINE}${TEXT}</article><article>${prose('Next').repeat(3)}</article>`,
+  ],
+  ['a layout table', `<table><tr><td>${links('Side')}<td>${HEADLINE}${TEXT}</table>`],
+])('the article is found despite %s', async (_name, body) => {
+  expect(await firstWords(page(body))).toBe('One Two');
+});
+
+test('the article may arrive hidden', async () => {
+  const html = `<p>Loading</p><div hidden>${HEADLINE}${TEXT}${prose('Three')}</div>`;
+  expect(await firstWords(html + links('Menu'))).toBe('One Two Three');
+});
+
+test('it has its summary, headings, code, tables, quotations and notes', async () => {
+  const body = `<header>${HEADLINE}<p class=standfirst>Summary of two winters spent at low water among the marked posts</p></header>
+    <div>${prose('One')}<h2 id=sharing>Heading</h2><pre><span class=comment># Code</span></pre>
+    <figure><table><tr><th>Table<th>m<tr><td>a<td>1</table></figure>
+    <div class=social-embed><blockquote>Quotation</blockquote></div>${prose('Two')}
+    <aside class=footnotes><ol><li><a href=/source>Source</a></ol></aside></div>`;
+  expect(await firstWords(page(body))).toBe('Summary One Heading # Table Quotation Two Source');
+});
+
+test('it has its headline only where the title does not give it', async () => {
+  expect(await firstWords(page(`<div><h1>Winter notebooks</h1>${TEXT}</div>`))).toBe(
+    'Winter One Two'
+  );
+});
+
+test.each([
+  ['little text', '<h1>Contact</h1><p>Ring the bell.<p hidden>Secret</p><nav>Home</nav>'],
+  [
+    'a list of other articles',
+    `<h1>News</h1><div>${`<div><h2><a href=/a>Story</a></h2>${prose('Summary')}</div>`.repeat(6)}</div>${links('Menu')}`,
+  ],
+])('a page with %s is all article', async (_name, html) => {
+  const { blocks } = await extractedHtml(html);
+  expect(blocks.filter(({ inArticle, hidden = false }) => inArticle === hidden)).toEqual([]);
+});
+
+test('in a huge page, it runs on past the blocks that are measured', async () => {
+  const html = page(
+    `<div>${HEADLINE}${prose('One').repeat(MAX_ORIGINS)}<p hidden>x</p>${prose('Two')}`
+  );
+  const words = (await firstWords(html)).split(' ');
+  expect([...new Set(words)]).toEqual(['One', 'Two', 'Footer']);
+});
+
+test('a link is in the article if any mention of it is', async () => {
+  const text = prose('<a href=/Menu>One</a>') + prose('<a href=/own>Two</a>');
+  const { links: found } = await extractedHtml(
+    page(`<div>${HEADLINE}${text}</div>${links('Other')}`)
+  );
+  expect(found.map(({ url, inArticle }) => [new URL(url).pathname, inArticle])).toEqual([
+    ['/Menu', true],
+    ['/own', true],
+    ['/Other', undefined],
+  ]);
+});
+
+test('scores count what is missing and what is extra', () => {
+  const labels = { body: 'a b c d e', with: ['a  b', 'z'], without: ['x', 'y'] };
+  expect(shingleScore([{ labels, text: 'a, b c d x' }])).toBe(0.5);
+  expect(passageScore([{ labels, text: 'a\nb x' }])).toBe(0.5);
+  expect([shingleScore([{ labels: {}, text: 'a' }]), passageScore([])]).toEqual([null, null]);
+});
+
+describeWith(['testdata'], 'labelled articles', () => {
+  test('the scores keep their floors, on the third set aside too', async () => {
+    const answers = [];
+    for await (const { labels, content } of labelledPages(testDataPath('articles'))) {
+      answers.push({ labels, text: articleText(content) });
+    }
+    const setAside = answers.filter(({ labels }) => isSetAside(labels));
+    expect(shingleScore(answers)).toBeGreaterThan(0.975);
+    expect(shingleScore(setAside)).toBeGreaterThan(0.97);
+    expect(passageScore(answers)).toBeGreaterThan(0.925);
+    expect(passageScore(setAside)).toBeGreaterThan(0.91);
+  }, 180_000);
+});
