@@ -9,6 +9,6 @@ const NUMBER = /0*(\d{1,9})/g;
 export function sortTitle(capture: Pick<Capture, 'title' | 'requestedUrl'>): string {
   const key = fold(displayTitle(capture).slice(0, LENGTH * 2))
     .replace(LEADING_SIGNS, '')
-    .replace(NUMBER, (_, digits: string) => digits.length + digits);
+    .replace(NUMBER, (_, digits: string) => `${digits.length}#${digits}`);
   return [...key].slice(0, LENGTH).join('');
 }
