@@ -13,7 +13,8 @@ const REACHES_OUTSIDE = /attach|vacuum[^]*into|load_extension|store_directory/i;
 const PLAIN_NAME = /^\w+\.db$/;
 
 function connect(path: string): SqlConnection {
-  const database = new DatabaseSync(path, { timeout: 5000 });
+  // A phone's SQLite is not defensive either, which lets it read a file that is cut short.
+  const database = new DatabaseSync(path, { timeout: 5000, defensive: false });
   return queuedConnection(
     async ({ sql, params = [] }) => {
       if (REACHES_OUTSIDE.test(sql)) throw new Refusal('That SQL could reach outside the archive.');

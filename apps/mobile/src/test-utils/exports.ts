@@ -5,16 +5,12 @@ import { join } from 'node:path';
 import Ajv from 'ajv/dist/2020';
 import { unzipSync } from 'fflate';
 import { parse } from 'parse5';
-import { Platform } from 'react-native';
 
 import { programPath, repoRoot } from './outside';
 import { phone } from './phone/state';
 import { filesUnder } from './testPhone';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
-
-// Jest's preset gives the system no version, and a receipt needs one.
-Object.assign(Platform.constants, { osVersion: '26.0' });
 
 export const EVERYTHING = { listing: { sort: 'oldest' } };
 export const ALL_PASS = 'Check 1: OK\nCheck 2: OK\nCheck 3: OK\n';

@@ -3,10 +3,15 @@ import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { Platform } from 'react-native';
+
 import { phone } from './phone/state';
 import { startServer } from './server';
 import { capturePage } from '../application/capture/capturePage';
 import { savePage } from '../application/capture/savePage';
+
+// Jest's preset gives the system no version, and a receipt needs one.
+Object.assign(Platform.constants ?? {}, { osVersion: '26.0' });
 
 export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 

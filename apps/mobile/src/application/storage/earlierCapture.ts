@@ -10,7 +10,7 @@ import type { CitationFields } from '../../domain/citation/fields';
 import { paragraphsOf } from '../../domain/extraction/paragraphs';
 import { pagePath } from '../../records/paths';
 import { utf8 } from '../../support/bytes';
-import { isDamage } from '../../support/sql';
+import { unlessDamaged } from '../../support/sql';
 
 /** A fingerprint that is lost becomes one that no receipt matches. */
 const NO_FINGERPRINT = '0'.repeat(64);
@@ -42,22 +42,16 @@ function contentOf(
   return { ...empty, citation, links, blocks: [...paragraphsOf(text)] };
 }
 
-/** A capture of format 1 or 2, whose page stays where it is. Null if its rows are damaged. */
+/** A capture of format 1 or 2, whose page stays where it is. */
 export async function toArrival(library: EarlierLibrary, id: string): Promise<Arrival | null> {
-  try {
-    const row = await library.capture(id);
-    if (!row) return null;
-    const bytes = utf8(row.receipt);
-    const found = { bytes, foundFingerprint: await sha256(bytes), isReadable: true };
-    const { details } = audit(detailsOf(row), found);
-    // The state may be out of date, so the page itself says whether its text can be read again.
-    const isIntact = (await files.digest(pagePath(id)).catch(() => null)) === details.sha256;
-    const keptText = isIntact
-      ? undefined
-      : contentOf(await library.text(row.seq), row.prefilled, details);
-    return { details, receipt: bytes, page: null, keptText };
-  } catch (error) {
-    if (isDamage(error) || error instanceof SyntaxError) return null;
-    throw error;
-  }
+  const row = await library.capture(id);
+  if (!row) return null;
+  const bytes = utf8(row.receipt);
+  const found = { bytes, foundFingerprint: await sha256(bytes), isReadable: true };
+  const { details } = audit(detailsOf(row), found);
+  // The state may be out of date, so the page itself says whether its text can be read again.
+  const isIntact = (await files.digest(pagePath(id)).catch(() => null)) === details.sha256;
+  const text = isIntact ? null : await unlessDamaged(library.text(row.seq));
+  const keptText = text ? contentOf(text, row.prefilled, details) : undefined;
+  return { details, receipt: bytes, page: null, keptText };
 }

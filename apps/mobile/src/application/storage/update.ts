@@ -3,12 +3,19 @@ import { EarlierLibrary, LAST_EARLIER_FORMAT } from '../../db/earlier/earlierLib
 import { connectToDatabase } from '../../device/database';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
-import { CAPTURES, FIRST_REVISION, pagePath, receiptPath, RECORDS } from '../../records/paths';
+import {
+  CAPTURES,
+  FIRST_REVISION,
+  ownerOf,
+  pagePath,
+  receiptPath,
+  RECORDS,
+} from '../../records/paths';
 import { nothingOf, pathsOf } from '../../records/scan';
 import { batches, mapInBatches } from '../../support/batches';
 import { shortSize } from '../../support/display';
 import type { AppPath } from '../../support/files';
-import { isDamage } from '../../support/sql';
+import { unlessDamaged } from '../../support/sql';
 import type { Archive } from '../archive';
 import { writeFiles } from './addCaptures';
 import { databasePath, logPaths, removeDatabase } from './databaseFiles';
@@ -46,7 +53,7 @@ async function moveOut(library: EarlierLibrary, id: string, written: string[]): 
   if ((await files.exists(incoming)) && !(await files.exists(pagePath(id)))) {
     await files.move(incoming, pagePath(id));
   }
-  const arrival = await toArrival(library, id);
+  const arrival = await unlessDamaged(toArrival(library, id));
   if (!arrival) return false;
   const found = await files.digest(receiptPath(id));
   if (found === (await sha256(arrival.receipt))) return true;
@@ -62,34 +69,34 @@ async function copy(
   library: EarlierLibrary,
   written: string[]
 ): Promise<boolean> {
-  const ids = await library.ids();
-  let isWhole = true;
+  const listedIds = await unlessDamaged(library.ids());
+  // Where the list is damaged, a page's own row may still be found.
+  const ids = listedIds ?? (await files.list(CAPTURES)).map(ownerOf);
+  let isWhole = listedIds !== null;
   for (const [batch, done] of batches(ids, CAPTURES_AT_ONCE)) {
     archive.onRepairing({ task: 'update', done, total: ids.length });
     const moved = await mapInBatches(batch, (id) => moveOut(library, id, written));
     isWhole &&= moved.every(Boolean);
   }
-  const tagNames = await library.tagNames();
+  const tagNames = await unlessDamaged(library.tagNames());
   return archive.withStore(async (store) => {
     await syncWithFiles(archive, store);
-    await store.tags.create(tagNames);
+    await store.tags.create(tagNames ?? []);
     const listed = new Set((await store.catalogue.standings()).map(({ id }) => id));
-    return isWhole && ids.every((id) => listed.has(id));
+    return isWhole && tagNames !== null && ids.every((id) => listed.has(id));
   });
 }
 
 /** False if the old database is damaged, and so may hold something that could not be read. */
 async function readEarlier(archive: Archive, written: string[]): Promise<boolean> {
   const connection = await connectToDatabase(EARLIER);
+  const library = new EarlierLibrary(connection);
   try {
-    const library = new EarlierLibrary(connection);
-    const format = await library.format();
+    const format = await unlessDamaged(library.format());
+    if (format === null) return false;
     if (format > LAST_EARLIER_FORMAT) throw newerLibrary();
-    const isUnused = format === 0 && (await library.isEmpty());
+    const isUnused = format === 0 && (await unlessDamaged(library.isEmpty()));
     return isUnused || (await copy(archive, library, written));
-  } catch (error) {
-    if (isDamage(error)) return false;
-    throw error;
   } finally {
     await connection.close();
   }

@@ -75,6 +75,8 @@ export class EarlierLibrary {
 
   /** 0 for a database that was never set up. */
   async format(): Promise<number> {
+    // With this SQLite reads what there is of a file that is cut short, where it would refuse all.
+    await this.db.query('PRAGMA writable_schema = ON');
     const [row] = await this.db.query<{ user_version: number }>('PRAGMA user_version');
     return row?.user_version ?? 0;
   }

@@ -12,8 +12,11 @@ const asOnIos = (value: SqlValue) =>
 export async function openDatabaseAsync(name: string) {
   const folder = join(phone.root, 'documents', 'SQLite');
   mkdirSync(folder, { recursive: true });
-  // Node turns foreign keys on by default, and expo-sqlite does not.
-  const database = new DatabaseSync(join(folder, name), { enableForeignKeyConstraints: false });
+  // Node turns both of these on by default, and expo-sqlite does not.
+  const database = new DatabaseSync(join(folder, name), {
+    enableForeignKeyConstraints: false,
+    defensive: false,
+  });
   phone.openDatabases.push(database);
   return {
     async getAllAsync(sql: string, params: SqlValue[]) {

@@ -104,7 +104,7 @@ test(
       const [{ word, id }] = captures.splice(pick % captures.length, 1);
       expect(filesHolding(word)).not.toEqual([]);
       await deleteCaptures(archive, [id]);
-      if ([word, id].flatMap(filesHolding).length > 0) left.push([word, [word, id].flatMap(filesHolding)]);
+      if ([word, id].flatMap(filesHolding).length > 0) left.push(word);
     }
     for (const [index, [paragraphs, pick, deletes]] of plan.entries()) {
       const word = `wader${index}bird`;

@@ -1,4 +1,12 @@
-import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 
 import {
   allCaptures,
@@ -103,6 +111,13 @@ describe.each([1, 2])('the update from format %d', (version) => {
     for (const { pgoffset } of earlier('SELECT pgoffset FROM dbstat WHERE name = ?', table))
       bytes.fill(0, pgoffset, pgoffset + 4096);
     writeFileSync(databasePath('archive.db'), bytes);
+
+    expect(await allCaptures(await openArchive())).toHaveLength(5);
+  });
+
+  test('reads what there is of a database that is cut short', async () => {
+    const path = databasePath('archive.db');
+    truncateSync(path, statSync(path).size - 4096);
 
     expect(await allCaptures(await openArchive())).toHaveLength(5);
   });
