@@ -50,7 +50,7 @@ function takeRun<Item>(items: Iterator<Item>, lengthOf: (item: Item) => number):
 
 export const foldedTextOf = (part: Part): string => part.overlap + part.foldedBlocks.join('');
 
-export function* cutIntoParts(content: Content): Generator<Part> {
+export function* cutIntoParts(content: Pick<Content, 'blocks' | 'links'>): Generator<Part> {
   const [allBlocks, allLinks] = [
     content.blocks[Symbol.iterator](),
     content.links[Symbol.iterator](),
