@@ -1,9 +1,6 @@
 import type { Totals } from '../../db/catalogue/catalogue';
-import type { ListedLink } from '../../domain/capture/capture';
-import { plainText } from '../../domain/extraction/blocks';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
 import type { Archive } from '../archive';
-import { withContent } from '../storage/deriveContent';
 
 /** Some rows of a long list, and where the rows after them start. Null at the end. */
 export type Page<Row, Cursor> = Readonly<{ rows: readonly Row[]; next: Cursor | null }>;
@@ -46,28 +43,6 @@ export function candidatesFor(
     }
     return counts;
   });
-}
-
-export async function readText(
-  archive: Archive,
-  id: string,
-  _start = 0
-): Promise<Page<string, number>> {
-  const stored = await withContent(archive, id, ({ content }) => content.read(id));
-  return { rows: [...plainText(stored?.blocks ?? [])], next: null };
-}
-
-export async function readLinks(
-  archive: Archive,
-  id: string,
-  _start = 0
-): Promise<Page<ListedLink, number>> {
-  const stored = await withContent(archive, id, ({ content }) => content.read(id));
-  const links = [...(stored?.links ?? [])];
-  return {
-    rows: links.map((link, position) => ({ ...link, position, timesCaptured: 0 })),
-    next: null,
-  };
 }
 
 export const loadTotals = (archive: Archive): Promise<Totals> =>

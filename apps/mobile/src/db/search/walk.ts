@@ -3,8 +3,6 @@ import type { SqlConnection } from '../../support/sql';
 
 export type Placed = ListPosition & Readonly<{ id: string }>;
 
-/** Up to this many captures are named to SQLite. More are met soon enough by walking the order. */
-const MOST_NAMED = 800;
 const LONGEST_STRETCH = 2000;
 
 const NAMED = 'SELECT seq FROM captures WHERE id IN (SELECT value FROM json_each(?5))';
@@ -52,9 +50,13 @@ export class Walk {
     const { from } = this;
     this.from = undefined;
     if (!from || among?.size === 0) return [];
-    const named = among && among.size <= MOST_NAMED ? JSON.stringify([...among]) : null;
-    const share = among && !named ? among.size / (await countCaptures(this.db)) : 1;
-    const size = Math.min(Math.ceil(count / Math.min(share, 1)), LONGEST_STRETCH);
+    const total = among ? await countCaptures(this.db) : 0;
+    const toWalk = among ? count * Math.max(1, total / among.size) : count;
+    // Whichever is less: the captures to name to SQLite, or the rows to walk to meet enough of them.
+    const named = among && among.size < toWalk ? JSON.stringify([...among]) : null;
+    const size = Math.ceil(
+      named ? Math.min(count, among?.size ?? 0) + 1 : Math.min(toWalk, LONGEST_STRETCH)
+    );
     const params = [from.sortKey, from.capturedAt, from.seq, size, named];
     const stretch = await this.db.query<Placed>(AFTER[this.sort], params);
     this.from = stretch[size - 1];

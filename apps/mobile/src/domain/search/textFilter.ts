@@ -5,8 +5,9 @@ const LAST_BIT = FILTER_BITS - 1;
 /** Two hashes, whose products stay among the small integers that an interpreter is quick with. */
 const [A, B] = [20_077, 12_347];
 
-/** How much a bit tells of a text. */
-const [SINGLE, PAIR, TRIPLE, LONG_RUN, PHRASE] = [1, 2, 3, 4, 5];
+/** How much a bit tells of a text: the length of its run, or more for a phrase. */
+const PHRASE = 7;
+const MOST_TELLING_FIRST = [PHRASE, 6, 5, 4, 3, 2, 1];
 
 /** A search for one or two characters has nothing else to go by, so these set several bits. */
 const BITS_PER_SHORT_RUN = 5;
@@ -30,7 +31,7 @@ export class TextFilter {
 
   add(folded: string): this {
     this.textLength += folded.length;
-    if (this.textLength > MOST_TEXT) this.bits.fill(SINGLE);
+    if (this.textLength > MOST_TEXT) this.bits.fill(1);
     else {
       this.addWords([...new Set(folded.split(' '))].join(' '));
       this.addSpaces(folded);
@@ -40,7 +41,7 @@ export class TextFilter {
 
   /** The bits that are set, the most telling first. */
   list(): number[] {
-    return [PHRASE, LONG_RUN, TRIPLE, PAIR, SINGLE].flatMap((kind) => indexesOf(this.bits, kind));
+    return MOST_TELLING_FIRST.flatMap((kind) => indexesOf(this.bits, kind));
   }
 
   /** `a3` is hash A of the last three characters, and so on. */
@@ -55,18 +56,18 @@ export class TextFilter {
         continue;
       }
       length = code < FIRST_WIDE ? length + 1 : 0;
-      if (length >= 6) bits[(a5 * A + code) & LAST_BIT] = LONG_RUN;
-      if (length >= 5) bits[(a5 = (a4 * A + code) & LAST_BIT)] = LONG_RUN;
-      if (length >= 4) bits[(a4 = (a3 * A + code) & LAST_BIT)] = LONG_RUN;
+      if (length >= 6) bits[(a5 * A + code) & LAST_BIT] = 6;
+      if (length >= 5) bits[(a5 = (a4 * A + code) & LAST_BIT)] = 5;
+      if (length >= 4) bits[(a4 = (a3 * A + code) & LAST_BIT)] = 4;
       if (length >= 3) {
-        bits[(a3 = (a2 * A + code) & LAST_BIT)] = TRIPLE;
-        bits[(b2 * B + code) & LAST_BIT] = TRIPLE;
+        bits[(a3 = (a2 * A + code) & LAST_BIT)] = 3;
+        bits[(b2 * B + code) & LAST_BIT] = 3;
       }
       b2 = (a1 * B + code) & LAST_BIT;
-      shortRuns[(a2 = (a1 * A + code) & LAST_BIT)] = PAIR;
-      shortRuns[(a1 = code)] = SINGLE;
+      shortRuns[(a2 = (a1 * A + code) & LAST_BIT)] = 2;
+      shortRuns[(a1 = code)] = 1;
     }
-    for (const kind of [SINGLE, PAIR]) {
+    for (const kind of [1, 2]) {
       for (let hash of indexesOf(shortRuns, kind)) {
         for (let n = 0; n < BITS_PER_SHORT_RUN; n++)
           bits[(hash = (hash * B + 1) & LAST_BIT)] = kind;

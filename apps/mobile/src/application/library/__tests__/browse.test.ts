@@ -1,10 +1,14 @@
 import { rmSync } from 'node:fs';
 
 import { allCaptures, allLinks, allText } from '../../../test-utils/library';
+import { article } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
-import { listCaptures, loadTotals, readLinks, readText } from '../browse';
+import { verifyCaptures } from '../../verify/verify';
+import { listCaptures, listIds, loadTotals } from '../browse';
+import { readLinks } from '../readLinks';
 import { readSource } from '../readSource';
+import { readBlocks } from '../readText';
 
 const server = withPhoneAndServer();
 const { signal } = new AbortController();
@@ -56,13 +60,27 @@ test('captures of an address are counted without fragments, by either end of a r
   expect(await loadTotals(archive)).toEqual({ captureCount: 4, byteCount: 12 + html.length });
 });
 
+test('a listing can be limited to a state, and to a selection', async () => {
+  const ids = [];
+  for (const status of [200, 200, 404]) {
+    ids.push(await capture(archive, server.serve('/', article('Ford', '<p>Shallow'), {}, status)));
+  }
+  rmSync(pagePath(ids[0]));
+  await verifyCaptures(archive, ids, signal, () => {});
+  const listed = (more) => listIds(archive, { sort: 'oldest', ...more });
+  expect(await listed({ state: 'missing', search: 'shallow' })).toEqual([ids[0]]);
+  expect(await listed({ state: 'flagged' })).toEqual([ids[2]]);
+  expect(await listed({ state: 'intact', ids: [ids[1], ids[0], 'gone'] })).toEqual([ids[1]]);
+  expect(await listed({ ids: [] })).toEqual([]);
+});
+
 test('long text and many links are read a page at a time, and only their own', async () => {
   const lines = Array.from({ length: 400 }, (_, n) => `Line ${n} ${'é😀 '.repeat(60)}end`);
   const html = lines.map((line, n) => `<p><a href="/${n}">${line}</a>`).join('');
   const id = await capture(archive, server.serve('/long', html));
   await capture(archive, server.serve('/next', '<a href="/other">Another page</a>'));
 
-  expect((await readText(archive, id)).next).not.toBeNull();
+  expect((await readBlocks(archive, id, 'whole')).next).not.toBeNull();
   expect((await readLinks(archive, id)).next).not.toBeNull();
   expect(await allText(archive, id)).toBe(lines.join('\n'));
   expect((await allLinks(archive, id)).map(({ url, anchorText }) => [url, anchorText])).toEqual(
