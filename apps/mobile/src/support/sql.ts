@@ -40,9 +40,3 @@ const DAMAGE =
   /image is malformed|malformed database schema|malformed JSON|not a database|unsupported file format|corrupt|no such (table|column)|(table|index|view) \w+ already exists/i;
 
 export const isDamage = (error: unknown): boolean => DAMAGE.test(messageOf(error));
-
-export const unlessDamaged = <Result>(reading: Promise<Result>): Promise<Result | null> =>
-  reading.catch((error: unknown) =>
-    // SQLite does not notice that the end of a long value is ruined, but its JSON shows it.
-    isDamage(error) || error instanceof SyntaxError ? null : Promise.reject(error)
-  );

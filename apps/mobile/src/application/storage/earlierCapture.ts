@@ -1,5 +1,10 @@
 import type { Arrival } from './addCaptures';
-import type { EarlierCapture, EarlierLibrary, EarlierText } from '../../db/earlier/earlierLibrary';
+import type {
+  EarlierCapture,
+  EarlierLibrary,
+  EarlierParts,
+  EarlierText,
+} from '../../db/earlier/earlierLibrary';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { audit } from '../../domain/capture/audit';
@@ -10,23 +15,23 @@ import type { CitationFields } from '../../domain/citation/fields';
 import { paragraphsOf } from '../../domain/extraction/paragraphs';
 import { pagePath } from '../../records/paths';
 import { utf8 } from '../../support/bytes';
-import { unlessDamaged } from '../../support/sql';
 
 /** A fingerprint that is lost becomes one that no receipt matches. */
 const NO_FINGERPRINT = '0'.repeat(64);
 
-function detailsOf(row: EarlierCapture): Details {
-  const { seq, receipt, prefilled, edited, checks, tags, fingerprint, ...same } = row;
+function detailsOf({ seq, ...same }: EarlierCapture, parts: EarlierParts): Details {
+  const { fingerprint, notes, edited, checks, tags } = parts;
   return {
     ...same,
-    fingerprint: /^[0-9a-f]{64}$/.test(fingerprint) ? fingerprint : NO_FINGERPRINT,
+    fingerprint: /^[0-9a-f]{64}$/.exec(fingerprint ?? '')?.[0] ?? NO_FINGERPRINT,
+    notes: notes ?? '',
     crc32: null,
     caution: null,
     cautionDismissed: false,
     receivedAt: null,
-    checks: JSON.parse(checks) as Details['checks'],
+    checks: JSON.parse(checks ?? '[]') as Details['checks'],
     events: [],
-    tags: JSON.parse(tags) as string[],
+    tags: JSON.parse(tags ?? '[]') as string[],
     citation: edited ? (JSON.parse(edited) as CitationFields) : null,
     quotations: [],
   };
@@ -46,12 +51,13 @@ function contentOf(
 export async function toArrival(library: EarlierLibrary, id: string): Promise<Arrival | null> {
   const row = await library.capture(id);
   if (!row) return null;
-  const bytes = utf8(row.receipt);
+  const parts = await library.parts(row.seq);
+  const bytes = utf8(parts.receipt ?? '');
   const found = { bytes, foundFingerprint: await sha256(bytes), isReadable: true };
-  const { details } = audit(detailsOf(row), found);
+  const { details } = audit(detailsOf(row, parts), found);
   // The state may be out of date, so the page itself says whether its text can be read again.
   const isIntact = (await files.digest(pagePath(id)).catch(() => null)) === details.sha256;
-  const text = isIntact ? null : await unlessDamaged(library.text(row.seq));
-  const keptText = text ? contentOf(text, row.prefilled, details) : undefined;
+  const text = isIntact ? null : await library.text(row.seq);
+  const keptText = text ? contentOf(text, parts.prefilled, details) : undefined;
   return { details, receipt: bytes, page: null, keptText };
 }

@@ -15,7 +15,6 @@ import { nothingOf, pathsOf } from '../../records/scan';
 import { batches, mapInBatches } from '../../support/batches';
 import { shortSize } from '../../support/display';
 import type { AppPath } from '../../support/files';
-import { unlessDamaged } from '../../support/sql';
 import type { Archive } from '../archive';
 import { writeFiles } from './addCaptures';
 import { databasePath, logPaths, removeDatabase } from './databaseFiles';
@@ -53,7 +52,7 @@ async function moveOut(library: EarlierLibrary, id: string, written: string[]): 
   if ((await files.exists(incoming)) && !(await files.exists(pagePath(id)))) {
     await files.move(incoming, pagePath(id));
   }
-  const arrival = await unlessDamaged(toArrival(library, id));
+  const arrival = await toArrival(library, id);
   if (!arrival) return false;
   const found = await files.digest(receiptPath(id));
   if (found === (await sha256(arrival.receipt))) return true;
@@ -69,21 +68,21 @@ async function copy(
   library: EarlierLibrary,
   written: string[]
 ): Promise<boolean> {
-  const listedIds = await unlessDamaged(library.ids());
+  const listed = await library.ids();
   // Where the list is damaged, a page's own row may still be found.
-  const ids = listedIds ?? (await files.list(CAPTURES)).map(ownerOf);
-  let isWhole = listedIds !== null;
+  const ids = library.isDamaged ? (await files.list(CAPTURES)).map(ownerOf) : listed;
+  let isWhole = true;
   for (const [batch, done] of batches(ids, CAPTURES_AT_ONCE)) {
     archive.onRepairing({ task: 'update', done, total: ids.length });
     const moved = await mapInBatches(batch, (id) => moveOut(library, id, written));
     isWhole &&= moved.every(Boolean);
   }
-  const tagNames = await unlessDamaged(library.tagNames());
+  const tagNames = await library.tagNames();
   return archive.withStore(async (store) => {
     await syncWithFiles(archive, store);
-    await store.tags.create(tagNames ?? []);
-    const listed = new Set((await store.catalogue.standings()).map(({ id }) => id));
-    return isWhole && tagNames !== null && ids.every((id) => listed.has(id));
+    await store.tags.create(tagNames);
+    const readBack = new Set((await store.catalogue.standings()).map(({ id }) => id));
+    return isWhole && !library.isDamaged && ids.every((id) => readBack.has(id));
   });
 }
 
@@ -92,11 +91,8 @@ async function readEarlier(archive: Archive, written: string[]): Promise<boolean
   const connection = await connectToDatabase(EARLIER);
   const library = new EarlierLibrary(connection);
   try {
-    const format = await unlessDamaged(library.format());
-    if (format === null) return false;
-    if (format > LAST_EARLIER_FORMAT) throw newerLibrary();
-    const isUnused = format === 0 && (await unlessDamaged(library.isEmpty()));
-    return isUnused || (await copy(archive, library, written));
+    if ((await library.format()) > LAST_EARLIER_FORMAT) throw newerLibrary();
+    return await copy(archive, library, written);
   } finally {
     await connection.close();
   }

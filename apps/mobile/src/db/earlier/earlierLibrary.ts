@@ -1,8 +1,8 @@
 /**
  * Reads a library of format 1 or 2, which kept all but its pages in one database. Both formats are
- * released, so this file is frozen: it changes nothing, and calls no code that could change.
+ * released, so this file is frozen: it changes nothing, and knows nothing of today's format.
  */
-import type { SqlConnection } from '../../support/sql';
+import { isDamage, type SqlConnection, type SqlValue } from '../../support/sql';
 
 export const LAST_EARLIER_FORMAT = 2;
 
@@ -22,16 +22,10 @@ export type EarlierCapture = Readonly<{
   integrity: 'unverified' | 'intact' | 'altered' | 'missing';
   createdAt: number;
   updatedAt: number;
-  /** Both are empty where the receipt's row is lost. */
-  receipt: string;
-  fingerprint: string;
-  notes: string;
-  /** These four are JSON. */
-  checks: string;
-  tags: string;
-  prefilled: string | null;
-  edited: string | null;
 }>;
+
+/** What the other tables hold of a capture. Each is null where there is none, or it is damaged. */
+export type EarlierParts = Readonly<Record<keyof typeof PARTS, string | null>>;
 
 export type EarlierText = Readonly<{
   text: string;
@@ -41,19 +35,21 @@ export type EarlierText = Readonly<{
 const CAPTURE = `SELECT seq, id, requested_url AS requestedUrl, final_url AS finalUrl,
     captured_at AS capturedAt, http_status AS httpStatus, content_type AS contentType,
     byte_count AS byteCount, sha256, title, utc_offset_minutes AS utcOffsetMinutes,
-    text_byte_count AS textByteCount, integrity, created_at AS createdAt, updated_at AS updatedAt,
-    coalesce(receipts.text, '') AS receipt, coalesce(fingerprint, '') AS fingerprint,
-    coalesce(notes.text, '') AS notes, prefilled, edited,
-    (SELECT json_group_array(json_object('verifiedAt', verified_at, 'result', result,
-      'foundSha256', found_sha256) ORDER BY id)
-      FROM verifications WHERE capture_seq = seq) AS checks,
-    (SELECT json_group_array(name ORDER BY folded, name)
-      FROM capture_tags JOIN tags ON tags.id = tag_id WHERE capture_seq = seq) AS tags
-  FROM captures
-    LEFT JOIN receipts ON receipts.capture_seq = seq
-    LEFT JOIN notes ON notes.capture_seq = seq
-    LEFT JOIN citations ON citations.capture_seq = seq
-  WHERE id = ?`;
+    text_byte_count AS textByteCount, integrity, created_at AS createdAt, updated_at AS updatedAt
+  FROM captures WHERE id = ?`;
+
+/** The last four are JSON. */
+const PARTS = {
+  receipt: 'SELECT text FROM receipts WHERE capture_seq = ?1',
+  fingerprint: 'SELECT fingerprint FROM receipts WHERE capture_seq = ?1',
+  notes: 'SELECT text FROM notes WHERE capture_seq = ?1',
+  prefilled: 'SELECT json(prefilled) FROM citations WHERE capture_seq = ?1',
+  edited: 'SELECT json(edited) FROM citations WHERE capture_seq = ?1',
+  checks: `SELECT json_group_array(json_object('verifiedAt', verified_at, 'result', result,
+    'foundSha256', found_sha256) ORDER BY id) FROM verifications WHERE capture_seq = ?1`,
+  tags: `SELECT json_group_array(name ORDER BY folded, name)
+    FROM capture_tags JOIN tags ON id = tag_id WHERE capture_seq = ?1`,
+};
 
 /** A library whose move from format 1 to 2 was cut short has both pairs of tables. */
 const TEXT_TABLES = {
@@ -70,29 +66,39 @@ const LINK_TABLES = {
     WHERE link_blocks.id BETWEEN ?1 << 14 AND (?1 << 14) + 16383 ORDER BY link_blocks.id, key`,
 };
 
+/** Damage costs only what lies in it. `isDamaged` says afterwards whether any was met. */
 export class EarlierLibrary {
+  isDamaged = false;
+
   constructor(private readonly db: SqlConnection) {}
 
   /** 0 for a database that was never set up. */
   async format(): Promise<number> {
     // With this SQLite reads what there is of a file that is cut short, where it would refuse all.
-    await this.db.query('PRAGMA writable_schema = ON');
-    const [row] = await this.db.query<{ user_version: number }>('PRAGMA user_version');
+    await this.read('PRAGMA writable_schema = ON');
+    const [row] = await this.read<{ user_version: number }>('PRAGMA user_version');
     return row?.user_version ?? 0;
   }
 
-  async isEmpty(): Promise<boolean> {
-    return (await this.db.query('SELECT 1 FROM sqlite_schema')).length === 0;
-  }
-
   async ids(): Promise<string[]> {
-    const rows = await this.db.query<{ id: string }>('SELECT id FROM captures ORDER BY seq');
+    if (!(await this.hasTable('captures'))) return [];
+    const rows = await this.read<{ id: string }>('SELECT id FROM captures ORDER BY seq');
     return rows.map((row) => row.id);
   }
 
   async capture(id: string): Promise<EarlierCapture | null> {
-    const [row] = await this.db.query<EarlierCapture>(CAPTURE, [id]);
+    const [row] = await this.read<EarlierCapture>(CAPTURE, id);
     return row ?? null;
+  }
+
+  async parts(seq: number): Promise<EarlierParts> {
+    const columns = Object.entries(PARTS).map(([name, sql]) => `(${sql}) AS ${name}`);
+    const [whole] = await this.read<EarlierParts>(`SELECT ${columns.join()}`, seq);
+    if (whole) return whole;
+    const parts = Object.fromEntries(Object.keys(PARTS).map((name) => [name, null]));
+    for (const column of columns)
+      Object.assign(parts, ...(await this.read(`SELECT ${column}`, seq)));
+    return parts as EarlierParts;
   }
 
   async text(seq: number): Promise<EarlierText> {
@@ -102,16 +108,27 @@ export class EarlierLibrary {
   }
 
   async tagNames(): Promise<string[]> {
-    const rows = await this.db.query<{ name: string }>('SELECT name FROM tags');
-    return rows.map((row) => row.name);
+    if (!(await this.hasTable('tags'))) return [];
+    return (await this.read<{ name: string }>('SELECT name FROM tags')).map((row) => row.name);
   }
 
   private async fromEach<Row>(queries: Record<string, string>, seq: number): Promise<Row[]> {
     let rows: Row[] = [];
     for (const [table, sql] of Object.entries(queries)) {
-      const found = await this.db.query('SELECT 1 FROM sqlite_schema WHERE name = ?', [table]);
-      if (found.length > 0) rows = rows.concat(await this.db.query<Row>(sql, [seq]));
+      if (await this.hasTable(table)) rows = rows.concat(await this.read<Row>(sql, seq));
     }
     return rows;
+  }
+
+  private async hasTable(name: string): Promise<boolean> {
+    return (await this.read('SELECT 1 FROM sqlite_schema WHERE name = ?', name)).length > 0;
+  }
+
+  private read<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
+    return this.db.query<Row>(sql, params).catch((error: unknown) => {
+      if (!isDamage(error)) throw error;
+      this.isDamaged = true;
+      return [];
+    });
   }
 }
