@@ -1,8 +1,12 @@
-import diffSequences from '@jest/diff-sequences';
+import type * as Library from '@jest/diff-sequences';
 
 import { findAnchors } from './anchors';
 import type { Stretch } from './stretch';
 import type { Pause } from '../../support/pacing';
+
+// The library's ES module relies on how Node imports CommonJS, and gives Metro `undefined`.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const { default: diffSequences } = require('@jest/diff-sequences') as typeof Library;
 
 /** Items that two sequences share: where they start in each, and how many they are. */
 type Run = readonly [earlier: number, later: number, length: number];
