@@ -71,6 +71,14 @@ test('it has its summary, headings, code, tables, quotations and notes', async (
   expect(await firstWords(page(body))).toBe('Summary One Heading # Table Quotation Two Source');
 });
 
+test.each([
+  [`<p>First, 5 pence.</p>${TEXT}<p>Last, 5%.</p>`, 'First, One Two Last,'],
+  [`${prose('One')}<table><tr><td>Table<td>1<tr><td>b<td>2</table>`, 'One Table'],
+  [`${prose('One')}<p>Toll: 5 pence</p>`, 'One Toll:'],
+])('it keeps short statements at its edges, case %#', async (text, words) => {
+  expect(await firstWords(page(`<main>${HEADLINE}${text}</main>`))).toBe(words);
+});
+
 test('it has its headline only where the title does not give it', async () => {
   expect(await firstWords(page(`<div><h1>Winter notebooks</h1>${TEXT}</div>`))).toBe(
     'Winter One Two'

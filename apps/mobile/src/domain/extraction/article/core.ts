@@ -8,6 +8,8 @@ const NEARNESS = { above: 0.4, farBelow: 0.3, halfwayAfter: 2000 };
 /** What a group of lines passes to its parent. So the closest part around the text wins. */
 const PASSED_ON = 0.45;
 const BODY_BONUS = 1.3;
+/** These are never the core, or the short lines beside them would be left out. */
+const PIECES_OF_TEXT = ['p', 'pre', 'table'];
 const RUNNING_TEXT_GROUPS = ['ul', 'ol', 'li', 'dl', 'dd', 'blockquote'];
 
 function trustIn({ hints }: Part): number {
@@ -56,7 +58,7 @@ export function findCore(outline: Outline, headline: Line | null): Part {
       weights.set(parent, (weights.get(parent) ?? 0) + weight * (passesAll ? 1 : PASSED_ON));
     }
     const score = weight * (hints & BODY ? BODY_BONUS : 1) * (1 - linkLength / length);
-    if (score > bestScore) [best, bestScore] = [part, score];
+    if (score > bestScore && !PIECES_OF_TEXT.includes(region.name)) [best, bestScore] = [part, score];
   }
   return best;
 }

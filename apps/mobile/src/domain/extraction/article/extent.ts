@@ -47,7 +47,7 @@ export function widen(
       if (isClutter(line)) gain -= Math.min(length, COSTS.clutterLength) * COSTS.clutterShare;
       else if (isLikeCore(line)) gain += prose * LIKENESS_BONUS;
       else if (line.region.allHints & NOTES) gain += length;
-      else if (line.kind !== 'paragraph' && line.kind !== 'item') gain += prose;
+      else if (line.kind !== 'paragraph' && line.kind !== 'item') gain += prose - length * line.linkShare;
       else gain += prose - (length - prose) - COSTS.line;
     }
     if (gain > needed) [best, needed] = [outer, gain + core.prose * NEEDED_GAIN.later];
@@ -59,7 +59,8 @@ export function widen(
 /** The article neither starts nor ends on a stray label, date or link. */
 function isSolid({ kind, prose, endsSentence, linkShare, region }: Line): boolean {
   if (kind === 'item' && region.allHints & NOTES) return true;
-  if (prose > 0 && (prose > SOLID.prose || endsSentence || region.name === 'p')) return true;
+  if (prose > SOLID.prose || (prose > 0 && (endsSentence || region.name === 'p'))) return true;
+  if (kind === 'paragraph' && endsSentence && linkShare === 0) return true;
   return kind !== 'paragraph' && kind !== 'heading' && linkShare < SOLID.linkShare;
 }
 
@@ -82,6 +83,8 @@ export function textIn(
   const kept = lines.slice(start, root.end).filter((line) => !isClutter(line));
   let first = kept.findIndex(isSolid);
   while (kept[first - 1]?.kind === 'heading') first--;
-  const last = kept.findLastIndex((line) => isSolid(line) && !isAppeal(line));
+  const isOwnParagraph = ({ part, linkShare }: Line): boolean =>
+    part.parent === root && part.region.name === 'p' && linkShare === 0;
+  const last = kept.findLastIndex((line) => (isSolid(line) || isOwnParagraph(line)) && !isAppeal(line));
   return kept.slice(first, last + 1);
 }

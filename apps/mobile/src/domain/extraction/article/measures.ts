@@ -43,9 +43,9 @@ function proseIn(
   linkShare: number,
   isSentence: boolean
 ): number {
-  // A table with headings holds data, though each of its cells be a link.
-  if (headerRows) return length * PROSE_IN_TABLES;
   const own = length * (1 - linkShare);
+  // A table with headings holds data, however many links it has.
+  if (headerRows) return own * PROSE_IN_TABLES;
   if (kind === 'heading' || own < LEAST_PROSE_LENGTH || linkShare > MOST_LINKS_IN_PROSE) return 0;
   const likelihood = isSentence ? 1 : Math.min(own / SURE_PROSE_LENGTH, 1);
   return own * likelihood * (kind === 'table' ? PROSE_IN_TABLES : 1);
@@ -57,7 +57,7 @@ function measure(draft: Draft, origin: Origin, index: number): Measure {
   const length = text.length * (DENSE_SCRIPT.test(sample) ? LETTERS_PER_DENSE_CHARACTER : 1);
   const linkShare = Math.min(origin.linkLength / text.length, 1);
   const endsSentence =
-    length >= LEAST_PROSE_LENGTH && SENTENCE_END.test(text.slice(-ENDING_LENGTH));
+    linkShare < 1 && SENTENCE_END.test(text.slice(-ENDING_LENGTH));
   return {
     index,
     kind,
