@@ -58,7 +58,8 @@ export function findCore(outline: Outline, headline: Line | null): Part {
       weights.set(parent, (weights.get(parent) ?? 0) + weight * (passesAll ? 1 : PASSED_ON));
     }
     const score = weight * (hints & BODY ? BODY_BONUS : 1) * (1 - linkLength / length);
-    if (score > bestScore && !PIECES_OF_TEXT.includes(region.name)) [best, bestScore] = [part, score];
+    if (score > bestScore && !PIECES_OF_TEXT.includes(region.name))
+      [best, bestScore] = [part, score];
   }
   return best;
 }

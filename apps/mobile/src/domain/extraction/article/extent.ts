@@ -47,7 +47,8 @@ export function widen(
       if (isClutter(line)) gain -= Math.min(length, COSTS.clutterLength) * COSTS.clutterShare;
       else if (isLikeCore(line)) gain += prose * LIKENESS_BONUS;
       else if (line.region.allHints & NOTES) gain += length;
-      else if (line.kind !== 'paragraph' && line.kind !== 'item') gain += prose - length * line.linkShare;
+      else if (line.kind !== 'paragraph' && line.kind !== 'item')
+        gain += prose - length * line.linkShare;
       else gain += prose - (length - prose) - COSTS.line;
     }
     if (gain > needed) [best, needed] = [outer, gain + core.prose * NEEDED_GAIN.later];
@@ -85,6 +86,8 @@ export function textIn(
   while (kept[first - 1]?.kind === 'heading') first--;
   const isOwnParagraph = ({ part, linkShare }: Line): boolean =>
     part.parent === root && part.region.name === 'p' && linkShare === 0;
-  const last = kept.findLastIndex((line) => (isSolid(line) || isOwnParagraph(line)) && !isAppeal(line));
+  const last = kept.findLastIndex(
+    (line) => (isSolid(line) || isOwnParagraph(line)) && !isAppeal(line)
+  );
   return kept.slice(first, last + 1);
 }

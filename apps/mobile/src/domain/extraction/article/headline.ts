@@ -7,7 +7,8 @@ const LEAST_SHARE_OF_TITLE = 0.3;
 const SCORES = { firstRank: 0.6, otherRank: 0.4, elsewhere: -0.1 };
 const SPACES_AND_PUNCTUATION = /[\s'"‘’“”„«»‚.,:;!?–—-]+/g;
 
-const comparable = (text: string): string => text.toLowerCase().replace(SPACES_AND_PUNCTUATION, '');
+const comparable = (text: string): string =>
+  text.normalize().toLowerCase().replace(SPACES_AND_PUNCTUATION, '');
 
 /** Says how much of a title a line repeats, from 0 to 1. */
 export function titleMatcher(title: string): (line: Line) => number {

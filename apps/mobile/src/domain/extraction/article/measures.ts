@@ -56,8 +56,7 @@ function measure(draft: Draft, origin: Origin, index: number): Measure {
   const sample = text.charAt(text.length / 4) + text.charAt(text.length / 2);
   const length = text.length * (DENSE_SCRIPT.test(sample) ? LETTERS_PER_DENSE_CHARACTER : 1);
   const linkShare = Math.min(origin.linkLength / text.length, 1);
-  const endsSentence =
-    linkShare < 1 && SENTENCE_END.test(text.slice(-ENDING_LENGTH));
+  const endsSentence = linkShare < 1 && SENTENCE_END.test(text.slice(-ENDING_LENGTH));
   return {
     index,
     kind,
