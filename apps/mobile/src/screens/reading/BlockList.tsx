@@ -48,9 +48,10 @@ export function BlockList(props: Props): ReactElement {
   });
   useEffect(() => {
     if (!isReady || !list.current) return undefined;
-    let isLatest = true;
-    void scrollTo(list.current, target, textSize).then(() => isLatest && arrive());
-    return () => void (isLatest = false);
+    const journey = new AbortController();
+    const { signal } = journey;
+    void scrollTo(list.current, target, textSize, signal).then(() => signal.aborted || arrive());
+    return () => journey.abort();
   }, [isReady, target, textSize]);
 
   // While it travels the list does not hold its place, so nothing is put in above until then.

@@ -31,6 +31,7 @@ function spaceAbove(block: Block, previous: Block | undefined): number {
   if (block.continues) return 0;
   if (!previous) return 1;
   if (block.kind === 'heading') return previous.kind === 'heading' ? 0.7 : 1.6;
+  if (block.kind === 'quotation' && previous.kind === 'quotation') return 0.5;
   if (block.kind === 'item' && previous.kind === 'item') return 0.35;
   return previous.kind === 'heading' ? 0.6 : 0.95;
 }

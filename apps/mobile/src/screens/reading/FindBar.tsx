@@ -85,5 +85,5 @@ export function FindBar({ find, onShowWhole }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { paddingStart: 16, paddingEnd: 6, paddingBottom: 6 },
   controls: { gap: 0 },
-  count: { maxWidth: 88, paddingStart: 8, textAlign: 'center' },
+  count: { maxWidth: 68, paddingStart: 8, textAlign: 'center' },
 });

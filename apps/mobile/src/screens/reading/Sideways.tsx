@@ -1,7 +1,8 @@
-import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { viewDirection } from './direction';
+import { usePalette } from '../../theme/palette';
 
 type Props = Readonly<{
   /** A distance from the left edge to bring into view. */
@@ -10,28 +11,40 @@ type Props = Readonly<{
 }>;
 
 /** What is revealed keeps a little of what comes before it. */
-const CONTEXT = 80;
+const CONTEXT = 40;
 
-/** Holds a table or code that may be wider than the screen. */
+/** Holds a table or code that may be wider than the screen. An edge with more beyond it is shaded. */
 export function Sideways({ reveal, children }: Props): ReactElement {
+  const { outline } = usePalette();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [width, setWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
   const x = Math.max(0, reveal - CONTEXT);
-  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x]);
+  useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x, contentWidth]);
+
+  const shadedSides = [offset > 1 && 1, offset + width < contentWidth - 1 && -1];
+  const boxShadow = shadedSides
+    .flatMap((side) => (side ? `inset ${side * 12}px 0 10px -12px ${outline}` : []))
+    .join();
   // Each platform counts a right-to-left scroll offset differently, so this is always left to right.
   return (
     <View {...viewDirection('ltr')}>
       <ScrollView
         ref={scroller}
         horizontal
-        persistentScrollbar
         tabIndex={0}
-        onContentSizeChange={() => scroller.current?.scrollTo({ x, animated: false })}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
+        scrollEventThrottle={50}
         contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
+      {boxShadow !== '' && <View style={[StyleSheet.absoluteFill, styles.shade, { boxShadow }]} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, shade: { pointerEvents: 'none' } });

@@ -22,8 +22,26 @@ export function placeIn(list: List): Place | null {
   return { block: row.position, fraction: Math.min(1, Math.max(0, past / box.height || 0)) };
 }
 
+/**
+ * Puts a point `depth` down a row at `lead` from the top. Heights are estimates until rows are
+ * drawn, and the list does not hold its place while it travels, so the row is followed until then.
+ */
+async function travel(list: List, index: number, depth: number, lead: number, signal: AbortSignal): Promise<void> {
+  let isTravelling = true;
+  const viewOffset = depth * list.getWindowSize().height - lead;
+  void list.scrollToIndex({ index, viewPosition: depth, viewOffset }).then(() => (isTravelling = false));
+  for (let last: number | undefined; isTravelling; ) {
+    await new Promise(requestAnimationFrame);
+    const box = list.getLayout(index);
+    if (signal.aborted || !box) return;
+    const offset = list.getFirstItemOffset() + box.y + depth * box.height - lead;
+    if (offset !== last) list.scrollToOffset({ offset, animated: false });
+    last = offset;
+  }
+}
+
 /** Scrolls to a target, or to the nearest block where the view does not hold it. */
-export async function scrollTo(list: List, target: Target, textSize: number): Promise<void> {
+export async function scrollTo(list: List, target: Target, textSize: number, signal: AbortSignal): Promise<void> {
   const rows = list.props.data ?? [];
   const wanted = blockOf(target);
   const next = rows.findIndex((row) => row !== 'header' && row.position >= wanted);
@@ -38,7 +56,5 @@ export async function scrollTo(list: List, target: Target, textSize: number): Pr
     'passage' in target
       ? [depthOf(block, target.passage.start, lineWidth), PASSAGE_LEAD]
       : [block.position === wanted ? (target.place?.fraction ?? 0) : 0, 0];
-  // A block's height is known only once it is drawn. `viewPosition` lines up a share of that height
-  // with the same share of the screen's, and `viewOffset` then moves that point to the lead.
-  return list.scrollToIndex({ index, viewPosition: depth, viewOffset: (depth - lead) * height });
+  return travel(list, index, depth, lead * height, signal);
 }
