@@ -23,7 +23,7 @@ type Props<Row> = Pick<FlashListProps<Row>, 'drawDistance' | 'keyExtractor' | 't
   }>;
 
 /** A fling draws hundreds of rows ahead. Without a limit, they all stay mounted for reuse. */
-const SPARE_ROWS = 20;
+export const SPARE_ROWS = 20;
 
 /** A virtualised list with its loading, empty and error states. */
 export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<Row>): ReactElement {

@@ -5,13 +5,16 @@ import { screen } from '@testing-library/react-native';
 import {
   captureOnScreen,
   count,
+  eventually,
   find,
   launch,
   pageFiles,
   see,
   shows,
+  submit,
   tap,
 } from '../../test-utils/app';
+import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
 import { withPhoneAndServer } from '../../test-utils/testPhone';
 
@@ -33,6 +36,20 @@ test('the header is open after a capture, and folded from the Library', async ()
   await find('detail-sha256');
   await tap('facts-toggle');
   await count('detail-sha256', 0);
+});
+
+test('Open with… shows a PDF in a viewer, and is not offered for a web page', async () => {
+  await tap('detail-menu');
+  await find('view-source');
+  await count('open-with', 0);
+  await tap('menu-cancel', 'back');
+  await submit(server.serve('/tides.pdf', '%PDF-1.7', { 'Content-Type': 'application/pdf' }));
+  await tap('dialog-confirm', 'detail-menu', 'open-with');
+  await eventually(() =>
+    expect(phone.viewed).toEqual([
+      { path: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' },
+    ])
+  );
 });
 
 test('Cite is one tap away', async () => {

@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Toggle } from '../../components/Toggle';
 import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { isHtml } from '../../domain/extraction/mediaType';
 import type { StackNavigation } from '../../navigation/routes';
 import { usePreference } from '../shared/usePreference';
 import { useVersionItems } from '../versions/useVersionItems';
@@ -32,10 +33,18 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   }
 
   const cite = (): void => navigation.navigate('Cite', { id });
+  const openWith: MenuItem = {
+    label: 'Open with…',
+    icon: 'open-in-new',
+    testID: 'open-with',
+    run: exports.openWith,
+  };
+  const canOpen = !isHtml(capture.contentType) && capture.integrity !== 'missing';
   const items: MenuItem[] = [
     ...exports.items,
     ...versionItems,
-    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', run: cite },
+    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },
+    ...(canOpen ? [openWith] : []),
     {
       label: 'View source',
       icon: 'code-tags',

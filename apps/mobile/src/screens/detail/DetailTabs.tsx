@@ -12,6 +12,7 @@ import { Frame } from '../../components/Frame';
 import { Loading } from '../../components/States';
 import { tab, useTabBarOptions } from '../../components/tabBar';
 import type { Capture } from '../../domain/capture/capture';
+import type { Passage } from '../../domain/search/passage';
 import { FIXED, useRead } from '../shared/reads';
 
 type Props = Readonly<{
@@ -28,12 +29,19 @@ export function DetailTabs({ capture, justCaptured, purpose, onDelete }: Props):
   const screenOptions = useTabBarOptions();
   const noteEditor: NoteEditorRef = useRef(null);
   const [factsOpen, setFactsOpen] = useState(justCaptured);
-  const opening = useRead([FIXED, 'opening', capture.id, purpose], (archive) =>
-    chooseOpening(archive, capture.id, purpose)
+  // The count makes a second tap on the same quotation go there again.
+  const [asked, setAsked] = useState({ purpose, count: 0 });
+  const opening = useRead([FIXED, 'opening', capture.id, asked], (archive) =>
+    chooseOpening(archive, capture.id, asked.purpose)
   );
 
+  function openPassage(passage: Passage): void {
+    setFactsOpen(false);
+    setAsked({ purpose: { passage }, count: asked.count + 1 });
+  }
+
   // A Library hit decides which tab comes first.
-  if (purpose.search && opening.isPending) {
+  if (asked.purpose.search && opening.isPending) {
     return (
       <Frame title="Capture">
         <Loading read={opening} />
@@ -71,7 +79,16 @@ export function DetailTabs({ capture, justCaptured, purpose, onDelete }: Props):
         {() => <LinksTab id={capture.id} />}
       </Screen>
       <Screen name="Notes" options={tab('Notes & Tags', 'note-edit-outline', 'tab-notes')}>
-        {() => <NotesTab id={capture.id} editorRef={noteEditor} />}
+        {({ navigation }) => (
+          <NotesTab
+            id={capture.id}
+            editorRef={noteEditor}
+            onOpenPassage={(passage) => {
+              openPassage(passage);
+              navigation.navigate('Text');
+            }}
+          />
+        )}
       </Screen>
     </Navigator>
   );

@@ -8,6 +8,8 @@ import { type Annotations, saveNotes } from '../../application/annotations/annot
 import { Field } from '../../components/Field';
 import { Scrolling } from '../../components/Frame';
 import { Loading } from '../../components/States';
+import type { Passage } from '../../domain/search/passage';
+import { SavedQuotations } from '../quotations/SavedQuotations';
 import { useArchive } from '../shared/archiveContext';
 import { type Autosaved, useAutosave } from '../shared/useAutosave';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
@@ -15,13 +17,18 @@ import { useLeaveGuard } from '../shared/useLeaveGuard';
 /** Holds the note's editor once the tab has been opened. */
 export type NoteEditorRef = RefObject<Autosaved<string> | null>;
 
-type Props = Readonly<{ id: string; editorRef: NoteEditorRef }>;
+type Props = Readonly<{
+  id: string;
+  editorRef: NoteEditorRef;
+  onOpenPassage: (passage: Passage) => void;
+}>;
 
 const HINTS = { untouched: 'Notes save as you type.', unsaved: 'Saving…', saved: 'Saved' } as const;
 
 function Editors({
   id,
   editorRef,
+  onOpenPassage,
   stored,
 }: Props & Readonly<{ stored: Annotations }>): ReactElement {
   const archive = useArchive();
@@ -44,6 +51,7 @@ function Editors({
         testID="notes-input"
       />
       <TagEditor entry={tagEntry} tags={stored.tags} />
+      <SavedQuotations id={id} onOpen={onOpenPassage} />
     </Scrolling>
   );
 }
@@ -53,4 +61,4 @@ export function NotesTab(props: Props): ReactElement {
   return read.data ? <Editors {...props} stored={read.data} /> : <Loading read={read} />;
 }
 
-const styles = StyleSheet.create({ notes: { height: 220, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ notes: { height: 180, textAlignVertical: 'top' } });

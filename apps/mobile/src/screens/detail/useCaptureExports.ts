@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { NoteEditorRef } from './NotesTab';
 import { disclosesAnnotations } from '../../application/exports/disclosure';
 import { exportCapture, type ExportKind } from '../../application/exports/exportCapture';
+import { openExport } from '../../application/exports/openExport';
 import { useAsk } from '../../components/Dialogs';
 import type { MenuItem } from '../../components/Menu';
 import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useExport } from '../shared/useExport';
 
-type CaptureExports = Readonly<{ items: readonly MenuItem[]; running: boolean }>;
+type CaptureExports = Readonly<{ items: readonly MenuItem[]; openWith(): void; running: boolean }>;
 
 const UNSAVED_NOTE = {
   title: 'Your last edit to the note could not be saved',
@@ -63,5 +64,7 @@ export function useCaptureExports(
       run: previewPackage,
     },
   ];
-  return { items, running: job.running };
+  const openWith = (): void =>
+    job.start(() => exportCapture(archive, id, 'html', false), openExport);
+  return { items, openWith, running: job.running };
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { type List, placeIn, type Row, scrollTo } from './scrolling';
 import type { Blocks } from './useBlocks';
+import { SPARE_ROWS } from '../../components/Rows';
 import { Loading } from '../../components/States';
 import type { Place, Target } from '../../domain/reading/target';
 import type { PlacedBlock } from '../../domain/search/passage';
@@ -21,7 +22,6 @@ type Props = Readonly<{
 
 /** How many screens from an edge of what is loaded the next blocks are asked for. */
 const READ_AHEAD = 2;
-const SPARE_ROWS = 20;
 
 const keyOf = (row: Row): string => (row === 'header' ? row : String(row.position));
 const typeOf = (row: Row): string => (row === 'header' ? row : row.kind);

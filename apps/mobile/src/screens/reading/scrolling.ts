@@ -26,11 +26,19 @@ export function placeIn(list: List): Place | null {
  * Puts a point `depth` down a row at `lead` from the top. Heights are estimates until rows are
  * drawn, and the list does not hold its place while it travels, so the row is followed until then.
  */
-async function travel(list: List, index: number, depth: number, lead: number, signal: AbortSignal): Promise<void> {
+async function travel(
+  list: List,
+  index: number,
+  depth: number,
+  lead: number,
+  signal: AbortSignal
+): Promise<void> {
   let isTravelling = true;
   const viewOffset = depth * list.getWindowSize().height - lead;
-  void list.scrollToIndex({ index, viewPosition: depth, viewOffset }).then(() => (isTravelling = false));
-  for (let last: number | undefined; isTravelling; ) {
+  void list
+    .scrollToIndex({ index, viewPosition: depth, viewOffset })
+    .then(() => (isTravelling = false));
+  for (let last: number | undefined; isTravelling;) {
     await new Promise(requestAnimationFrame);
     const box = list.getLayout(index);
     if (signal.aborted || !box) return;
@@ -41,7 +49,12 @@ async function travel(list: List, index: number, depth: number, lead: number, si
 }
 
 /** Scrolls to a target, or to the nearest block where the view does not hold it. */
-export async function scrollTo(list: List, target: Target, textSize: number, signal: AbortSignal): Promise<void> {
+export async function scrollTo(
+  list: List,
+  target: Target,
+  textSize: number,
+  signal: AbortSignal
+): Promise<void> {
   const rows = list.props.data ?? [];
   const wanted = blockOf(target);
   const next = rows.findIndex((row) => row !== 'header' && row.position >= wanted);
