@@ -7,11 +7,12 @@ import { checkCitation } from '../../../validation/citationForm';
 import { wholeName } from '../names';
 import { prefillCitation } from '../prefill';
 
-/** Readability finds these bylines in the page's body, where the app is not sure enough of them. */
-const BYLINE_LEFT_EMPTY = ['readability-google-sre-book-1.html', 'readability-yahoo-4.html'];
+/** Readability finds a byline in the page's body, where the app is not sure enough of it. */
+const BYLINE_LEFT_EMPTY = ['readability-yahoo-4.html'];
 /** The names alone, where Readability keeps the words around them. */
 const NAMES = {
   'readability-cnet-svg-classes.html': ['César Salza'],
+  'readability-google-sre-book-1.html': ['Rob Ewaschuk'],
   'readability-lemonde-1.html': ['Martin Untersinger'],
   'readability-yahoo-2.html': ['Nataliya Vasilyeva'],
 };
