@@ -6,6 +6,9 @@ import { capture } from './testPhone';
 import { saveNotes } from '../application/annotations/annotate';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
+import { checkFile } from '../application/imports/checkFile';
+import { importFile } from '../application/imports/importFile';
+import { openOutsideFile } from '../device/pickFile';
 import { deleteCaptures } from '../application/library/deleteCaptures';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
@@ -43,6 +46,10 @@ const TASKS = {
     await exportCapture(archive, which, 'both', true);
     const captures = await planPackage(archive, { id: which });
     await exportPackage(archive, captures, { notes: true, tags: true, collectedBy: '' }, controls);
+  },
+  async import(archive) {
+    const zip = await openOutsideFile({ uri: url, isCopy: false });
+    await importFile(archive, zip, await checkFile(archive, zip, controls), controls);
   },
   async everything(archive) {
     for (;;) {

@@ -18,9 +18,6 @@ export const ALL_PASS = 'Check 1: OK\nCheck 2: OK\nCheck 3: OK\n';
 export const onDisk = (file) => join(phone.root, file.path);
 export const cachedFiles = () => filesUnder(join(phone.root, 'cache'));
 
-/** The app's own connection, through which a test can edit or read rows behind its back. */
-export const database = () => phone.openDatabases.at(-1);
-
 export function changeOneByte(path, where = 0.5) {
   const bytes = readFileSync(path);
   bytes[Math.floor((bytes.length - 1) * where)] ^= 1;

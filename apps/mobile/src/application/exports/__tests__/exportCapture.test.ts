@@ -1,11 +1,10 @@
-import { mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 import { fingerprintMessage } from '../../../domain/formats/fingerprintMessage';
 import {
   cachedFiles,
   changeOneByte,
-  database,
   exportedRecord,
   makePackage,
   onDisk,
@@ -13,14 +12,17 @@ import {
 } from '../../../test-utils/exports';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
+import { check } from '../../../test-utils/imports';
+import { inspect } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
-import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { capture, documentsPath, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { shareExport } from '../exportFolders';
+import { openExport } from '../openExport';
 
 const server = withPhoneAndServer();
 const PAGE = Buffer.concat([Buffer.from(article('Tides')), Buffer.from([0xff, 0, 13, 10])]);
@@ -30,10 +32,8 @@ const EXPORTED_AT = '2031-04-01T00:00:00.000Z';
 
 const setClock = (time) => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(time));
 const names = ({ files }) => files.map((file) => basename(file.path));
-const storedState = () =>
-  ['captures', 'verifications', 'receipts'].map((table) =>
-    database().prepare(`SELECT * FROM ${table}`).all()
-  );
+const storedState = () => inspect('SELECT * FROM captures');
+const receiptFile = () => documentsPath('records', `${id}.receipt.json`);
 
 let archive, id;
 beforeEach(async () => {
@@ -46,7 +46,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('Export both puts the page and a record that matches it in one share sheet', async () => {
   await saveNotes(archive, id, 'Chapter 2');
-  await addTag(archive, id, 'climate');
+  await addTag(archive, [id], 'climate');
   const prepared = await exportCapture(archive, id, 'both', true);
   await shareExport(prepared);
 
@@ -85,9 +85,40 @@ test.each([
   expect(cachedFiles()).toHaveLength(expected.length);
 });
 
+const PNG = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
+
+test.each([
+  ['application/pdf', '%PDF-1.7', 'pdf', 'application/pdf'],
+  ['application/octet-stream', '%PDF-1.7', 'pdf', 'application/pdf'],
+  ['text/html', PNG, 'png', 'image/png'],
+  ['IMAGE/JPEG; q=1', 'x', 'jpg', 'image/jpeg'],
+  ['text/plain', '<script>', 'txt', 'text/plain'],
+  ['application/xhtml+xml', '<html/>', 'html', 'text/html'],
+  ['image/svg+xml', '<svg/>', 'bin', 'application/octet-stream'],
+  ['application/x-msdownload', 'MZ', 'bin', 'application/octet-stream'],
+])('a file served as %s gets its own type, alone and packed', async (type, body, extension, mimeType) => {
+  const file = await capture(archive, server.serve('/a.exe', body, { 'Content-Type': type }));
+  const name = `pages.test-20310401-000000.${extension}`;
+  const prepared = await exportCapture(archive, file, 'both', true);
+  expect([names(prepared)[0], prepared.files[0].mimeType]).toEqual([name, mimeType]);
+  const { entries, json, zip } = await makePackage(archive, { id: file });
+  expect(entries.get(`data/001/${name}`)).toEqual(Buffer.from(body));
+  expect(json('provenance.json').fileName).toBe(name);
+  expect(schemaErrors('provenance', json('provenance.json'))).toEqual([]);
+  expect((await check(archive, readFileSync(zip))).faults).toEqual([]);
+});
+
+test('Open with shows a PDF in a viewer, and never a web page', async () => {
+  const pdf = await capture(archive, server.serve('/a', '%PDF-1.7', { 'Content-Type': 'application/pdf' }));
+  phone.viewed = [];
+  for (const each of [pdf, id]) await openExport(await exportCapture(archive, each, 'html', false));
+  expect(phone.viewed).toEqual([{ path: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' }]);
+  expect(phone.shareSheets).toEqual([[expect.stringMatching(/\.html$/)]]);
+});
+
 test('withheld notes and tags are empty', async () => {
   await saveNotes(archive, id, 'Chapter 2');
-  await addTag(archive, id, 'climate');
+  await addTag(archive, [id], 'climate');
   expect((await exportedRecord(archive, id, false)).record).toMatchObject({ tags: [], notes: '' });
 });
 
@@ -130,7 +161,7 @@ test('a page that cannot be read is an error, not missing', async () => {
   rmSync(pagePath(id));
   mkdirSync(pagePath(id));
   await expect(exportCapture(archive, id, 'both', true)).rejects.toThrow(/could not be read/);
-  await expect(makePackage(archive)).rejects.toThrow(/“Tides” could not be read/);
+  await expect(makePackage(archive)).rejects.toThrow(/“Tides” exists but could not be read/);
   expect(cachedFiles()).toEqual([]);
 });
 
@@ -144,7 +175,7 @@ test("the fingerprint message has the address, the time and the exported files' 
   ]);
 });
 
-describe('an edit to the database', () => {
+describe('an edit behind the app', () => {
   /** The faults, which all three kinds of export must agree on. */
   async function faults() {
     const { findings } = await exportedRecord(archive, id);
@@ -154,8 +185,8 @@ describe('an edit to the database', () => {
   }
 
   test.each([
-    ['requested address', "requested_url = 'https://other.test/'"],
-    ['final address', "final_url = 'https://other.test/', domain = 'other.test'"],
+    ['requested address', "fragment = '#neap'"],
+    ['final address', "redirected_to = 'https://other.test/', domain = 'other.test'"],
     ['capture time', 'captured_at = captured_at - 86400000'],
     ['page hash', `sha256 = '${'a'.repeat(64)}'`],
     ['HTTP status', 'http_status = 404'],
@@ -163,7 +194,7 @@ describe('an edit to the database', () => {
     ['content type', 'content_type = NULL'],
   ])("of the %s is reported, and the receipt's is exported", async (fact, change) => {
     const { record } = await exportedRecord(archive, id);
-    database().exec(`UPDATE captures SET ${change}`);
+    inspect(`UPDATE captures SET ${change}`);
     expect(await faults()).toEqual([expect.stringContaining(`The ${fact} in the app's database`)]);
     expect((await exportedRecord(archive, id)).record).toEqual(record);
     const { report } = await makePackage(archive);
@@ -173,19 +204,16 @@ describe('an edit to the database', () => {
 
   test('that fits the hash to an altered page does not make it intact', async () => {
     changeOneByte(pagePath(id));
-    database()
-      .prepare('UPDATE captures SET sha256 = ?')
-      .run(sha256Of(readFileSync(pagePath(id))));
+    inspect('UPDATE captures SET sha256 = ?', sha256Of(readFileSync(pagePath(id))));
     expect((await exportedRecord(archive, id)).record.integrity).toBe('altered');
   });
 
   test.each([
-    "UPDATE receipts SET text = replace(text, '2031-', '2030-')",
-    `UPDATE receipts SET fingerprint = '${'a'.repeat(64)}'`,
-    `UPDATE receipts SET text = 'x', fingerprint = '${sha256Of('x')}'`,
-    'DELETE FROM receipts',
-  ])('of the receipt is reported: %s', async (sql) => {
-    database().exec(sql);
+    ['changed', () => changeOneByte(receiptFile())],
+    ['replaced', () => writeFileSync(receiptFile(), 'x')],
+    ['removed', () => rmSync(receiptFile())],
+  ])('that has %s the receipt is reported', async (_, spoil) => {
+    spoil();
     expect(await faults()).toEqual([expect.stringMatching(/receipt does not match/)]);
     const { report, entries } = await makePackage(archive);
     expect(report.facts()['Receipt at export']).toBe(

@@ -4,16 +4,16 @@ import { basename } from 'node:path';
 import { Cancelled } from '../../../support/pacing';
 import {
   cachedFiles,
-  database,
   EVERYTHING,
   makePackage,
   onDisk,
   startPackage,
 } from '../../../test-utils/exports';
 import { phone } from '../../../test-utils/phone/state';
+import { inspect } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { deleteCapture } from '../../library/deleteCaptures';
+import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
@@ -78,12 +78,9 @@ describe('the limits refuse a package before any file is touched', () => {
 
   test('past 5,000 captures', async () => {
     await captureMany(1);
-    const columns = database()
-      .prepare("SELECT name FROM pragma_table_info('captures') WHERE name NOT IN ('seq', 'id')")
-      .all()
-      .map(({ name }) => name);
+    const columns = inspect("SELECT name FROM pragma_table_info('captures') WHERE name NOT IN ('seq', 'id')").map(({ name }) => name);
     const addRows = (count) =>
-      database().exec(`INSERT INTO captures (id, ${columns})
+      inspect(`INSERT INTO captures (id, ${columns})
         WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})
         SELECT '${count}-' || i, ${columns} FROM n, captures WHERE seq = 1`);
     addRows(4999);
@@ -94,9 +91,9 @@ describe('the limits refuse a package before any file is touched', () => {
 
   test('past 2 GB', async () => {
     await captureMany(2);
-    database().exec(`UPDATE captures SET byte_count = ${2 ** 30 - 2 ** 20}`);
+    inspect(`UPDATE captures SET byte_count = ${2 ** 30 - 2 ** 20}`);
     expect(await planPackage(archive, EVERYTHING)).toHaveLength(2);
-    database().exec(`UPDATE captures SET text_byte_count = ${2 ** 20}`);
+    inspect(`UPDATE captures SET text_byte_count = ${2 ** 20}`);
     await expectRefusal(/at most 2 GB\. Narrow the list/);
   });
 });
@@ -150,7 +147,7 @@ describe('no file is left', () => {
   test.each([0, 11])('by deleting capture %i of 12 while they are packed', async (index) => {
     const ids = await captureMany(12);
     let deleting;
-    const onProgress = () => (deleting ??= deleteCapture(archive, ids[index]));
+    const onProgress = () => (deleting ??= deleteCaptures(archive, [ids[index]]));
     await expect(startPackage(archive, EVERYTHING, {}, { onProgress })).rejects.toThrow(/deleted/);
     await deleting;
     expect(cachedFiles()).toEqual([]);
@@ -159,7 +156,7 @@ describe('no file is left', () => {
   test('by a capture that is deleted after the preview', async () => {
     const [id] = await captureMany(2);
     const planned = await planPackage(archive, EVERYTHING);
-    await deleteCapture(archive, id);
+    await deleteCaptures(archive, [id]);
     const options = { notes: false, tags: false, collectedBy: '' };
     const controls = { signal: new AbortController().signal, onProgress: () => {} };
     await expect(exportPackage(archive, planned, options, controls)).rejects.toThrow(/deleted/);
@@ -175,7 +172,7 @@ describe('shared files', () => {
     await exportBibliography(archive, EVERYTHING, 'biblatex');
     await exportCapture(archive, gone, 'both', true);
     const other = await exportCapture(archive, kept, 'html', true);
-    await deleteCapture(archive, gone);
+    await deleteCaptures(archive, [gone]);
     expect(cachedFiles()).toEqual(other.files.map(onDisk));
   });
 

@@ -6,7 +6,6 @@ import Ajv from 'ajv';
 import {
   ALL_PASS,
   changeOneByte,
-  database,
   makePackage,
   run,
   runPrinted,
@@ -18,12 +17,13 @@ import { article } from '../../../test-utils/server';
 import {
   capture,
   filesUnder,
-  pagePath,
+  documentsPath, pagePath,
   sha256Of,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
 
+const receiptFile = (id) => documentsPath('records', `${id}.receipt.json`);
 const server = withPhoneAndServer();
 const CHECKERS = ['unzip', '7zz', 'bagit.py', 'sha256sum', 'shasum'];
 
@@ -60,10 +60,10 @@ describeWith(CHECKERS, 'a package, in programs that the project did not write', 
     ['a missing page', (id) => rmSync(pagePath(id)), /001\/pages.*html: FAILED open or read\n$/],
     [
       'an edited receipt',
-      () => database().exec("UPDATE receipts SET text = replace(text, 'tides', 'tithe')"),
+      (id) => changeOneByte(receiptFile(id)),
       /001\/receipt.json: FAILED\n$/,
     ],
-    ['a lost receipt', () => database().exec('DELETE FROM receipts'), /receipt.json: FAILED\n$/],
+    ['a lost receipt', (id) => rmSync(receiptFile(id)), /receipt.json: FAILED\n$/],
   ])('with %s is a valid bag that fails the third check', async (_, damage, failure) => {
     damage(await captureTides());
     const printed = check(await makePackage(archive));

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { database, EVERYTHING, makePackage, onDisk } from '../../../test-utils/exports';
+import { EVERYTHING, makePackage, onDisk } from '../../../test-utils/exports';
+import { inspect } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
@@ -18,7 +19,7 @@ beforeEach(async () => {
   server.serve('/tides', article('Tides'), headers);
   const id = await capture(archive, server.serve('/', '', { ...headers, Location: '/tides' }, 302));
   await saveNotes(archive, id, 'secret-note');
-  await addTag(archive, id, 'secret-tag');
+  await addTag(archive, [id], 'secret-tag');
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -50,7 +51,7 @@ test('the query leaves no trace: the same captures give the same bytes', async (
 
 test('the UTC offset decides the access date and nothing else', async () => {
   async function packageAt(offset) {
-    database().exec(`UPDATE captures SET utc_offset_minutes = ${offset}`);
+    inspect(`UPDATE captures SET utc_offset_minutes = ${offset}`);
     return makePackage(archive, EVERYTHING);
   }
   const [east, west, farWest] = [await packageAt(345), await packageAt(-60), await packageAt(-480)];

@@ -12,7 +12,7 @@ import {
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
-import { deleteCapture } from '../../library/deleteCaptures';
+import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import { verifyCapture } from '../../verify/verify';
 import { exportBibliography } from '../exportBibliography';
@@ -149,14 +149,14 @@ describe('hostile text', () => {
   const ASCII = `</td></style></title><script>x()</script><img src=x onerror="x()"><!-- '&amp; \\end{x} }{ %`;
   const LINE = `${ASCII} \u202eעברית\u2069 العربية 😀`;
   const LINES = `${LINE}\nER  - \n\nTY  - BOOK\n@book{x,\n`;
-  const TAG = '<b>"{tag}"</b> \u202eא';
+  const TAG = '<b>"{tag}"</b> א';
 
   async function captureHostile() {
     const title = LINE.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
     const location = `/to?${ASCII}`;
     // Learns how the platform sends this address, then serves the page there.
     await capturePath('/probe', '', { Location: location }, 302).then((id) =>
-      deleteCapture(archive, id)
+      deleteCaptures(archive, [id])
     );
     server.serve(server.requests.at(-1).path, article(title), {
       'Content-Type': `text/html; x=${ASCII}`,
@@ -166,7 +166,7 @@ describe('hostile text', () => {
     const url = `${server.serve('/from', '', { Location: location }, 302)}#'&lt;b&gt;{x}`;
     const id = await capture(archive, url);
     await saveNotes(archive, id, LINES);
-    await addTag(archive, id, TAG);
+    await addTag(archive, [id], TAG);
     return url;
   }
   const shapeOf = ({ elements }) =>
