@@ -8,10 +8,10 @@ import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
 import { checkFile } from '../application/imports/checkFile';
 import { importFile } from '../application/imports/importFile';
-import { openOutsideFile } from '../device/pickFile';
 import { deleteCaptures } from '../application/library/deleteCaptures';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
+import { openOutsideFile } from '../device/pickFile';
 
 const { task, url, id, dieAt, announceAt, catchesUp, ...settings } = JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);

@@ -15,14 +15,14 @@ export type PackageSource = Readonly<{ record: CaptureRecord; page: Hashed | nul
 
 async function readSource(archive: Archive, record: CaptureRecord): Promise<PackageSource> {
   const { capture } = record;
-  const [page, stored] = await Promise.all([
+  const [page, blocks] = await Promise.all([
     files.read(pagePath(capture.id)).then(hashed, (cause: unknown) => {
       const title = displayTitle(capture);
       throw new Error(`The stored file of “${title}” exists but could not be read.`, { cause });
     }),
-    withContent(archive, capture.id, ({ content }) => content.read(capture.id)),
+    withContent(archive, capture.id, ({ content }) => content.readBlocks(capture.id)),
   ]);
-  return { record, page, text: writeTextFile(stored?.blocks ?? []) };
+  return { record, page, text: writeTextFile(blocks) };
 }
 
 export function eachSource(

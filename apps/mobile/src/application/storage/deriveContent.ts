@@ -60,6 +60,10 @@ async function derive(archive: Archive, id: string): Promise<void> {
   const pause = createPause();
   const reading = await readIfIntact(stored, pause);
   const content = reading?.content ?? (await earlierContent(archive, details));
+  // First, since a capture with stored text is not read again after a kill.
+  if (reading && withSummary(details, reading) !== details) {
+    await archive.exclusively(() => commitEdits(archive, [id], (now) => withSummary(now, reading)));
+  }
   await storeContent(archive, { ...details, ...reading?.summary }, content, pause);
 
   await archive.exclusively(async () => {
@@ -68,7 +72,6 @@ async function derive(archive: Archive, id: string): Promise<void> {
     // The content store can be lost, so text that cannot be read again is kept in a file.
     if (reading && !isFaulty(now.integrity)) await files.remove(keptTextPath(id));
     else if (!(await records.readKeptText(id))) await records.writeKeptText(id, content);
-    if (reading) await commitEdits(archive, [id], (current) => withSummary(current, reading));
   });
 }
 

@@ -8,6 +8,7 @@ import { mapIntoMemory, parseStored, prepareSchema } from './schema';
 import { TextSearch } from './textSearch';
 import type { Content, ContentSummary } from '../../domain/capture/content';
 import type { CitationFields } from '../../domain/citation/fields';
+import type { Block } from '../../domain/extraction/blocks';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
 import type { ReadingPlace } from '../../domain/search/passage';
 import { TextFilter } from '../../domain/search/textFilter';
@@ -107,6 +108,11 @@ export class ContentStore {
   /** It takes its turn, so that nothing replaces the content halfway. */
   read(id: string): Promise<Content | null> {
     return this.inTurn(() => this.reader(id).whole());
+  }
+
+  /** Like `read`, for a caller with no use for the links. */
+  readBlocks(id: string): Promise<Block[]> {
+    return this.inTurn(() => this.reader(id).allBlocks());
   }
 
   async place(id: string): Promise<ReadingPlace | null> {

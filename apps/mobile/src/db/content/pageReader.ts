@@ -80,6 +80,13 @@ export class PageReader {
     return { language, citation, forwardsTo, blocks, links };
   }
 
+  async allBlocks(): Promise<Block[]> {
+    const runs: Block[][] = [];
+    for await (const [run] of this.runs<Block>(BLOCKS, WITH_BLOCKS_FROM, 'whole', 0))
+      runs.push(run);
+    return runs.flat();
+  }
+
   async *blocksFrom(view: TextView, from: number): AsyncGenerator<PlacedBlock[]> {
     for await (const run of this.runs<Block>(BLOCKS, WITH_BLOCKS_FROM, view, from)) {
       yield placed(run).filter((block) => block.position >= from && isIn(view, block));

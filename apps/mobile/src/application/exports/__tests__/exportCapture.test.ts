@@ -10,12 +10,18 @@ import {
   onDisk,
   schemaErrors,
 } from '../../../test-utils/exports';
-import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { phone } from '../../../test-utils/phone/state';
 import { check } from '../../../test-utils/imports';
 import { inspect } from '../../../test-utils/library';
+import { describeWith, readTestJson } from '../../../test-utils/outside';
+import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { capture, documentsPath, pagePath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  documentsPath,
+  pagePath,
+  sha256Of,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';
@@ -96,23 +102,31 @@ test.each([
   ['application/xhtml+xml', '<html/>', 'html', 'text/html'],
   ['image/svg+xml', '<svg/>', 'bin', 'application/octet-stream'],
   ['application/x-msdownload', 'MZ', 'bin', 'application/octet-stream'],
-])('a file served as %s gets its own type, alone and packed', async (type, body, extension, mimeType) => {
-  const file = await capture(archive, server.serve('/a.exe', body, { 'Content-Type': type }));
-  const name = `pages.test-20310401-000000.${extension}`;
-  const prepared = await exportCapture(archive, file, 'both', true);
-  expect([names(prepared)[0], prepared.files[0].mimeType]).toEqual([name, mimeType]);
-  const { entries, json, zip } = await makePackage(archive, { id: file });
-  expect(entries.get(`data/001/${name}`)).toEqual(Buffer.from(body));
-  expect(json('provenance.json').fileName).toBe(name);
-  expect(schemaErrors('provenance', json('provenance.json'))).toEqual([]);
-  expect((await check(archive, readFileSync(zip))).faults).toEqual([]);
-});
+])(
+  'a file served as %s gets its own type, alone and packed',
+  async (type, body, extension, mimeType) => {
+    const file = await capture(archive, server.serve('/a.exe', body, { 'Content-Type': type }));
+    const name = `pages.test-20310401-000000.${extension}`;
+    const prepared = await exportCapture(archive, file, 'both', true);
+    expect([names(prepared)[0], prepared.files[0].mimeType]).toEqual([name, mimeType]);
+    const { entries, json, zip } = await makePackage(archive, { id: file });
+    expect(entries.get(`data/001/${name}`)).toEqual(Buffer.from(body));
+    expect(json('provenance.json').fileName).toBe(name);
+    expect(schemaErrors('provenance', json('provenance.json'))).toEqual([]);
+    expect((await check(archive, readFileSync(zip))).faults).toEqual([]);
+  }
+);
 
 test('Open with shows a PDF in a viewer, and never a web page', async () => {
-  const pdf = await capture(archive, server.serve('/a', '%PDF-1.7', { 'Content-Type': 'application/pdf' }));
+  const pdf = await capture(
+    archive,
+    server.serve('/a', '%PDF-1.7', { 'Content-Type': 'application/pdf' })
+  );
   phone.viewed = [];
   for (const each of [pdf, id]) await openExport(await exportCapture(archive, each, 'html', false));
-  expect(phone.viewed).toEqual([{ path: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' }]);
+  expect(phone.viewed).toEqual([
+    { path: expect.stringMatching(/\.pdf$/), mimeType: 'application/pdf' },
+  ]);
   expect(phone.shareSheets).toEqual([[expect.stringMatching(/\.html$/)]]);
 });
 

@@ -9,8 +9,8 @@ import {
   onDisk,
   startPackage,
 } from '../../../test-utils/exports';
-import { phone } from '../../../test-utils/phone/state';
 import { inspect } from '../../../test-utils/library';
+import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
@@ -78,7 +78,9 @@ describe('the limits refuse a package before any file is touched', () => {
 
   test('past 5,000 captures', async () => {
     await captureMany(1);
-    const columns = inspect("SELECT name FROM pragma_table_info('captures') WHERE name NOT IN ('seq', 'id')").map(({ name }) => name);
+    const columns = inspect(
+      "SELECT name FROM pragma_table_info('captures') WHERE name NOT IN ('seq', 'id')"
+    ).map(({ name }) => name);
     const addRows = (count) =>
       inspect(`INSERT INTO captures (id, ${columns})
         WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})

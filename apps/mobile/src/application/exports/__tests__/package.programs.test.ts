@@ -17,7 +17,8 @@ import { article } from '../../../test-utils/server';
 import {
   capture,
   filesUnder,
-  documentsPath, pagePath,
+  documentsPath,
+  pagePath,
   sha256Of,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
@@ -58,11 +59,7 @@ describeWith(CHECKERS, 'a package, in programs that the project did not write', 
   test.each([
     ['an altered page', (id) => changeOneByte(pagePath(id)), /001\/pages.*html: FAILED\n$/],
     ['a missing page', (id) => rmSync(pagePath(id)), /001\/pages.*html: FAILED open or read\n$/],
-    [
-      'an edited receipt',
-      (id) => changeOneByte(receiptFile(id)),
-      /001\/receipt.json: FAILED\n$/,
-    ],
+    ['an edited receipt', (id) => changeOneByte(receiptFile(id)), /001\/receipt.json: FAILED\n$/],
     ['a lost receipt', (id) => rmSync(receiptFile(id)), /receipt.json: FAILED\n$/],
   ])('with %s is a valid bag that fails the third check', async (_, damage, failure) => {
     damage(await captureTides());
