@@ -36,13 +36,16 @@ test('a 0.1.0 library is updated, takes a capture, and comes back whole without 
   await expect(user.id('detail-integrity')).toHaveText('Intact');
   await user.tap('back');
   await expect(user.id('capture-row')).toHaveCount(6);
-  const rows = await user.id('capture-row').allTextContents();
+  // A list reuses its rows, so their order in the page is not the one on the screen.
+  const shownRows = async () => (await user.id('capture-row').allTextContents()).sort();
+  await expect(user.text('May be an empty page')).toBeVisible();
+  const rows = await shownRows();
 
   await page.goto('about:blank');
   rmSync(join(preview.archiveDir, 'SQLite'), { recursive: true });
   await page.goto(preview.address);
   await expect(user.id('recovery')).toContainText('6 captures recovered');
-  await expect(user.id('capture-row')).toHaveText(rows);
+  await expect.poll(shownRows).toEqual(rows);
   await expectAccessibleInBothSchemes(page);
   for (const [search, title] of [
     ['twopence', /Bridge tolls/],

@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 const light = {
   ground: '#faf9f6',
@@ -37,6 +38,12 @@ const dark: Palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
+const current = (): Palette => (Appearance.getColorScheme() === 'dark' ? dark : light);
+
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
 }
+
+/** In a browser, `useColorScheme` misses a change that comes just after a screen is drawn. */
+export const usePalette = (): Palette => useSyncExternalStore(watchScheme, current);

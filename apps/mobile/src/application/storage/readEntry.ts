@@ -16,7 +16,8 @@ async function newestSound(id: string, revisions: readonly number[]): Promise<En
   for (const revision of revisions) {
     const details = await records.readDetails(id, revision);
     if (details) return { details, revision, mirrored: revision };
-    await records.setAside(detailsPath(id, revision));
+    const path = detailsPath(id, revision);
+    await ((await files.size(path)) > 0 ? records.setAside(path) : files.remove(path));
   }
   return null;
 }
