@@ -14,7 +14,7 @@ type Props = Readonly<{ spans: readonly Span[]; colour?: Colour; testID?: string
 /** Each look has a line or a slant of its own, so none rests on colour alone. */
 const looksIn = (palette: Palette): Readonly<Record<Look, TextStyle>> => ({
   added: {
-    color: palette.brand,
+    color: palette.ink,
     backgroundColor: palette.brandWash,
     textDecorationLine: 'underline',
   },

@@ -40,7 +40,8 @@ export function quotationVerdict({ sources, unreadCount }: QuotationCheck): Quot
     const { capture } = best;
     const where = best.reliesOn === 'hidden' ? 'only in the hidden text of' : 'in';
     const detail = `It is ${where} “${displayTitle(capture)}”, captured ${localTime(capture.capturedAt)}. ${INTEGRITY_LABELS[capture.integrity]}.`;
-    return { label: 'Found', detail };
+    const warning = best.negations.length > 0 ? ' Its meaning may differ: see below.' : '';
+    return { label: 'Found', detail: detail + warning };
   }
   const unread =
     unreadCount > 0

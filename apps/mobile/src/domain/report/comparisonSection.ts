@@ -43,7 +43,7 @@ function versionRows(side: string, capture: Capture): Markup[] {
 
 /** The part of an evidence package's report that says what changed between two of its captures. */
 export function comparisonSection({ earlier, later, verdict, sections }: Comparison): Markup {
-  const key = markup`<p>Both texts were extracted from the stored pages by the same method. <del>Struck-out text</del> is only in the earlier capture, and <ins>underlined text</ins> only in the later. Every change is printed.</p>\n`;
+  const key = markup`<p class="key">Both texts were extracted from the stored pages by the same method. <del>Struck-out text</del> is only in the earlier capture, and <ins>underlined text</ins> only in the later. Every change is printed.</p>\n`;
   return markup`<section id="comparison"><h2>What changed</h2>
 <div class="verdict"><p>${verdictSentence(verdict)}</p></div>
 <table class="facts">${versionRows('Earlier', earlier)}${versionRows('Later', later)}</table>

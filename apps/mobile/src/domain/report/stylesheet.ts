@@ -36,6 +36,7 @@ th[scope=row] { width: 10.5em; white-space: nowrap; }
 .verdict.fault { border-width: 3px; }
 .verdict > p:first-child { font-size: 1.1em; font-weight: bold; }
 .verdict ul { padding-left: 1.2em; }
+.key { margin-top: .8em; }
 .changes th[scope=row] { width: 9em; font-weight: normal; }
 .changes tr { break-inside: auto; }
 .changes td { white-space: pre-wrap; unicode-bidi: plaintext; text-align: start; }
@@ -43,6 +44,6 @@ th[scope=row] { width: 10.5em; white-space: nowrap; }
 .changes .folded td { font-style: italic; }
 ins { font-weight: bold; text-decoration: underline; }
 del { text-decoration: line-through; }
-del + ins { margin-inline-start: .25em; }
+.changes del + ins { margin-inline-start: .25em; }
 @media screen and (max-width: 36rem) { thead { display: none; } tr, th, td { display: block; } td { padding-top: 0; border: 0; } tr { border-top: 1px solid #bbb; } th { border: 0; } }
 `;

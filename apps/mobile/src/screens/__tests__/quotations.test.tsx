@@ -49,7 +49,10 @@ test('gives each verdict, and opens the passage', async () => {
   await shows('quotation-verdict', /^Not found/);
 
   await check('The ferry will … sail');
-  await shows('quotation-verdict', /^Found\s+It is in “Ferry”, captured .* Intact\.$/);
+  await shows(
+    'quotation-verdict',
+    /^Found\s+It is in “Ferry”, captured .* Intact\. Its meaning may differ/
+  );
   await shows('quotation-omitted', 'not');
   await shows('quotation-warning', /“not”, which may reverse the meaning/);
   await tap('quotation-source');

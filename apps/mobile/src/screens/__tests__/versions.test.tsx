@@ -53,7 +53,7 @@ test('captures again with one request, and then compares and steps through the c
   expect(removed).toHaveTextContent('5');
   expect(removed).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(added).toHaveStyle({ textDecorationLine: 'underline' });
-  await screen.findByLabelText(/The toll is +\(removed: 5\) +\(added: 6\) +pence/);
+  await screen.findByLabelText(/The toll is +\(removed: 5\)\s+\(added: 6\) +pence/);
 
   await tap('change-previous');
   await shows('change-count', '2 of 2');

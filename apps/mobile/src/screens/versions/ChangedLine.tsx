@@ -23,10 +23,14 @@ const ICONS: Readonly<Record<keyof typeof LINE_LABELS, IconName>> = {
   movedHere: 'import',
 };
 
-function spanOf(piece: Piece): Span {
+/** Keeps "5" and the "6" that replaced it from reading as "56". */
+const THIN_SPACE: Span = { text: '\u2009' };
+
+function spansOf(piece: Piece, index: number, pieces: readonly Piece[]): Span[] {
   const { kind } = piece;
-  if (kind === 'same') return { text: piece.text };
-  return { text: shownText(piece), look: kind, meaning: kind, testID: `change-${kind}` };
+  if (kind === 'same') return [{ text: piece.text }];
+  const span = { text: shownText(piece), look: kind, meaning: kind, testID: `change-${kind}` };
+  return pieces[index - 1]?.kind === 'removed' ? [THIN_SPACE, span] : [span];
 }
 
 export const ChangedLine = memo(function ChangedLine({ line, isCurrent }: Props): ReactElement {
@@ -48,7 +52,7 @@ export const ChangedLine = memo(function ChangedLine({ line, isCurrent }: Props)
         </View>
       )}
       <SpannedText
-        spans={pieces.map(spanOf)}
+        spans={pieces.flatMap(spansOf)}
         colour={kind === 'same' || kind === 'movedAway' ? 'muted' : 'ink'}
       />
     </View>
