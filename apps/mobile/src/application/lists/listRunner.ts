@@ -1,20 +1,18 @@
 import type { ListStore } from './listStore';
+import { NOT_KEPT, receive } from './receive';
 import { tagAndRead, withCapture } from './savedRows';
-import { keepWaitingPage, readWaitingPage, removeWaitingPage } from './waitingPages';
+import { readWaitingPage, removeWaitingPage } from './waitingPages';
 import { CaptureFailure } from '../../domain/http/failures';
-import { askOnce, asStatement } from '../../domain/http/saveAnyway';
+import { asStatement } from '../../domain/http/saveAnyway';
 import type { CaptureList, Outcome } from '../../domain/lists/captureList';
 import { messageOf } from '../../support/errors';
 import { Cancelled } from '../../support/pacing';
 import { createQueue } from '../../support/queue';
 import type { Archive } from '../archive';
-import { requestPage } from '../capture/capturePage';
 import { type AcceptedPage, savePage } from '../capture/savePage';
 import { keepingAwake } from '../keepAwake';
 
 const AT_ONCE = 4;
-
-const NOT_KEPT = 'The response was damaged or removed while it waited.';
 
 type Job = Readonly<{
   listId: string;
@@ -119,15 +117,9 @@ export class ListRunner {
     this.store.setOutcome(list.id, key, { state: 'working', address, since: Date.now() });
     await this.store.save();
 
-    const page = await requestPage(address, { signal });
-    if (page.acceptedWarnings.length === 0)
-      return this.inTurn(() => this.save(list, key, page, signal));
-
-    await keepWaitingPage(key, page);
-    const { finalUrl, completedAt: since } = page.exchange;
-    const { title, message } = askOnce(page.acceptedWarnings);
-    const question = `${message} ${title}`.trim();
-    this.store.setOutcome(list.id, key, { state: 'waiting', address, since, finalUrl, question });
+    const received = await receive(key, address, signal);
+    if ('state' in received) return this.store.setOutcome(list.id, key, received);
+    await this.inTurn(async () => this.save(list, key, await received.take(), signal));
   }
 
   private async save(

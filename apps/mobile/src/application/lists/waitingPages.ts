@@ -1,4 +1,4 @@
-/** Responses that wait on disk for "save anyway?", by the key of their row. */
+/** Responses that wait on disk for "save anyway?" or for their turn, by the key of their row. */
 import { files } from '../../device/files';
 import { isId, sha256 } from '../../device/hashing';
 import { KEPT_HEADER } from '../../domain/formats/receipt';

@@ -33,4 +33,12 @@ export function AddressCard({ labels, address, status, children }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 4, paddingVertical: 12, marginBottom: 8 } });
+/** A card's buttons, whose touch targets reach into its padding. */
+export function CardActions({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  return <View style={[layout.wrap, styles.actions]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingVertical: 12, marginBottom: 8 },
+  actions: { columnGap: 24, marginTop: -4, marginBottom: -10 },
+});

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DRAW_DISTANCE } from './AddressCard';
 import { ListSummary } from './ListSummary';
@@ -91,13 +91,14 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
       title="List"
       actions={
         list && (
-          <Button
-            label="Dismiss list"
-            icon="playlist-remove"
-            iconOnly
-            onPress={dismiss}
-            testID="list-dismiss"
-          />
+          <View style={styles.dismiss}>
+            <Button
+              label="Dismiss list"
+
+              onPress={dismiss}
+              testID="list-dismiss"
+            />
+          </View>
         )
       }
     >
@@ -114,4 +115,7 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: MARGIN } });
+const styles = StyleSheet.create({
+  header: { marginBottom: MARGIN },
+  dismiss: { paddingRight: 10 },
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { resumeList, retryFailures } from '../../application/lists/captureLists';
 import { exportList } from '../../application/lists/exportList';
@@ -46,7 +46,7 @@ export function ListSummary({ list }: Readonly<{ list: CaptureList }>): ReactEle
       )}
       {list.tag !== null && <AppText colour="muted">{describeTag(list, list.tag)}</AppText>}
       <TapGuard>
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, styles.buttons]}>
           {rowsIn(list, STOPPED).length > 0 && (
             <Button
               label="Resume"
@@ -85,3 +85,5 @@ export function ListSummary({ list }: Readonly<{ list: CaptureList }>): ReactEle
     </View>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { rowGap: 8 } });

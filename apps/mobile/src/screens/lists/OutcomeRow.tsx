@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AddressCard } from './AddressCard';
+import { AddressCard, CardActions } from './AddressCard';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, type IconName } from '../../components/Icon';
@@ -56,15 +56,15 @@ export function OutcomeRow({ row, onOpen, onAnswer, onTryHttps }: Props): ReactE
         </AppText>
       )}
       {outcome.state === 'waiting' && (
-        <View style={[layout.wrap, styles.actions]}>
+        <CardActions>
           <Button label="Save anyway" onPress={() => onAnswer(true)} testID="list-save-anyway" />
           <Button label="Don't save" onPress={() => onAnswer(false)} testID="list-decline" />
-        </View>
+        </CardActions>
       )}
       {outcome.state === 'refused' && httpsForm(outcome.address) !== null && (
-        <View style={layout.wrap}>
+        <CardActions>
           <Button label="Try HTTPS" onPress={onTryHttps} testID="try-https" />
-        </View>
+        </CardActions>
       )}
     </AddressCard>
   );
@@ -72,4 +72,4 @@ export function OutcomeRow({ row, onOpen, onAnswer, onTryHttps }: Props): ReactE
   return <Tappable onPress={() => onOpen(outcome.capture.id)}>{card}</Tappable>;
 }
 
-const styles = StyleSheet.create({ status: { gap: 4 }, actions: { columnGap: 24 } });
+const styles = StyleSheet.create({ status: { gap: 4 } });

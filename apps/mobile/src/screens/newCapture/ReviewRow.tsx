@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useEarlierCapture } from './useEarlierCapture';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { layout } from '../../theme/metrics';
 import { type Entry, httpsForm } from '../../validation/address';
-import { AddressCard } from '../lists/AddressCard';
+import { AddressCard, CardActions } from '../lists/AddressCard';
 
 type Props = Readonly<{ entry: Entry; onTryHttps: () => void }>;
 
@@ -21,9 +19,9 @@ export function ReviewRow({ entry: { address, labels, check }, onTryHttps }: Pro
         </AppText>
       )}
       {httpsForm(address) !== null && (
-        <View style={layout.wrap}>
+        <CardActions>
           <Button label="Try HTTPS" onPress={onTryHttps} testID="try-https" />
-        </View>
+        </CardActions>
       )}
     </AddressCard>
   );

@@ -5,7 +5,12 @@ import { ended, listOf, listWhen, paste, verdicts } from '../../../test-utils/li
 import { awakeTags } from '../../../test-utils/phone/smallModules';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  documentsPath,
+  filesUnder,
+  pagePath,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import {
@@ -87,6 +92,20 @@ test('"save anyway?" holds up nothing, and an answer makes no request', async ()
   expect(await idsFound(archive, 'tag:"chapter 2"')).toHaveLength(2);
   expect(filesHolding('Oxbow')).toEqual([]);
   expect(paths()).toEqual(['/a', '/b', '/c']);
+});
+
+test('a large page waits its turn on disk, and is saved byte for byte', async () => {
+  const body = Buffer.alloc(3_000_000, '<!-- \xff padding -->', 'latin1');
+  const created = [];
+  phone.beforeStep = (step, path) => step === 'create' && created.push(path);
+  const { rows } = await ended(
+    archive,
+    await paste(archive, `${server.serve('/a', body)}\nhttp://pages.test/`)
+  );
+
+  expect(readFileSync(pagePath(rows[0].outcome.capture.id)).equals(body)).toBe(true);
+  expect(created).toContain(documentsPath('waiting', rows[0].key, 'body'));
+  expect(filesUnder(documentsPath('waiting'))).toEqual([]);
 });
 
 test('Cancel stops the rest, Retry takes only the failures, and Resume only what was stopped', async () => {
