@@ -52,6 +52,11 @@ test('Open with… shows a PDF in a viewer, and is not offered for a web page', 
   );
 });
 
+test('the menu leads to the check of a quotation', async () => {
+  await tap('detail-menu', 'check-here');
+  await find('quotation-input');
+});
+
 test('Cite is one tap away', async () => {
   await tap('detail-cite');
   await shows('reference', /Tides/);

@@ -42,8 +42,9 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   const canOpen = !isHtml(capture.contentType) && capture.integrity !== 'missing';
   const items: MenuItem[] = [
     ...exports.items,
-    ...versionItems,
     { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },
+    { label: 'Check a quotation', icon: 'text-search', testID: 'check-here', run: () => navigation.push('CheckQuotation', { id }) },
+    ...versionItems,
     ...(canOpen ? [openWith] : []),
     {
       label: 'View source',
