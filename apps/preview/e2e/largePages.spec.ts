@@ -33,6 +33,24 @@ async function scrollsOn(page, user, list, row) {
   await expect.poll(() => user.id(row).count()).toBeLessThan(60);
 }
 
+test('Find and a Library hit reach the end of a 25 MB page', async ({ user, site }) => {
+  test.slow();
+  await user.submit(site.serve('/large', PAGES['a 25 MB page']()));
+  await user.tap('find-open');
+  await user.id('find-input').fill('Paragraph 190000 of');
+  await expect(user.id('find-count')).toHaveText('1 of 1');
+  await expect(user.id('find-current')).toBeInViewport();
+  await user.id('find-input').fill('record');
+  await expect(user.id('find-count')).toHaveText('1 of 1,000+');
+  await expect(user.id('find-current')).toBeInViewport();
+
+  await user.tap('back');
+  await user.id('search-input').fill('"graph 123456 of"');
+  await user.tap('highlight');
+  await expect(user.id('find-current')).toHaveText('graph 123456 of');
+  await expect(user.id('find-current')).toBeInViewport();
+});
+
 for (const [name, build] of Object.entries(PAGES)) {
   test(`Text, Links and View source scroll on ${name}`, async ({ page, user, site }) => {
     test.slow();

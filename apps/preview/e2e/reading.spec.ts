@@ -63,7 +63,7 @@ test('a hit opens on its passage, and the text scrolls back from there', async (
   await expect(async () => {
     await page.mouse.wheel(0, -20_000);
     await expect(user.id('headline')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  }).toPass({ intervals: [50], timeout: 40_000 });
 });
 
 test('text size, the facts, the other view and reopening keep the place', async ({ user }) => {

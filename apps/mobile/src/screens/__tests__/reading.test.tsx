@@ -36,11 +36,11 @@ beforeEach(async () => {
 });
 
 test('the text size is remembered', async () => {
-  expect(await see(/^a <b>/)).toHaveStyle({ fontSize: 17 });
+  expect(await see(/^The river/)).toHaveStyle({ fontSize: 17 });
   await press('Larger text');
   await relaunch();
   await tap('capture-row');
-  await eventually(() => expect(screen.getByText(/^a <b>/)).toHaveStyle({ fontSize: 20 }));
+  await eventually(() => expect(screen.getByText(/^The river/)).toHaveStyle({ fontSize: 20 }));
 });
 
 test('only an HTTPS link has a capture button', async () => {

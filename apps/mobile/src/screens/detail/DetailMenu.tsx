@@ -43,7 +43,12 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   const items: MenuItem[] = [
     ...exports.items,
     { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },
-    { label: 'Check a quotation', icon: 'text-search', testID: 'check-here', run: () => navigation.push('CheckQuotation', { id }) },
+    {
+      label: 'Check a quotation',
+      icon: 'text-search',
+      testID: 'check-here',
+      run: () => navigation.push('CheckQuotation', { id }),
+    },
     ...versionItems,
     ...(canOpen ? [openWith] : []),
     {

@@ -36,15 +36,20 @@ export function BlockList(props: Props): ReactElement {
     [rows, isAtStart]
   );
   const [isDrawn, setDrawn] = useState(false);
-  const [isNearStart, setNearStart] = useState(false);
   const [arrivedAt, setArrivedAt] = useState<Target>();
   const isReady = isDrawn && rows !== undefined;
-  const hasArrived = arrivedAt === target;
 
-  const report = (): void => void (list.current && onMove(placeIn(list.current)));
+  // While it travels the list does not hold its place, so nothing is put in above until it is there.
+  function followScroll(): void {
+    if (!list.current) return;
+    const { getAbsoluteLastScrollOffset, getWindowSize } = list.current;
+    if (getAbsoluteLastScrollOffset() < READ_AHEAD * getWindowSize().height) extend('start');
+    onMove(placeIn(list.current));
+  }
+
   const arrive = useEffectEvent(() => {
     setArrivedAt(target);
-    report();
+    followScroll();
   });
   useEffect(() => {
     if (!isReady || !list.current) return undefined;
@@ -53,20 +58,6 @@ export function BlockList(props: Props): ReactElement {
     void scrollTo(list.current, target, textSize, signal).then(() => signal.aborted || arrive());
     return () => journey.abort();
   }, [isReady, target, textSize]);
-
-  // While it travels the list does not hold its place, so nothing is put in above until then.
-  const extendStart = useEffectEvent(() => extend('start'));
-  useEffect(() => {
-    if (hasArrived && isNearStart) extendStart();
-  }, [hasArrived, isNearStart]);
-
-  function onScroll(): void {
-    if (!list.current) return;
-    const screensAbove =
-      list.current.getAbsoluteLastScrollOffset() / list.current.getWindowSize().height;
-    setNearStart(screensAbove < READ_AHEAD);
-    if (hasArrived) report();
-  }
 
   return (
     <FlashList
@@ -83,7 +74,7 @@ export function BlockList(props: Props): ReactElement {
         !rows || error ? <Loading read={blocks} /> : rows.length === 0 ? empty : null
       }
       onLoad={() => setDrawn(true)}
-      onScroll={() => isDrawn && onScroll()}
+      onScroll={() => arrivedAt === target && followScroll()}
       onEndReached={() => extend('end')}
       onEndReachedThreshold={READ_AHEAD}
       maxItemsInRecyclePool={SPARE_ROWS}

@@ -75,6 +75,7 @@ export function useBlocks(id: string, view: TextView, wanted: number): Blocks {
     isAtStart: rows ? !hasPreviousPage : origin.block === 0,
     error,
     refetch,
-    extend: (edge) => setReached((now) => ({ ...now, [edge]: edges[edge] })),
+    extend: (edge) =>
+      setReached((now) => (now[edge] === edges[edge] ? now : { ...now, [edge]: edges[edge] })),
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { depthOf, tableOf } from '../layout';
 import { coverageOf, rangesByBlock, runsOf } from '../runs';
