@@ -7,6 +7,7 @@ import { createPause } from '../../support/pacing';
 import { accepted, checkNote } from '../../validation/annotations';
 import type { Archive } from '../archive';
 import { readAllBlocks } from '../library/readAllBlocks';
+import { readBlocks } from '../library/readText';
 import { editDetails } from '../storage/editDetails';
 
 export const newQuotationId = newId;
@@ -15,13 +16,14 @@ export const newQuotationId = newId;
 export async function loadQuotable(
   archive: Archive,
   id: string,
-  position: number,
-  signal: AbortSignal
+  position: number
 ): Promise<Quotable> {
-  const blocks = await readAllBlocks(archive, id, createPause(signal));
-  const block = blocks[position];
+  const { rows } = await readBlocks(archive, id, 'whole', { from: Math.max(0, position - 1) });
+  const [previous, block, next] = [-1, 0, 1].map((step) =>
+    rows.find((row) => row.position === position + step)
+  );
   if (!block) throw new Error('This paragraph is no longer in the text. Go back and try again.');
-  return quotableOf(block, blocks[position - 1], blocks[position + 1]);
+  return quotableOf(block, previous, next);
 }
 
 /** Adds a quotation, or replaces the one that has its id. They are kept in the order of saving. */

@@ -1,7 +1,7 @@
 import type { Capture } from '../../domain/capture/capture';
 import { compareTexts } from '../../domain/comparison/compareTexts';
+import { TooLargeToCompare } from '../../domain/comparison/limits';
 import type { PageText } from '../../domain/comparison/lines';
-import { TooLargeToCompare } from '../../domain/comparison/matchLines';
 import { sectionsOf } from '../../domain/comparison/sections';
 import {
   type Comparison,

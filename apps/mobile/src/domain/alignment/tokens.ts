@@ -5,7 +5,8 @@ export type Token = Readonly<{ text: string; start: number; end: number }>;
 
 /** Thai, Lao, Tibetan, Myanmar, Khmer, kana and ideographs. */
 const UNSPACED = String.raw`[\u0e00-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9f\u{20000}-\u{3ffff}]`;
-const LETTERS = String.raw`(?:[A-Za-z\d]+|(?!${UNSPACED})[\p{L}\p{M}\p{N}\u00ad\u200c\u200d])+`;
+/** Bounded, since a regular expression's stack grows with each repeat. */
+const LETTERS = String.raw`(?:[A-Za-z\d]+|(?!${UNSPACED})[\p{L}\p{M}\p{N}\u00ad\u200c\u200d]){1,100}`;
 
 /** A minus sign or a decimal point belongs to its figure, unless it follows a word or a dash. */
 const SIGN = String.raw`(?:(?<![\p{L}\p{N}%)\].\-–]|\d )[\-–](?=[$€£¥]?\.?\d)|−)[$€£¥]?`;
@@ -13,7 +14,7 @@ const POINT = String.raw`(?<![^\s(=<>$€£¥\-–−])\.(?=\d)`;
 const JOINER = String.raw`(?<=\d)[.,:/](?=\d)|['’](?=\p{L})`;
 
 const TOKEN = new RegExp(
-  String.raw`(?:${SIGN})?(?:${POINT})?${LETTERS}(?:(?:${JOINER})${LETTERS})*|\S\p{M}*`,
+  String.raw`(?:${SIGN})?(?:${POINT})?${LETTERS}(?:(?:${JOINER})${LETTERS}){0,6}|\S\p{M}*`,
   'gu'
 );
 const WORD = /[\p{L}\p{N}]/u;

@@ -1,3 +1,4 @@
+import { refuseIfTooLong } from './limits';
 import type { Pause } from '../../support/pacing';
 import { isWord } from '../alignment/tokens';
 import { isOutOfSight } from '../alignment/visibility';
@@ -36,6 +37,7 @@ export async function linesOf({ title, blocks }: PageText, pause: Pause): Promis
       lines.push({ text: opening + line, inArticle });
       opening = '';
     }
+    refuseIfTooLong(lines.length);
     if (++count % BLOCKS_PER_PAUSE === 0) await pause();
   }
   const hasText = ({ text }: Line): boolean => text !== '';

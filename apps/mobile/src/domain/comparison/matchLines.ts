@@ -1,6 +1,6 @@
+import { refuseIfTooDifferent } from './limits';
 import type { Line } from './lines';
 import { pairSimilar } from './similarLines';
-import { groupDigits } from '../../support/display';
 import type { Pause } from '../../support/pacing';
 import { align } from '../alignment/align';
 import { longestInOrder } from '../alignment/anchors';
@@ -13,25 +13,14 @@ export type Match = {
   moved?: Line;
 };
 
-/** The most that may differ, counting both pages. */
-export const MAX_CHANGED = { characters: 2_000_000, lines: 50_000 };
-
 /** How alike two lines must be to be one, by how likely that is from where they stand. */
 const SIMILARITY = { inSamePlace: 0.2, inSameStretch: 0.4, moved: 0.7 };
 /** A shorter line is like another, or part of another, by chance. */
 const DISTINCTIVE_LENGTH = 20;
-
-export class TooLargeToCompare extends Error {}
+/** A longer paragraph is not searched for its parts, which would take quadratic time. */
+const LONGEST_SPLIT = 20_000;
 
 const textsOf = (lines: readonly Line[]): string[] => lines.map(({ text }) => text);
-
-function refuseIfTooMany(changed: readonly Line[]): void {
-  const characters = changed.reduce((sum, { text }) => sum + text.length, 0);
-  if (characters <= MAX_CHANGED.characters && changed.length <= MAX_CHANGED.lines) return;
-  throw new TooLargeToCompare(
-    `These captures differ too much to show the changes (limit ${groupDigits(MAX_CHANGED.characters)} characters or ${groupDigits(MAX_CHANGED.lines)} paragraphs).`
-  );
-}
 
 /** Lines that left one place and came to another word for word, each with its other end. */
 function exactMoves(removed: readonly Line[], added: readonly Line[]): Map<Line, Line> {
@@ -83,8 +72,9 @@ function sideOfPart(part: Match, edit: Match): 'earlier' | 'later' | null {
     ? (['earlier', 'later'] as const)
     : (['later', 'earlier'] as const);
   const text = part[side]?.text ?? '';
-  const isPart = edit[other]?.text.includes(text) && !edit[side]?.text.includes(text);
-  return text.length >= DISTINCTIVE_LENGTH && isPart ? side : null;
+  const [whole, rest] = [edit[other]?.text ?? '', edit[side]?.text ?? ''];
+  if (text.length < DISTINCTIVE_LENGTH || whole.length > LONGEST_SPLIT) return null;
+  return whole.includes(text) && !rest.includes(text) ? side : null;
 }
 
 /** Puts the parts of a split or joined paragraph together, so that only the break is marked. */
@@ -139,7 +129,7 @@ export async function matchLines(
   }));
   const allRemoved = stretches.flatMap(({ removed }) => removed);
   const allAdded = stretches.flatMap(({ added }) => added);
-  refuseIfTooMany(allRemoved.concat(allAdded));
+  refuseIfTooDifferent(textsOf(allRemoved.concat(allAdded)));
   const moves = exactMoves(allRemoved, allAdded);
 
   const matches: Match[] = [];

@@ -1,3 +1,4 @@
+import { MAX_TEXT_MB } from './limits';
 import type { Section, SectionName } from './sections';
 import { countOf } from '../../support/display';
 import type { Capture } from '../capture/capture';
@@ -19,9 +20,6 @@ export type Versions = Readonly<Record<'earlier' | 'later', Capture>>;
 export type Comparison = Versions & Readonly<{ verdict: Verdict; sections: readonly Section[] }>;
 
 export const SIDES = ['earlier', 'later'] as const;
-
-/** The most text that either page may have. */
-export const MAX_TEXT_MB = 5;
 
 const FAULTS: Readonly<Partial<Record<Capture['integrity'], string>>> = {
   altered: 'is altered: it no longer matches what was recorded at capture',

@@ -27,8 +27,8 @@ function NewQuote({
   block,
 }: Readonly<{ record: CaptureRecord; block: number }>): ReactElement {
   const { id } = record.capture;
-  const read = useRead([FIXED, 'quotable', id, block], (archive, signal) =>
-    loadQuotable(archive, id, block, signal)
+  const read = useRead([FIXED, 'quotable', id, block], (archive) =>
+    loadQuotable(archive, id, block)
   );
   const [ends, setEnds] = useState<readonly number[]>([]);
   const tap = useCallback(

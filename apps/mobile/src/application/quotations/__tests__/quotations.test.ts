@@ -82,7 +82,7 @@ describe('a saved quotation', () => {
   const COMMENT = 'Contradicts <b>Zebedee</b>';
   let quotation;
   beforeEach(async () => {
-    const anchor = anchorOf(await loadQuotable(archive, id, 0, NEVER), 1, 4);
+    const anchor = anchorOf(await loadQuotable(archive, id, 0), 1, 4);
     quotation = { ...anchor, id: 'q1', comment: COMMENT, savedAt: 1 };
     await saveQuotation(archive, id, quotation);
   });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { block, compared, versionOf } from '../../../test-utils/alignment';
 import { seeded } from '../../../test-utils/outside';
 import { isChange } from '../changes';
-import { TooLargeToCompare } from '../matchLines';
+import { TooLargeToCompare } from '../limits';
 
 const SIGNS = { same: ['', ''], added: ['{+', '+}'], removed: ['[-', '-]'] };
 const written = ({ pieces }) => pieces.map(({ kind, text }) => SIGNS[kind].join(text)).join('');
@@ -121,6 +121,7 @@ test('refuses texts that differ beyond the limit, and names it', async () => {
   const comparing = compared(page('a'), page('b'));
   await expect(comparing).rejects.toBeInstanceOf(TooLargeToCompare);
   await expect(comparing).rejects.toThrow('limit 2,000,000 characters');
+  await expect(compared(['a\n'.repeat(100_001)], ['b'])).rejects.toThrow('limit 100,000 each');
 });
 
 test('fuzz: the changes turn the earlier text into the later', async () => {
