@@ -23,7 +23,7 @@ function bareLine(line: string): Mention[] {
   const start = /^["'“‘(<[]?/.exec(line)?.[0].length ?? 0;
   const [text, read] = addressAt(line, start);
   const isAlone = /^\P{L}{0,3}$/u.test(line.slice(read));
-  const hasDomain = /^[^/?#]+\.\p{L}{2}/u.test(text);
+  const hasDomain = /^[^/?#]+(?:\.\p{L}{2}|:\d+\/)/u.test(text);
   return isAlone && hasDomain && isBareAddress(text) ? [{ address: `https://${text}`, start }] : [];
 }
 

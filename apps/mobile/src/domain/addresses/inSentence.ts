@@ -11,18 +11,20 @@ const UNSPACED = '[\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
 const SCHEME = '(?:https?|ftps?)://';
 /** As in `web.archive.org/web/2020/https://…`, whose second address must not be picked out. */
 const BARE_AROUND_ANOTHER = `(?<![\\w.@/-])(?:[a-z\\d-]+\\.){1,9}[a-z]{2,}(?=[/?][\\w./?=&%*-]{0,300}${SCHEME})`;
-const DOI = '(?<![\\w.=-])(?<doi>10\\.\\d{4,9}(?:\\.\\d+){0,4})(?=/\\S)';
+const DOI = '(?<![\\w.=-])(10\\.\\d{4,9}(?:\\.\\d+){0,4})(?=/\\S)';
 const START = new RegExp(`${SCHEME}|${BARE_AROUND_ANOTHER}|${DOI}`, 'gi');
 
 const USER = '(?:[\\w.:%+~-]{1,200}@)?';
 const NAME = `(?:(?!(?<=\\.[a-z]{2,9})${UNSPACED})[\\p{L}\\p{M}\\p{N}._%\\-]){1,300}`;
 const HOST = new RegExp(`(?:${SCHEME})*${USER}(?:\\[[\\da-f:.]+\\]|${NAME})(?::\\d+)?`, 'iuy');
 
-const NEVER_IN_A_PATH = '[\\s"`“”„‘«»‹›—…。，、；：！？（）【】「」『』《》〈〉｜]';
+/** Spaces, quotes, the punctuation of other scripts, a possessive and emoji. */
+const NEVER_IN_A_PATH =
+  '[\\s"`“”„‘«»‹›—…。，、；：！？（）【】「」『』《》〈〉｜،؛؟।]|’s\\b|[\\ud83c-\\ud83e]';
 const BRACKET = '[()[\\]{}<>]';
 const AFTER_LATIN = `(?<=[/=.-]\\w{1,80})(?<!/wiki/\\w{1,80})`;
 const PATH_EVENT = new RegExp(
-  `${NEVER_IN_A_PATH}|${BRACKET}|['|]|(?=${UNSPACED})${AFTER_LATIN}.`,
+  `${NEVER_IN_A_PATH}|${BRACKET}|['|?]|[,;](?=${SCHEME})|(?=${UNSPACED})${AFTER_LATIN}.`,
   'g'
 );
 
@@ -41,12 +43,17 @@ function search(pattern: RegExp, text: string, from: number): RegExpExecArray | 
 /** Where a path ends, and how far the line was read to find that out. */
 function endOfPath(line: string, from: number, before: string, brackets: string): [number, number] {
   const open: number[] = [];
+  let inQuery = false;
   for (let at = from; ;) {
     const { 0: sign = ' ', index = line.length } = search(PATH_EVENT, line, at) ?? {};
     at = index + 1;
+    inQuery ||= sign === '?';
     const bracket = brackets.indexOf(sign);
     if (bracket % 2 === 0) open.push(index);
     else if (bracket > 0 && open.length > 0) open.pop();
+    // A comma before another address parts the two, unless that one is a parameter of this.
+    else if (inQuery && '?,;'.includes(sign)) continue;
+    // An apostrophe or a bar ends only an address that began with one.
     else if (sign === "'" && (before !== sign || /\w/.test(line.charAt(at)))) continue;
     else if (sign === '|' && before !== sign && before !== '<') continue;
     else return [open[0] ?? index, index];
@@ -74,9 +81,9 @@ export function addressAt(line: string, start: number, isDoi = false): [string, 
 
 function* withScheme(line: string): Generator<Mention> {
   for (let found = search(START, line, 0); found;) {
-    const { index: start, 0: opening, groups } = found;
-    const [text, read] = addressAt(line, start, Boolean(groups?.doi));
-    if (groups?.doi) yield { address: doiAddress(text), start };
+    const { index: start, 0: opening, 1: doi } = found;
+    const [text, read] = addressAt(line, start, Boolean(doi));
+    if (doi) yield { address: doiAddress(text), start };
     else if (!opening.endsWith('//')) yield { address: `https://${text}`, start };
     else if (text.length > opening.length) yield { address: text, start };
     found = search(START, line, Math.max(read, start + opening.length));
@@ -87,7 +94,8 @@ function* withScheme(line: string): Generator<Mention> {
 function* withoutScheme(line: string): Generator<Mention> {
   if (line.includes('://') || !MEANT_AS_ADDRESS.test(line)) return;
   let read = 0;
-  for (const { schema, index: start, raw } of linkify.match(line) ?? []) {
+  // It finds nothing straight after a colon, as in "URL:example.org/a".
+  for (const { schema, index: start, raw } of linkify.match(line.replace(/:(?!\d)/g, ' ')) ?? []) {
     if (schema !== '' || start < read || !MEANT_AS_ADDRESS.test(raw)) continue;
     const [text, end] = addressAt(line, start);
     read = end;

@@ -8,8 +8,10 @@ const NUMBER_AS_HOST = /^(?!(?:\d{1,3}\.){3}\d{1,3}(?:[:/?#]|$))[\d.]+(?:[:/?#]|
 /** Punctuation straight after the host, or anywhere that of a script that uses no spaces. */
 const IN_A_SENTENCE = /^(?:https?:\/\/)?[\w.-]+(?:[,;!)\]"'”’，。]+$|\/.*[。，；！？])/i;
 
+const JOINED_TO_ANOTHER = /^[^?]*[,;]https?:\/\//i;
+
 const FILE_NAME = /\.[a-z][a-z\d]{1,4}(?:[?#].*)?$/i;
-const HAS_PATH = /^(?:https?:\/\/)?[^/?#]+\.[^/?#]+[/?]/i;
+const HAS_PATH = /^(?:https?:\/\/[^/?#]+|[^/?#.]+\.[^/?#]+)[/?]/i;
 const ENDED = /[.,;:!?/]$/;
 const REMARK =
   /^(?:[-–—|(["“'‘#@]|(?:accessed|and|for|from|has|is|or|retrieved|says|shows|via|was)$)/i;
@@ -34,7 +36,7 @@ export const isBareAddress = (text: string): boolean =>
 /** Text that is one address and nothing else is taken as typed, given a scheme where it has none. */
 export function loneAddress(text: string): string | null {
   if (/\s/.test(text) && !hasSpacesInPath(text)) return null;
-  if (IN_A_SENTENCE.test(text)) return null;
+  if (IN_A_SENTENCE.test(text) || JOINED_TO_ANOTHER.test(text)) return null;
   if (SCHEME.test(text)) return text;
   return isBareAddress(text) ? `https://${text}` : null;
 }
