@@ -17,6 +17,7 @@ import { withoutFragment } from '../../support/urls';
 import { type Entry, httpsForm, MAX_ADDRESS_LENGTH } from '../../validation/address';
 import type { Archive } from '../archive';
 import { discardExport } from '../exports/exportFolders';
+import { drawingOnReserve } from '../storage/reserve';
 
 export type Lists = Readonly<{
   store: ListStore;
@@ -63,8 +64,9 @@ export async function startList(
   }));
   const id = newId();
   store.setAll([...store.all(), { id, tag, rows }]);
-  await store.save().catch((error: unknown) => {
+  await store.save().catch(async (error: unknown) => {
     store.setAll(store.all().filter((list) => list.id !== id));
+    await store.saveIfPossible();
     throw error;
   });
   runner.run();
@@ -141,7 +143,7 @@ export async function dismissList(archive: Archive, id: string): Promise<void> {
     if (listId === id) await discardExport(archive, { folderName });
   }
   store.setAll(store.all().filter((each) => each.id !== id));
-  await store.save();
+  await drawingOnReserve(() => store.save());
 }
 
 /** Brings saved rows up to date with their captures, and erases those whose captures are deleted. */
@@ -158,5 +160,5 @@ export async function refreshLists(archive: Archive): Promise<void> {
         : row
     );
   }
-  if (anyDeleted) await store.save();
+  if (anyDeleted) await drawingOnReserve(() => store.save());
 }

@@ -43,13 +43,15 @@ function halted(outcome: Outcome): Outcome {
 
 /** Reads the lists of an earlier launch, and squares them with the library. Nothing is requested. */
 export async function restoreLists(archive: Archive): Promise<ListStore> {
-  const stored = readLists(await readState(LISTS_STATE));
+  const file = await readState(LISTS_STATE);
+  const stored = readLists(file);
   // A capture that a kill left out of the catalogue has been put back once this has had its turn.
   if (stored.length > 0) await archive.exclusively(async () => undefined);
   const lists: CaptureList[] = [];
   for (const list of stored) lists.push(await restore(archive, list));
   const store = new ListStore(lists);
-  if (lists.length > 0) await store.saveIfPossible();
+  // With no whole file, this clears away a first write that was cut short.
+  if (lists.length > 0 || file === null) await store.saveIfPossible();
   await removeWaitingPagesExcept(
     lists.flatMap((list) => rowsIn(list, ['waiting'])).map(({ key }) => key)
   );

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 import { allCaptures, failureOf, filesHolding, idsFound } from '../../../test-utils/library';
 import { ended, listOf, listWhen, paste, verdicts } from '../../../test-utils/lists';
@@ -183,6 +183,12 @@ test('a deleted capture leaves neither its address nor its label in the list', a
   );
   const { rows } = await ended(archive, id);
   await exportList(archive, id);
+  await archive.catchUp();
+  // The disk is full, but for the space that the app holds in reserve.
+  phone.beforeStep = (step, path) => {
+    if (step === 'write' && path.includes('state') && existsSync(documentsPath('reserve')))
+      throw new Error('ENOSPC');
+  };
 
   await deleteCaptures(archive, [rows[0].outcome.capture.id]);
   expect(filesHolding('xbow')).toEqual([]);
@@ -197,6 +203,7 @@ test('a full disk starts no list, and leaves a page waiting that could not be sa
   const text = 'pages.test/gone\nhttp://pages.test/';
   fill();
   expect(await failureOf(paste(archive, text))).toBe('Not enough storage to keep this list.');
+  expect(filesUnder(documentsPath('state'))).toEqual([]);
   expect(paths()).toEqual([]);
 
   phone.beforeStep = () => {};
