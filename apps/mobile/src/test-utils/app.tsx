@@ -35,7 +35,11 @@ export async function tap(...testIDs) {
   }
 }
 
-export const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+export async function press(label) {
+  await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
+  await fireEvent.press(screen.getByLabelText(label));
+}
+
 export const type = async (testID, text) => fireEvent.changeText(await find(testID), text);
 
 /** Starts the whole app on the test phone, as a launch would. */

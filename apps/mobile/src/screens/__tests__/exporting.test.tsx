@@ -142,7 +142,10 @@ test("the Library's exports follow its search", async () => {
   await captureOnScreen(server.serve('/b', article('Glaciers')));
   await tap('back');
   await type('search-input', 'glacier');
-  const items = JSON.parse(only(await share('export-listed', 'export-csl-json')));
+  const items = JSON.parse(
+    only(await share('export-listed', 'export-bibliography', 'export-csl-json'))
+  );
+  await tap('back');
   expect(items.map(({ title }) => title)).toEqual(['Glaciers']);
   expect(unpacked(await share('export-listed', 'export-package', 'package-share'))).not.toMatch(
     /Tides/
@@ -155,5 +158,5 @@ test('the Library offers no export while it lists nothing', async () => {
   await see('No matching captures');
   expect(await find('export-listed')).toBeDisabled();
   await press('Clear search');
-  await share('export-listed', 'export-ris');
+  await share('export-listed', 'export-bibliography', 'export-ris');
 });

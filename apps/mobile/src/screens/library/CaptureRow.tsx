@@ -27,10 +27,10 @@ function DeleteHint(): ReactElement {
 type Props = Readonly<{
   capture: ListedCapture;
   /** What was searched for, so that the capture opens at its match. */
-  search?: string;
+  search: string | undefined;
   /** Undefined unless captures are being selected. */
-  selected?: boolean;
-  onSelect?: (id: string) => void;
+  selected: boolean | undefined;
+  onSelect: (id: string) => void;
 }>;
 
 export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
@@ -44,7 +44,7 @@ export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
 
   const open = (): void =>
     navigation.navigate('Detail', { id, search: search?.trim() || undefined });
-  const select = (): void => onSelect?.(id);
+  const select = (): void => onSelect(id);
   const openTimeline = (): void => navigation.navigate('Timeline', { url: requestedUrl });
   // What a long press, a swipe and the link do, for someone who uses a screen reader.
   const actions = [

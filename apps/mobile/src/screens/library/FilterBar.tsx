@@ -36,7 +36,7 @@ export function FilterBar({ filter }: Readonly<{ filter: Filter }>): ReactElemen
         <Field
           label="Search"
           hideLabel
-          placeholder="Search text, notes, tags and domains"
+          placeholder="Search text, notes and tags"
           value={search.typed}
           onChangeText={search.type}
           enterKeyHint="search"

@@ -19,6 +19,7 @@ export function TimelineLink({ count, onPress }: Props): ReactElement {
   if (!onPress) return label;
   return (
     <Pressable
+      role="none"
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
