@@ -3,6 +3,7 @@ import { appendFileSync } from 'node:fs';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addTag } from '../../application/annotations/annotate';
+import * as deletion from '../../application/library/deleteCaptures';
 import { openArchive } from '../../application/storage/openArchive';
 import { count, eventually, find, launch, pageFiles, see, tap, type } from '../../test-utils/app';
 import { filedDetails } from '../../test-utils/library';
@@ -77,6 +78,19 @@ describe('with Alder and Birch selected, and Cedar not', () => {
     await tap('dialog-confirm');
     await find('new-capture');
     expect(pageFiles()).toEqual([pagePath(ids[0])]);
+  });
+
+  test('a row cannot be unticked while it is being deleted', async () => {
+    const deleting = Promise.withResolvers();
+    const held = jest.spyOn(deletion, 'deleteCaptures').mockReturnValue(deleting.promise);
+    await tap('selection-delete', 'dialog-confirm');
+    await eventually(() => expect(screen.getByTestId('selection-cancel')).toBeEnabled());
+    await tick('Alder');
+    deleting.reject(new Error('The disk failed.'));
+    await see('The delete did not finish');
+    await tap('dialog-cancel');
+    await see('2 selected');
+    held.mockRestore();
   });
 
   test('unticking the last one ends the selection', async () => {

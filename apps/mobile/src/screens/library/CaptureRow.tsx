@@ -11,6 +11,8 @@ import { Icon } from '../../components/Icon';
 import { dimmed } from '../../components/Tappable';
 import type { ListedCapture } from '../../domain/search/listing';
 import type { StackNavigation } from '../../navigation/routes';
+import { RADIUS } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
 import { useDelete } from '../shared/useDelete';
 
 function DeleteHint(): ReactElement {
@@ -27,10 +29,10 @@ function DeleteHint(): ReactElement {
 type Props = Readonly<{
   capture: ListedCapture;
   /** What was searched for, so that the capture opens at its match. */
-  search: string | undefined;
+  search?: string;
   /** Undefined unless captures are being selected. */
-  selected: boolean | undefined;
-  onSelect: (id: string) => void;
+  selected?: boolean;
+  onSelect?: (id: string) => void;
 }>;
 
 export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
@@ -39,20 +41,18 @@ export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const swipeable = useRef<SwipeableMethods>(null);
   const { deletingId, askToDelete } = useDelete();
+  const { brandWash, panel } = usePalette();
   const deleting = deletingId === id;
   const selecting = selected !== undefined;
 
   const open = (): void =>
     navigation.navigate('Detail', { id, search: search?.trim() || undefined });
-  const select = (): void => onSelect(id);
+  const select = (): void => onSelect?.(id);
   const openTimeline = (): void => navigation.navigate('Timeline', { url: requestedUrl });
-  // What a long press, a swipe and the link do, for someone who uses a screen reader.
+  // What a long press and a swipe do, for someone who uses a screen reader.
   const actions = [
-    { name: 'select', label: 'Select', run: select },
+    ...(onSelect ? [{ name: 'select', label: 'Select', run: select }] : []),
     { name: 'delete', label: 'Delete', run: () => askToDelete(capture) },
-    ...(sameUrlCount > 1
-      ? [{ name: 'timeline', label: 'Show its timeline', run: openTimeline }]
-      : []),
   ];
 
   return (
@@ -60,6 +60,7 @@ export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
       ref={swipeable}
       enabled={!selecting}
       containerStyle={styles.row}
+      childrenContainerStyle={[styles.card, { backgroundColor: selected ? brandWash : panel }]}
       overshootRight={false}
       renderRightActions={() => <DeleteHint />}
       onSwipeableOpen={() => {
@@ -75,29 +76,24 @@ export const CaptureRow = memo(function CaptureRow(props: Props): ReactElement {
         testID="capture-row"
         disabled={deleting}
         onPress={selecting ? select : open}
-        onLongPress={select}
+        onLongPress={onSelect && select}
         accessibilityActions={selecting ? [] : actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
         style={({ pressed }) => (pressed || deleting) && dimmed}
       >
-        <CaptureSummary
-          capture={capture}
-          snippet={capture.snippet}
-          selected={selected}
-          remark={
-            sameUrlCount > 1 && (
-              <TimelineLink count={sameUrlCount} onPress={selecting ? undefined : openTimeline} />
-            )
-          }
-        />
+        <CaptureSummary capture={capture} snippet={capture.snippet} selected={selected} />
       </Pressable>
+      {sameUrlCount > 1 && (
+        <TimelineLink count={sameUrlCount} disabled={selecting} onPress={openTimeline} />
+      )}
     </Swipeable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { marginBottom: 10 },
+  card: { borderRadius: RADIUS },
   hint: { width: 88, alignItems: 'center', justifyContent: 'center' },
 });

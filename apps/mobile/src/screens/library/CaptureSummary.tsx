@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -16,13 +16,11 @@ import { usePalette } from '../../theme/palette';
 type Props = Readonly<{
   capture: Capture;
   snippet?: readonly SnippetPiece[];
-  /** Stands at the end of the domain's line. */
-  remark?: ReactNode;
   /** Undefined unless captures are being selected. */
   selected?: boolean;
 }>;
 
-export function CaptureSummary({ capture, snippet, remark, selected }: Props): ReactElement {
+export function CaptureSummary({ capture, snippet, selected }: Props): ReactElement {
   const { highlight, ink, brandWash } = usePalette();
   const marked = { backgroundColor: highlight, color: ink };
   const caution = shortCaution(capture);
@@ -42,12 +40,9 @@ export function CaptureSummary({ capture, snippet, remark, selected }: Props): R
           />
         )}
       </View>
-      <View style={layout.row}>
-        <AppText kind="detail" colour="muted" numberOfLines={1} style={layout.fill}>
-          {readableHost(capture.domain)}
-        </AppText>
-        {remark}
-      </View>
+      <AppText kind="detail" colour="muted" numberOfLines={1}>
+        {readableHost(capture.domain)}
+      </AppText>
       {snippet && (
         <AppText kind="detail" numberOfLines={3} testID="snippet">
           {snippet.map(({ text, matched }, index) => (

@@ -3,37 +3,41 @@ import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { dimmed } from '../../components/Tappable';
 import { groupDigits } from '../../support/display';
-import { TOUCH_SIZE, typeStyles } from '../../theme/metrics';
+import { MARGIN, TOUCH_SIZE } from '../../theme/metrics';
 
-type Props = Readonly<{ count: number; onPress?: () => void }>;
+type Props = Readonly<{ count: number; disabled: boolean; onPress: () => void }>;
 
-/** A screen reader cannot reach a control inside a row, so the row offers this as an action too. */
-export function TimelineLink({ count, onPress }: Props): ReactElement {
-  const label = (
-    <AppText kind="label" colour={onPress ? 'brand' : 'muted'}>
-      captured {groupDigits(count)}×
-    </AppText>
-  );
-  if (!onPress) return label;
+/** The last line of a row whose address has other captures. */
+export function TimelineLink({ count, disabled, onPress }: Props): ReactElement {
+  const colour = disabled ? 'muted' : 'brand';
   return (
     <Pressable
-      role="none"
-      accessible={false}
-      tabIndex={-1}
+      role="button"
+      disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.target, pressed && dimmed]}
       testID="row-timeline"
     >
-      {label}
+      <Icon name="history" size={15} colour={colour} />
+      <AppText kind="label" colour={colour}>
+        captured {groupDigits(count)}×
+      </AppText>
     </Pressable>
   );
 }
 
-/** Gives a thumb its room without making the row taller. */
-const OVERHANG = (TOUCH_SIZE - typeStyles.label.lineHeight) / 2;
-
 const styles = StyleSheet.create({
-  target: { paddingVertical: OVERHANG, marginVertical: -OVERHANG },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 5,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: MARGIN,
+    // Into the padding of the summary above.
+    marginTop: -20,
+  },
 });

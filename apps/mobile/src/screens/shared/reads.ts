@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useInfiniteQuery,
   useQuery,
@@ -24,6 +25,8 @@ type ReadKey = readonly [typeof LIVE | typeof FIXED, ...unknown[]];
 
 /** Every read is local, so none waits for a network, retries, or outlives its screen. */
 export function createReadCache(): QueryClient {
+  // By default the screens hear of a change on a timer, and a quick tap can act on the old value.
+  notifyManager.setScheduler(queueMicrotask);
   const queries = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
   return new QueryClient({ defaultOptions: { queries } });
 }

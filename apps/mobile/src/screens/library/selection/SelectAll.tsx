@@ -19,6 +19,11 @@ export function SelectAll({ listing, selection }: Props): ReactElement {
       if (!signal.aborted) selection.replace(ids);
     });
   return (
-    <Button label="Select all" disabled={job.running} onPress={selectAll} testID="select-all" />
+    <Button
+      label="Select all"
+      disabled={job.running || selection.isLocked}
+      onPress={selectAll}
+      testID="select-all"
+    />
   );
 }

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Footer } from '../../../components/Footer';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Progress } from '../../../components/Progress';
+import { TapGuard } from '../../../components/TapGuard';
 import { Tappable } from '../../../components/Tappable';
 import type { Sort } from '../../../domain/search/listing';
 import type { HomeProps } from '../../../navigation/routes';
@@ -58,12 +59,14 @@ export function SelectionBar({ selection, sort }: Props): ReactElement {
   const tag = (): void => navigation.navigate('AddTag', { ids: [...selection.ids] });
   return (
     <Footer>
-      <View style={styles.actions}>
-        <Action label="Tag" icon="tag-outline" onPress={tag} />
-        <Action label="Verify" icon="shield-check-outline" onPress={verify} />
-        <Action label="Export" icon="export-variant" onPress={() => setExporting(true)} />
-        <Action label="Delete" icon="delete-outline" onPress={askToDelete} />
-      </View>
+      <TapGuard>
+        <View style={styles.actions}>
+          <Action label="Tag" icon="tag-outline" onPress={tag} />
+          <Action label="Verify" icon="shield-check-outline" onPress={verify} />
+          <Action label="Export" icon="export-variant" onPress={() => setExporting(true)} />
+          <Action label="Delete" icon="delete-outline" onPress={askToDelete} />
+        </View>
+      </TapGuard>
       {exporting && (
         <ExportMenu
           listing={{ sort, ids: [...selection.ids] }}

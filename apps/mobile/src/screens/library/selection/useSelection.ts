@@ -7,7 +7,11 @@ import type { Listing } from '../../../domain/search/listing';
 export type Selection = Readonly<{
   ids: ReadonlySet<string>;
   isActive: boolean;
+  /** True while a job acts on the selection. Unticking a row could not then spare it. */
+  isLocked: boolean;
+  whileLocked(work: () => Promise<void>): Promise<void>;
   toggle(id: string): void;
+  untick(ids: readonly string[]): void;
   replace(ids: readonly string[]): void;
 }>;
 
@@ -16,15 +20,20 @@ export function useSelection({ search, tagId, state }: Listing): Selection {
   const filter = JSON.stringify([search, tagId, state]);
   const [selection, setSelection] = useState({ filter, ids: new Set<string>() });
   if (selection.filter !== filter) setSelection({ filter, ids: new Set() });
+  const [isLocked, setLocked] = useState(false);
   const isActive = selection.ids.size > 0;
 
-  const toggle = useCallback((id: string) => {
-    setSelection((now) => {
-      const ids = new Set(now.ids);
-      if (!ids.delete(id)) ids.add(id);
-      return { ...now, ids };
-    });
-  }, []);
+  const toggle = useCallback(
+    (id: string) => {
+      if (isLocked) return;
+      setSelection((now) => {
+        const ids = new Set(now.ids);
+        if (!ids.delete(id)) ids.add(id);
+        return { ...now, ids };
+      });
+    },
+    [isLocked]
+  );
   const replace = useCallback(
     (ids: readonly string[]) =>
       setSelection((now) => (now.filter === filter ? { filter, ids: new Set(ids) } : now)),
@@ -42,5 +51,18 @@ export function useSelection({ search, tagId, state }: Listing): Selection {
     }, [isActive, replace])
   );
 
-  return { ids: selection.ids, isActive, toggle, replace };
+  function untick(ids: readonly string[]): void {
+    const unticked = new Set(ids);
+    setSelection((now) => ({
+      ...now,
+      ids: new Set([...now.ids].filter((id) => !unticked.has(id))),
+    }));
+  }
+
+  function whileLocked(work: () => Promise<void>): Promise<void> {
+    setLocked(true);
+    return work().finally(() => setLocked(false));
+  }
+
+  return { ids: selection.ids, isActive, isLocked, whileLocked, toggle, untick, replace };
 }

@@ -15,6 +15,8 @@ type SelectionJobs = Readonly<{
   askToDelete(): void;
 }>;
 
+type Report = (progress: Progress) => void;
+
 /** Few enough that progress shows and Cancel is soon obeyed. */
 const DELETED_AT_ONCE = 100;
 
@@ -33,29 +35,33 @@ export function useSelectionJobs(selection: Selection): SelectionJobs {
   const verifying = useJob<Progress>('The check did not finish');
   const deleting = useJob<Progress>('The delete did not finish');
 
-  const verify = (): void =>
-    verifying.start(async (signal, report) => {
-      const tally = await verifyCaptures(archive, [...selection.ids], signal, report);
-      if (!signal.aborted) selection.replace([]);
-      void ask(describe(tally));
-    });
+  async function verify(signal: AbortSignal, report: Report): Promise<void> {
+    const tally = await verifyCaptures(archive, [...selection.ids], signal, report);
+    if (!signal.aborted) selection.replace([]);
+    void ask(describe(tally));
+  }
+
+  /** What a failure or Cancel leaves undeleted stays selected. */
+  async function remove(signal: AbortSignal, report: Report): Promise<void> {
+    const ids = [...selection.ids];
+    let done = 0;
+    try {
+      for (const [batch] of batches(ids, DELETED_AT_ONCE)) {
+        if (signal.aborted) return;
+        await deleteCaptures(archive, batch);
+        done += batch.length;
+        report({ done, total: ids.length });
+      }
+    } finally {
+      selection.untick(ids.slice(0, done));
+    }
+  }
+
+  const start = (job: Job<Progress>, work: typeof verify): void =>
+    job.start((signal, report) => selection.whileLocked(() => work(signal, report)));
 
   async function askToDelete(): Promise<void> {
-    const ids = [...selection.ids];
-    if ((await ask(deleteQuestion(ids.length))) !== 'confirm') return;
-    deleting.start(async (signal, report) => {
-      let left = ids;
-      try {
-        for (const [batch, done] of batches(ids, DELETED_AT_ONCE)) {
-          if (signal.aborted) break;
-          report({ done, total: ids.length });
-          await deleteCaptures(archive, batch);
-          left = left.slice(batch.length);
-        }
-      } finally {
-        selection.replace(left);
-      }
-    });
+    if ((await ask(deleteQuestion(selection.ids.size))) === 'confirm') start(deleting, remove);
   }
 
   return {
@@ -64,7 +70,7 @@ export function useSelectionJobs(selection: Selection): SelectionJobs {
       : verifying.running
         ? { verb: 'Checked', job: verifying }
         : null,
-    verify,
+    verify: () => start(verifying, verify),
     askToDelete: () => void askToDelete(),
   };
 }
