@@ -12,6 +12,8 @@ export type Table = Readonly<{
 
 /** A cell that is wider than this wraps. */
 const MAX_COLUMN_WIDTH = 26;
+/** A longer line is prose that a site put in `<pre>`, or minified code, and reads better wrapped. */
+const MAX_CODE_WIDTH = 160;
 /** The padding of a table's row, in lines. */
 const ROW_PADDING = 0.8;
 
@@ -31,6 +33,9 @@ export function shownPart(text: string): Piece {
   return { start, end, text: text.slice(start, end) };
 }
 
+export const codeWraps = (text: string): boolean =>
+  text.split('\n').some((line) => line.length > MAX_CODE_WIDTH);
+
 export function tableOf(text: string): Table {
   const rows = split(shownPart(text), '\n').map((line) => split(line, '\t'));
   const columnWidths: number[] = [];
@@ -45,7 +50,6 @@ export function tableOf(text: string): Table {
 
 function heightOf(line: Piece, kind: Block['kind'], lineWidth: number): number {
   const wrapped = (text: string, width: number): number => Math.ceil(widthOf(text) / width) || 1;
-  if (kind === 'preformatted') return 1;
   if (kind !== 'table') return wrapped(line.text, lineWidth);
   const cells = line.text.split('\t');
   return Math.max(...cells.map((cell) => wrapped(cell, MAX_COLUMN_WIDTH))) + ROW_PADDING;
@@ -56,10 +60,11 @@ function heightOf(line: Piece, kind: Block['kind'], lineWidth: number): number {
  * cannot measure a span inside a text.
  */
 export function depthOf({ kind, text }: Block, offset: number, lineWidth: number): number {
+  const width = kind === 'preformatted' && !codeWraps(text) ? Infinity : lineWidth;
   let above = 0;
   let total = 0;
   for (const line of split(shownPart(text), '\n')) {
-    const height = heightOf(line, kind, lineWidth);
+    const height = heightOf(line, kind, width);
     total += height;
     if (offset >= line.end) above += height;
     else if (offset > line.start && kind !== 'table')

@@ -40,16 +40,17 @@ export function BlockList(props: Props): ReactElement {
   const isReady = isDrawn && rows !== undefined;
 
   // While it travels the list does not hold its place, so nothing is put in above until it is there.
-  function followScroll(): void {
+  function followScroll(hasArrived: boolean): void {
     if (!list.current) return;
     const { getAbsoluteLastScrollOffset, getWindowSize } = list.current;
-    if (getAbsoluteLastScrollOffset() < READ_AHEAD * getWindowSize().height) extend('start');
+    const isNearStart = getAbsoluteLastScrollOffset() < READ_AHEAD * getWindowSize().height;
+    if (hasArrived && isNearStart) extend('start');
     onMove(placeIn(list.current));
   }
 
   const arrive = useEffectEvent(() => {
     setArrivedAt(target);
-    followScroll();
+    followScroll(true);
   });
   useEffect(() => {
     if (!isReady || !list.current) return undefined;
@@ -74,7 +75,7 @@ export function BlockList(props: Props): ReactElement {
         !rows || error ? <Loading read={blocks} /> : rows.length === 0 ? empty : null
       }
       onLoad={() => setDrawn(true)}
-      onScroll={() => arrivedAt === target && followScroll()}
+      onScroll={() => followScroll(arrivedAt === target)}
       onEndReached={() => extend('end')}
       onEndReachedThreshold={READ_AHEAD}
       maxItemsInRecyclePool={SPARE_ROWS}

@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { textDirection } from './direction';
 import { MarkedText } from './MarkedText';
 import type { BodyProps } from './ProseBlock';
 import { Sideways } from './Sideways';
 import { AppText } from '../../components/AppText';
-import { shownPart } from '../../domain/reading/layout';
+import { codeWraps, shownPart } from '../../domain/reading/layout';
 import { widthOf } from '../../domain/reading/script';
 import { usePalette } from '../../theme/palette';
 import { faces, LETTER_WIDTH } from '../../theme/reading';
 
-/** A longer line is prose that a site put in `<pre>`, or minified code, and reads better wrapped. */
-const MAX_LINE_WIDTH = 160;
-
 export function CodeBlock({ block, marked, size, currentAt = 0, text }: BodyProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const face = faces.code(size);
   const { start, end } = shownPart(block.text);
-  const wraps = block.text.split('\n').some((line) => line.length > MAX_LINE_WIDTH);
   const lineSoFar = block.text.slice(block.text.lastIndexOf('\n', currentAt) + 1, currentAt);
   const code = (
     <AppText {...text} style={[face, styles.code, textDirection('ltr')]} testID="text-part">
@@ -26,10 +23,15 @@ export function CodeBlock({ block, marked, size, currentAt = 0, text }: BodyProp
   );
   return (
     <View style={[styles.frame, { backgroundColor: usePalette().panel }]}>
-      {wraps ? (
+      {codeWraps(block.text) ? (
         code
       ) : (
-        <Sideways reveal={widthOf(lineSoFar) * face.fontSize * LETTER_WIDTH.code}>{code}</Sideways>
+        <Sideways
+          key={block.text}
+          reveal={widthOf(lineSoFar) * face.fontSize * fontScale * LETTER_WIDTH.code}
+        >
+          {code}
+        </Sideways>
       )}
     </View>
   );

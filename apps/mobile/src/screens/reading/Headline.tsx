@@ -17,7 +17,10 @@ const MAX_LINES = 5;
 export function Headline({ title, blocks, size }: Props): ReactElement | null {
   const hasOwn = blocks
     .slice(0, OPENING_BLOCKS)
-    .some(({ kind, level, text }) => text === title || (kind === 'heading' && level === 1));
+    .some(
+      ({ kind, level, text }, index) =>
+        text === title || (index === 0 && kind === 'heading' && level === 1)
+    );
   if (hasOwn || title === '' || blocks.length === 0) return null;
   const direction = directionOf(title);
   return (

@@ -20,7 +20,10 @@ type Props = Readonly<{
 /** What is revealed keeps a little of what comes before it. */
 const CONTEXT = 40;
 
-/** Holds a table or code that may be wider than the screen. An edge with more beyond it is shaded. */
+/**
+ * Holds a table or code that may be wider than the screen, and shades an edge with more beyond it.
+ * Give it a key, or a recycled row keeps another's scroll offset.
+ */
 export function Sideways({ reveal, children }: Props): ReactElement {
   const { outline } = usePalette();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);

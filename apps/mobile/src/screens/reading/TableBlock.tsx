@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { textDirection, viewDirection } from './direction';
 import { MarkedText } from './MarkedText';
@@ -17,10 +17,12 @@ const sum = (widths: readonly number[]): number => widths.reduce((a, b) => a + b
 export function TableBlock(props: BodyProps): ReactElement {
   const { block, marked, size, direction, currentAt, text } = props;
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const face = faces.table(size);
   const { rows, columnWidths } = tableOf(block.text);
+  const letterWidth = face.fontSize * fontScale * LETTER_WIDTH.table;
   const widths = columnWidths.map(
-    (letters) => Math.ceil((letters + 1) * face.fontSize * LETTER_WIDTH.table) + 2 * CELL_PADDING
+    (letters) => Math.ceil((letters + 1) * letterWidth) + 2 * CELL_PADDING
   );
   const row = rows.find((cells) => cells.some(({ end }) => end > (currentAt ?? -1))) ?? [];
   const column = row.findIndex(({ end }) => end > (currentAt ?? -1));
@@ -29,7 +31,7 @@ export function TableBlock(props: BodyProps): ReactElement {
 
   return (
     <View style={[styles.frame, { borderColor: palette.rule }]}>
-      <Sideways reveal={sum(toItsLeft)}>
+      <Sideways key={block.text} reveal={sum(toItsLeft)}>
         <View role="table" {...flowProps} style={[styles.table, flow]} testID="text-part">
           {rows.map((cells, index) => {
             const isHeader = index < (block.headerRows ?? 0);

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { seeded } from '../../../test-utils/outside';
 import { depthOf, tableOf } from '../layout';
 import { coverageOf, rangesByBlock, runsOf } from '../runs';
 import { directionOf } from '../script';
@@ -14,7 +15,7 @@ test('fuzz: runs cover the text once and in order, and the later range wins', ()
       const kindAt = (at) => ranges.findLast(([start, end]) => start <= at && at < end)?.[2];
       expect(drawn).toEqual(Array.from({ length }, (_, at) => [at, kindAt(at)]));
     }),
-    { seed: 12 }
+    seeded(100)
   );
 });
 
@@ -39,7 +40,8 @@ test('an empty cell keeps the others in their columns', () => {
 test('depth in a block goes by drawn lines, not by characters', () => {
   const text = `${'a\n'.repeat(10)}${'b'.repeat(400)}`;
   expect(depthOf({ kind: 'paragraph', text }, 20, 40)).toBe(0.5);
-  expect(depthOf({ kind: 'preformatted', text }, 20, 40)).toBe(10 / 11);
+  expect(depthOf({ kind: 'preformatted', text: text.slice(0, 120) }, 20, 40)).toBe(10 / 11);
+  expect(depthOf({ kind: 'preformatted', text }, 20, 40)).toBe(0.5);
 });
 
 test.each([
