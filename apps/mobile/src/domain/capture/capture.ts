@@ -1,3 +1,5 @@
+import { readableAddress } from '../../support/urls';
+
 export const CHECK_RESULTS = ['intact', 'altered', 'missing'] as const;
 export const INTEGRITIES = [...CHECK_RESULTS, 'unreadable', 'unverified'] as const;
 
@@ -71,3 +73,7 @@ export const lastCheckTime = (checks: readonly Verification[]): number | null =>
 export function displayTitle(capture: Pick<Capture, 'title' | 'requestedUrl'>): string {
   return capture.title ?? capture.requestedUrl;
 }
+
+/** For the screens. An export names an untitled capture by its exact address. */
+export const readableTitle = (capture: Pick<Capture, 'title' | 'requestedUrl'>): string =>
+  capture.title ?? readableAddress(capture.requestedUrl);

@@ -73,7 +73,8 @@ export function glanceAt(page: PageContent): Glance | null {
   const visible: Block[] = [];
   let [textLength, paragraphLength, consentLength, proseLength] = [0, 0, 0, 0];
   for (const block of page.blocks) {
-    if (block.hidden) continue;
+    // An article that arrives hidden, for a script to reveal, has still been captured.
+    if (block.hidden && !block.inArticle) continue;
     const length = lengthOf(block.text);
     textLength += length;
     if (length >= SHORTEST_PARAGRAPH) {

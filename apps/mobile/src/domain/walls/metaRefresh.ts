@@ -1,7 +1,8 @@
 import { resolveUrl, withoutFragment } from '../../support/urls';
 
 /** As the HTML Standard reads it: seconds, a separator, and an address that may be quoted. */
-const REFRESH = /^\s*(\d+)[\d.]*\s*[;,\s]\s*(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.*))/is;
+const REFRESH =
+  /^\s*(\d+)(?:\.[\d.]*)?(?:\s*[;,]\s*|\s+)(?:url\s*=\s*)?(?:"([^"]*)|'([^']*)|(.*))/is;
 
 /** A longer wait is a session's timeout or a slide show, not a page that only forwards. */
 const LONGEST_WAIT_SECONDS = 30;

@@ -8,7 +8,7 @@ import { hasAnnotations, INCLUDE_ANNOTATIONS } from '../../application/exports/d
 import { Button } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Toggle } from '../../components/Toggle';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import { isHtml } from '../../domain/extraction/mediaType';
 import type { StackNavigation } from '../../navigation/routes';
 import { usePreference } from '../shared/usePreference';
@@ -79,7 +79,7 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
         testID="detail-menu"
       />
       {open && (
-        <Menu title={displayTitle(capture)} items={items} onClosed={() => setOpen(false)}>
+        <Menu title={readableTitle(capture)} items={items} onClosed={() => setOpen(false)}>
           {showedSwitch && (
             <Toggle
               label="Include notes and tags"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import { localTime } from '../../support/display';
 import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
@@ -22,7 +22,7 @@ export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
     >
       <View style={layout.shrink}>
         <AppText kind="strong" numberOfLines={1} testID="detail-title">
-          {displayTitle(capture)}
+          {readableTitle(capture)}
         </AppText>
         <AppText kind="detail" colour="muted" numberOfLines={1}>
           {`${readableHost(capture.domain)} · ${localTime(capture.capturedAt)}`}

@@ -5,11 +5,11 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Panel } from '../../components/Panel';
-import type { Capture } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import { shortCaution } from '../../domain/capture/cautions';
 import type { SnippetPiece } from '../../domain/search/snippet';
 import { localTime, shortSize } from '../../support/display';
-import { readableAddress, readableHost } from '../../support/urls';
+import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
@@ -30,7 +30,7 @@ export function CaptureSummary({ capture, snippet, selected }: Props): ReactElem
     <Panel style={[styles.summary, selected && { backgroundColor: brandWash }]}>
       <View style={styles.head}>
         <AppText kind="heading" numberOfLines={2} style={layout.fill}>
-          {capture.title ?? readableAddress(capture.requestedUrl)}
+          {readableTitle(capture)}
         </AppText>
         {selected !== undefined && (
           <Icon

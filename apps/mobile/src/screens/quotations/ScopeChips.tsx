@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import { localTime } from '../../support/display';
 import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
@@ -22,7 +22,7 @@ function CaptureName({ capture }: Readonly<{ capture: Capture }>): ReactElement 
   return (
     <>
       <AppText kind="strong" numberOfLines={1}>
-        {displayTitle(capture)}
+        {readableTitle(capture)}
       </AppText>
       <AppText kind="detail" colour="muted" numberOfLines={1}>
         {readableHost(capture.domain)} · {localTime(capture.capturedAt)}

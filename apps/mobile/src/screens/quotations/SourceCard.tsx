@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { type Span, SpannedText } from '../../components/SpannedText';
 import { Tappable } from '../../components/Tappable';
-import { displayTitle } from '../../domain/capture/capture';
+import { readableTitle } from '../../domain/capture/capture';
 import type { MarkedText } from '../../domain/quotation/finding';
 import { type Source, warningsOf } from '../../domain/quotation/verdict';
 import { localTime } from '../../support/display';
@@ -52,7 +52,7 @@ export function SourceCard({ source, onOpen }: Props): ReactElement {
         <View style={layout.row}>
           <View style={[layout.fill, layout.tight]}>
             <AppText kind="strong" numberOfLines={2}>
-              {displayTitle(capture)}
+              {readableTitle(capture)}
             </AppText>
             <AppText kind="detail" colour="muted">
               {readableHost(capture.domain)} · {localTime(capture.capturedAt)}

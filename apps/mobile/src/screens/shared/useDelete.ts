@@ -4,7 +4,7 @@ import { useArchive } from './archiveContext';
 import { deleteCaptures } from '../../application/library/deleteCaptures';
 import type { Question } from '../../components/Dialog';
 import { useAsk } from '../../components/Dialogs';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import { countOf } from '../../support/display';
 import { messageOf } from '../../support/errors';
 
@@ -26,7 +26,7 @@ export function useDelete(): Deleting {
   const [deletingId, setDeletingId] = useState<string | null>(null);
 
   async function confirmAndDelete(capture: Capture): Promise<void> {
-    const answer = await ask(deleteQuestion(1, displayTitle(capture)));
+    const answer = await ask(deleteQuestion(1, readableTitle(capture)));
     if (answer !== 'confirm') return;
     setDeletingId(capture.id);
     await deleteCaptures(archive, [capture.id]).catch((error: unknown) => {

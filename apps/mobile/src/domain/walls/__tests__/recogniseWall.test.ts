@@ -117,6 +117,7 @@ test.each([
     'Tides',
     `${SCRIPT}<h1>Tides</h1>${PROSE.repeat(4)}<noscript>Enable JavaScript to comment.</noscript>`,
   ],
+  ['an article that arrives hidden', 'Tides', `${SCRIPT}<div hidden>${PROSE.repeat(9)}</div>`],
   ['a plain list of links', 'Index', MENU],
   ['a page that reloads itself', 'Live', refresh('5') + PROSE.repeat(2)],
   ['a short page in Chinese', '潮汐', `<p>${'志愿者在两个冬天的低潮时沿岸行走。'.repeat(5)}</p>`],
