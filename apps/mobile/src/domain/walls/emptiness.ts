@@ -6,6 +6,7 @@ const LITTLE_TEXT = 200;
 const LITTLE_PROSE = 400;
 /** A long footer. A page with this little to say still has a heading, unless it is a shell. */
 const FOOTER_PROSE = 1500;
+const LONGER_THAN_A_DIALOG = 1000;
 const SCRIPTS_OF_AN_APP = 3;
 
 const MENTIONS_SCRIPTS = /javascript|no-?(?:js|script)|\bjs\b/i;
@@ -27,6 +28,8 @@ export function emptinessOf(
 ): 'needs-scripts' | 'little-text' | null {
   const { scriptCount, noscriptText, refresh } = page.machinery;
   const { textLength, proseLength, messages } = glance;
+  // An article that arrives hidden, for a script to reveal, has still been captured.
+  if (glance.hiddenArticleLength >= LONGER_THAN_A_DIALOG) return null;
   if (textLength < LITTLE_TEXT) return scriptCount > 0 ? 'needs-scripts' : 'little-text';
   const hasSubject = glance.hasMainHeading || glance.isLikeAnArticle;
   if (scriptCount === 0 || proseLength >= (hasSubject ? LITTLE_PROSE : FOOTER_PROSE)) return null;

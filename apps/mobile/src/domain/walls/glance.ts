@@ -15,6 +15,7 @@ export type Glance = Readonly<{
   proseLength: number;
   /** How much of it is in paragraphs about cookies and consent. */
   consentLength: number;
+  hiddenArticleLength: number;
   /** Walls are undated, and most need a script or a form. This page differs. */
   isLikeAnArticle: boolean;
   hasMainHeading: boolean;
@@ -72,9 +73,10 @@ function isLikeAnArticle({ machinery, clues, metadata }: PageContent): boolean {
 export function glanceAt(page: PageContent): Glance | null {
   const visible: Block[] = [];
   let [textLength, paragraphLength, consentLength, proseLength] = [0, 0, 0, 0];
+  let hiddenArticleLength = 0;
   for (const block of page.blocks) {
-    // An article that arrives hidden, for a script to reveal, has still been captured.
-    if (block.hidden && !block.inArticle) continue;
+    if (block.hidden && block.inArticle) hiddenArticleLength += block.text.length;
+    if (block.hidden) continue;
     const length = lengthOf(block.text);
     textLength += length;
     if (length >= SHORTEST_PARAGRAPH) {
@@ -94,6 +96,7 @@ export function glanceAt(page: PageContent): Glance | null {
     textLength,
     proseLength,
     consentLength,
+    hiddenArticleLength,
     hasMainHeading: visible.some(isMainHeading),
     isLikeAnArticle: isLikeAnArticle(page),
   };

@@ -4,7 +4,6 @@ import {
   find,
   launch,
   relaunch,
-  see,
   share,
   shows,
   submit,
@@ -69,7 +68,7 @@ describeWith(['testdata'], 'walls that other apps saved as the page', () => {
     await shows('detail-caution', new RegExp(destination));
     expect(server.requests).toHaveLength(1);
     await tap('caution-capture');
-    await see('Mooring guide');
+    await shows('detail-title', 'Mooring guide');
     expect(server.requests).toHaveLength(2);
   });
 });
