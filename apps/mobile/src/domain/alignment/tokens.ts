@@ -11,7 +11,9 @@ const LETTERS = String.raw`(?:[A-Za-z\d]+|(?!${UNSPACED})[\p{L}\p{M}\p{N}\u00ad\
 /** A minus sign or a decimal point belongs to its figure, unless it follows a word or a dash. */
 const SIGN = String.raw`(?:(?<![\p{L}\p{N}%)\].\-–]|\d )[\-–](?=[$€£¥]?\.?\d)|−)[$€£¥]?`;
 const POINT = String.raw`(?<![^\s(=<>$€£¥\-–−])\.(?=\d)`;
-const JOINER = String.raw`(?<=\d)[.,:/](?=\d)|['’](?=\p{L})`;
+/** In French, what follows "l’" or "qu’" is a word of its own. */
+const ELISION = String.raw`(?<!\p{L})(?:[CDJLMSTcdjlmst]|[Qq]u)`;
+const JOINER = String.raw`(?<=\d)[.,:/](?=\d)|(?<!${ELISION})['’](?=\p{L})`;
 
 const TOKEN = new RegExp(
   String.raw`(?:${SIGN})?(?:${POINT})?${LETTERS}(?:(?:${JOINER})${LETTERS}){0,6}|\S\p{M}*`,

@@ -1,9 +1,9 @@
 import type { SoughtQuotation } from './findQuotation';
-import { spread } from './likelyExcerpts';
 import { isUnspaced } from '../alignment/tokens';
 import { fold } from '../search/fold';
 
-const MOST_TERMS = 64;
+/** Each term is a pass over every capture's filter. The longest are the rarest, and tell most. */
+const MOST_TERMS = 16;
 
 /**
  * What to ask the search index for: words, and pairs of words with no punctuation between them.
@@ -19,5 +19,6 @@ export function indexTermsOf({ typed, forms }: SoughtQuotation): string[] {
       return pair.length > 0 && isUnspaced(text) ? pair : [text, ...pair];
     });
   });
-  return spread([...new Set(terms?.map((term) => fold(term)))], MOST_TERMS);
+  const folded = [...new Set(terms?.map((term) => fold(term)))];
+  return folded.sort((a, b) => b.length - a.length).slice(0, MOST_TERMS);
 }

@@ -24,7 +24,7 @@ export function extentOf(parts: readonly Part[]): number {
 }
 
 /** At most `count` items, taken evenly from start to end. */
-export function spread<Item>(items: readonly Item[], count: number): Item[] {
+function spread<Item>(items: readonly Item[], count: number): Item[] {
   const step = Math.ceil(items.length / count);
   return items.filter((_, index) => index % step === 0);
 }

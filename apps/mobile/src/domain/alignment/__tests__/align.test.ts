@@ -57,6 +57,7 @@ test('stops when it is cancelled', async () => {
 
 test.each([
   ['It isn’t 1,000.5 or -5, (−.5)', 'It|isn’t|1,000.5|or|-5|,|(|−.5|)'],
+  ['l’eau n’est', 'l|’|eau|n’est'],
   ['pages 10-15 of COVID-19', 'pages|10|-|15|of|COVID|-|19'],
   ['東京は2027年のTokyo', '東|京|は|2027|年|の|Tokyo'],
   ['ที่นี่ café 한국어 말', 'ที่|นี่|café|한국어|말'],
