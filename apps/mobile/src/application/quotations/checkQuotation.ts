@@ -2,7 +2,7 @@ import type { Finding } from '../../domain/quotation/finding';
 import { findQuotation, seek, type SoughtQuotation } from '../../domain/quotation/findQuotation';
 import { indexTermsOf } from '../../domain/quotation/indexTerms';
 import { isFound, type QuotationCheck, type Source } from '../../domain/quotation/verdict';
-import { createPause } from '../../support/pacing';
+import { createPause, type Pause } from '../../support/pacing';
 import { accepted } from '../../validation/annotations';
 import { checkTypedQuotation } from '../../validation/quotation';
 import type { Archive } from '../archive';
@@ -21,6 +21,15 @@ const MOST_TO_READ_FIRST = 20;
 type Candidate = readonly [id: string, words: number];
 type Match = Readonly<{ id: string; finding: Finding }>;
 
+async function readFewUnread(archive: Archive, pause: Pause): Promise<void> {
+  if (archive.unread.size > MOST_TO_READ_FIRST) return;
+  for (const id of [...archive.unread]) {
+    await pause();
+    // One that cannot be read stays unread, and the verdict says so.
+    await ensureContent(archive, id).catch(() => undefined);
+  }
+}
+
 /** Every capture that may hold all of the quotation's words, and then those that may hold most. */
 async function rankCandidates(archive: Archive, sought: SoughtQuotation): Promise<Candidate[]> {
   const terms = indexTermsOf(sought);
@@ -34,9 +43,8 @@ async function bestMatches(
   archive: Archive,
   sought: SoughtQuotation,
   candidates: readonly Candidate[],
-  signal: AbortSignal
+  pause: Pause
 ): Promise<Match[]> {
-  const pause = createPause(signal);
   const found: Match[] = [];
   let nearest: Match | undefined;
   let wordsWhenFound = 0;
@@ -69,14 +77,12 @@ export async function checkQuotation(
   signal: AbortSignal
 ): Promise<QuotationCheck> {
   const sought = seek(accepted(checkTypedQuotation(typed)));
-  if (id === undefined && archive.unread.size <= MOST_TO_READ_FIRST) {
-    // One that cannot be read stays unread, and the verdict says so.
-    for (const unread of [...archive.unread]) await ensureContent(archive, unread).catch(() => {});
-  }
+  const pause = createPause(signal);
+  if (id === undefined) await readFewUnread(archive, pause);
   const candidates = id === undefined ? await rankCandidates(archive, sought) : [[id, 0] as const];
   const unreadCount = id === undefined ? archive.unread.size : 0;
   const sources: Source[] = [];
-  for (const match of await bestMatches(archive, sought, candidates, signal)) {
+  for (const match of await bestMatches(archive, sought, candidates, pause)) {
     sources.push({ ...match.finding, capture: await loadWithCurrentState(archive, match.id) });
   }
   return { sources: sources.sort(byWeight), unreadCount };
