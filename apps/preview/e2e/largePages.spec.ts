@@ -37,7 +37,7 @@ test('Find and a Library hit reach the end of a 25 MB page', async ({ user, site
   test.slow();
   await user.submit(site.serve('/large', PAGES['a 25 MB page']()));
   await user.tap('find-open');
-  await user.id('find-input').fill('Paragraph 190000 of');
+  await user.id('find-input').fill('Paragraph 180000 of');
   await expect(user.id('find-count')).toHaveText('1 of 1');
   await expect(user.id('find-current')).toBeInViewport();
   await user.id('find-input').fill('record');

@@ -36,6 +36,8 @@ test('a capture opens on its article, and Whole page has the rest', async ({ pag
   await expect(user.text('Secret offer')).toBeInViewport();
   await expect(user.text('Hidden on the page')).toBeVisible();
   await expectAccessible(page, 'Whole page');
+  await user.tap('tab-links');
+  await expect(user.id('text-part')).toHaveCount(0);
 });
 
 test('Find shows each match, in a wide table and deep in a paragraph', async ({ page, user }) => {

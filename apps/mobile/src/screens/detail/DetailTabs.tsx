@@ -6,6 +6,7 @@ import { FactsToggle } from './FactsToggle';
 import { IntegrityBar } from './IntegrityBar';
 import { LinksTab } from './LinksTab';
 import { type NoteEditorRef, NotesTab } from './NotesTab';
+import { TabScene } from './TabScene';
 import { TextTab } from './TextTab';
 import { chooseOpening, type Purpose } from '../../application/library/opening';
 import { Frame } from '../../components/Frame';
@@ -53,6 +54,7 @@ export function DetailTabs({ capture, justCaptured, purpose, onDelete }: Props):
       initialRouteName={opening.data?.onNote ? 'Notes' : 'Text'}
       backBehavior="none"
       screenOptions={screenOptions}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       layout={({ children, state, navigation }) => {
         // The facts stand above the text, so from another tab the toggle leads there.
         const factsShow = factsOpen && state.index === 0;
