@@ -8,6 +8,7 @@ import {
   launch,
   press,
   relaunch,
+  see,
   shows,
   tap,
   type,
@@ -67,6 +68,11 @@ test('a package is checked against a fingerprint, and stored only once the user 
   await shows('import-done', /Added 5 captures/);
   await tap('done');
   await count('capture-row', 5);
+
+  await tap('capture-row');
+  await shows('detail-received', /^Received \d/);
+  await tap('facts-toggle', 'view-receipt');
+  await see("It came in someone's evidence package.");
 });
 
 test('a file that is cut short is refused, and another can be opened', async () => {
