@@ -66,7 +66,7 @@ test.describe('with a capture', () => {
     rmSync(preview.pageFiles()[0]);
     await user.tap('capture-row');
     await expect(user.id('detail-integrity')).toHaveText('Missing');
-    await user.tap('verify-now', 'view-receipt');
+    await user.tap('verify-now', 'facts-toggle', 'view-receipt');
     await expect(user.id('history-row')).toHaveText([/Missing/, /Intact/]);
   });
 
