@@ -54,6 +54,7 @@ for (const [colorScheme, viewport] of [
     await visit('cite', 'reference');
     await visit('back', 'detail-menu', 'view-source', 'source-part');
     await visit('back', 'detail-menu', 'export-package', 'include-name', 'collected-by');
+    await user.id('collected-by').fill('Records office');
     appendFileSync(preview.pageFiles()[0], 'x');
     await visit('package-share', 'dialog-alternative');
     await visit('dialog-alternative', 'back', 'tab-text', 'detail-title');
