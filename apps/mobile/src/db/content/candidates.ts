@@ -7,12 +7,21 @@ import type { SqlConnection } from '../../support/sql';
 const BITS_PER_STEP = 3;
 /** A statement costs about as much as reading this many rows of the filters. */
 const STATEMENT_COST = 100;
+/** A step that leaves more than this share is idle. A term is given up after some in a row. */
+const IDLE_SHARE = 0.95;
+const MOST_IDLE_STEPS = 2;
 
 /** Names the captures that hold a term outside the content store. No filter rules those out. */
 export type Exempt = (term: string) => Promise<readonly string[]>;
 
 /** A term, with the bits that are still to be asked and the slots that are exempt from them. */
-type Clue = { term: string; bits?: number[]; exempt?: Int32Array };
+type Clue = { term: string; bits?: number[]; exempt?: Int32Array; idleSteps: number };
+
+function countOf(slots: Int32Array): number {
+  let count = 0;
+  for (let word of slots) for (; word !== 0; word &= word - 1) count++;
+  return count;
+}
 
 /** The captures that may hold every one of some terms. It starts with them all. */
 export class Candidates {
@@ -27,7 +36,7 @@ export class Candidates {
     private readonly exempt: Exempt
   ) {
     this.slots = new Int32Array(directory.shelfCount).fill(-1);
-    this.clues = terms.map((term) => ({ term }));
+    this.clues = terms.map((term) => ({ term, idleSteps: 0 }));
   }
 
   ids(): string[] {
@@ -49,8 +58,10 @@ export class Candidates {
       if (!clue || shelves.length === 0) return;
       clue.bits ??= new TextFilter().add(termStart(clue.term)).list();
       const bits = clue.bits.splice(0, BITS_PER_STEP);
+      const before = countOf(this.slots);
       await this.keep(await slotsWith(this.db, shelves, bits), clue);
-      if (clue.bits.length > 0) this.clues.push(clue);
+      clue.idleSteps = countOf(this.slots) > before * IDLE_SHARE ? clue.idleSteps + 1 : 0;
+      if (clue.bits.length > 0 && clue.idleSteps < MOST_IDLE_STEPS) this.clues.push(clue);
       spent += STATEMENT_COST + shelves.length * bits.length;
     }
   }

@@ -1,9 +1,9 @@
 import { Candidates, type Exempt } from './candidates';
-import { Directory, saveShelf, shelfOf, SLOTS_PER_SHELF } from './directory';
-import { removeFilters, ShelfFilters } from './filters';
-import { clearLeftovers, markLeftovers, unmarkLeftover } from './leftovers';
+import { occupy, vacate } from './changes';
+import { Directory } from './directory';
+import { clearLeftovers } from './leftovers';
 import { PageReader } from './pageReader';
-import { cutIntoParts, firstPartId, foldedTextOf, insertPart, type Part } from './parts';
+import { firstPartId } from './parts';
 import { mapIntoMemory, parseStored, prepareSchema } from './schema';
 import { TextSearch } from './textSearch';
 import type { Content, ContentSummary } from '../../domain/capture/content';
@@ -11,10 +11,9 @@ import type { CitationFields } from '../../domain/citation/fields';
 import type { Block } from '../../domain/extraction/blocks';
 import { foldLabels, type Labelled } from '../../domain/search/labels';
 import type { ReadingPlace } from '../../domain/search/passage';
-import { TextFilter } from '../../domain/search/textFilter';
 import type { Pause } from '../../support/pacing';
 import { createQueue } from '../../support/queue';
-import type { SqlConnection, Statement } from '../../support/sql';
+import type { SqlConnection } from '../../support/sql';
 
 /** What is derived from each page: its text, its links and its search filter. */
 export class ContentStore {
@@ -59,7 +58,8 @@ export class ContentStore {
     return this.inTurn(async () => {
       await clearLeftovers(this.db);
       try {
-        await this.write(capture, content, version, pause);
+        const arrival = { id: capture.id, version, labels: foldLabels(capture), content };
+        await occupy(this.db, this.directory, arrival, pause);
       } finally {
         await clearLeftovers(this.db).catch(() => undefined);
       }
@@ -68,12 +68,7 @@ export class ContentStore {
 
   remove(ids: readonly string[]): Promise<void> {
     return this.inTurn(async () => {
-      const slots = ids.flatMap((id) => this.directory.slotOf(id) ?? []);
-      for (const shelf of new Set(slots.map(shelfOf))) {
-        const onShelf = slots.filter((slot) => shelfOf(slot) === shelf);
-        await this.db.transact(await this.vacating(shelf, onShelf));
-        for (const slot of onShelf) this.directory.set(slot, null);
-      }
+      await vacate(this.db, this.directory, ids);
       await clearLeftovers(this.db);
     });
   }
@@ -130,69 +125,5 @@ export class ContentStore {
       const params = [slot, JSON.stringify(place)];
       await this.db.transact([{ sql: 'INSERT OR REPLACE INTO places VALUES (?, ?)', params }]);
     });
-  }
-
-  /** Part 0 goes in last, with the filter and the entry that makes the slot the capture's. */
-  private async write(
-    capture: Labelled & Readonly<{ id: string }>,
-    content: Content,
-    version: string,
-    pause: Pause
-  ): Promise<void> {
-    const { db, directory } = this;
-    const slot = directory.freeSlot();
-    const shelf = shelfOf(slot);
-    const labels = foldLabels(capture);
-    const filter = new TextFilter();
-
-    const { blocks, links, ...facts } = content;
-    const counts = { blockCount: blocks.length, linkCount: links.length };
-    const summary = { ...facts, ...counts, articleBlockCount: 0, articleLinkCount: 0 };
-    let first: Part | undefined;
-    for (const part of cutIntoParts(content)) {
-      await pause();
-      filter.add(first ? foldedTextOf(part) : `${labels} ${foldedTextOf(part)}`);
-      summary.articleBlockCount += part.blocks.filter((block) => block.inArticle).length;
-      summary.articleLinkCount += part.links.filter((link) => link.inArticle).length;
-      if (first) await db.transact([markLeftovers([slot]), insertPart(slot, part)]);
-      else first = part;
-    }
-    await pause();
-
-    const filters = await ShelfFilters.read(db, shelf);
-    filters.fill(slot, filter.bits);
-    const old = directory.slotOf(capture.id);
-    const entry = [capture.id, version] as const;
-    const entries = directory.shelfWith(shelf, [slot], entry);
-    const vacated = old === undefined ? [] : await this.vacating(shelfOf(old), [old]);
-    if (old !== undefined && shelfOf(old) === shelf) {
-      filters.clear([old]);
-      entries[old % SLOTS_PER_SHELF] = null;
-    }
-    await db.transact([
-      ...vacated,
-      insertPart(slot, first as Part, { labels, summary }),
-      filters.save(),
-      saveShelf(shelf, entries),
-      unmarkLeftover(slot),
-    ]);
-    if (old !== undefined) directory.set(old, null);
-    directory.set(slot, entry);
-  }
-
-  /** Takes captures off their shelf, which leaves their parts as leftovers. */
-  private async vacating(shelf: number, slots: readonly number[]): Promise<Statement[]> {
-    const entries = this.directory.shelfWith(shelf, slots, null);
-    const filters = await ShelfFilters.read(this.db, shelf);
-    filters.clear(slots);
-    return [
-      entries.some(Boolean) ? filters.save() : removeFilters(shelf),
-      saveShelf(shelf, entries),
-      markLeftovers(slots),
-      {
-        sql: 'DELETE FROM places WHERE slot IN (SELECT value FROM json_each(?))',
-        params: [JSON.stringify(slots)],
-      },
-    ];
   }
 }

@@ -1,5 +1,6 @@
 import { allowedBy } from './restrictions';
 import { TermSearch } from './termSearch';
+import { UnreadLabels } from './unreadLabels';
 import { type Placed, Walk } from './walk';
 import { snippetOfHit, type Writings } from '../../domain/search/hitSnippet';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
@@ -11,10 +12,14 @@ import type { ContentStore } from '../content/contentStore';
 
 /** Lists and searches the library, across both databases. */
 export class Listings {
+  private readonly unread: UnreadLabels;
+
   constructor(
     private readonly catalogue: SqlConnection,
     private readonly content: ContentStore
-  ) {}
+  ) {
+    this.unread = new UnreadLabels(catalogue, content);
+  }
 
   /** Like `find`, with a snippet for each hit of a search. */
   async page(
@@ -85,7 +90,8 @@ export class Listings {
     const allowed = await allowedBy(catalogue, listing, query);
     const walk = new Walk(catalogue, listing.sort, after);
     if (query.terms.length > 0) {
-      return (await TermSearch.start(catalogue, content, query.terms)).first(walk, allowed, limit);
+      const search = new TermSearch(catalogue, content, query.terms, await this.unread.load());
+      return search.first(walk, allowed, limit);
     }
     let found: Placed[] = [];
     for (let size = limit; !walk.isOver && found.length < limit; size *= 2) {

@@ -32,8 +32,8 @@ export async function selectIds(
   return JSON.parse(row?.ids ?? '[]') as string[];
 }
 
-/** Null stands for the whole library. */
-export function narrow(among: ReadonlySet<string> | null, ids: Iterable<string>): Set<string> {
+/** Those of `ids` that are in `among`, for which null is the whole library. */
+export function within(among: ReadonlySet<string> | null, ids: Iterable<string>): Set<string> {
   return new Set(among ? [...ids].filter((id) => among.has(id)) : ids);
 }
 
@@ -51,5 +51,5 @@ export async function allowedBy(
     ...domains.map((domain) => selectIds(db, IN_DOMAIN, domain)),
     ...tags.map((name) => selectIds(db, WITH_TAG_NAME, caselessName(name), foldTerm(name))),
   ]);
-  return lists.reduce<ReadonlySet<string> | null>(narrow, null);
+  return lists.reduce<ReadonlySet<string> | null>(within, null);
 }

@@ -1,11 +1,10 @@
-import { narrow, selectIds } from './restrictions';
-import { countCaptures, type Placed, type Walk } from './walk';
-import { foldLabels, type Labelled } from '../../domain/search/labels';
+import { selectIds, within } from './restrictions';
+import type { Placed, Walk } from './walk';
 import type { SqlConnection } from '../../support/sql';
 import type { ContentStore } from '../content/contentStore';
 
-/** In rows of the filters. It is about as long as a first batch takes to confirm. */
-const FIRST_EFFORT = 1800;
+/** In rows of the filters. Among 10,000 captures it is a dozen bits, which settles most searches. */
+const FIRST_EFFORT = 4000;
 const GROWTH = 3;
 /** A few candidates turn out not to match, so the first batch has some to spare. */
 const CANDIDATES_PER_HIT = 1.2;
@@ -14,38 +13,15 @@ const LARGEST_FIRST_BATCH = 200;
 const ANNOTATED_WITH = `SELECT json_group_array(id) AS ids
   FROM annotations CROSS JOIN captures ON seq = capture_seq WHERE instr(searchable, ?)`;
 
-/** The folded labels of the captures whose text is still to be read. */
-async function unreadLabels(
-  db: SqlConnection,
-  content: ContentStore
-): Promise<Map<string, string>> {
-  if ((await countCaptures(db)) === content.size) return new Map();
-  const ids = await selectIds(db, 'SELECT json_group_array(id) AS ids FROM captures');
-  const rows = await db.query<Labelled & { id: string }>(
-    `SELECT id, title, domain, address || fragment AS requestedUrl,
-      coalesce(redirected_to, address) AS finalUrl
-    FROM captures WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids.filter((id) => !content.has(id)))]
-  );
-  return new Map(rows.map((row) => [row.id, foldLabels(row)]));
-}
-
 /** One search for terms, each of which may be in the catalogue or in the content store. */
 export class TermSearch {
-  private constructor(
+  /** `unread` has the folded labels of the captures that the content store lacks. */
+  constructor(
     private readonly db: SqlConnection,
     private readonly content: ContentStore,
     private readonly terms: readonly string[],
     private readonly unread: ReadonlyMap<string, string>
   ) {}
-
-  static async start(
-    db: SqlConnection,
-    content: ContentStore,
-    terms: readonly string[]
-  ): Promise<TermSearch> {
-    return new TermSearch(db, content, terms, await unreadLabels(db, content));
-  }
 
   /**
    * The first captures of a walk, up to `limit`, that hold every term. Common terms are best
@@ -54,19 +30,34 @@ export class TermSearch {
    */
   async first(walk: Walk, allowed: ReadonlySet<string> | null, limit: number): Promise<Placed[]> {
     const candidates = await this.content.candidates(this.terms, (term) =>
-      selectIds(this.db, ANNOTATED_WITH, term)
+      this.annotatedWith(term)
     );
+    const unread = await this.unreadCandidates();
     const firstSize = Math.min(limit * CANDIDATES_PER_HIT, LARGEST_FIRST_BATCH);
     let found: Placed[] = [];
     for (let scale = 1; !walk.isOver && found.length < limit; scale *= GROWTH) {
       await candidates.narrow(FIRST_EFFORT * scale);
-      const among = narrow(allowed, [...candidates.ids(), ...this.unread.keys()]);
+      const among = within(allowed, [...candidates.ids(), ...unread]);
       const batch = await walk.next(among, firstSize * scale);
       const ids = batch.map(({ id }) => id);
       const hits = new Set(await this.confirm(ids, Math.min(limit - found.length, ids.length)));
       found = found.concat(batch.filter(({ id }) => hits.has(id)));
     }
     return found;
+  }
+
+  private annotatedWith(term: string): Promise<string[]> {
+    return selectIds(this.db, ANNOTATED_WITH, term);
+  }
+
+  /** They have no filters, so the longest term stands in for one. */
+  private async unreadCandidates(): Promise<string[]> {
+    if (this.unread.size === 0) return [];
+    const [term = ''] = this.terms;
+    const annotated = new Set(await this.annotatedWith(term));
+    return [...this.unread].flatMap(([id, labels]) =>
+      labels.includes(term) || annotated.has(id) ? id : []
+    );
   }
 
   /** The first of these captures, up to `limit`, that hold every term. */
