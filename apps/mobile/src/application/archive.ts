@@ -15,8 +15,11 @@ export type Recovery = Readonly<{
 
 export type Repair = Progress & Readonly<{ task: 'update' | 'rebuild' }>;
 
+/** An edit changes only details, such as a note. Any other change may add or remove captures. */
+export type Change = Readonly<{ isEdit: boolean }>;
+
 export type ArchiveListener = Readonly<{
-  onChange(): void;
+  onChange(change?: Change): void;
   /** Hears of work that holds up the whole library, and then null. */
   onRepairing(repair: Repair | null): void;
   onRecovered(recovery: Recovery): void;

@@ -14,7 +14,7 @@ import { MAX_LINKS } from '../../domain/extraction/links';
 import { countOf, groupDigits } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { FIXED, LIVE, usePagedRead, useRead } from '../shared/reads';
+import { FIXED, LIVE_BUT_FOR_EDITS, usePagedRead, useRead } from '../shared/reads';
 import { useSearchText } from '../shared/useSearchText';
 
 function countText(total: number, matching: number | null | undefined): string {
@@ -30,7 +30,7 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
   const [articleOnly, setArticleOnly] = useState(false);
   const filter = { text: search.settled.trim(), articleOnly };
   const isFiltered = filter.text !== '' || articleOnly;
-  const source = usePagedRead<ListedLink, number>([LIVE, 'links', id, filter], (archive, start) =>
+  const source = usePagedRead<ListedLink, number>([LIVE_BUT_FOR_EDITS, 'links', id, filter], (archive, start) =>
     readLinks(archive, id, filter, start)
   );
   const { data: matching } = useRead([FIXED, 'linkCount', id, filter], async (archive) =>

@@ -26,7 +26,7 @@ export function ArchiveGate({ children }: Readonly<{ children: ReactNode }>): Re
   const open = (): Promise<Archive> =>
     keepingAwake(() =>
       openArchive({
-        onChange: () => void refreshLiveReads(cache),
+        onChange: (change) => void refreshLiveReads(cache, change),
         onRepairing,
         onRecovered: recoveries.add,
       })

@@ -10,18 +10,19 @@ import {
 import { useEffect, useMemo, useState } from 'react';
 
 import { useArchive } from './archiveContext';
-import type { Archive } from '../../application/archive';
+import type { Archive, Change } from '../../application/archive';
 import type { Page } from '../../application/library/browse';
 import type { RowSource } from '../../components/Rows';
 
 /**
- * A `LIVE` read is made again after every change to the archive, or if its screen is covered, when
- * that comes back into view. A `FIXED` one is made once.
+ * A read's key starts with when it is made again: after every change to the archive, after every
+ * change but an edit, or never. A covered screen waits until it comes back into view.
  */
 export const LIVE = 'live';
+export const LIVE_BUT_FOR_EDITS = 'live but for edits';
 export const FIXED = 'fixed';
 
-type ReadKey = readonly [typeof LIVE | typeof FIXED, ...unknown[]];
+type ReadKey = readonly [typeof LIVE | typeof LIVE_BUT_FOR_EDITS | typeof FIXED, ...unknown[]];
 
 /** Every read is local, so none waits for a network, retries, or outlives its screen. */
 export function createReadCache(): QueryClient {
@@ -31,11 +32,27 @@ export function createReadCache(): QueryClient {
   return new QueryClient({ defaultOptions: { queries } });
 }
 
-export async function refreshLiveReads(cache: QueryClient): Promise<void> {
-  // Invalidating alone would keep the answer of a first read that began before the change.
+/** A read that is under way starts over, so that an editor never opens on the old value. */
+async function refreshAfterEdit(cache: QueryClient): Promise<void> {
   await cache.cancelQueries({ queryKey: [LIVE] });
   await cache.invalidateQueries({ queryKey: [LIVE] });
 }
+
+/** A read that is under way ends first, or a stream of new captures would never let it end. */
+async function refreshInTurn(cache: QueryClient): Promise<void> {
+  const live = [LIVE, LIVE_BUT_FOR_EDITS].flatMap((when) =>
+    cache.getQueryCache().findAll({ queryKey: [when] })
+  );
+  await Promise.all(
+    live.map(async ({ promise, queryKey }) => {
+      await promise?.catch(() => undefined);
+      await cache.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    })
+  );
+}
+
+export const refreshLiveReads = (cache: QueryClient, change?: Change): Promise<void> =>
+  change?.isEdit ? refreshAfterEdit(cache) : refreshInTurn(cache);
 
 export function useRead<Result>(
   queryKey: ReadKey,
