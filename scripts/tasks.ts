@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
 
 import { root } from './runtime.mjs';
 import { buildPreview, installCheckers, installPackages } from './setUp.ts';
@@ -56,13 +57,16 @@ const tasks: Record<string, () => void | Promise<void>> = {
     });
   },
   timings() {
-    if (!args[0]) {
-      console.error('Name the folder that `npm run bench -- --library=DIR` built.');
+    const options = { library: { type: 'string' } } as const;
+    const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
+    if (!positionals[0]) {
+      console.error('Usage: npm run bench:browser -- FOLDER_OF_HTML_FILES [--library=DIR]');
       process.exit(2);
     }
     installCheckers();
     buildPreview();
-    inChromium('timings', { LIBRARY: fromUser(args[0]) });
+    const LIBRARY = values.library && fromUser(values.library);
+    inChromium('timings', { PAGES: fromUser(positionals[0]), LIBRARY });
   },
   pictures() {
     installCheckers();

@@ -36,7 +36,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.ts' },
-    { name: 'timings', testMatch: 'timings.ts' },
+    { name: 'timings', testMatch: 'timings.ts', workers: 1, use: { actionTimeout: 60_000 } },
     { name: 'pictures', testMatch: 'pictures.ts', use: { deviceScaleFactor: 2 } },
   ],
 });
