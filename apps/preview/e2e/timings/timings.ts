@@ -8,7 +8,7 @@ import { expect, launchPreview, test, userOn } from '../support/fixtures';
 const ROUNDS = 5;
 const DEBOUNCE_MS = 250;
 const START = 'Start, to the first rows';
-const { LIBRARY, PAGES } = process.env;
+const [LIBRARY, PAGES] = [process.env.LIBRARY, process.env.PAGES];
 
 const names = readdirSync(PAGES).filter((name) => /\.x?html?$/i.test(name));
 const pageAt = (n) => readFileSync(join(PAGES, names[n % names.length]));
@@ -22,7 +22,10 @@ const serveList = (site, folder, length) =>
 /** Gives a passage of the open capture, of about 30 words, and one of its longer words. */
 async function readSomeWords(user) {
   const parts = await user.id('text-part').allTextContents();
-  const words = parts.toSorted((a, b) => b.length - a.length)[0].split(' ').slice(0, 30);
+  const words = parts
+    .toSorted((a, b) => b.length - a.length)[0]
+    .split(' ')
+    .slice(0, 30);
   const plain = words.filter((word) => /^[a-z]+$/i.test(word));
   return { passage: words.join(' '), word: plain.toSorted((a, b) => b.length - a.length)[0] };
 }

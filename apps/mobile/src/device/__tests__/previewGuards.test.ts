@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
+import { fromPortable } from '../../support/portableSql';
 import { withPreview } from '../../test-utils/preview';
 import { withPhoneAndServer } from '../../test-utils/testPhone';
 
@@ -96,14 +97,26 @@ test.each([
   expect(readFileSync(outside(), 'utf8')).toBe('Not for the app');
 });
 
+const openDatabase = async () => ({
+  connection: JSON.parse((await call('openDatabase', { name: 'guarded.db' })).text),
+});
+
+test.each(['../outside.db', '/outside.db', ''])(
+  'a database named "%s" is refused',
+  async (name) => {
+    expect((await call('openDatabase', { name })).status).toBe(403);
+  }
+);
+
 test.each(["ATTACH 'FILE' AS other", "/**/attach'FILE'as other", "VACUUM INTO 'FILE'"])(
   '%s is refused, alone and in a transaction',
   async (template) => {
     const file = join(preview.folder, 'outside.db');
-    const body = `${JSON.stringify({ sql: template.replace('FILE', file) })}\n`;
+    const statement = { sql: template.replace('FILE', file) };
+    const args = await openDatabase();
 
-    for (const name of ['query', 'transact'])
-      expect((await call(name, {}, { body })).status).toBe(403);
+    expect((await call('query', args, { body: JSON.stringify(statement) })).status).toBe(403);
+    expect((await call('transact', args, { body: JSON.stringify([statement]) })).status).toBe(403);
     expect(existsSync(file)).toBe(false);
   }
 );
@@ -138,10 +151,10 @@ test('a page is only ever a download, stored or straight from its site', async (
 test('a hop is HTTPS only, and a malformed call does not stop the preview', async () => {
   const plain = JSON.stringify({ url: `http://127.0.0.1:${server.port}/`, headers: {} });
   expect((await call('hop', {}, { body: plain })).text).toMatch(/ERR_INVALID_PROTOCOL/);
+  const args = await openDatabase();
   for (const name of ['hop', 'query', 'transact']) {
-    expect((await call(name, {}, { body: '{\n' })).status).toBe(500);
+    expect((await call(name, args, { body: '{\n' })).status).toBe(500);
   }
-  expect((await call('query', {}, { body: '{"sql": "SELECT 1 AS one"}' })).text).toBe(
-    '[{"one":1}]'
-  );
+  const answer = await call('query', args, { body: '{"sql": "SELECT 1 AS one"}' });
+  expect(fromPortable(JSON.parse(answer.text))).toEqual([{ one: 1 }]);
 });

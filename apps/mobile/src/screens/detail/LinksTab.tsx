@@ -30,8 +30,9 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
   const [articleOnly, setArticleOnly] = useState(false);
   const filter = { text: search.settled.trim(), articleOnly };
   const isFiltered = filter.text !== '' || articleOnly;
-  const source = usePagedRead<ListedLink, number>([LIVE_BUT_FOR_EDITS, 'links', id, filter], (archive, start) =>
-    readLinks(archive, id, filter, start)
+  const source = usePagedRead<ListedLink, number>(
+    [LIVE_BUT_FOR_EDITS, 'links', id, filter],
+    (archive, start) => readLinks(archive, id, filter, start)
   );
   const { data: matching } = useRead([FIXED, 'linkCount', id, filter], async (archive) =>
     isFiltered ? countLinks(archive, id, filter) : null

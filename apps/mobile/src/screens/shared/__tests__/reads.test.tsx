@@ -2,7 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { createReadCache, LIVE, LIVE_BUT_FOR_EDITS, refreshLiveReads, usePagedRead, useRead } from '../reads';
+import {
+  createReadCache,
+  LIVE,
+  LIVE_BUT_FOR_EDITS,
+  refreshLiveReads,
+  usePagedRead,
+  useRead,
+} from '../reads';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn(() => true) }));
 jest.mock('../archiveContext', () => ({ useArchive: () => ({}) }));
