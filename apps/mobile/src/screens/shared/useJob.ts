@@ -28,23 +28,27 @@ export function useJob<Progress = never>(
   const controller = useRef<AbortController>(null);
   const [running, setRunning] = useState(false);
   const [progress, setProgress] = useState<Progress | null>(null);
+  const latest = useRef<Progress>(null);
   useEffect(() => () => controller.current?.abort(), []);
+  useEffect(() => {
+    if (!running) return undefined;
+    const reporter = setInterval(() => setProgress(latest.current), REPORT_EVERY_MS);
+    return () => clearInterval(reporter);
+  }, [running]);
 
   async function run(work: Work<Progress>): Promise<void> {
     if (controller.current) return;
     controller.current = new AbortController();
     const { signal } = controller.current;
     setRunning(true);
-    let latest: Progress | null = null;
-    const reporter = setInterval(() => setProgress(latest), REPORT_EVERY_MS);
     try {
-      await keepingAwake(() => work(signal, (reported) => (latest = reported)));
+      await keepingAwake(() => work(signal, (reported) => (latest.current = reported)));
     } catch (error) {
       if (typeof onFailure !== 'string') onFailure(error);
       else if (!(error instanceof Cancelled))
         void ask({ title: onFailure, message: messageOf(error) });
     } finally {
-      clearInterval(reporter);
+      latest.current = null;
       controller.current = null;
       setRunning(false);
       setProgress(null);
