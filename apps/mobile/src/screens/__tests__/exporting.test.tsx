@@ -137,6 +137,12 @@ test('a package discloses notes, tags and a name only when they are switched on'
   for (const text of ['Privileged', 'case-7', 'Records office']) expect(contents).toContain(text);
 });
 
+test('a package with no name typed is shared, and names no collector', async () => {
+  await tap('detail-menu', 'export-package', 'include-name');
+  await type('collected-by', ' \u2060');
+  expect(unpacked(await share('package-share'))).not.toMatch(/Collected by|Contact-Name/);
+});
+
 test("the Library's exports follow its search", async () => {
   await tap('back');
   await captureOnScreen(server.serve('/b', article('Glaciers')));

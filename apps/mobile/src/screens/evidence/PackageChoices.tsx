@@ -9,12 +9,10 @@ import type { Capture } from '../../domain/capture/capture';
 import { estimatePackageBytes } from '../../domain/formats/packageLimits';
 import { countOf, shortSize } from '../../support/display';
 import { layout } from '../../theme/metrics';
-import { singleLine } from '../../validation/annotations';
+import { isBlank } from '../../validation/annotations';
 
 /** `name` is null while the "collected by" name is switched off. */
 export type Choices = Readonly<{ notes: boolean; tags: boolean; name: string | null }>;
-
-export const lacksName = ({ name }: Choices): boolean => name !== null && singleLine(name) === '';
 
 type Props = Readonly<{
   captures: readonly Capture[];
@@ -57,7 +55,7 @@ export function PackageChoices(props: Props): ReactElement {
       {choices.name !== null && (
         <Field
           label="Collected by"
-          hint={lacksName(choices) ? 'Enter a name, or switch this off.' : undefined}
+          hint={isBlank(choices.name) ? 'Left empty, the package names no one.' : undefined}
           value={choices.name}
           onChangeText={(name) => choose({ name })}
           readOnly={locked}

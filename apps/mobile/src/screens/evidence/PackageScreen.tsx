@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Choices, lacksName, PackageChoices } from './PackageChoices';
+import { type Choices, PackageChoices } from './PackageChoices';
 import { exportPackage, planPackage } from '../../application/exports/exportPackage';
 import { compareCaptures } from '../../application/versions/compareCaptures';
 import { Button } from '../../components/Button';
@@ -85,7 +85,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
           label="Share package"
           icon="export-variant"
           look="brand"
-          disabled={job.running || lacksName(choices)}
+          disabled={job.running}
           onPress={() => pack(captures)}
           testID="package-share"
         />
