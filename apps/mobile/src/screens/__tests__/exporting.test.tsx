@@ -69,6 +69,19 @@ test('notes stay switched off after a relaunch', async () => {
   expect(JSON.parse(only(await share('export-provenance'))).notes).toBe('');
 });
 
+test('notes stay switched off where the choice cannot be stored', async () => {
+  await annotate('Privileged');
+  const store = jest.spyOn(phone.preferences, 'set').mockImplementation(() => {
+    throw new Error('database or disk is full');
+  });
+  await tap('detail-menu', 'include-annotations', 'menu-cancel', 'back');
+  await tap('capture-row', 'detail-menu');
+  await find('include-annotations');
+  const record = only(await share('export-provenance'));
+  store.mockRestore();
+  expect(JSON.parse(record).notes).toBe('');
+});
+
 test('the record that stands in for a missing page in Export HTML holds no note', async () => {
   await annotate('Privileged', 'case-7');
   rmSync(pageFiles()[0]);

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { FIXED, useRead } from './reads';
+import { FIXED } from './reads';
 import { loadPreference, type Preference, savePreference } from '../../application/preferences';
 
 /** A remembered choice. It is undefined until it has been read. */
@@ -8,10 +8,11 @@ export function usePreference<Value>(
   preference: Preference<Value>
 ): readonly [Value | undefined, (value: Value) => void] {
   const cache = useQueryClient();
-  const key = [FIXED, 'preference', preference.key] as const;
-  const { data } = useRead(key, () => loadPreference(preference));
+  const queryKey = [FIXED, 'preference', preference.key] as const;
+  // It outlives its screen, so a choice that a full disk could not store holds until the app closes.
+  const { data } = useQuery({ queryKey, queryFn: () => loadPreference(preference), gcTime: Infinity });
   function choose(value: Value): void {
-    cache.setQueryData<Value>(key, value);
+    cache.setQueryData<Value>(queryKey, value);
     void savePreference(preference, value);
   }
   return [data, choose];
