@@ -1,6 +1,9 @@
+/** Joiners and direction marks, which come with pasted text. The tags that spell a flag are kept. */
+const UNSEEN = /(?![\u{e0020}-\u{e007f}])\p{Default_Ignorable_Code_Point}/gu;
+
 /** Two tags with this in common are one. Going through upper case also makes "ß" equal "SS". */
 export const caselessName = (name: string): string =>
-  name.toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+  name.replace(UNSEEN, '').toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 
 export const withoutTag = (tags: readonly string[], name: string): string[] =>
   tags.filter((tag) => caselessName(tag) !== caselessName(name));

@@ -104,6 +104,8 @@ test('of several autosaves in flight, the last one wins', async () => {
 
 test.each([
   ['Law', 'lAW'],
+  ['Law', '\u200eL\u200daw\u2060'],
+  ['❤', '❤\ufe0f'],
   ['Право', 'ПРАВО'],
   ['νόμος', 'ΝΌΜΟΣ'],
   ['Straße', 'STRASSE'],
