@@ -4,6 +4,7 @@ import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Panel } from './Panel';
+import { TapGuard } from './TapGuard';
 import { layout, MARGIN } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
@@ -46,6 +47,8 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
             </View>
             {Boolean(message) && <AppText colour="muted">{message}</AppText>}
           </ScrollView>
+          {/* The second half of the double tap that raised a question must not agree to it. */}
+<TapGuard layoutKey={title}>
           {confirm !== undefined && (
             <Button
               label={confirm}
@@ -62,6 +65,7 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
               testID="dialog-alternative"
             />
           )}
+</TapGuard>
           <Button
             label={confirm ? 'Cancel' : 'OK'}
             look="outline"

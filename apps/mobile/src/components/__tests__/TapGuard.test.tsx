@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
+import { Dialog } from '../Dialog';
 import { Progress } from '../Progress';
 import { TapGuard } from '../TapGuard';
 import { Tappable } from '../Tappable';
@@ -43,4 +44,16 @@ test('a Cancel that appears under the finger ignores the rest of a double tap', 
   await wait(300);
   await fireEvent.press(screen.getByTestId('cancel'));
   expect(onCancel).toHaveBeenCalledTimes(1);
+});
+
+test('the double tap that raises a question does not agree to it', async () => {
+  const onAnswer = jest.fn();
+  const question = { title: 'Discard?', confirm: 'Discard', alternative: 'Keep' };
+  await render(<Dialog question={question} onAnswer={onAnswer} />);
+  await wait(300);
+  for (const label of ['Discard', 'Keep']) await fireEvent.press(screen.getByLabelText(label));
+  expect(onAnswer).not.toHaveBeenCalled();
+  await wait(300);
+  await fireEvent.press(screen.getByLabelText('Discard'));
+  expect(onAnswer.mock.calls).toEqual([['confirm']]);
 });

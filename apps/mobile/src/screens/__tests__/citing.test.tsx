@@ -36,11 +36,6 @@ async function cite(page = paper('Tides of the north')) {
   await tap('detail-menu', 'cite');
 }
 
-async function pressWhenReady(label) {
-  await eventually(() => expect(screen.getByLabelText(label)).toBeEnabled());
-  await press(label);
-}
-
 const isStored = (text) =>
   eventually(() => {
     const details = filesUnder(documentsPath('records')).filter((path) => path.includes('details'));
@@ -63,7 +58,7 @@ test('a citation is prefilled, edited, copied with its italics and exported', as
     italics: ['Marées – “海.”'],
   });
 
-  await pressWhenReady('Remove author 2');
+  await press('Remove author 2');
   await press('Journal article');
   await type('cite-title', 'the bell hooks reader');
   await type('cite-container', 'Estuaries');
@@ -121,14 +116,24 @@ test('a list splits into people, and a second tap brings it back', async () => {
   await shows('reference', /^Jane Doe, MD, and John Smith\. \(/);
 });
 
+test('a double tap on Undo the split leaves the name that slides under it alone', async () => {
+  await cite(paper('Tides', ['Jane Doe and John Smith', 'Ann Lee']));
+  await tap('author-switch');
+  const second = () => screen.getAllByTestId('author-switch')[1];
+  await eventually(() => expect(second()).toBeEnabled());
+  await fireEvent.press(second());
+  await fireEvent.press(second());
+  await shows('reference', /^Jane Doe and John Smith,? & Ann Lee\./);
+});
+
 test('authors are split all at once and reordered, and a double tap removes one', async () => {
   await cite(paper('Tides', ['Jane Doe', 'John Smith', 'Tide Institute']));
   await tap('author-split-all');
-  await pressWhenReady('Move author 2 up');
+  await press('Move author 2 up');
   await shows('reference', /^Smith, J\., Doe, J\., & Tide Institute\./);
 
-  await pressWhenReady('Remove author 1');
   await press('Remove author 1');
+  await fireEvent.press(screen.getByLabelText('Remove author 1'));
   await shows('reference', /^Doe, J\., & Tide Institute\./);
   await see('Removed “John Smith”');
   await tap('undo');

@@ -73,13 +73,12 @@ export function useNameList(
     },
     switchForm(index) {
       const earlier = madeBy(index);
-      if (earlier) {
-        const { before, after } = earlier;
-        return replace(names.indexOf(after[0] as Author), after.length, ...before);
-      }
-      const made = switchOf(names[index] as Author);
+      const made = earlier ?? switchOf(names[index] as Author);
+      const { before, after } = made;
+      if (after.length > 1) setMoves(moves + 1);
+      if (earlier) return replace(names.indexOf(after[0] as Author), after.length, ...before);
       setSwitches([...switches, made]);
-      return replace(index, 1, ...made.after);
+      return replace(index, 1, ...after);
     },
     wasInAList: (index) => (madeBy(index)?.after.length ?? 0) > 1,
     splitAll() {
