@@ -83,6 +83,7 @@ test('an impossible date is explained beside its field, and nothing wrong is cop
 
   await tap('dialog-cancel');
   await type('cite-title', 'A valid edit');
+  expect(await find('reference')).toHaveTextContent(/2023, March 14.*A valid edit/);
   await tap('back', 'dialog-confirm', 'detail-menu', 'cite');
   await shows('reference', /2023, March 14.*A valid edit/);
 });
@@ -95,6 +96,7 @@ test.each([
   await type(`cite-${field}`, half);
   await isStored(stored);
   await type(`cite-${field}`, bad);
+  expect(await find('reference')).toHaveTextContent(/March 14\).*10\.1000\/x/);
   await tap('back', 'dialog-confirm', 'detail-menu', 'cite');
   expect(await find(`cite-${field}`)).toHaveDisplayValue(first);
 });

@@ -27,7 +27,7 @@ import { usePreference } from '../shared/usePreference';
 import { useRecord } from '../shared/useRecord';
 
 function Citation({ record }: Readonly<{ record: CaptureRecord }>): ReactElement {
-  const { capture, citation, prefilledCitation } = record;
+  const { capture, prefilledCitation } = record;
   const archive = useArchive();
   const ask = useAsk();
   const job = useExport();
@@ -35,7 +35,7 @@ function Citation({ record }: Readonly<{ record: CaptureRecord }>): ReactElement
   const draft = useCitationDraft(record);
   // A new form has nothing to undo.
   const [restorations, setRestorations] = useState(0);
-  const item = toCslItem(draft.valid ?? citation, capture);
+  const item = toCslItem(draft.fields, capture);
   const runs = isCitable(item) ? formatReference(item, style) : null;
 
   async function restore(): Promise<void> {
@@ -63,15 +63,13 @@ function Citation({ record }: Readonly<{ record: CaptureRecord }>): ReactElement
         <Cautions capture={capture} />
         <View style={layout.stack}>
           <StyleChips chosen={style} onChoose={setStyle} />
-          {!draft.valid && (
-            <Notice tone="caution" text="Correct the field marked below to update the reference." />
-          )}
+          {/* The label gives the reason, since a notice here would move the field being typed in. */}
           <CopyButton
-            label="Copy"
+            label={draft.isValid ? 'Copy' : 'Correct the marked field'}
             look="brand"
             text={referenceHtml(runs ?? [])}
             isHtml
-            disabled={!draft.valid || !runs}
+            disabled={!draft.isValid || !runs}
             testID="copy-reference"
           />
         </View>

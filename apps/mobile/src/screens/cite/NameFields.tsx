@@ -5,6 +5,7 @@ import type { NameList } from './useNameList';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import type { Author } from '../../domain/citation/fields';
+import { wholeName } from '../../domain/citation/names';
 import { layout } from '../../theme/metrics';
 
 export type NameRole = 'author' | 'editor';
@@ -22,15 +23,17 @@ const TITLES = { author: 'Author', editor: 'Editor' } as const;
 
 export function NameFields({ role, name, index, count, list, onBlur }: Props): ReactElement {
   const isWhole = 'literal' in name;
+  const isNew = index === count - 1 && wholeName(name) === '';
   const which = `${role} ${index + 1}`;
   const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'An organisation? Keep it whole';
-  const part = (label: string, value: string, edited: (text: string) => Author): ReactElement => (
+  const part = (label: string, value: string, edited: (text: string) => Author, autoFocus = false): ReactElement => (
     <View style={layout.fill}>
       <Field
         label={`${TITLES[role]} ${index + 1}${label}`}
         value={value}
         onChangeText={(text) => list.edit(index, edited(text))}
         onBlur={onBlur}
+        autoFocus={autoFocus}
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -43,7 +46,7 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
           part('', name.literal, (literal) => ({ literal }))
         ) : (
           <>
-            {part(' family name', name.family, (family) => ({ ...name, family }))}
+            {part(' family name', name.family, (family) => ({ ...name, family }), isNew)}
             {part(' given name', name.given, (given) => ({ ...name, given }))}
           </>
         )}

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { saveCitation } from '../../application/annotations/annotate';
 import type { CaptureRecord } from '../../domain/capture/captureRecord';
@@ -10,8 +10,9 @@ import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 export type CitationDraft = Readonly<{
   typed: CitationFields;
-  /** Tidied, or null while a field is in error. */
-  valid: CitationFields | null;
+  /** What leaving now would keep. */
+  fields: CitationFields;
+  isValid: boolean;
   errors: CitationErrors;
   /** Why valid fields could not be saved. */
   problem: string | null;
@@ -31,29 +32,28 @@ export type CitationDraft = Readonly<{
 export function useCitationDraft(record: CaptureRecord): CitationDraft {
   const { capture, citation: stored, prefilledCitation } = record;
   const archive = useArchive();
-  const settled = useRef(stored);
+  const [settled, setSettled] = useState(stored);
   const form = useAutosave(stored, async (typed) => {
-    const { fields, problem } = citationToSave(typed, settled.current);
+    const saving = citationToSave(typed, settled);
     // The page's own details are not an edit, and so follow when the page is read again.
-    await saveCitation(archive, capture.id, typed === prefilledCitation ? null : fields);
-    if (problem) throw new Error(problem);
+    await saveCitation(archive, capture.id, typed === prefilledCitation ? null : saving.fields);
+    if (saving.problem) throw new Error(saving.problem);
   });
   useLeaveGuard(form.status === 'unsaved', form.flush);
 
-  const settleOn = (typed: CitationFields): void => {
-    settled.current = citationToSave(typed, settled.current).fields;
-  };
+  const { fields } = citationToSave(form.value, settled);
   const checked = checkCitation(form.value);
   return {
     typed: form.value,
-    valid: checked.ok ? checked.fields : null,
+    fields,
+    isValid: checked.ok,
     errors: checked.ok ? {} : checked.errors,
     problem: checked.ok ? form.problem : null,
     edit: (change) => form.change({ ...form.value, ...change }),
-    settle: () => settleOn(form.value),
-    set(fields) {
-      settleOn(fields);
-      form.change(fields);
+    settle: () => setSettled(fields),
+    set(whole) {
+      setSettled(citationToSave(whole, settled).fields);
+      form.change(whole);
     },
     flush: form.flush,
   };
