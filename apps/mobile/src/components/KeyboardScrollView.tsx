@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** Room for a field's error, or for a Footer, between the field and the keyboard. */
@@ -10,3 +11,6 @@ export function KeyboardScrollView(
 ): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
 }
+
+/** For a virtualised list. A browser makes room for its keyboard by itself. */
+export const ListScrollView = Platform.OS === 'web' ? undefined : KeyboardScrollView;

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { KeyboardScrollView } from './KeyboardScrollView';
+import { ListScrollView } from './KeyboardScrollView';
 import { Loading, type Read } from './States';
 import { MARGIN } from '../theme/metrics';
 
@@ -44,7 +44,7 @@ export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<R
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       maxItemsInRecyclePool={SPARE_ROWS}
-      renderScrollComponent={Platform.OS === 'web' ? undefined : KeyboardScrollView}
+      renderScrollComponent={ListScrollView}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.content}

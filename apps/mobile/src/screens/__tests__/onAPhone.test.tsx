@@ -21,6 +21,7 @@ describe('with a capture open', () => {
   });
 
   test('the keyboard covers neither the end of a list nor Share package', async () => {
+    expect(staysAboveKeyboard(await find('text-part'))).toBe(true);
     await tap('detail-menu', 'export-package');
     expect(staysAboveKeyboard(await find('package-share'))).toBe(true);
     await tap('back', 'back');

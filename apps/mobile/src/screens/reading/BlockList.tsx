@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { type List, placeIn, type Row, scrollTo } from './scrolling';
 import type { Blocks } from './useBlocks';
+import { ListScrollView } from '../../components/KeyboardScrollView';
 import { SPARE_ROWS } from '../../components/Rows';
 import { Loading } from '../../components/States';
 import type { Place, Target } from '../../domain/reading/target';
@@ -79,6 +80,7 @@ export function BlockList(props: Props): ReactElement {
       onEndReached={() => extend('end')}
       onEndReachedThreshold={READ_AHEAD}
       maxItemsInRecyclePool={SPARE_ROWS}
+      renderScrollComponent={ListScrollView}
       // A browser would take the jump to a match for a drag, and leave the field in mid-word.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       keyboardShouldPersistTaps="handled"
