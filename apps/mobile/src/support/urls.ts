@@ -62,3 +62,7 @@ export function readableAddress(url: string): string {
     .replace(HOST_IN_ADDRESS, (_, scheme: string, host: string) => scheme + readableHost(host))
     .replace(ESCAPED_CHARACTER, readableCharacter);
 }
+
+/** A message for the screen, with each address in it made readable. */
+export const withReadableAddresses = (text: string): string =>
+  text.replace(/https?:\/\/\S+/g, readableAddress);

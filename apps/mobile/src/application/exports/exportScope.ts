@@ -1,5 +1,5 @@
 import type { Finding } from './exportFolders';
-import { type Capture, displayTitle } from '../../domain/capture/capture';
+import { type Capture, readableTitle } from '../../domain/capture/capture';
 import type { Listing } from '../../domain/search/listing';
 import type { Archive } from '../archive';
 import { loadRecord } from '../library/loadRecords';
@@ -21,5 +21,5 @@ export async function capturesIn(
 }
 
 export function findingsFor(capture: Capture, faults: readonly string[]): Finding[] {
-  return faults.length > 0 ? [{ id: capture.id, title: displayTitle(capture), faults }] : [];
+  return faults.length > 0 ? [{ id: capture.id, title: readableTitle(capture), faults }] : [];
 }

@@ -1,6 +1,6 @@
 import { type Hashed, hashed } from './hashed';
 import { files } from '../../device/files';
-import { displayTitle } from '../../domain/capture/capture';
+import { readableTitle } from '../../domain/capture/capture';
 import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import { writeTextFile } from '../../domain/formats/textFile';
 import { pagePath } from '../../records/paths';
@@ -17,7 +17,7 @@ async function readSource(archive: Archive, record: CaptureRecord): Promise<Pack
   const { capture } = record;
   const [page, blocks] = await Promise.all([
     files.read(pagePath(capture.id)).then(hashed, (cause: unknown) => {
-      const title = displayTitle(capture);
+      const title = readableTitle(capture);
       throw new Error(`The stored file of “${title}” exists but could not be read.`, { cause });
     }),
     withContent(archive, capture.id, ({ content }) => content.readBlocks(capture.id)),

@@ -99,11 +99,11 @@ describe('New capture', () => {
 
   test('"save anyway?" is asked once, and declining keeps the status and the final address', async () => {
     server.serve('/b', '%PDF', { 'Content-Type': 'application/pdf' }, 404);
-    await submit(server.serve('/a', '', { Location: '/b' }, 301));
+    await submit(server.serve('/a', '', { Location: 'https://xn--bcher-kva.test/b' }, 301));
     await see('This is not an HTML page (application/pdf).');
     expect(screen.getAllByText(/save anyway\?/)).toHaveLength(1);
     await tap('dialog-cancel');
-    await shows('capture-error', /404 for https:\/\/pages\.test\/b$/);
+    await shows('capture-error', /404 for https:\/\/bücher\.test\/b$/);
   });
 
   test('the second half of a double tap on Retry does not cancel', async () => {

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
-import { displayTitle } from '../../domain/capture/capture';
+import { readableTitle } from '../../domain/capture/capture';
 import { localTime } from '../../support/display';
 import { readableAddress } from '../../support/urls';
 import { layout } from '../../theme/metrics';
@@ -22,7 +22,7 @@ export function CheckedRow({ capture }: Readonly<{ capture: CheckedCapture }>): 
   return (
     <Panel style={styles.row} testID="import-row">
       <AppText kind="heading" numberOfLines={2}>
-        {displayTitle(capture)}
+        {readableTitle(capture)}
       </AppText>
       <AppText kind="detail" colour="muted" numberOfLines={2}>
         {readableAddress(capture.finalUrl)}

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { addressOf, type Row } from '../../domain/lists/captureList';
 import { detailOf, type Verdict, verdictOf } from '../../domain/lists/wording';
+import { withReadableAddresses } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 import type { Colour } from '../../theme/palette';
 import { httpsForm } from '../../validation/address';
@@ -52,7 +53,7 @@ export function OutcomeRow({ row, onOpen, onAnswer, onTryHttps }: Props): ReactE
           colour={colour}
           testID={outcome.state === 'saved' ? 'row-caution' : undefined}
         >
-          {detail}
+          {withReadableAddresses(detail)}
         </AppText>
       )}
       {outcome.state === 'waiting' && (

@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import type { StackNavigation } from '../../navigation/routes';
 import { shortSize } from '../../support/display';
+import { withReadableAddresses } from '../../support/urls';
 import type { AddressCheck } from '../../validation/address';
 
 function describe(
@@ -41,7 +42,7 @@ export function OneCapture({ typed, address, capturing }: Props): ReactElement {
         <Fact label="Will capture" text={address.requestedUrl} testID="resolved-url" />
       )}
       {failure && (
-        <Notice tone="alarm" text={failure.message} testID="capture-error">
+        <Notice tone="alarm" text={withReadableAddresses(failure.message)} testID="capture-error">
           {failure.isOffline && (
             <Button label="Try anyway" onPress={() => capture(true)} testID="capture-anyway" />
           )}
