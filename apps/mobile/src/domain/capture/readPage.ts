@@ -9,7 +9,7 @@ import { Cancelled, type Pause } from '../../support/pacing';
 import { prefillCitation } from '../citation/prefill';
 import { plainText } from '../extraction/blocks';
 import { EXTRACTOR_VERSION, extractPage, NO_CONTENT } from '../extraction/extractPage';
-import { isHtml } from '../extraction/mediaType';
+import { fileType } from '../extraction/mediaType';
 import type { PageContent } from '../extraction/page';
 import { servedFileName } from '../http/fileName';
 import { FOLD_VERSION } from '../search/fold';
@@ -56,7 +56,7 @@ export async function readPage(
     // A page that extraction cannot read is still saved.
     error instanceof Cancelled ? Promise.reject(error) : NO_CONTENT
   );
-  const fileName = isHtml(contentType) ? null : servedFileName(finalUrl, disposition);
+  const fileName = fileType(bytes, contentType) === 'text/html' ? null : servedFileName(finalUrl, disposition);
   const page = { ...extracted, title: extracted.title ?? fileName };
   return {
     content: contentOf(page, facts),

@@ -28,6 +28,12 @@ const EXTENSIONS: ReadonlyMap<string, string> = new Map([
   ['image/gif', 'gif'],
   ['image/webp', 'webp'],
   ['image/avif', 'avif'],
+  ['image/heic', 'heic'],
+  ['image/tiff', 'tiff'],
+  ['image/bmp', 'bmp'],
+  ['application/vnd.openxmlformats-officedocument.wordprocessingml.document', 'docx'],
+  ['application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', 'xlsx'],
+  ['application/vnd.openxmlformats-officedocument.presentationml.presentation', 'pptx'],
   ['audio/mpeg', 'mp3'],
   ['video/mp4', 'mp4'],
 ]);

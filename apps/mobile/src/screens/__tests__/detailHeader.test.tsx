@@ -52,6 +52,17 @@ test('Open with… shows a PDF in a viewer, and is not offered for a web page', 
   );
 });
 
+test('a PDF that its server calls HTML is still named, exported and opened as a file', async () => {
+  await tap('back');
+  await captureOnScreen(server.serve('/tides.pdf', '%PDF-1.7'));
+  await shows('detail-title', 'tides.pdf');
+  await tap('detail-menu');
+  await see('Export file');
+  phone.viewed = [];
+  await tap('open-with');
+  await eventually(() => expect(phone.viewed).toMatchObject([{ mimeType: 'application/pdf' }]));
+});
+
 test('the menu leads to the check of a quotation', async () => {
   await tap('detail-menu', 'check-here');
   await find('quotation-input');

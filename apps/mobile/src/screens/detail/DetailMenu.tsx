@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 import type { NoteEditorRef } from './NotesTab';
 import { useAnnotations } from './useAnnotations';
 import { useCaptureExports } from './useCaptureExports';
+import { useIsWebPage } from './useIsWebPage';
 import { hasAnnotations, INCLUDE_ANNOTATIONS } from '../../application/exports/disclosure';
 import { Button } from '../../components/Button';
 import { Menu, type MenuItem } from '../../components/Menu';
 import { Toggle } from '../../components/Toggle';
 import { type Capture, readableTitle } from '../../domain/capture/capture';
-import { isHtml } from '../../domain/extraction/mediaType';
 import type { StackNavigation } from '../../navigation/routes';
 import { usePreference } from '../shared/usePreference';
 import { useVersionItems } from '../versions/useVersionItems';
@@ -24,7 +24,8 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   const [typedNote, setTypedNote] = useState('');
   const [switchedOn = false, setSwitchedOn] = usePreference(INCLUDE_ANNOTATIONS);
   const showedSwitch = hasAnnotations(useAnnotations(id).data, typedNote);
-  const exports = useCaptureExports(id, noteEditor, { showedSwitch, switchedOn });
+  const isWebPage = useIsWebPage(capture);
+  const exports = useCaptureExports(id, isWebPage, noteEditor, { showedSwitch, switchedOn });
   const versionItems = useVersionItems(capture);
 
   function openMenu(): void {
@@ -39,7 +40,7 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
     testID: 'open-with',
     run: exports.openWith,
   };
-  const canOpen = !isHtml(capture.contentType) && capture.integrity !== 'missing';
+  const canOpen = !isWebPage && capture.integrity !== 'missing';
   const items: MenuItem[] = [
     ...exports.items,
     { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },

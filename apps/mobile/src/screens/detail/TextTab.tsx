@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { CaptureHeader } from './CaptureHeader';
+import { useIsWebPage } from './useIsWebPage';
 import { useSummary } from './useSummary';
 import type { Opening } from '../../application/library/opening';
 import { Empty, Loading } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
 import { contentCautions } from '../../domain/capture/cautions';
-import { isHtml } from '../../domain/extraction/mediaType';
 import type { StackNavigation } from '../../navigation/routes';
 import { layout } from '../../theme/metrics';
 import { useSavedPassages } from '../quotations/useSavedQuotations';
@@ -19,7 +19,7 @@ import { Cautions } from '../shared/Cautions';
 type Props = Readonly<{ capture: Capture; opening: UseQueryResult<Opening>; factsOpen: boolean }>;
 
 function NoText({ capture }: Readonly<{ capture: Capture }>): ReactElement {
-  const text = isHtml(capture.contentType)
+  const text = useIsWebPage(capture)
     ? 'The stored file can still be verified, viewed as source and exported.'
     : 'Choose “Open with…” in the menu to see the file. It can also be verified and exported.';
   return <Empty icon="text-box-remove-outline" title="No readable text" text={text} />;

@@ -22,6 +22,7 @@ const UNSAVED_NOTE = {
 /** The menu's exports. One that may hold the note waits for it to be saved. */
 export function useCaptureExports(
   id: string,
+  isWebPage: boolean,
   noteEditor: NoteEditorRef,
   menu: Parameters<typeof disclosesAnnotations>[1]
 ): CaptureExports {
@@ -54,7 +55,7 @@ export function useCaptureExports(
     });
 
   const items: MenuItem[] = [
-    { label: 'Export HTML', icon: 'file-code-outline', ...exporting('html') },
+    { label: isWebPage ? 'Export HTML' : 'Export file', icon: 'file-code-outline', ...exporting('html') },
     { label: 'Export provenance', icon: 'file-certificate-outline', ...exporting('provenance') },
     { label: 'Export both', icon: 'file-multiple-outline', ...exporting('both') },
     {

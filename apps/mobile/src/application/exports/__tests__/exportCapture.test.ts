@@ -91,6 +91,7 @@ test.each([
   expect(cachedFiles()).toHaveLength(expected.length);
 });
 
+const WORD = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
 const PNG = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
 
 test.each([
@@ -98,6 +99,8 @@ test.each([
   ['application/octet-stream', '%PDF-1.7', 'pdf', 'application/pdf'],
   ['text/html', PNG, 'png', 'image/png'],
   ['IMAGE/JPEG; q=1', 'x', 'jpg', 'image/jpeg'],
+  ['image/tiff', 'II*', 'tiff', 'image/tiff'],
+  [WORD, 'PK', 'docx', WORD],
   ['text/plain', '<script>', 'txt', 'text/plain'],
   ['application/xhtml+xml', '<html/>', 'html', 'text/html'],
   ['image/svg+xml', '<svg/>', 'bin', 'application/octet-stream'],
