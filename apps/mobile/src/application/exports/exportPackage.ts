@@ -25,7 +25,7 @@ import type { Markup } from '../../domain/report/html';
 import { Report } from '../../domain/report/report';
 import { utf8 } from '../../support/bytes';
 import { createPause } from '../../support/pacing';
-import { isBlank, singleLine } from '../../validation/annotations';
+import { singleLine } from '../../validation/annotations';
 import type { Archive } from '../archive';
 
 export type PackageOptions = Disclosure &
@@ -76,7 +76,7 @@ export function exportPackage(
     name: `evidence-${timeStamp(madeAt)}`,
     madeAt,
     app: appIdentity(),
-    collectedBy: isBlank(collectedBy) ? '' : singleLine(collectedBy),
+    collectedBy: singleLine(collectedBy),
   };
 
   async function fill(bag: BagWriter): Promise<Finding[]> {

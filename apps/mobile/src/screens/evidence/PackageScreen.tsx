@@ -14,6 +14,7 @@ import type { Capture } from '../../domain/capture/capture';
 import { comparisonSection } from '../../domain/report/comparisonSection';
 import type { StackProps } from '../../navigation/routes';
 import { groupDigits } from '../../support/display';
+import { isBlank } from '../../validation/annotations';
 import { CaptureSummary } from '../library/CaptureSummary';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
@@ -28,7 +29,8 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
 
   const pack = (captures: readonly Capture[]): void =>
     job.start(async (signal, onProgress) => {
-      const options = { notes: choices.notes, tags: choices.tags, collectedBy: choices.name ?? '' };
+      const { notes, tags, name } = choices;
+      const options = { notes, tags, collectedBy: name === null || isBlank(name) ? '' : name };
       const compared = comparison ? [await compareCaptures(archive, comparison, signal)] : [];
       const sections = compared.map(comparisonSection);
       return exportPackage(archive, captures, { ...options, sections }, { signal, onProgress });
