@@ -48,24 +48,24 @@ export function Dialog({ question, onAnswer }: Props): ReactElement {
             {Boolean(message) && <AppText colour="muted">{message}</AppText>}
           </ScrollView>
           {/* The second half of the double tap that raised a question must not agree to it. */}
-<TapGuard layoutKey={title}>
-          {confirm !== undefined && (
-            <Button
-              label={confirm}
-              look={destructive ? 'alarm' : 'brand'}
-              onPress={() => onAnswer('confirm')}
-              testID="dialog-confirm"
-            />
-          )}
-          {alternative !== undefined && (
-            <Button
-              label={alternative}
-              look="outline"
-              onPress={() => onAnswer('alternative')}
-              testID="dialog-alternative"
-            />
-          )}
-</TapGuard>
+          <TapGuard layoutKey={title}>
+            {confirm !== undefined && (
+              <Button
+                label={confirm}
+                look={destructive ? 'alarm' : 'brand'}
+                onPress={() => onAnswer('confirm')}
+                testID="dialog-confirm"
+              />
+            )}
+            {alternative !== undefined && (
+              <Button
+                label={alternative}
+                look="outline"
+                onPress={() => onAnswer('alternative')}
+                testID="dialog-alternative"
+              />
+            )}
+          </TapGuard>
           <Button
             label={confirm ? 'Cancel' : 'OK'}
             look="outline"

@@ -56,7 +56,8 @@ export async function readPage(
     // A page that extraction cannot read is still saved.
     error instanceof Cancelled ? Promise.reject(error) : NO_CONTENT
   );
-  const fileName = fileType(bytes, contentType) === 'text/html' ? null : servedFileName(finalUrl, disposition);
+  const fileName =
+    fileType(bytes, contentType) === 'text/html' ? null : servedFileName(finalUrl, disposition);
   const page = { ...extracted, title: extracted.title ?? fileName };
   return {
     content: contentOf(page, facts),

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   annotate,
@@ -19,11 +19,14 @@ import {
   type,
 } from '../../test-utils/app';
 import { inspect } from '../../test-utils/library';
+import { withLifecycle } from '../../test-utils/lifecycle';
 import { phone } from '../../test-utils/phone/state';
+import { inAndroidBackground } from '../../test-utils/phone/timers';
 import { article } from '../../test-utils/server';
 import { withPhoneAndServer } from '../../test-utils/testPhone';
 
 const server = withPhoneAndServer();
+const system = withLifecycle();
 const PAGE = article(
   'Notebook',
   '<p>a &lt;b&gt;</p><a href="http://pages.test/plain">Plain</a><a href="/a#self">Self</a>'
@@ -69,9 +72,12 @@ test('a note is saved on leaving at once', async () => {
 
 test('a note is saved as the app goes to the background', async () => {
   await tap('tab-notes');
-  await type('notes-input', 'Phone rang');
-  const [, onChange] = AppState.addEventListener.mock.lastCall;
-  await act(async () => onChange('background'));
+  const field = await find('notes-input');
+  await inAndroidBackground(async () => {
+    await fireEvent.changeText(field, 'Phone rang');
+    system.moveTo('background');
+    while (!storedNotes()) await setTimeout(5);
+  });
   expect(storedNotes()).toBe('Phone rang');
 });
 
@@ -113,7 +119,7 @@ test('steady typing is saved without a pause', async () => {
   await tap('tab-notes');
   for (let typed = 'x'; !storedNotes() && typed.length < 100; typed += 'x') {
     await type('notes-input', typed);
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await setTimeout(100);
   }
   expect(storedNotes()).toMatch(/^x+$/);
 });

@@ -26,7 +26,12 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
   const isNew = index === count - 1 && wholeName(name) === '';
   const which = `${role} ${index + 1}`;
   const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'An organisation? Keep it whole';
-  const part = (label: string, value: string, edited: (text: string) => Author, autoFocus = false): ReactElement => (
+  const part = (
+    label: string,
+    value: string,
+    edited: (text: string) => Author,
+    autoFocus = false
+  ): ReactElement => (
     <View style={layout.fill}>
       <Field
         label={`${TITLES[role]} ${index + 1}${label}`}

@@ -55,7 +55,11 @@ export function useCaptureExports(
     });
 
   const items: MenuItem[] = [
-    { label: isWebPage ? 'Export HTML' : 'Export file', icon: 'file-code-outline', ...exporting('html') },
+    {
+      label: isWebPage ? 'Export HTML' : 'Export file',
+      icon: 'file-code-outline',
+      ...exporting('html'),
+    },
     { label: 'Export provenance', icon: 'file-certificate-outline', ...exporting('provenance') },
     { label: 'Export both', icon: 'file-multiple-outline', ...exporting('both') },
     {

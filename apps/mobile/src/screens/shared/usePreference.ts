@@ -10,7 +10,11 @@ export function usePreference<Value>(
   const cache = useQueryClient();
   const queryKey = [FIXED, 'preference', preference.key] as const;
   // It outlives its screen, so a choice that a full disk could not store holds until the app closes.
-  const { data } = useQuery({ queryKey, queryFn: () => loadPreference(preference), gcTime: Infinity });
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => loadPreference(preference),
+    gcTime: Infinity,
+  });
   function choose(value: Value): void {
     cache.setQueryData<Value>(queryKey, value);
     void savePreference(preference, value);
