@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { uriOf } from './nativePaths';
-import type { AppPath, FileStore } from './types';
+import type { AppPath, FileStore } from '../support/files';
 
 const fileAt = (path: AppPath): File => new File(uriOf(path));
 const exists = (path: AppPath): boolean => Paths.info(uriOf(path)).exists;

@@ -1,5 +1,5 @@
 import { ask, call } from './previewCalls';
-import type { FileStore } from './types';
+import type { FileStore } from '../support/files';
 
 export const files: FileStore = {
   async create(path) {

@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 
-import type { AppPath } from './types';
+import type { AppPath } from '../support/files';
 
 export function uriOf(path: AppPath): string {
   const [area, ...names] = path.split('/');

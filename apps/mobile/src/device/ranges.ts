@@ -1,7 +1,7 @@
 import { File, FileMode } from 'expo-file-system';
 
 import { uriOf } from './nativePaths';
-import type { AppPath } from './types';
+import type { AppPath } from '../support/files';
 import { createQueue } from '../support/queue';
 import type { RangeReader } from '../support/ranges';
 

@@ -1,5 +1,5 @@
 import { ask, call } from './previewCalls';
-import type { AppPath } from './types';
+import type { AppPath } from '../support/files';
 import type { RangeReader } from '../support/ranges';
 
 export async function openRanges(path: AppPath): Promise<RangeReader> {

@@ -4,8 +4,6 @@ import type { Bytes } from '../support/bytes';
 import type { AppPath, FileWriter } from '../support/files';
 import type { RangeReader } from '../support/ranges';
 
-export type { AppPath, FileStore, FileWriter } from '../support/files';
-
 export type HttpResponse = Readonly<{
   status: number;
   headers: HeaderMap;

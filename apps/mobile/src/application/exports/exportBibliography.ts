@@ -1,7 +1,7 @@
+import type { AppPath } from '../../support/files';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
 import { sha256 } from '../../device/hashing';
-import type { AppPath } from '../../device/types';
 import { bibliographyFile, type FileKind } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { fileStem, timeStamp } from '../../domain/formats/fileNames';

@@ -1,13 +1,15 @@
+import { pagePath } from '../../records/paths';
+import type { AppPath } from '../../support/files';
 import { type PreparedExport, prepareExport } from './exportFolders';
 import { findingsFor } from './exportScope';
 import { hashed } from './hashed';
 import { files } from '../../device/files';
-import type { AppPath, SharedFile } from '../../device/types';
+import type { SharedFile } from '../../device/types';
 import { describeCapture, faultsOf } from '../../domain/capture/description';
 import { writeRecord } from '../../domain/formats/provenance';
 import type { Archive } from '../archive';
 import { loadRecord } from '../library/loadRecords';
-import { storedPath, unreadable, writeAndReadBack, writeText } from '../storage/pageFiles';
+import { unreadable, writeAndReadBack, writeText } from '../storage/pageFiles';
 
 export type ExportKind = 'html' | 'provenance' | 'both';
 
@@ -20,7 +22,7 @@ export function exportCapture(
 ): Promise<PreparedExport> {
   return prepareExport(archive, [id], async (folder) => {
     const record = await loadRecord(archive, id);
-    const page = await hashed(await files.read(storedPath(record.capture)).catch(unreadable));
+    const page = await hashed(await files.read(pagePath(record.capture.id)).catch(unreadable));
     const disclose = { notes: withAnnotations, tags: withAnnotations };
     const description = describeCapture(record, page, disclose);
 

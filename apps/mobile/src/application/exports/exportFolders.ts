@@ -1,7 +1,8 @@
 import { files } from '../../device/files';
 import { isId, newId } from '../../device/hashing';
 import { shareFiles } from '../../device/share';
-import type { AppPath, SharedFile } from '../../device/types';
+import type { SharedFile } from '../../device/types';
+import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
 import { explainingFullDisk } from '../storage/storageSpace';
 

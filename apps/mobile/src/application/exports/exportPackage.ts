@@ -1,10 +1,10 @@
+import type { AppPath } from '../../support/files';
 import { type BagWriter, writeBag } from './bagWriter';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
 import { eachSource, type PackageSource } from './packageSources';
 import { files } from '../../device/files';
 import { appIdentity } from '../../device/system';
-import type { AppPath } from '../../device/types';
 import type { Capture } from '../../domain/capture/capture';
 import { describeCapture, type Disclosure, faultsOf } from '../../domain/capture/description';
 import { BIBLIOGRAPHY_FORMATS } from '../../domain/citation/bibliography';

@@ -2,10 +2,11 @@ import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { decodeInSlices } from '../../domain/extraction/decode';
 import { createPartCutter } from '../../domain/extraction/textParts';
+import { pagePath } from '../../records/paths';
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
 import { loadRecord } from './loadRecords';
-import { storedPath, unreadable } from '../storage/pageFiles';
+import { unreadable } from '../storage/pageFiles';
 
 export type Source = Readonly<{
   parts: readonly string[];
@@ -20,7 +21,7 @@ export async function readSource(
   signal: AbortSignal
 ): Promise<Source> {
   const { capture } = await loadRecord(archive, id);
-  const bytes = await files.read(storedPath(capture)).catch(unreadable);
+  const bytes = await files.read(pagePath(capture.id)).catch(unreadable);
   if (!bytes) throw new Error('The stored file is missing, so there is no source to show.');
   const pause = createPause(signal);
   const cutter = createPartCutter();

@@ -2,15 +2,12 @@ import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { CaptureFailure } from '../../domain/http/failures';
 import { Markers } from '../../records/markers';
-import { pagePath } from '../../records/paths';
 import { RecordFiles } from '../../records/recordFiles';
 import { type Bytes, utf8 } from '../../support/bytes';
 import { type AppPath, writeFile } from '../../support/files';
 
 export const records = new RecordFiles(files);
 export const markers = new Markers(files);
-
-export const storedPath = ({ id }: Readonly<{ id: string }>): AppPath => pagePath(id);
 
 /** Writes a file, then hashes it where it lies. */
 export async function writeAndReadBack(
