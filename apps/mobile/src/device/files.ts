@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+// These walk a folder off the JS thread. `Directory` would freeze a large library for seconds.
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { uriOf } from './nativePaths';
 import type { AppPath, FileStore } from '../support/files';
@@ -42,12 +44,13 @@ export const files: FileStore = {
   read: (path) => unlessAbsent(path, (file) => file.bytes()),
   digest: (path) => unlessAbsent(path, (file) => file.digest('SHA-256')),
   exists: async (path) => exists(path),
-  size: async (path) => entryAt(path)?.size ?? 0,
+  async size(path) {
+    const found = await getInfoAsync(uriOf(path));
+    return found.exists ? found.size : 0;
+  },
   move: async (from, to) => fileAt(from).move(inItsFolder(to)),
   copy: async (from, to) => fileAt(from).copy(inItsFolder(to)),
   remove: async (path) => entryAt(path)?.delete(),
-  async list(folder) {
-    return exists(folder) ? new Directory(uriOf(folder)).list().map((entry) => entry.name) : [];
-  },
+  list: async (folder) => (exists(folder) ? readDirectoryAsync(uriOf(folder)) : []),
   freeBytes: async () => Paths.availableDiskSpace,
 };

@@ -1,8 +1,10 @@
-import { Paths } from 'expo-file-system';
+import { cacheDirectory, documentDirectory } from 'expo-file-system/legacy';
 
 import type { AppPath } from '../support/files';
 
+/** `Paths.document` and `Paths.join` each parse a URL in JavaScript, too slow for every file. */
 export function uriOf(path: AppPath): string {
   const [area, ...names] = path.split('/');
-  return Paths.join(area === 'cache' ? Paths.cache : Paths.document, ...names);
+  const folder = area === 'cache' ? cacheDirectory : documentDirectory;
+  return `${folder}${names.map(encodeURIComponent).join('/')}`;
 }

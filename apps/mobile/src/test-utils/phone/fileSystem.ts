@@ -9,7 +9,7 @@ import { phone } from './state';
 const SCHEME = /^(file:\/\/|content:\/\/(provider|pipe))/;
 
 export const pathOf = (uri) => decodeURIComponent(uri.replace(SCHEME, ''));
-const uriOf = (path) => `file://${encodeURI(path)}`;
+export const uriOf = (path) => `file://${encodeURI(path)}`;
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
@@ -56,10 +56,6 @@ export class Directory extends Entry {
     return new Directory(phone.pickedFolder);
   }
 
-  get size() {
-    return this.list().reduce((sum, entry) => sum + entry.size, 0);
-  }
-
   createFile(name) {
     const file = new File(`${this.uri}/${encodeURIComponent(name)}`);
     file.create();
@@ -69,12 +65,6 @@ export class Directory extends Entry {
   create({ intermediates = false, idempotent = false } = {}) {
     if (!fs.existsSync(this.path)) fs.mkdirSync(this.path, { recursive: intermediates });
     else if (!idempotent) throw new Error('Unable to create directory: it already exists');
-  }
-
-  list() {
-    return fs
-      .readdirSync(this.path, { withFileTypes: true })
-      .map((e) => new (e.isDirectory() ? Directory : File)(uriOf(join(this.path, e.name))));
   }
 }
 
@@ -158,17 +148,10 @@ export class File extends Entry {
 }
 
 export const Paths = {
-  get document() {
-    return new Directory(uriOf(join(phone.root, 'documents')));
-  },
-  get cache() {
-    return new Directory(uriOf(join(phone.root, 'cache')));
-  },
   get availableDiskSpace() {
     const { bavail, bsize } = fs.statfsSync(phone.root);
     return phone.freeBytes ?? bavail * bsize;
   },
-  join: (folder, ...names) => [folder.uri, ...names.map(encodeURIComponent)].join('/'),
   info(uri) {
     if (uri.startsWith('content:')) throw new Error('URI scheme is not "file"');
     const found = fs.statSync(pathOf(uri), { throwIfNoEntry: false });
