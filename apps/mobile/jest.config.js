@@ -26,6 +26,7 @@ module.exports = {
       `<rootDir>/src/test-utils/phone/${file}`,
     ])
   ),
+  setupFiles: ['<rootDir>/src/test-utils/phone/jestSetup.ts'],
   testMatch: ['**/__tests__/*.test.{ts,tsx}'],
   testTimeout: 60_000,
   transform: { '\\.mts$': 'babel-jest' },
