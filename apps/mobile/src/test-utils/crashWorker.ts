@@ -1,5 +1,6 @@
 /** The app as a process that can be killed. `crashes.ts` bundles it and reads what it reports. */
-import { writeSync } from 'node:fs';
+import { cpSync, writeSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { phone } from './phone/state';
 import { capture } from './testPhone';
@@ -13,7 +14,7 @@ import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 import { openOutsideFile } from '../device/pickFile';
 
-const { task, url, id, dieAt, announceAt, catchesUp, ...settings } = JSON.parse(process.argv[2]);
+const { task, url, id, dieAt, announceAt, copiesIn, catchesUp, ...settings } = JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
 const controls = { signal: new AbortController().signal, onProgress: () => {} };
 
@@ -24,6 +25,9 @@ function countSteps() {
     if (['read', 'digest'].includes(step) || /^\s*(SELECT|PRAGMA)/.test(subject)) return;
     if (++steps === dieAt) process.kill(process.pid, 'SIGKILL');
     if (steps === announceAt) report('now');
+    if (!copiesIn) return;
+    cpSync(phone.root, join(copiesIn, String(steps)), { recursive: true });
+    report('copied', steps);
   };
 }
 

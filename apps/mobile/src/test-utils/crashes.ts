@@ -19,7 +19,10 @@ export function withCrashWorker() {
   });
   afterAll(() => rmSync(worker.folder, { recursive: true, force: true }));
 
-  /** The worker kills itself before step `dieAt`, or is killed `delay` ms after step `announceAt`. */
+  /**
+   * The worker kills itself before step `dieAt`, or is killed `delay` ms after step `announceAt`, or
+   * copies its phone into the folder `copiesIn` before every step.
+   */
   async function run({ delay, ...orders }) {
     const { trustedCertificate, testServerPort } = phone;
     const argument = JSON.stringify({ trustedCertificate, testServerPort, ...orders });

@@ -89,23 +89,22 @@ async function inLanes(work) {
   }
 }
 
-/** Kills a task before each of its steps, on copies of this phone. Gives the states that it left. */
+/**
+ * Gives the states that a kill before each step of a task leaves. A kill leaves the files just as they
+ * are, journals included, so one run that copies them before every step stands for all those kills.
+ */
 async function killAtEveryStep(orders, check) {
   closeDatabases();
-  const original = phone.root;
-  const states = [];
-  await inLanes(async (lane) => {
-    for (let step = lane, killed = true; killed; step += LANES.length) {
-      const root = mkdtempSync(join(worker.folder, 'phone-'));
-      cpSync(original, root, { recursive: true });
-      const run = await worker.run({ ...orders, url, root, dieAt: step + 1 });
-      const state = await check(root, run.reports);
-      rmSync(root, { recursive: true });
-      killed = run.killed;
-      if (killed) states[step] = state;
-    }
-  });
-  return [...new Set(states)];
+  const copiesIn = mkdtempSync(join(worker.folder, 'phones-'));
+  const { reports } = await worker.run({ ...orders, url, root: phone.root, copiesIn });
+  const states = new Set();
+  for (const [index, line] of reports.entries()) {
+    const [event, step] = line.split(' ');
+    if (event !== 'copied') continue;
+    states.add(await check(join(copiesIn, step), reports.slice(0, index)));
+    rmSync(join(copiesIn, step), { recursive: true });
+  }
+  return [...states];
 }
 
 describe('killed before each step', () => {
