@@ -1,10 +1,10 @@
-import type { AppPath } from '../../support/files';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
 import { sha256 } from '../../device/hashing';
 import { bibliographyFile, type FileKind } from '../../domain/citation/bibliography';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { fileStem, timeStamp } from '../../domain/formats/fileNames';
+import type { AppPath } from '../../support/files';
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
 import { type Citations, type CitationWatch, loadCitations } from '../library/loadCitations';

@@ -1,5 +1,3 @@
-import { pagePath } from '../../records/paths';
-import type { AppPath } from '../../support/files';
 import { type PreparedExport, prepareExport } from './exportFolders';
 import { findingsFor } from './exportScope';
 import { hashed } from './hashed';
@@ -7,6 +5,8 @@ import { files } from '../../device/files';
 import type { SharedFile } from '../../device/types';
 import { describeCapture, faultsOf } from '../../domain/capture/description';
 import { writeRecord } from '../../domain/formats/provenance';
+import { pagePath } from '../../records/paths';
+import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
 import { loadRecord } from '../library/loadRecords';
 import { unreadable, writeAndReadBack, writeText } from '../storage/pageFiles';

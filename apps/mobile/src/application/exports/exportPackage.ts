@@ -1,4 +1,3 @@
-import type { AppPath } from '../../support/files';
 import { type BagWriter, writeBag } from './bagWriter';
 import { type Finding, type PreparedExport, prepareExport } from './exportFolders';
 import { capturesIn, type ExportScope, findingsFor } from './exportScope';
@@ -24,6 +23,7 @@ import { ZIP_TYPE } from '../../domain/formats/zip/zipWriter';
 import type { Markup } from '../../domain/report/html';
 import { Report } from '../../domain/report/report';
 import { utf8 } from '../../support/bytes';
+import type { AppPath } from '../../support/files';
 import { createPause } from '../../support/pacing';
 import { singleLine } from '../../validation/annotations';
 import type { Archive } from '../archive';

@@ -55,7 +55,13 @@ async function store(archive: Archive, arrivals: readonly Arrival[]): Promise<vo
   await mapInBatches(arrivals, ({ details }) => markers.markFinished(details.id));
   const revisions = { revision: FIRST_REVISION, mirrored: FIRST_REVISION };
   const entries = arrivals.map(({ details }) => ({ details, ...revisions }));
-  await archive.withStore(({ catalogue }) => catalogue.put(entries));
+  await archive.withStore(async ({ catalogue, content }) => {
+    await catalogue.put(entries);
+    for (const { id } of arrivals.map(({ details }) => details)) {
+      // The text that a caller has stored is gone again if the store was rebuilt meanwhile.
+      if (!archive.reading.has(id) || !content.has(id)) archive.unread.add(id);
+    }
+  });
 }
 
 /**
@@ -74,7 +80,6 @@ export function addCaptures(archive: Archive, arrivals: readonly Arrival[]): Pro
       await erase(archive, ids).catch(() => undefined);
       throw error;
     }
-    for (const id of ids) if (!archive.reading.has(id)) archive.unread.add(id);
     archive.onChange();
     return ids;
   });

@@ -6,6 +6,7 @@ import { files } from '../../device/files';
 import { isDamage, type SqlConnection } from '../../support/sql';
 import type { Archive } from '../archive';
 import { CATALOGUE, CONTENT, databasePath, removeDatabase } from './databaseFiles';
+import { fileEntry } from './mirror';
 import { markers, records } from './pageFiles';
 import { drawingOnReserve } from './reserve';
 
@@ -14,13 +15,17 @@ type Opened = Readonly<{ store: Store; connections: Connections }>;
 /** Each database may prove damaged once. Damage after that is not in the files. */
 const MOST_REBUILDS = 2;
 
+const EDITS_SET_ASIDE =
+  'The latest edits may be only in the damaged catalogue, which is kept as a loose file.';
+const EDITS_LOST = 'The latest edits may have been lost with the catalogue.';
+
 /** Writes out the edits that only a damaged catalogue holds. False if there may be others. */
 async function rescueEdits(db: SqlConnection): Promise<boolean> {
   if (!(await markers.hasUnmirrored())) return true;
   try {
-    for (const { details, revision } of await new Catalogue(db).unmirrored(-1)) {
-      await records.writeDetails(details, revision);
-      if (!(await records.readDetails(details.id, revision))) return false;
+    for (const entry of await new Catalogue(db).unmirrored(-1)) {
+      await fileEntry(entry);
+      if (!(await records.readDetails(entry.details.id, entry.revision))) return false;
     }
     return true;
   } catch {
@@ -41,9 +46,7 @@ async function discard(connections: Connections, damage: unknown): Promise<strin
     await records.setAside(databasePath(CATALOGUE));
   }
   await removeDatabase(inCatalogue ? CATALOGUE : CONTENT);
-  return mayHoldEdits
-    ? ['The latest edits may be only in the damaged catalogue, which is kept as a loose file.']
-    : [];
+  return mayHoldEdits ? [EDITS_SET_ASIDE] : [];
 }
 
 /**
@@ -62,7 +65,8 @@ export function keepDatabases(
     };
     try {
       const store = await openStore(connections);
-      if (store.isNew || rebuilds > 0) await fill(store, faults);
+      if (rebuilds > 0) await fill(store, faults);
+      else if (store.isNew) await fill(store, (await markers.hasUnmirrored()) ? [EDITS_LOST] : []);
       return { store, connections };
     } catch (error) {
       if (isDamage(error) && rebuilds < MOST_REBUILDS) {

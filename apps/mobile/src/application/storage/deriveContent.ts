@@ -15,6 +15,7 @@ import { keptTextPath, pagePath } from '../../records/paths';
 import { createPause, type Pause } from '../../support/pacing';
 import { hostOf } from '../../support/urls';
 import type { Archive } from '../archive';
+import { noticeFault } from './checkFiles';
 import { commitEdits } from './editDetails';
 import { loadStored } from './loadStored';
 import { records } from './pageFiles';
@@ -61,7 +62,9 @@ async function derive(archive: Archive, id: string): Promise<void> {
   const reading = await readIfIntact(stored, pause);
   const content = reading?.content ?? (await earlierContent(archive, details));
   // First, since a capture with stored text is not read again after a kill.
-  if (reading && withSummary(details, reading) !== details) {
+  if (!reading) {
+    await archive.exclusively(() => noticeFault(archive, id));
+  } else if (withSummary(details, reading) !== details) {
     await archive.exclusively(() => commitEdits(archive, [id], (now) => withSummary(now, reading)));
   }
   await storeContent(archive, { ...details, ...reading?.summary }, content, pause);
@@ -93,6 +96,12 @@ export async function deriveContent(archive: Archive, id: string): Promise<void>
       await explainingFullDisk("store this page's text", () => derive(archive, id));
       archive.unread.delete(id);
     }));
+}
+
+/** Has a page that has changed read again. A reading that is under way may be of the old one. */
+export async function markUnread(archive: Archive, id: string): Promise<void> {
+  await archive.reading.get(id)?.catch(() => undefined);
+  archive.unread.add(id);
 }
 
 /** Derives a capture's text now, unless the background has. */

@@ -3,6 +3,7 @@ import { ownerOf, SET_ASIDE } from '../../records/paths';
 import { type Found, nothingOf, pathsOf, scanFolders } from '../../records/scan';
 import { mapInBatches } from '../../support/batches';
 import type { Archive } from '../archive';
+import { outdatedRevisions } from './mirror';
 import { markers } from './pageFiles';
 import { drawingOnReserve } from './reserve';
 
@@ -13,12 +14,12 @@ async function filesOf(archive: Archive, ids: readonly string[]): Promise<Found[
     const scan = await scanFolders(files);
     return ids.map((id) => scan.get(id) ?? nothingOf(id));
   }
-  return entries.map(({ details: { id }, revision, mirrored }) => ({
-    id,
+  return entries.map((entry) => ({
+    id: entry.details.id,
     hasPage: true,
     hasReceipt: true,
     hasKeptText: true,
-    revisions: [...new Set([revision, mirrored])],
+    revisions: [...outdatedRevisions(entry), entry.revision],
   }));
 }
 

@@ -2,7 +2,7 @@ import type { Entry } from '../../db/catalogue/entries';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { audit, type Audited, type FoundReceipt } from '../../domain/capture/audit';
-import { sealedFacts } from '../../domain/capture/details';
+import { withSealedFacts } from '../../domain/capture/details';
 import { receiptPath } from '../../records/paths';
 import { mapInBatches } from '../../support/batches';
 import type { Archive } from '../archive';
@@ -15,14 +15,14 @@ async function findReceipt(id: string): Promise<FoundReceipt> {
 }
 
 /** The fingerprint is the details file's. The row's counts only where that file is damaged. */
-async function withReceipt({ details, mirrored }: Entry): Promise<Audited> {
+export async function withReceipt({ details, mirrored }: Entry): Promise<Audited> {
   const [receipt, isAgreed] = await Promise.all([
     findReceipt(details.id),
     records.hasFingerprint(details, mirrored),
   ]);
   if (isAgreed && receipt.foundFingerprint === details.fingerprint) return audit(details, receipt);
   const filed = await records.readDetails(details.id, mirrored);
-  return audit(filed ? { ...details, ...sealedFacts(filed) } : details, receipt);
+  return audit(filed ? withSealedFacts(details, filed) : details, receipt);
 }
 
 /** Details and receipts, checked against each other. A deleted capture is left out. */

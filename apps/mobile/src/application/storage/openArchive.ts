@@ -1,21 +1,28 @@
 import type { Store } from '../../db/store';
 import { createQueue, createRerunner } from '../../support/queue';
 import type { Archive, ArchiveListener } from '../archive';
+import { clearExports } from '../exports/exportFolders';
 import { keepDatabases } from './databases';
 import { markers } from './pageFiles';
 import { reconcile, syncWithFiles } from './reconcile';
 import { explainingFullDisk } from './storageSpace';
 import { updateEarlierLibrary } from './update';
 import { doUpkeep } from './upkeep';
-import { clearExports } from '../exports/exportFolders';
 
 const ignore = (): void => undefined;
 
 /** Opens the library, after updating or rebuilding it if need be. Call `catchUp` once it shows. */
 export async function openArchive(listener: Partial<ArchiveListener> = {}): Promise<Archive> {
   const queue = createQueue();
-  let reconciling: Promise<void> | undefined;
-  let [isOpen, isUpdating] = [false, true];
+  let isUpdating = true;
+  let isOpen = false;
+  let isReconciled = false;
+
+  /** The first screen need not wait for the catalogue to be checked, but a change to it must. */
+  async function reconcileOnce(): Promise<void> {
+    if (!isReconciled) await reconcile(archive);
+    isReconciled = true;
+  }
 
   async function fill(store: Store, earlierFaults: readonly string[]): Promise<void> {
     const found = await syncWithFiles(archive, store);
@@ -33,8 +40,8 @@ export async function openArchive(listener: Partial<ArchiveListener> = {}): Prom
     onRecovered: ignore,
     ...listener,
     withStore: keepDatabases(fill),
-    // The first screen need not wait for the catalogue to be checked, but a change to it must.
-    exclusively: (job) => queue(() => (reconciling ??= reconcile(archive).catch(ignore)).then(job)),
+    // On a full disk reconciling can fail, and Delete must still run. The next job tries again.
+    exclusively: (job) => queue(() => reconcileOnce().catch(ignore).then(job)),
     unread: new Set(),
     reading: new Map(),
     catchUp: createRerunner(() => doUpkeep(archive).catch(ignore)),

@@ -1,12 +1,13 @@
-import { records } from './pageFiles';
 import type { Entry } from '../../db/catalogue/entries';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
-import { displayTitle } from '../../domain/capture/capture';
+import { displayTitle, type Integrity } from '../../domain/capture/capture';
 import { type Details, detailsFromReceipt } from '../../domain/capture/details';
 import { readReceipt } from '../../domain/formats/receipt';
 import { detailsPath, receiptPath } from '../../records/paths';
 import type { Found } from '../../records/scan';
+import type { Bytes } from '../../support/bytes';
+import { records } from './pageFiles';
 
 /** `entry` is null where the files have nothing to add to the catalogue. */
 export type Reading = Readonly<{ entry: Entry | null; faults: readonly string[] }>;
@@ -24,38 +25,54 @@ async function newestSound(id: string, revisions: readonly number[]): Promise<En
 
 const named = (details: Details): string => `“${displayTitle(details)}”`;
 
-/** Reads a capture from its files, where they are ahead of the catalogue's revision, or 0. */
-export async function readEntry({ id, revisions }: Found, known: number): Promise<Reading> {
-  const ahead = revisions.filter((revision) => revision > known).sort((a, b) => b - a);
-  const [sound, receipt] = await Promise.all([
-    newestSound(id, ahead),
-    files.read(receiptPath(id)).catch(() => null),
-  ]);
-  const fingerprint = receipt && (await sha256(receipt));
+const withState = (entry: Entry, integrity: Integrity): Entry => ({
+  ...entry,
+  details: { ...entry.details, integrity },
+  revision: entry.revision + 1,
+});
 
-  if (sound) {
-    const { details, revision } = sound;
-    const faults = revision === ahead[0] ? [] : [`The last edit of ${named(details)} is damaged.`];
-    if (fingerprint === details.fingerprint) return { entry: sound, faults };
-    return {
-      entry: { ...sound, details: { ...details, integrity: 'altered' }, revision: revision + 1 },
-      faults: [...faults, `The receipt of ${named(details)} is damaged.`],
-    };
-  }
-  if (known > 0) return { entry: null, faults: [`The last edit of capture ${id} is damaged.`] };
+/** A failure to read may pass, so no file is set aside for it. */
+async function withUnreadableReceipt(id: string, revision: number): Promise<Reading> {
+  const details = await records.readDetails(id, revision);
+  return {
+    entry: details && withState({ details, revision, mirrored: revision }, 'unreadable'),
+    faults: [`The receipt of ${details ? named(details) : `${id}.html`} could not be read.`],
+  };
+}
 
-  const parsed = receipt && readReceipt(receipt);
-  if (!parsed || !fingerprint) {
+async function fromReceiptAlone(id: string, receipt: Bytes, revision: number): Promise<Reading> {
+  const parsed = readReceipt(receipt);
+  if (!parsed) {
     await records.setAside(receiptPath(id));
     return { entry: null, faults: [`The receipt and the details of ${id}.html are damaged.`] };
   }
   const details: Details = {
-    ...detailsFromReceipt(parsed, fingerprint),
+    ...detailsFromReceipt(parsed, await sha256(receipt)),
     id,
     events: [{ at: Date.now(), kind: 'recovered' }],
   };
   return {
-    entry: { details, revision: (ahead[0] ?? 0) + 1, mirrored: 0 },
+    entry: { details, revision, mirrored: 0 },
     faults: [`The details of ${named(details)} are damaged or lost, with any note, tag and check.`],
+  };
+}
+
+/** Reads a capture from its files. `known` is the revision in the catalogue, or 0 if it has none. */
+export async function readEntry({ id, revisions }: Found, known: number): Promise<Reading> {
+  const ahead = revisions.filter((revision) => revision > known).sort((a, b) => b - a);
+  const [newest = 0] = ahead;
+  const receipt = await files.read(receiptPath(id)).catch(() => null);
+  if (!receipt) return withUnreadableReceipt(id, newest);
+
+  const sound = await newestSound(id, ahead);
+  if (!sound && known === 0) return fromReceiptAlone(id, receipt, newest + 1);
+  if (!sound) return { entry: null, faults: [`The last edit of capture ${id} is damaged.`] };
+
+  const { details, revision } = sound;
+  const faults = revision === newest ? [] : [`The last edit of ${named(details)} is damaged.`];
+  if ((await sha256(receipt)) === details.fingerprint) return { entry: sound, faults };
+  return {
+    entry: withState(sound, 'altered'),
+    faults: [...faults, `The receipt of ${named(details)} is damaged.`],
   };
 }

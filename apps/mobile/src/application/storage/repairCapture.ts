@@ -2,11 +2,12 @@ import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
 import { judge } from '../../domain/capture/audit';
 import { isFaulty } from '../../domain/capture/capture';
-import { sealedFacts, withCheck } from '../../domain/capture/details';
+import { withCheck, withSealedFacts } from '../../domain/capture/details';
 import { nameIn, pagePath, receiptPath, STAGING } from '../../records/paths';
 import type { Bytes } from '../../support/bytes';
 import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
+import { markUnread } from './deriveContent';
 import { commitEdits, publishEdits } from './editDetails';
 import { loadStored } from './loadStored';
 import { records, writeAndReadBack } from './pageFiles';
@@ -40,11 +41,9 @@ async function repair(archive: Archive, id: string, copies: Copies): Promise<boo
   const isMended = check.result === 'intact' && isFaulty(stored.details.integrity);
   if (!newReceipt && !newPage && !isMended) return false;
   await commitEdits(archive, [id], (details) => ({
-    ...withCheck(details, check),
-    ...sealedFacts(stored.details),
+    ...withCheck(withSealedFacts(details, stored.details), check),
     events: [...details.events, { at: check.verifiedAt, kind: 'repaired' }],
   }));
-  archive.unread.add(id);
   return true;
 }
 
@@ -57,6 +56,8 @@ export async function repairCapture(
   const repaired = await archive.exclusively(() =>
     explainingFullDisk('repair this capture', () => repair(archive, id, copies))
   );
-  if (repaired) await publishEdits(archive);
-  return repaired;
+  if (!repaired) return false;
+  await markUnread(archive, id);
+  await publishEdits(archive);
+  return true;
 }

@@ -7,7 +7,8 @@ import type { Found } from '../../records/scan';
 import { batches, mapInBatches } from '../../support/batches';
 import { createPause } from '../../support/pacing';
 import type { ArchiveListener, Recovery } from '../archive';
-import { markers, records } from './pageFiles';
+import { fileEntry } from './mirror';
+import { markers } from './pageFiles';
 import { readEntry } from './readEntry';
 
 type Scan = ReadonlyMap<string, Found>;
@@ -22,7 +23,7 @@ async function dropWithoutReceipt(store: Store, scan: Scan, ids: string[]): Prom
   if (ids.length === 0) return [];
   // A row with no file at all is one that a stale catalogue has brought back from a Delete.
   const entries = await store.catalogue.load(ids.filter((id) => scan.has(id)));
-  await mapInBatches(entries, ({ details, revision }) => records.writeDetails(details, revision));
+  await mapInBatches(entries, fileEntry);
   await store.catalogue.remove(ids);
   await store.catalogue.wipeRemoved();
   return entries.map(({ details }) => `The receipt of “${displayTitle(details)}” is gone.`);

@@ -1,14 +1,13 @@
-import { files } from '../../device/files';
-import { judge } from '../../domain/capture/audit';
 import type { Capture } from '../../domain/capture/capture';
-import { pagePath } from '../../records/paths';
 import type { Archive } from '../archive';
-import { loadRecord } from '../library/loadRecords';
+import { captureDeleted, loadRecord } from '../library/loadRecords';
+import { checkFiles } from '../storage/checkFiles';
+import { loadStored } from '../storage/loadStored';
 
 /** A capture with the state that its files have now. Only the user's own checks are recorded. */
 export async function loadWithCurrentState(archive: Archive, id: string): Promise<Capture> {
-  const { capture, trustedReceipt } = await loadRecord(archive, id);
-  const found = await files.digest(pagePath(id)).catch(() => undefined);
-  if (found === undefined) return { ...capture, integrity: 'unreadable' };
-  return { ...capture, integrity: judge({ details: capture, trustedReceipt }, found).result };
+  const { capture } = await loadRecord(archive, id);
+  const [stored] = await loadStored(archive, [id]);
+  if (!stored) throw captureDeleted();
+  return { ...capture, integrity: (await checkFiles(stored))?.result ?? 'unreadable' };
 }

@@ -1,12 +1,10 @@
-import { files } from '../../device/files';
-import { type Audited, judge } from '../../domain/capture/audit';
 import { type CheckResult, isFaulty, type Verification } from '../../domain/capture/capture';
-import { type Details, sealedFacts, withCheck } from '../../domain/capture/details';
-import { pagePath } from '../../records/paths';
+import { type Details, withCheck, withSealedFacts } from '../../domain/capture/details';
 import { batches, mapInBatches } from '../../support/batches';
 import type { Archive, Progress } from '../archive';
 import { captureDeleted } from '../library/loadRecords';
-import { deriveContent } from '../storage/deriveContent';
+import { checkFiles } from '../storage/checkFiles';
+import { deriveContent, markUnread } from '../storage/deriveContent';
 import { commitEdits, publishEdits } from '../storage/editDetails';
 import { loadStored } from '../storage/loadStored';
 import { unreadable } from '../storage/pageFiles';
@@ -24,25 +22,19 @@ const NONE: Tally = { intact: 0, altered: 0, missing: 0, unreadable: 0 };
 
 const outcomeOf = ({ check }: Checked): Outcome => check?.result ?? 'unreadable';
 
-async function checkFiles(stored: Audited): Promise<Checked> {
-  const { details, receipt } = stored;
-  const found = await files.digest(pagePath(details.id)).catch(() => undefined);
-  return {
-    details,
-    check: found === undefined || !receipt.isReadable ? null : judge(stored, found),
-  };
-}
-
 /** The row takes the receipt's facts too, so a damaged one is mended. */
 function withOutcome(row: Details, { details, check }: Checked): Details {
-  const mended = { ...row, ...sealedFacts(details) };
+  const mended = withSealedFacts(row, details);
   return check ? withCheck(mended, check) : { ...mended, integrity: 'unreadable' };
 }
 
 /** Checks those of the captures that still exist, and records the outcomes. */
 async function verifyBatch(archive: Archive, ids: readonly string[]): Promise<Outcome[]> {
   const all = await archive.exclusively(async () => {
-    const checked = await mapInBatches(await loadStored(archive, ids), checkFiles);
+    const checked = await mapInBatches(await loadStored(archive, ids), async (stored) => ({
+      details: stored.details,
+      check: await checkFiles(stored),
+    }));
     const byId = new Map(checked.map((each) => [each.details.id, each]));
     await explainingFullDisk('record the result', () =>
       commitEdits(archive, [...byId.keys()], (row) => withOutcome(row, byId.get(row.id) as Checked))
@@ -52,7 +44,7 @@ async function verifyBatch(archive: Archive, ids: readonly string[]): Promise<Ou
   // The text of a page that has gone bad is kept in a file, and one that is well again is read anew.
   for (const each of all) {
     if (isFaulty(outcomeOf(each)) === isFaulty(each.details.integrity)) continue;
-    archive.unread.add(each.details.id);
+    await markUnread(archive, each.details.id);
     await deriveContent(archive, each.details.id).catch(() => undefined);
   }
   return all.map(outcomeOf);

@@ -1,5 +1,5 @@
 import type { CaptureFacts, Verification } from './capture';
-import type { Details } from './details';
+import { type Details, withSealedFacts } from './details';
 import { type Bytes, fromUtf8 } from '../../support/bytes';
 import { factsInReceipt, type Receipt } from '../formats/receipt';
 
@@ -56,7 +56,7 @@ export function audit(details: Details, receipt: FoundReceipt): Audited {
         `The ${FACT_NAMES[key]} in the app's database does not match the receipt. The receipt's is used.`
     );
   return {
-    details: { ...details, ...facts, id: details.id },
+    details: withSealedFacts(details, { ...facts, fingerprint: details.fingerprint }),
     receipt,
     trustedReceipt,
     discrepancies,

@@ -77,21 +77,21 @@ export function detailsFromReceipt(receipt: Receipt, fingerprint: string): Detai
   };
 }
 
-/** What no edit may change. */
-export function sealedFacts(details: Details): CaptureFacts & Pick<Details, 'fingerprint'> {
-  const { id, requestedUrl, finalUrl, capturedAt, httpStatus, contentType } = details;
-  const { byteCount, sha256, fingerprint } = details;
-  return {
-    id,
-    requestedUrl,
-    finalUrl,
-    capturedAt,
-    httpStatus,
-    contentType,
-    byteCount,
-    sha256,
-    fingerprint,
-  };
+/** Takes what no edit may change from a source that is more to be trusted. */
+export function withSealedFacts(
+  details: Details,
+  source: CaptureFacts & Pick<Details, 'fingerprint'>
+): Details {
+  const { requestedUrl, finalUrl, capturedAt, httpStatus, contentType } = source;
+  const { byteCount, sha256, fingerprint } = source;
+  // The catalogue keeps no hash for a check that passed, and fills in the row's.
+  const checks = details.checks.map((check) =>
+    check.result === 'intact' && check.foundSha256 === details.sha256
+      ? { ...check, foundSha256: sha256 }
+      : check
+  );
+  const response = { finalUrl, capturedAt, httpStatus, contentType, byteCount };
+  return { ...details, ...response, requestedUrl, sha256, fingerprint, checks };
 }
 
 /** Logs a check that this device made, whose result becomes the capture's state. */

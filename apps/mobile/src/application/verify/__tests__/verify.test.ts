@@ -11,6 +11,7 @@ import {
   sha256Of,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
+import { addTag } from '../../annotations/annotate';
 import { exportCapture } from '../../exports/exportCapture';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openCapture } from '../../library/openCapture';
@@ -88,7 +89,10 @@ describe('Intact is by the receipt, not by the row', () => {
     expect(await exported()).toMatchObject({ integrity: 'altered', sha256: sha256Of(PAGE) });
     expect(await verifyCapture(archive, id)).toBe('altered');
     expect(await allCaptures(archive)).toMatchObject([{ sha256: sha256Of(PAGE) }]);
-    expect((await record()).discrepancies).toEqual([]);
+    expect(await record()).toMatchObject({
+      discrepancies: [],
+      history: [{ foundSha256: sha256Of(PAGE) }, { foundSha256: sha256Of(FORGED) }],
+    });
   });
 
   test('and so it is with the receipt and the fingerprint in the row changed to match', async () => {
@@ -96,6 +100,8 @@ describe('Intact is by the receipt, not by the row', () => {
     writeFileSync(pagePath(id), FORGED);
     writeFileSync(receiptPath(), receipt);
     inspect('UPDATE captures SET sha256 = ?, fingerprint = ?', sha256Of(FORGED), sha256Of(receipt));
+    // An edit writes the details file again, which must not take the row's hashes.
+    await addTag(archive, [id], 'law');
 
     expect(await exported()).toMatchObject({ integrity: 'altered', sha256: sha256Of(PAGE) });
     expect(await verifyCapture(archive, id)).toBe('altered');
@@ -108,9 +114,27 @@ describe('Intact is by the receipt, not by the row', () => {
     expect(await verifyCapture(archive, id)).toBe('altered');
   });
 
+  test.each([
+    ['a damaged receipt', () => appendFileSync(receiptPath(), ' ')],
+    [
+      'a page that was changed along with its row',
+      () => {
+        writeFileSync(pagePath(id), FORGED);
+        inspect('UPDATE captures SET sha256 = ?', sha256Of(FORGED));
+      },
+    ],
+  ])('opening shows %s as altered, without counting as a verification', async (_, spoil) => {
+    spoil();
+
+    expect((await openCapture(archive, id)).integrity).toBe('altered');
+    await archive.catchUp();
+    expect(await record()).toMatchObject({ capture: { integrity: 'altered' }, history: [{}] });
+  });
+
   test('a damaged row does not, and is mended', async () => {
     const { fingerprint } = await openCapture(archive, id);
     inspect("UPDATE captures SET fingerprint = 'x', sha256 = 'y'");
+    await addTag(archive, [id], 'law');
 
     expect(await verifyCapture(archive, id)).toBe('intact');
     expect(await openCapture(archive, id)).toMatchObject({ fingerprint, sha256: sha256Of(PAGE) });

@@ -2,8 +2,15 @@ import { existsSync, mkdirSync, readFileSync, rmSync, truncateSync, writeFileSyn
 
 import { FORMAT_VERSION } from '../../../db/catalogue/openCatalogue';
 import {
+  faults,
+  libraryToDamage,
+  looseNames,
+  overwrite,
+  removeDatabases,
+  restart,
+} from '../../../test-utils/damage';
+import {
   allCaptures,
-  allText,
   databasePath,
   expectConsistent,
   failureOf,
@@ -23,56 +30,18 @@ import {
   capture,
   closeDatabases,
   documentsPath,
-  filesUnder,
-  pagePath,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
-import { addTag, saveCitation, saveNotes } from '../../annotations/annotate';
+import { addTag, saveNotes } from '../../annotations/annotate';
 import { deleteCaptures } from '../../library/deleteCaptures';
-import { verifyAll, verifyCapture } from '../../verify/verify';
-import { deleteLooseFile, exportLooseFile, listLooseFiles } from '../looseFiles';
 import { openArchive } from '../openArchive';
 
 const server = withPhoneAndServer();
 const DATABASES = ['catalogue.db', 'content.db'];
-const NEVER = new AbortController().signal;
 
-let archive, culvert, weir, ford, before, recoveries;
-
-const recordPath = (id, kind) =>
-  filesUnder(documentsPath('records')).find((path) => path.includes(`${id}.${kind}`));
-const removeDatabases = () => rmSync(documentsPath('SQLite'), { recursive: true });
-const looseNames = async () => (await listLooseFiles(archive)).map((file) => file.name).sort();
-const faults = () => recoveries.flatMap((recovery) => recovery.faults);
-
-function overwrite(path, byte, start, end) {
-  writeFileSync(path, readFileSync(path).fill(byte, start, end));
-}
-
-async function restart(spoil) {
-  closeDatabases();
-  spoil?.();
-  recoveries = [];
-  archive = await openArchive({ onRecovered: (recovery) => recoveries.push(recovery) });
-}
-
+let archive, culvert, weir, ford, before;
 beforeEach(async () => {
-  archive = await openArchive();
-  const page = (title) =>
-    server.serve(
-      `/${title}`,
-      article(title, `<a href="/b">B</a>${`<p>Water at the ${title}.`.repeat(400)}`)
-    );
-  culvert = await capture(archive, page('Culvert'));
-  weir = await capture(archive, page('Weir'));
-  ford = await capture(archive, page('Ford'));
-  await saveNotes(archive, culvert, 'A long note. '.repeat(1000));
-  await addTag(archive, [culvert, weir], 'law');
-  await saveCitation(archive, weir, { ...(await recordOf(archive, weir)).citation, doi: '10.1/a' });
-  rmSync(pagePath(ford));
-  await verifyAll(archive, NEVER, () => {});
-  before = await everythingShown(archive);
-  server.reset();
+  ({ archive, culvert, weir, ford, before } = await libraryToDamage(server));
 });
 
 describe.each(DATABASES)('when %s', (name) => {
@@ -88,7 +57,7 @@ describe.each(DATABASES)('when %s', (name) => {
     ['has a ruined version', () => overwrite(path(), 0xa5, 60, 64)],
     ['has a ruined journal', () => writeFileSync(`${path()}-journal`, Buffer.alloc(9000, 0xa5))],
   ])('%s, everything comes back', async (_, spoil) => {
-    await restart(spoil);
+    archive = await restart(spoil);
 
     expect(await everythingShown(archive)).toEqual(before);
     await expectConsistent(archive);
@@ -105,7 +74,7 @@ describe.each(DATABASES)('when %s', (name) => {
     expect(pages.length).toBeGreaterThan(4);
     for (const { first, last, pgsize } of pages) {
       for (const start of new Set([first, last])) {
-        await restart(() =>
+        archive = await restart(() =>
           writeFileSync(path(), Buffer.from(sound).fill(0, start, start + pgsize))
         );
         // The first pass meets the damage wherever it lies, and none of its reads may fail.
@@ -122,11 +91,42 @@ describe.each(DATABASES)('when %s', (name) => {
     await deleteCaptures(archive, [weir]);
     const later = await everythingShown(archive);
 
-    await restart(() => writeFileSync(path(), stale));
+    archive = await restart(() => writeFileSync(path(), stale));
     expect(await everythingShown(archive)).toEqual(later);
     await expectConsistent(archive);
     expect([weir, '/Weir', 'the Weir'].flatMap(filesHolding)).toEqual([]);
   });
+});
+
+test('a stale catalogue that could not be mended at launch is mended before the next edit', async () => {
+  const stale = readFileSync(databasePath());
+  for (const notes of ['Second thoughts', 'Third thoughts']) await saveNotes(archive, weir, notes);
+  archive = await restart(() => writeFileSync(databasePath(), stale));
+  phone.beforeStep = (_, sql) => {
+    if (sql.startsWith('BEGIN')) throw new Error('database or disk is full');
+  };
+  await archive.catchUp();
+  phone.beforeStep = () => {};
+  await addTag(archive, [weir], 'tides');
+
+  const reopened = await relaunch();
+  await reopened.catchUp();
+  expect(filedDetails(weir)).toMatchObject({ notes: 'Third thoughts', tags: ['law', 'tides'] });
+});
+
+test('a capture is still found if the text is rebuilt while it is being saved', async () => {
+  const url = server.serve('/sluice', article('Sluice', 'Paddles'));
+  let searching;
+  phone.beforeStep = (step, path) => {
+    if (searching || step !== 'create' || !path.endsWith('.erase')) return;
+    overwrite(databasePath('content.db'), 0xa5, 0);
+    searching = idsFound(archive, 'water');
+  };
+  const sluice = await capture(archive, url);
+  await searching;
+  await archive.catchUp();
+
+  expect(await idsFound(archive, 'paddles')).toEqual([sluice]);
 });
 
 test('a rebuild shows its progress, says what it found, and leaves the text to the background', async () => {
@@ -144,19 +144,6 @@ test('a rebuild shows its progress, says what it found, and leaves the text to t
   expect(await idsFound(archive, 'water')).toEqual([culvert, weir, ford]);
 });
 
-test('text is never derived from an altered page, and is again once the page is well', async () => {
-  const [original, text] = [readFileSync(pagePath(weir)), await allText(archive, weir)];
-  writeFileSync(pagePath(weir), article('Forged', 'Nothing happened.'));
-  await restart(removeDatabases);
-  expect(await allText(archive, weir)).toBe('');
-
-  writeFileSync(pagePath(weir), original);
-  await restart();
-  await archive.catchUp();
-  expect(await allText(archive, weir)).toBe(text);
-  expect(recordPath(weir, 'text')).toBeUndefined();
-});
-
 describe('an edit that is not yet in its details file', () => {
   beforeEach(async () => {
     phone.beforeStep = (step, path) => {
@@ -168,7 +155,7 @@ describe('an edit that is not yet in its details file', () => {
   });
 
   test('is mirrored at the next launch', async () => {
-    await restart();
+    archive = await restart();
     await expectConsistent(archive);
     expect(filedDetails(weir).notes).toBe('Only in the catalogue');
   });
@@ -177,104 +164,41 @@ describe('an edit that is not yet in its details file', () => {
     const [{ start }] = inspect(
       "SELECT pgoffset AS start FROM dbstat WHERE name = 'captures_by_title'"
     );
-    await restart(() => overwrite(databasePath(), 0, start, start + 4096));
+    archive = await restart(() => overwrite(databasePath(), 0, start, start + 4096));
 
     await allCaptures(archive);
     await expectConsistent(archive);
     expect((await recordOf(archive, weir)).notes).toBe('Only in the catalogue');
   });
 
+  test('is said to be lost with a catalogue that is gone', async () => {
+    archive = await restart(removeDatabases);
+
+    expect(faults()).toEqual(['The latest edits may have been lost with the catalogue.']);
+  });
+
   test('keeps a catalogue that cannot give it aside, and says so', async () => {
-    await restart(() => overwrite(databasePath(), 0, 0, 100));
+    archive = await restart(() => overwrite(databasePath(), 0, 0, 100));
 
     expect(faults()).toEqual([expect.stringContaining('kept as a loose file')]);
-    expect(await looseNames()).toEqual(['catalogue.1.db']);
+    expect(await looseNames(archive)).toEqual(['catalogue.1.db']);
     expect(filesHolding('Only in the catalogue')).toEqual(['documents/loose/catalogue.1.db']);
   });
 });
 
-describe('a damaged record', () => {
-  const others = async (id) => {
-    const { records } = await everythingShown(archive);
-    const isOther = (record) => record.capture.id !== id;
-    expect(records.filter(isOther)).toEqual(before.records.filter(isOther));
+test.each([
+  ['at once', () => {}],
+  ['after another edit', () => saveNotes(archive, weir, 'Third draft')],
+])('a Delete %s leaves none of the files that a failed mirror wrote', async (_, meanwhile) => {
+  phone.beforeStep = (_step, sql) => {
+    if (sql.includes('SET mirrored')) throw new Error('database or disk is full');
   };
+  for (const notes of ['First draft', 'Second draft']) await saveNotes(archive, weir, notes);
+  phone.beforeStep = () => {};
+  await meanwhile();
+  await deleteCaptures(archive, [weir]);
 
-  test.each([
-    ['cut short', (path) => truncateSync(path, 200)],
-    ['removed', (path) => rmSync(path)],
-  ])('details that are %s come back from the catalogue', async (_, spoil) => {
-    await restart(() => spoil(recordPath(culvert, 'details')));
-    await verifyAll(archive, NEVER, () => {});
-    await expectConsistent(archive);
-
-    expect(filedDetails(culvert)).toMatchObject({ notes: before.records[0].notes, tags: ['law'] });
-  });
-
-  test('with the catalogue lost too, the capture comes back from its receipt, and is named', async () => {
-    await restart(() => {
-      truncateSync(recordPath(culvert, 'details'), 200);
-      removeDatabases();
-    });
-
-    await others(culvert);
-    expect(faults()).toEqual([expect.stringMatching(/details of “.*Culvert” are damaged/)]);
-    expect(await recordOf(archive, culvert)).toMatchObject({
-      capture: {
-        title: 'Culvert',
-        integrity: 'unverified',
-        fingerprint: before.captures[0].fingerprint,
-      },
-      events: [{ kind: 'recovered' }],
-    });
-    expect(await looseNames()).toEqual([expect.stringContaining(`${culvert}.1.details-`)]);
-    await deleteCaptures(archive, [culvert]);
-    expect(await looseNames()).toEqual([]);
-  });
-
-  test('a receipt is named, and its capture keeps its notes and is altered', async () => {
-    await restart(() => {
-      overwrite(recordPath(culvert, 'receipt'), 0, 10, 90);
-      removeDatabases();
-    });
-
-    await others(culvert);
-    expect(faults()).toEqual(['The receipt of “Culvert” is damaged.']);
-    expect(await recordOf(archive, culvert)).toMatchObject({
-      notes: before.records[0].notes,
-      capture: { integrity: 'altered' },
-    });
-    expect(await verifyCapture(archive, culvert)).toBe('altered');
-  });
-
-  test('a page whose receipt is gone is a loose file, until the receipt is back', async () => {
-    const [path, receipt] = [
-      recordPath(culvert, 'receipt'),
-      readFileSync(recordPath(culvert, 'receipt')),
-    ];
-    await restart(() => rmSync(path));
-
-    await others(culvert);
-    expect(faults()).toEqual(['The receipt of “Culvert” is gone.']);
-    expect(await idsFound(archive)).toEqual([weir, ford]);
-    expect(await looseNames()).toEqual([expect.stringContaining('.details-'), `${culvert}.html`]);
-
-    await restart(() => writeFileSync(path, receipt));
-    expect(await everythingShown(archive)).toEqual(before);
-  });
-});
-
-test('a page that the app does not know is left alone, until the user exports and deletes it', async () => {
-  const stray = pagePath('b'.repeat(21));
-  await restart(() => writeFileSync(stray, 'Unknown'));
-  await verifyAll(archive, NEVER, () => {});
-  const [file, ...more] = await listLooseFiles(archive);
-  expect([file.byteCount, more, await idsFound(archive)]).toEqual([7, [], [culvert, weir, ford]]);
-
-  await exportLooseFile(archive, file);
-  expect(filesHolding('Unknown')).toHaveLength(2);
-  await deleteLooseFile(archive, file);
-  expect(filesHolding('Unknown')).toEqual([]);
+  expect(filesHolding(weir)).toEqual([]);
 });
 
 test('a library from a newer version is reported each time, and no file changes', async () => {
@@ -296,6 +220,8 @@ test('a commit to the catalogue reaches the disk on iOS', async () => {
 test('a launch removes its old exports, and nothing else that lies beside them', async () => {
   const exports = (name) => documentsPath('../cache/exports', name);
   const names = ['a'.repeat(21), 'mine'];
-  await restart(() => names.forEach((name) => mkdirSync(exports(name), { recursive: true })));
+  archive = await restart(() =>
+    names.forEach((name) => mkdirSync(exports(name), { recursive: true }))
+  );
   expect(names.map(exports).map(existsSync)).toEqual([false, true]);
 });
