@@ -38,7 +38,7 @@ export function commitEdits(
  * background. What cannot be mirrored now stays in the catalogue until it can.
  */
 export async function publishEdits(archive: Archive): Promise<void> {
-  archive.onChange();
+  archive.onChange({ isEdit: true });
   const hasMore = await archive.exclusively(() => mirrorSome(archive)).catch(() => false);
   if (hasMore) void archive.catchUp();
 }

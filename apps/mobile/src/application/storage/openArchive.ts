@@ -1,13 +1,13 @@
 import type { Store } from '../../db/store';
 import { createQueue, createRerunner } from '../../support/queue';
 import type { Archive, ArchiveListener } from '../archive';
-import { clearExports } from '../exports/exportFolders';
 import { keepDatabases } from './databases';
 import { markers } from './pageFiles';
 import { reconcile, syncWithFiles } from './reconcile';
 import { explainingFullDisk } from './storageSpace';
 import { updateEarlierLibrary } from './update';
 import { doUpkeep } from './upkeep';
+import { clearExports } from '../exports/exportFolders';
 
 const ignore = (): void => undefined;
 

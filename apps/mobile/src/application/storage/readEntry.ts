@@ -1,3 +1,4 @@
+import { records } from './pageFiles';
 import type { Entry } from '../../db/catalogue/entries';
 import { files } from '../../device/files';
 import { sha256 } from '../../device/hashing';
@@ -7,7 +8,6 @@ import { readReceipt } from '../../domain/formats/receipt';
 import { detailsPath, receiptPath } from '../../records/paths';
 import type { Found } from '../../records/scan';
 import type { Bytes } from '../../support/bytes';
-import { records } from './pageFiles';
 
 /** `entry` is null where the files have nothing to add to the catalogue. */
 export type Reading = Readonly<{ entry: Entry | null; faults: readonly string[] }>;
