@@ -69,9 +69,10 @@ export class Report {
         total === 1 ? 'The capture' : `${groupDigits(failed)} of ${groupDigits(total)} captures`;
       return `${which} failed the check made at export.`;
     }
+    const all = total === 2 ? 'Both' : `All ${groupDigits(total)}`;
     return total === 1
       ? 'The capture is intact: it matches the SHA-256 recorded when it was saved.'
-      : `All ${groupDigits(total)} captures are intact: each matches the SHA-256 recorded when it was saved.`;
+      : `${all} captures are intact: each matches the SHA-256 recorded when it was saved.`;
   }
 
   private named(numbers: readonly string[]): string {

@@ -153,7 +153,7 @@ describe('hostile text', () => {
 
   async function captureHostile() {
     const title = LINE.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-    const location = `/to?${ASCII}`;
+    const location = `/target?${ASCII}`;
     // Learns how the platform sends this address, then serves the page there.
     await capturePath('/probe', '', { Location: location }, 302).then((id) =>
       deleteCaptures(archive, [id])
@@ -181,12 +181,14 @@ describe('hostile text', () => {
       'Requested address': url,
       'Content type': `text/html; x=${ASCII}`,
       "Server's time": `${ASCII} (cached, age ${ASCII} s)`,
-      Redirects: `https://pages.test/from → 302 → /to?${ASCII}`,
+      Redirects: `https://pages.test/from → 302 → /target?${ASCII}`,
       'Citation (APA 7)': expect.stringContaining('<script>x()</script>'),
       Tags: TAG,
       Notes: LINES,
     });
-    const oneLine = LINES.replace(/\s+/g, ' ').trim();
+    const oneLine = LINES.replace(/[\u202e\u2069]/g, '')
+      .replace(/\s+/g, ' ')
+      .trim();
     expect(report.summary['Collected by']).toBe(oneLine);
     expect(report.elements.filter((e) => e.tagName === 'bdi').map(textOf)).toContain(LINE);
     expect(json('.provenance.json')).toMatchObject({ title: LINE, notes: LINES, tags: [TAG] });
