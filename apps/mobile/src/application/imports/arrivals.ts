@@ -3,6 +3,7 @@
  * from the receipt, the state from this device's own check, and the history says how it came.
  */
 import { type Judged, parse } from './judgeFolder';
+import type { Bag } from './openBag';
 import type { Verification } from '../../domain/capture/capture';
 import type { Content } from '../../domain/capture/content';
 import { type Details, detailsFromReceipt } from '../../domain/capture/details';
@@ -22,7 +23,12 @@ const MAX_TITLE_LENGTH = 2000;
 /** Two devices' clocks may differ by a time zone that was set wrongly. */
 const CLOCK_LEEWAY_MS = 24 * 60 * 60_000;
 
-/** Only a page with less text than this can be a wall, and reading one takes a moment. */
+/**
+ * Reading a page gives its true title and any caution, but takes far longer than hashing it. So in
+ * a large package only pages with little text are read now, as most walls are. The rest wait for
+ * the import.
+ */
+const SMALL_PACKAGE_BYTES = 5 * 1024 * 1024;
 const SHORT_TEXT_BYTES = 1500;
 
 type Typed = Pick<Details, 'title' | 'notes' | 'tags'>;
@@ -72,15 +78,15 @@ function sendersChecks({ record, receipt, check }: Judged): Verification[] {
   ];
 }
 
-async function received(judged: Judged, pause: Pause): Promise<Details> {
+async function received(judged: Judged, bag: Bag, pause: Pause): Promise<Details> {
   const { receipt, files, check, record } = judged;
   const now = check.verifiedAt;
   const bare = detailsFromReceipt(receipt, files.receipt.sha256);
   const textByteCount = files.text?.bytes.length ?? 0;
-  const mayBeWall = check.result === 'intact' && textByteCount < SHORT_TEXT_BYTES;
+  const isWorthReading = bag.byteCount <= SMALL_PACKAGE_BYTES || textByteCount < SHORT_TEXT_BYTES;
+  const page = check.result === 'intact' && isWorthReading ? files.page : undefined;
   const disposition = receipt.response.headers['content-disposition'];
-  const reading =
-    mayBeWall && files.page ? await readPage(files.page.bytes, bare, disposition, pause) : null;
+  const reading = page && (await readPage(page.bytes, bare, disposition, pause));
   return {
     ...bare,
     ...(record && asTyped(record)),
@@ -103,14 +109,16 @@ function keptTextOf({ files, check }: Judged, details: Details, faults: Faults):
 }
 
 /** A backup's capture whose details are lost counts as received, as nothing says whose it is. */
-export async function arrivalOf(judged: Judged, faults: Faults, pause: Pause): Promise<Arrival> {
+export async function arrivalOf(judged: Judged, bag: Bag, pause: Pause): Promise<Arrival> {
   const { page, receipt } = judged.files;
-  const details = judged.details ? restored(judged, judged.details) : await received(judged, pause);
+  const details = judged.details
+    ? restored(judged, judged.details)
+    : await received(judged, bag, pause);
   return {
     details,
     receipt: receipt.bytes,
     page: page?.bytes ?? null,
     pageSha256: page?.sha256,
-    keptText: keptTextOf(judged, details, faults) ?? undefined,
+    keptText: keptTextOf(judged, details, bag.faults) ?? undefined,
   };
 }

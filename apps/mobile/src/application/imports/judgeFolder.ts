@@ -51,7 +51,10 @@ function judgePage(
   if (check.result === 'altered') {
     bag.faults.add(path, 'is altered: it does not match the SHA-256 in its receipt');
   }
-  if (bag.files.has(CAPTURED_LIST) && bag.recorded.get(path) !== sha256) {
+  if (found.page && found.page.bytes.length !== receipt.byteCount) {
+    bag.faults.add(path, 'is not of the size that its receipt states');
+  }
+  if (!bag.faults.has(CAPTURED_LIST) && bag.recorded.get(path) !== sha256) {
     bag.faults.add(path, `has a different hash in its receipt than in ${CAPTURED_LIST}`);
   }
   return check;
@@ -66,6 +69,26 @@ function requireFiles({ kind, faults }: Bag, { folder, found }: FoundFolder): vo
   if (kind === 'package' && !found.record) faults.add(`The record in ${folder}`, 'is missing');
 }
 
+/**
+ * Whether a receipt matches its fingerprint. A backup has that twice, so damage to the list alone
+ * does not cost a capture.
+ */
+function judgeReceipt(
+  { recorded, faults }: Bag,
+  { path, sha256, isAsPacked }: FoundFile,
+  inDetails: string | undefined
+): boolean {
+  if (faults.has(CAPTURED_LIST) && inDetails === sha256) return true;
+  const inList = recorded.get(path);
+  if (inList === undefined && !faults.has(CAPTURED_LIST)) {
+    faults.add(path, `has no fingerprint in ${CAPTURED_LIST}`);
+  }
+  const isListed = inList === undefined ? isAsPacked : inList === sha256;
+  const isSound = isListed && (inDetails ?? sha256) === sha256;
+  if (!isSound) faults.add(path, 'does not match the fingerprint made at capture');
+  return isSound;
+}
+
 /** Checks a receipt against its fingerprint, and all else against the receipt. Null if it fails. */
 export function judgeFolder(bag: Bag, folder: FoundFolder): Judged | null {
   const { faults } = bag;
@@ -75,18 +98,8 @@ export function judgeFolder(bag: Bag, folder: FoundFolder): Judged | null {
   const details = parse(found.details, readDetails, faults);
   const record = parse(found.record, readRecord, faults);
   if (!found.receipt || !receipt) return null;
-
-  const { path, sha256, isAsPacked } = found.receipt;
-  const recorded = bag.recorded.get(path);
-  if (recorded === undefined && bag.files.has(CAPTURED_LIST)) {
-    faults.add(path, `has no fingerprint in ${CAPTURED_LIST}`);
-  }
-  const isListed = recorded === undefined ? isAsPacked : recorded === sha256;
-  const isDisowned = found.details?.isAsPacked && details && details.fingerprint !== sha256;
-  if (!isListed || isDisowned) {
-    faults.add(path, 'does not match the fingerprint made at capture');
-    return null;
-  }
+  const inDetails = found.details?.isAsPacked ? details?.fingerprint : undefined;
+  if (!judgeReceipt(bag, found.receipt, inDetails)) return null;
 
   const facts = factsInReceipt(receipt);
   const [stated, file] = details

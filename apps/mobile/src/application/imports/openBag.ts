@@ -86,8 +86,9 @@ export async function openBag(zip: RangeReader, pause: Pause): Promise<Bag> {
   for await (const { path, bytes, isAsPacked } of read([...tagFiles, BACKUP_LABEL])) {
     if (path === TAG_MANIFEST || path === MANIFEST || path === CAPTURED_LIST) {
       const { hashes, isSound } = readHashList(bytes);
-      lists.set(path, hashes);
-      if (!isSound) faults.add(path, 'was changed: it is not a sound list of hashes');
+      const isWhole = path !== TAG_MANIFEST || TAG_FILES.every((name) => hashes.has(name));
+      if (isWhole) lists.set(path, hashes);
+      if (!isSound || !isWhole) faults.add(path, 'was changed: it is not a sound list of hashes');
     }
     if (isAsPacked && (path === DECLARATION_FILE || path === BACKUP_LABEL))
       refuseLaterFormat(bytes);

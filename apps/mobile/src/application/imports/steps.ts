@@ -79,7 +79,7 @@ export async function* eachBatch(
   let [batch, folderCount, bytes]: [Incoming[], number, number] = [[], 0, 0];
   for await (const folder of readFolders(bag, folders)) {
     const judged = judgeFolder(bag, folder);
-    if (judged) batch.push({ judged, arrival: await arrivalOf(judged, bag.faults, pause) });
+    if (judged) batch.push({ judged, arrival: await arrivalOf(judged, bag, pause) });
     folderCount++;
     for (const file of Object.values(folder.found)) bytes += file.bytes.length;
     await pause();

@@ -24,6 +24,8 @@ export type BagFile = ZipFile & Readonly<{ path: string }>;
 export type BagLayout = Readonly<{
   kind: BagKind;
   files: ReadonlyMap<string, BagFile>;
+  /** Of all its files, unpacked. */
+  byteCount: number;
   /** The names of files that lie outside the bag's folder. */
   outside: readonly string[];
 }>;
@@ -36,7 +38,10 @@ const LITTER = /(^|\/)(__MACOSX\/|(\.DS_Store|Thumbs\.db|desktop\.ini)$)/i;
 export const TAG_FILES = [DECLARATION_FILE, BAG_INFO, MANIFEST, CAPTURED_LIST];
 
 /** What a bag holds beside its tag files and its captures. */
-export const OWN_FILES = { backup: [BACKUP_LABEL], package: [REPORT, REFERENCES] } as const;
+export const OWN_FILES: Readonly<Record<BagKind, readonly string[]>> = {
+  backup: [BACKUP_LABEL],
+  package: [REPORT, REFERENCES],
+};
 
 const ROLES: Readonly<Record<BagKind, readonly Role[]>> = {
   backup: ['page', 'receipt', 'details', 'keptText'],
@@ -68,10 +73,8 @@ function sizeLimit(path: string, kind: BagKind): number {
   return isText ? MAX_TEXT_BYTES : MAX_PAGE_BYTES;
 }
 
-function refuseOversized(files: readonly BagFile[], kind: BagKind): void {
-  let total = 0;
+function refuseOversized(files: readonly BagFile[], kind: BagKind, total: number): void {
   for (const { path, size } of files) {
-    total += size;
     if (size <= MAX_JSON_BYTES || size <= sizeLimit(path, kind)) continue;
     const limit = shortSize(sizeLimit(path, kind)).replace('.0', '');
     throw new Error(`“${clip(path, 100)}” is too large: it unpacks past the limit of ${limit}.`);
@@ -95,6 +98,17 @@ function findRoot(files: readonly ZipFile[]): string | undefined {
   return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
 }
 
+const countWithRole = (files: readonly BagFile[], kind: BagKind, role: Role): number =>
+  files.filter(({ path }) => placeOf(path, kind)?.[1] === role).length;
+
+/** By the most of its files, so that one that was added or lost does not change how all are read. */
+function kindOf(files: readonly BagFile[]): BagKind {
+  const signsOf = (kind: BagKind, role: Role): number =>
+    countWithRole(files, kind, role) +
+    files.filter(({ path }) => OWN_FILES[kind].includes(path)).length;
+  return signsOf('backup', 'details') > signsOf('package', 'record') ? 'backup' : 'package';
+}
+
 /** Throws if the ZIP holds none of the app's bags, or one that is too large. */
 export function findBag(zipFiles: readonly ZipFile[]): BagLayout {
   const wanted = zipFiles.filter(({ name }) => !LITTER.test(name));
@@ -106,16 +120,18 @@ export function findBag(zipFiles: readonly ZipFile[]): BagLayout {
     .filter(({ name }) => name.startsWith(root))
     .map((file) => ({ ...file, path: file.name.slice(root.length) }));
   const files = new Map(inside.map((file) => [file.path, file]));
-  const holds = (role: Role): boolean =>
-    inside.some(({ path }) => placeOf(path, 'backup')?.[1] === role);
-  if (!files.has(CAPTURED_LIST) && !files.has(BACKUP_LABEL) && !holds('receipt')) {
+  if (
+    !files.has(CAPTURED_LIST) &&
+    !files.has(BACKUP_LABEL) &&
+    countWithRole(inside, 'backup', 'receipt') === 0
+  ) {
     throw new Error(
       'This is a BagIt bag from another program, not a backup or an evidence package from Page Archive.'
     );
   }
-  const isBackup = !files.has(REPORT) && (files.has(BACKUP_LABEL) || holds('details'));
-  const kind = isBackup ? 'backup' : 'package';
-  refuseOversized(inside, kind);
+  const kind = kindOf(inside);
+  const byteCount = inside.reduce((sum, { size }) => sum + size, 0);
+  refuseOversized(inside, kind, byteCount);
   const outside = wanted.map(({ name }) => name).filter((name) => !name.startsWith(root));
-  return { kind, files, outside };
+  return { kind, files, byteCount, outside };
 }

@@ -9,8 +9,12 @@ export class Faults {
 
   /** `problem` follows the file's name, as in "is missing". */
   add(path: string, problem: string): void {
-    if (this.byPath.has(path)) return;
+    if (this.has(path)) return;
     this.byPath.set(path, `${oneLine(clip(path, LONGEST_NAME))} ${problem}.`);
+  }
+
+  has(path: string): boolean {
+    return this.byPath.has(path);
   }
 
   list(): string[] {

@@ -1,4 +1,4 @@
-import type { Details } from '../capture/details';
+import type { Details, Quotation } from '../capture/details';
 import { caselessName } from '../capture/tags';
 
 /** The local list, and after it each new item. The same list if none is new. */
@@ -21,6 +21,20 @@ function bothNotes(local: string, incoming: string): string {
   return holdsNote(incoming, local) ? incoming : `${local}\n\n${incoming}`;
 }
 
+/** A quotation's comment is a note too. The same list if nothing is new. */
+function joinedQuotations(
+  local: readonly Quotation[],
+  incoming: readonly Quotation[]
+): readonly Quotation[] {
+  const comments = new Map(incoming.map(({ id, comment }) => [id, comment]));
+  const commented = local.map((quotation) => {
+    const comment = bothNotes(quotation.comment, comments.get(quotation.id) ?? '');
+    return comment === quotation.comment ? quotation : { ...quotation, comment };
+  });
+  const isSame = commented.every((quotation, index) => quotation === local[index]);
+  return joined(isSame ? local : commented, incoming, ({ id }) => id);
+}
+
 /**
  * Joins what came in a file to a capture that is already here, and overwrites nothing. Its facts,
  * its state and whether it was received are never the file's to change. Gives `local` itself if
@@ -35,7 +49,7 @@ export function mergeDetails(local: Details, incoming: Details): Details {
   const gains = {
     notes: bothNotes(local.notes, incoming.notes),
     tags: joined(local.tags, incoming.tags, caselessName),
-    quotations: joined(local.quotations, incoming.quotations, ({ id }) => id),
+    quotations: joinedQuotations(local.quotations, incoming.quotations),
     citation: local.citation ?? incoming.citation,
     checks:
       checks === local.checks ? checks : [...checks].sort((a, b) => a.verifiedAt - b.verifiedAt),

@@ -7,15 +7,15 @@ export type FingerprintAnswer<Item> =
   | Readonly<{ hash: string; match: 'none' }>
   | Readonly<{ hash: string; match: 'capture' | 'page'; capture: Item }>;
 
-// A mail program may wrap the line after the label, and quote it.
-const LABELLED = /fingerprint:[\s>]*([0-9a-f]{64})\b/g;
+// A mail program may wrap the line anywhere, and quote it.
+const LABELLED = /fingerprint:((?:[\s>]*[0-9a-f]){64})\b/g;
 const BARE = /\b([0-9a-f]{64})\b/g;
 
 /** The fingerprints in text that "Copy fingerprint" gave, or else any hashes in it. */
 function hashesIn(pasted: string): string[] {
   const text = pasted.toLowerCase();
   const find = (pattern: RegExp): string[] =>
-    [...text.matchAll(pattern)].flatMap(([, hash]) => hash ?? []);
+    [...text.matchAll(pattern)].flatMap(([, hash]) => hash?.replace(/[\s>]/g, '') ?? []);
   const labelled = find(LABELLED);
   return [...new Set(labelled.length > 0 ? labelled : find(BARE))];
 }

@@ -10,7 +10,7 @@ const check = (verifiedAt) => ({ verifiedAt, result: 'missing', foundSha256: nul
 const details = fc.record({
   notes: fc.string({ unit: fc.constantFrom('a', 'b', '\n'), maxLength: 4 }),
   tags: fc.subarray(['law', 'Rivers', 'Straße']),
-  quotations: fc.subarray([{ id: 'one' }, { id: 'two' }]),
+  quotations: fc.subarray(['one', 'two'].map((id) => ({ id, comment: id }))),
   citation: fc.constantFrom(null, { title: 'A' }, { title: 'B' }),
   checks: fc.subarray([1, 2, 3].map(check)),
   receivedAt: fc.constantFrom(null, 5),
@@ -44,6 +44,16 @@ test.each([
   expect(mergeDetails({ ...BARE, notes: local }, { ...BARE, notes: incoming }).notes).toBe(both);
 });
 
+test('a quotation keeps both of its comments', () => {
+  const [local, incoming] = ['New', 'Old'].map((comment) => ({
+    ...BARE,
+    quotations: [{ id: 'one', comment }],
+  }));
+  const merged = mergeDetails(local, incoming);
+  expect(merged.quotations).toEqual([{ id: 'one', comment: 'New\n\nOld' }]);
+  expect(mergeDetails(merged, incoming)).toBe(merged);
+});
+
 test('a tag in another case is the same tag', () => {
   const local = { ...BARE, tags: ['Straße'] };
   expect(mergeDetails(local, { ...BARE, tags: ['STRASSE'] })).toBe(local);
@@ -58,6 +68,11 @@ describe('a pasted fingerprint', () => {
     [
       'wrapped and quoted',
       `> Page SHA-256: ${sha256}\n> Fingerprint:\n> ${fingerprint}`,
+      ['capture'],
+    ],
+    [
+      'broken in two',
+      `Page SHA-256: ${sha256}\nFingerprint: ${fingerprint.slice(0, 59)}\r\n${fingerprint.slice(59)}`,
       ['capture'],
     ],
     ['of another capture of that page', `Page SHA-256: ${sha256}\nFingerprint: ${other}`, ['none']],
