@@ -1,10 +1,13 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { files } from './files';
 import { uriOf } from './nativePaths';
 import { rangesOf } from './ranges';
 import type { OutsideFile } from './types';
 import type { RangeReader } from '../support/ranges';
+
+const PIPED_COPY = 'cache/picked.zip';
 
 /** Null if the user cancels. Any type is offered, since mail apps label a ZIP in many ways. */
 export async function pickFile(): Promise<OutsideFile | null> {
@@ -30,7 +33,12 @@ export async function openOutsideFile({ uri, isCopy }: OutsideFile): Promise<Ran
 
   // It may be a pipe, which can only be read from start to end.
   await reader.close();
-  const copy = new File(uriOf('cache/picked.zip'));
-  await file.copy(copy, { overwrite: true });
+  const copy = new File(uriOf(PIPED_COPY));
+  copy.parentDirectory.create({ idempotent: true });
+  await file.copy(copy, { overwrite: true }).catch(async (error: unknown) => {
+    // Half a copy would keep the phone as full as it has just made it.
+    await files.remove(PIPED_COPY);
+    throw error;
+  });
   return openAndDelete(copy);
 }

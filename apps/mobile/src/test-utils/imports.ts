@@ -28,7 +28,7 @@ export async function newPhone(archive) {
 
 /** The bytes of each part of a new backup. */
 export async function backUp(archive) {
-  await shareBackup(archive, NO_CONTROLS);
+  await shareBackup(archive, NO_CONTROLS, async () => true);
   return phone.shareSheets.at(-1).map((path) => readFileSync(path));
 }
 

@@ -8,9 +8,9 @@ import { backupName, estimateBackupBytes, splitIntoParts } from '../../domain/fo
 import { ZIP_TYPE } from '../../domain/formats/zip/zipWriter';
 import { isoTime } from '../../support/display';
 import type { AppPath } from '../../support/files';
-import { createPause } from '../../support/pacing';
+import { Cancelled, createPause } from '../../support/pacing';
 import type { Archive, Progress } from '../archive';
-import { type Finding, prepareExport, shareExport } from '../exports/exportFolders';
+import { discardExport, type Finding, prepareExport, shareExport } from '../exports/exportFolders';
 import { explainingFullDisk, requireSpace } from '../storage/storageSpace';
 
 export { canPickFolder } from '../../device/pickFolder';
@@ -103,8 +103,15 @@ const appFolder = (folder: AppPath): Folder => ({
   },
 });
 
-/** Backs up to the cache, and opens the share sheet. */
-export async function shareBackup(archive: Archive, controls: BackupControls): Promise<MadeBackup> {
+/**
+ * Backs up to the cache, and opens the share sheet. The sheet does not tell whether it was only
+ * dismissed, so `wasKept` has to. A backup that went nowhere is cancelled.
+ */
+export async function shareBackup(
+  archive: Archive,
+  controls: BackupControls,
+  wasKept: () => Promise<boolean>
+): Promise<MadeBackup> {
   const plan = await planBackup(archive);
   await requireSpace(plan.byteCount, 'make this backup');
   const prepared = await prepareExport(archive, plan.parts.flat(), async (folder) => {
@@ -112,7 +119,13 @@ export async function shareBackup(archive: Archive, controls: BackupControls): P
     const paths = made.fileNames.map((name): AppPath => `${folder}/${name}`);
     return { ...made, files: paths.map((path) => ({ path, mimeType: ZIP_TYPE })) };
   });
-  await shareExport(prepared);
+  try {
+    await shareExport(prepared);
+    if (!(await wasKept())) throw new Cancelled();
+  } catch (error) {
+    await discardExport(archive, prepared);
+    throw error;
+  }
   await recordBackup(archive, plan.madeAt);
   return prepared;
 }

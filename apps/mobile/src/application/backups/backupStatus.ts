@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { BackupLabel } from '../../domain/formats/backup';
 import { JSON_VALUES } from '../../domain/formats/json';
 import type { Archive } from '../archive';
 import { readState, writeState } from '../storage/stateFiles';
@@ -33,6 +34,24 @@ async function writeMoment(archive: Archive, name: string, at: number): Promise<
 /** `at` is when the backup was begun, so that an edit made during it counts as later. */
 export const recordBackup = (archive: Archive, at: number): Promise<void> =>
   writeMoment(archive, LAST_BACKUP, at);
+
+/**
+ * A backup that fills an empty library becomes its last backup. `needsBackup` says that the library
+ * has another last backup, which does not hold what this file adds.
+ */
+export async function beginRestore(
+  archive: Archive,
+  label: BackupLabel | null
+): Promise<Readonly<{ needsBackup: boolean }>> {
+  const madeAt = label && Date.parse(label.madeAt);
+  const { captureCount } = await archive.withStore(({ catalogue }) => catalogue.totals());
+  if (madeAt !== null && captureCount === 0) {
+    await recordBackup(archive, Math.min(madeAt, Date.now()));
+    return { needsBackup: false };
+  }
+  const lastBackupAt = await readMoment(LAST_BACKUP);
+  return { needsBackup: lastBackupAt !== null && lastBackupAt !== madeAt };
+}
 
 export const postponeReminder = (archive: Archive): Promise<void> =>
   writeMoment(archive, POSTPONED, Date.now());

@@ -16,7 +16,7 @@ import { writeKeptText } from '../../domain/formats/keptText';
 import { MAX_PAGE_BYTES } from '../../domain/http/body';
 import { pagePath } from '../../records/paths';
 import type { Bytes } from '../../support/bytes';
-import type { Pause } from '../../support/pacing';
+import { Cancelled, type Pause } from '../../support/pacing';
 import { readAhead } from '../../support/readAhead';
 import { hostOf } from '../../support/urls';
 import type { Archive } from '../archive';
@@ -89,7 +89,12 @@ async function readBack(file: NewFile, { pause, onCapture }: PartWork): Promise<
       if (path.endsWith(CAPTURE_FILES.receipt)) onCapture('checking');
     });
     const [fault] = bag.faults.list();
-    if (fault) throw new Error(`The file did not read back as it was written: ${fault}`);
+    if (fault) throw new Error(fault);
+  } catch (cause) {
+    if (cause instanceof Cancelled) throw cause;
+    throw new Error('The file did not read back as it was written. Save it somewhere else.', {
+      cause,
+    });
   } finally {
     await zip.close();
   }

@@ -4,14 +4,14 @@ import { type Controls, emptyTally, type FileCheck, type Tally } from './checkFi
 import { openBag } from './openBag';
 import { eachBatch, joinable, type Step } from './steps';
 import type { Details } from '../../domain/capture/details';
-import type { BackupLabel } from '../../domain/formats/backup';
 import { mergeDetails } from '../../domain/imports/merge';
 import { messageOf } from '../../support/errors';
 import { Cancelled, createPause } from '../../support/pacing';
+import { createQueue } from '../../support/queue';
 import type { RangeReader } from '../../support/ranges';
 import type { Archive } from '../archive';
-import { recordBackup } from '../backups/backupStatus';
-import { addCaptures } from '../storage/addCaptures';
+import { beginRestore } from '../backups/backupStatus';
+import { addCaptures, type Arrival } from '../storage/addCaptures';
 import { editDetails } from '../storage/editDetails';
 import { repairCapture } from '../storage/repairCapture';
 import { isFullDisk, requireSpace } from '../storage/storageSpace';
@@ -29,11 +29,23 @@ function join(local: Details, step: Step): Details {
   return { ...merged, events: [...merged.events, { at: Date.now(), kind: 'restored' }] };
 }
 
-async function carryOut(archive: Archive, steps: readonly Step[], tally: Tally): Promise<void> {
-  const added = steps.filter(({ action }) => action === 'add').map(({ arrival }) => arrival);
-  if (added.length > 0) await addCaptures(archive, added);
-  tally.add += added.length;
+/** Settings counts a capture as not backed up by the time of its last edit. */
+const asJustEdited = (arrival: Arrival): Arrival => ({
+  ...arrival,
+  details: { ...arrival.details, updatedAt: Date.now() },
+});
 
+async function addNew(
+  archive: Archive,
+  steps: readonly Step[],
+  needsBackup: boolean
+): Promise<number> {
+  const added = steps.filter(({ action }) => action === 'add').map(({ arrival }) => arrival);
+  if (added.length > 0) await addCaptures(archive, needsBackup ? added.map(asJustEdited) : added);
+  return added.length;
+}
+
+async function updateKnown(archive: Archive, steps: readonly Step[], tally: Tally): Promise<void> {
   const joined = new Map<string, Step>();
   for (const step of steps) {
     const { action, localId, arrival, judged } = step;
@@ -58,26 +70,26 @@ async function whyStopped(error: unknown): Promise<string> {
   return (await isFullDisk(error)) ? 'Not enough storage to import the rest.' : messageOf(error);
 }
 
-/** Imports a file that has been checked. Running it again finishes one that was stopped. */
-export async function importFile(
+async function importAll(
   archive: Archive,
   zip: RangeReader,
-  { neededBytes }: Pick<FileCheck, 'neededBytes'>,
   { signal, onProgress }: Controls
 ): Promise<ImportSummary> {
-  await requireSpace(neededBytes, 'import this file');
   const pause = createPause(signal);
   const tally = emptyTally();
   try {
     const bag = await openBag(zip, pause);
     const folders = captureFolders(bag);
+    const { needsBackup } = await beginRestore(archive, bag.label);
     let done = 0;
     for await (const { steps, folderCount } of eachBatch(archive, bag, folders, pause)) {
-      await carryOut(archive, steps, tally);
+      tally.add += await addNew(archive, steps, needsBackup);
+      await updateKnown(archive, steps, tally);
       tally.unusable += folderCount - steps.length;
       onProgress({ done: (done += folderCount), total: folders.length });
     }
-    if (bag.label) await finishRestore(archive, bag.label, tally);
+    await archive.withStore(({ tags }) => tags.create(validTags(bag.label?.tags ?? [])));
+    archive.onChange();
     return { tally, stopped: null };
   } catch (error) {
     return { tally, stopped: await whyStopped(error) };
@@ -86,12 +98,16 @@ export async function importFile(
   }
 }
 
-async function finishRestore(archive: Archive, label: BackupLabel, tally: Tally): Promise<void> {
-  await archive.withStore(({ tags }) => tags.create(validTags(label.tags)));
-  // On a new phone, the backup that filled the library is its last backup.
-  const { captureCount } = await archive.withStore(({ catalogue }) => catalogue.totals());
-  if (tally.add === captureCount) {
-    await recordBackup(archive, Math.min(Date.parse(label.madeAt), Date.now()));
-  }
-  archive.onChange();
+// A file can be shared to the app during an import. Two at once would each add the same capture.
+const inTurn = createQueue();
+
+/** Imports a file that has been checked. Running it again finishes one that was stopped. */
+export async function importFile(
+  archive: Archive,
+  zip: RangeReader,
+  { neededBytes }: Pick<FileCheck, 'neededBytes'>,
+  controls: Controls
+): Promise<ImportSummary> {
+  await requireSpace(neededBytes, 'import this file');
+  return inTurn(() => importAll(archive, zip, controls));
 }

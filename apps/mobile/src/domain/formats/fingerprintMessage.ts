@@ -8,6 +8,9 @@ export function fingerprintMessage({ capture, receipt }: CaptureRecord): string 
     `Address: ${capture.requestedUrl}`,
     ...(wasRedirected(capture) ? [`Final address: ${capture.finalUrl}`] : []),
     `Captured: ${utcTime(capture.capturedAt)}`,
+    ...(capture.receivedAt === null
+      ? []
+      : [`Received: ${utcTime(capture.receivedAt)}, in someone's evidence package`]),
     `Page SHA-256: ${capture.sha256}`,
     `Fingerprint: ${receipt.fingerprint}`,
   ].join('\n');

@@ -13,6 +13,7 @@ import {
   tap,
   type,
 } from '../../test-utils/app';
+import { cachedFiles } from '../../test-utils/exports';
 import { fixture } from '../../test-utils/imports';
 import { phone } from '../../test-utils/phone/state';
 import { article } from '../../test-utils/server';
@@ -47,6 +48,37 @@ test('the Library reminds after two weeks, until a backup is saved', async () =>
   await count('backup-reminder', 0);
 });
 
+test('a shared backup counts only once the user says that it went somewhere', async () => {
+  await launch();
+  await captureOnScreen(server.serve('/tides', article('Tides')));
+  await tap('back', 'tab-settings', 'backup', 'backup-share');
+  await see('Did you save or send the backup?');
+  await tap('dialog-cancel');
+  await count('backup-cancel', 0);
+  expect(cachedFiles()).toEqual([]);
+  await tap('back');
+  await shows('backup-status', /^No backup yet/);
+
+  await tap('backup', 'backup-share', 'dialog-confirm', 'done');
+  await shows('backup-status', /Nothing is new or edited since/);
+});
+
+test('Back asks before it stops an import', async () => {
+  await launch();
+  willPick(fixture('backup-0.2.0.zip'));
+  await tap('library-import');
+  await find('import-verdict');
+  const slowRead = Promise.withResolvers();
+  phone.beforeStep = () => slowRead.promise;
+  await tap('import-confirm');
+  await find('import-cancel');
+  await tap('back');
+  await see('Stop the import?');
+  await tap('dialog-cancel');
+  slowRead.resolve();
+  await shows('import-done', /Added 4 captures/);
+});
+
 test('a package is checked against a fingerprint, and stored only once the user agrees', async () => {
   await launch();
   willPick(fixture('package-0.1.0.zip'));
@@ -64,7 +96,7 @@ test('a package is checked against a fingerprint, and stored only once the user 
   await count('capture-row', 0);
 
   willPick(fixture('package-0.1.0.zip'));
-  await tap('library-import', 'import-confirm');
+  await tap('tab-settings', 'import', 'import-confirm');
   await shows('import-done', /Added 5 captures/);
   await tap('done');
   await count('capture-row', 5);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { capturesAre } from './useBackupStatus';
+import { capturesAre } from './wording';
 import type { MadeBackup } from '../../application/backups/backUp';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { describeStatus, useBackupStatus } from './useBackupStatus';
+import { useBackupStatus } from './useBackupStatus';
+import { describeStatus } from './wording';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';

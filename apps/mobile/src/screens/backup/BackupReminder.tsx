@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { capturesAre, useBackupStatus } from './useBackupStatus';
+import { useBackupStatus } from './useBackupStatus';
+import { capturesAre } from './wording';
 import { postponeReminder } from '../../application/backups/backupStatus';
 import { Banner } from '../../components/Banner';
 import type { StackNavigation } from '../../navigation/routes';

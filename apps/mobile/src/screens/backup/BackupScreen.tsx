@@ -12,6 +12,7 @@ import {
 } from '../../application/backups/backUp';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useAsk } from '../../components/Dialogs';
 import { Footer } from '../../components/Footer';
 import { Frame, Scrolling } from '../../components/Frame';
 import { Panel } from '../../components/Panel';
@@ -21,8 +22,15 @@ import { countOf, shortSize } from '../../support/display';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
 import { useJob } from '../shared/useJob';
+import { useStopGuard } from '../shared/useStopGuard';
 
 const STAGES = { packing: 'Writing the backup', checking: 'Reading it back to check it' };
+
+const WAS_IT_KEPT = {
+  title: 'Did you save or send the backup?',
+  message: 'The app cannot see what became of it. If you only closed the share sheet, tap Cancel.',
+  confirm: 'Yes, I did',
+};
 
 function Preview({ plan }: Readonly<{ plan: BackupPlan }>): ReactElement {
   const { captureCount, byteCount, parts } = plan;
@@ -53,11 +61,16 @@ function Preview({ plan }: Readonly<{ plan: BackupPlan }>): ReactElement {
 
 export function BackupScreen(): ReactElement {
   const archive = useArchive();
+  const ask = useAsk();
   const plan = useRead([LIVE, 'backup plan'], planBackup);
   const job = useJob<BackupProgress>('The backup was not made');
   const [made, setMade] = useState<MadeBackup | null>(null);
   const start = (backUp: typeof saveBackup): void =>
     job.start(async (signal, onProgress) => setMade(await backUp(archive, { signal, onProgress })));
+  const share: typeof saveBackup = (...args) =>
+    shareBackup(...args, async () => (await ask(WAS_IT_KEPT)) === 'confirm');
+  const download: typeof saveBackup = (...args) => shareBackup(...args, async () => true);
+  useStopGuard(job.running, 'Stop the backup?', 'It is not finished, so no file will be kept.');
 
   if (made || !plan.data) {
     return (
@@ -83,7 +96,7 @@ export function BackupScreen(): ReactElement {
           icon={canPickFolder ? 'folder-outline' : 'download'}
           look="brand"
           disabled={disabled}
-          onPress={() => start(canPickFolder ? saveBackup : shareBackup)}
+          onPress={() => start(canPickFolder ? saveBackup : download)}
           testID="backup-save"
         />
         {canPickFolder && (
@@ -92,7 +105,7 @@ export function BackupScreen(): ReactElement {
             icon="export-variant"
             look="outline"
             disabled={disabled}
-            onPress={() => start(shareBackup)}
+            onPress={() => start(share)}
             testID="backup-share"
           />
         )}

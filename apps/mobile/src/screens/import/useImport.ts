@@ -9,6 +9,7 @@ import { Cancelled } from '../../support/pacing';
 import type { RangeReader } from '../../support/ranges';
 import { useArchive } from '../shared/archiveContext';
 import { type Job, useJob } from '../shared/useJob';
+import { useStopGuard } from '../shared/useStopGuard';
 
 export type Import = Readonly<{
   /** Why the file cannot be opened. */
@@ -31,6 +32,11 @@ export function useImport(file: OutsideFile): Import {
     if (!(error instanceof Cancelled)) setRefusal(messageOf(error));
   });
   const importing = useJob<Progress>('Nothing was imported');
+  useStopGuard(
+    importing.running,
+    'Stop the import?',
+    'What has been imported so far stays. Import the file again to finish.'
+  );
 
   const startCheck = useEffectEvent((zip: Promise<RangeReader>) =>
     checking.start(async (signal, onProgress) =>

@@ -1,4 +1,11 @@
-import { appendFileSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import {
+  appendFileSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+} from 'node:fs';
 import { join } from 'node:path';
 
 import * as fc from 'fast-check';
@@ -26,10 +33,9 @@ import { loadRecord } from '../../library/loadRecords';
 import { editDetails } from '../../storage/editDetails';
 import { verifyCapture } from '../../verify/verify';
 import { saveBackup, shareBackup } from '../backUp';
-import { loadBackupStatus, postponeReminder } from '../backupStatus';
+import { loadBackupStatus } from '../backupStatus';
 
 const server = withPhoneAndServer();
-const DAY = 24 * 60 * 60_000;
 
 let archive;
 beforeEach(async () => {
@@ -176,6 +182,12 @@ describe('saving to a folder', () => {
     expect(await loadBackupStatus(archive)).toMatchObject({ changedCount: 0 });
   });
 
+  test("reads back through a cloud provider's pipe", async () => {
+    phone.pickedFolder = `content://pipe${encodeURI(folder)}`;
+    const { fileNames } = await saveBackup(archive, NO_CONTROLS);
+    expect([readdirSync(folder), cachedFiles()]).toEqual([fileNames, []]);
+  });
+
   test('does nothing if the user picks no folder', async () => {
     phone.pickedFolder = undefined;
     expect(await saveBackup(archive, NO_CONTROLS)).toBeNull();
@@ -198,6 +210,7 @@ describe('saving to a folder', () => {
       (path) => changeOneByte(path, 0.1),
       /did not read back/,
     ],
+    ['a card that loses the end', 'read', (path) => truncateSync(path, 900), /did not read back/],
   ])('leaves no file and no record after %s', async (_, when, fault, message) => {
     const controller = new AbortController();
     phone.beforeStep = (step, path) => {
@@ -217,37 +230,9 @@ test('a page that cannot be read is named, and the rest is backed up', async () 
   await captureTitled('Weirs');
   rmSync(pagePath(id));
   mkdirSync(pagePath(id));
-  expect((await shareBackup(archive, NO_CONTROLS)).findings).toEqual([
+  expect((await shareBackup(archive, NO_CONTROLS, async () => true)).findings).toEqual([
     { id, title: 'Tides', faults: ['Its page could not be read, and is left out.'] },
   ]);
   const { captures } = await check(archive, readFileSync(phone.shareSheets[0][0]));
   expect(captures.map(({ integrity }) => integrity)).toEqual(['missing', 'intact']);
-});
-
-test('the status counts what is new or edited, and reminds only after two weeks', async () => {
-  const start = Date.now();
-  const on = (day) => jest.spyOn(Date, 'now').mockReturnValue(start + day * DAY);
-  const [edited, checked] = [await captureTitled('Tides'), await captureTitled('Weirs')];
-  expect(await loadBackupStatus(archive)).toEqual({
-    lastBackupAt: null,
-    changedCount: 2,
-    isDue: false,
-  });
-  on(1);
-  const [zip] = await backUp(archive);
-  on(2);
-  await saveNotes(archive, edited, 'New');
-  await verifyCapture(archive, checked);
-  await captureTitled('Tolls');
-  const status = { lastBackupAt: start + DAY, changedCount: 2, isDue: false };
-  expect(await loadBackupStatus(archive)).toEqual(status);
-  on(16);
-  expect((await loadBackupStatus(archive)).isDue).toBe(true);
-  await postponeReminder(archive);
-  on(45);
-  expect((await loadBackupStatus(archive)).isDue).toBe(false);
-
-  archive = await newPhone(archive);
-  await importZip(archive, zip);
-  expect(await loadBackupStatus(archive)).toEqual({ ...status, changedCount: 0 });
 });

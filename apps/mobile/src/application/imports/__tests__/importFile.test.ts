@@ -1,5 +1,6 @@
 import { appendFileSync, readFileSync, rmSync } from 'node:fs';
 
+import { fingerprintMessage } from '../../../domain/formats/fingerprintMessage';
 import { makePackage } from '../../../test-utils/exports';
 import {
   allDetails,
@@ -28,6 +29,7 @@ import {
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
+import { loadRecord } from '../../library/loadRecords';
 import { verifyCapture } from '../../verify/verify';
 
 const server = withPhoneAndServer();
@@ -79,6 +81,8 @@ describe('a package', () => {
     archive = await newPhone(archive);
     await importZip(archive, backup);
 
+    const [{ id }] = await allDetails(archive);
+    expect(fingerprintMessage(await loadRecord(archive, id))).toMatch(/^Received: \d{4}-/m);
     const { report } = await makePackage(archive);
     expect(report.text('verdict')).toMatch(/Received, capture 001\..*did not see the server/);
     expect(report.index[0][3]).toBe('IntactReceived');
@@ -87,6 +91,12 @@ describe('a package', () => {
       'Other events': expect.stringMatching(/Received\..*Restored\./),
       'Earlier checks': expect.stringMatching(/^[^,]*Intact, as claimed by the sender[^,]*Intact$/),
     });
+  });
+
+  test('that is imported twice at once comes in once', async () => {
+    const zip = fixture('package-0.1.0.zip');
+    await Promise.all([importZip(archive, zip), importZip(archive, zip)]);
+    expect(await allDetails(archive)).toHaveLength(5);
   });
 
   test("does not make the user's own capture a received one", async () => {
