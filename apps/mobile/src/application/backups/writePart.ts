@@ -10,6 +10,7 @@ import {
   captureFolder,
   exhibitNumber,
 } from '../../domain/formats/bag';
+import { sizeLimit } from '../../domain/formats/bagLayout';
 import { writeDetails } from '../../domain/formats/details';
 import { fileStem, pageFileOf } from '../../domain/formats/fileNames';
 import { writeKeptText } from '../../domain/formats/keptText';
@@ -34,6 +35,9 @@ export type PartWork = Readonly<{
   /** Hears of each capture as it is packed, and again as it is read back. */
   onCapture(stage: 'packing' | 'checking'): void;
 }>;
+
+const DETAILS_TOO_LONG = 'Its notes, tags and history are too long, and are left out.';
+const TEXT_TOO_LONG = 'Its text is too long, and is left out.';
 
 type Source = Readonly<{ stored: Audited; page: Bytes | null; isLeftOut: boolean }>;
 
@@ -71,12 +75,18 @@ async function addCapture(
     { bytes: receipt.bytes, sha256: receipt.foundFingerprint },
     details.fingerprint
   );
-  await bag.add(`${folder}/${CAPTURE_FILES.details}`, { bytes: writeDetails(details) });
-  const { id } = details;
-  const kept = !isIntact && (await withContent(archive, id, ({ content }) => content.read(id)));
-  if (kept) await bag.add(`${folder}/${CAPTURE_FILES.keptText}`, { bytes: writeKeptText(kept) });
 
+  const { id } = details;
   const faults = faultsOf(source, isIntact);
+  // One file past its limit would have the whole backup refused.
+  async function addIfItFits(name: string, bytes: Bytes, fault: string): Promise<void> {
+    const path = `${folder}/${name}`;
+    if (bytes.length <= sizeLimit(path, 'backup')) await bag.add(path, { bytes });
+    else faults.push(fault);
+  }
+  await addIfItFits(CAPTURE_FILES.details, writeDetails(details), DETAILS_TOO_LONG);
+  const kept = !isIntact && (await withContent(archive, id, ({ content }) => content.read(id)));
+  if (kept) await addIfItFits(CAPTURE_FILES.keptText, writeKeptText(kept), TEXT_TOO_LONG);
   return faults.length > 0 ? [{ id, title: displayTitle(details), faults }] : [];
 }
 

@@ -66,7 +66,8 @@ export function placeOf(path: string, kind: BagKind): readonly [folder: string, 
   return folder && role && ROLES[kind].includes(role) ? [folder, role] : null;
 }
 
-function sizeLimit(path: string, kind: BagKind): number {
+/** A bag that holds a larger file is refused. */
+export function sizeLimit(path: string, kind: BagKind): number {
   const role = placeOf(path, kind)?.[1];
   if (role === 'receipt' || role === 'details' || role === 'record') return MAX_JSON_BYTES;
   const isText = role === 'text' || role === 'keptText' || path === REPORT;

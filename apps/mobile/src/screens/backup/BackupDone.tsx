@@ -34,7 +34,7 @@ export function BackupDone({ made }: Readonly<{ made: MadeBackup }>): ReactEleme
         {findings.length > 0 && (
           <Notice
             tone="caution"
-            text={`${capturesAre(findings.length)} not intact on this device. Keep any earlier backup, which may repair that.\n\n${describeFindings(findings)}`}
+            text={`${capturesAre(findings.length)} not whole in this backup. Keep any earlier one, which may hold what it lacks.\n\n${describeFindings(findings)}`}
             testID="backup-findings"
           />
         )}

@@ -2,14 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { CheckedCapture } from '../../application/imports/checkFile';
-import { AppText } from '../../components/AppText';
 import { Field, verbatim } from '../../components/Field';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { displayTitle } from '../../domain/capture/capture';
+import { wasRedirected } from '../../domain/capture/cautions';
 import type { BagKind } from '../../domain/formats/bag';
 import { type FingerprintAnswer, lookUpFingerprints } from '../../domain/imports/sentFingerprints';
 import { utcTime } from '../../support/display';
+import { oneLine } from '../../support/whitespace';
 import { layout } from '../../theme/metrics';
 
 type AnswerProps = Readonly<{ answer: FingerprintAnswer<CheckedCapture>; kind: BagKind }>;
@@ -30,14 +31,18 @@ function Answer({ answer, kind }: AnswerProps): ReactElement {
     const text = `This ${kind} has the receipt of ${named}, but its page is ${capture.integrity}.`;
     return <Notice tone="alarm" text={text} testID={testID} />;
   }
+  const from =
+    oneLine(capture.requestedUrl) +
+    (wasRedirected(capture) ? `, which led to ${oneLine(capture.finalUrl)},` : '');
+  const detail = `This ${kind} holds that capture: ${named}, from ${from} at ${utcTime(capture.capturedAt)}. The fingerprint covers the page itself, and no report, text file or note beside it.`;
   return (
-    <View style={layout.row} aria-live="polite">
-      <Icon name="check-decagram" colour="brand" />
-      <AppText style={layout.fill} testID={testID}>
-        Match: this {kind} holds that capture. {named} was captured from {capture.requestedUrl} at{' '}
-        {utcTime(capture.capturedAt)}.
-      </AppText>
-    </View>
+    <VerdictPanel
+      icon="check-decagram"
+      colour="brand"
+      label="Match"
+      detail={detail}
+      testID={testID}
+    />
   );
 }
 

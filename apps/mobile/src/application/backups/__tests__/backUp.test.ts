@@ -236,3 +236,15 @@ test('a page that cannot be read is named, and the rest is backed up', async () 
   const { captures } = await check(archive, readFileSync(phone.shareSheets[0][0]));
   expect(captures.map(({ integrity }) => integrity)).toEqual(['missing', 'intact']);
 });
+
+test('a note that imports have made enormous is named, and does not stop the backup', async () => {
+  const id = await captureTitled('Tides');
+  await editDetails(archive, [id], (details) => ({
+    ...details,
+    notes: '\u0001'.repeat(1_500_000),
+  }));
+  expect((await shareBackup(archive, NO_CONTROLS, async () => true)).findings).toEqual([
+    { id, title: 'Tides', faults: [expect.stringMatching(/^Its notes.* are too long/)] },
+  ]);
+  expect((await check(archive, readFileSync(phone.shareSheets[0][0]))).captures).toHaveLength(1);
+});
