@@ -11,7 +11,7 @@ import type { Label } from './text/label';
 import { BULLET } from './text/listMarkers';
 import { isNotation, type Notation } from './text/notations';
 import { PLAIN, type Setting } from './text/setting';
-import { isHiding, styleInside } from './text/styles';
+import { asStyled, isHiding, styleInside } from './text/styles';
 
 /** An open element's setting, and what has to be finished when it ends. */
 type State = Setting & {
@@ -43,9 +43,16 @@ export class BodyReader {
   private readonly regions = new Regions();
   private isAfterFormula = false;
   private inReadingBracket = false;
+  private lastClasses: string | undefined;
 
   open(element: Element, attributes: Attributes): void {
-    this.elements.open(element, attributes);
+    if (element.role !== 'inline') return this.elements.open(element, attributes);
+    // Word processors cut a number into like spans. Unlike ones hold different numbers.
+    if (attributes.class && attributes.class !== this.lastClasses) {
+      this.flows.endNumber(this.elements.state);
+    }
+    this.lastClasses = attributes.class;
+    this.elements.open(asStyled(element, attributes), attributes);
   }
 
   close(element: Element): void {
@@ -107,7 +114,7 @@ export class BodyReader {
       clue: null,
     };
     this.passEdge(element, state, outer);
-    if (role !== 'inline' && role !== 'block') this.start(element, attributes, state);
+    if (role !== 'inline' && role !== 'block') this.start(element, attributes, state, outer);
     if (isClue) {
       state.clue = this.flows.of(state).openLabel(MAX_CLUE_LENGTH);
       this.clues.open(element, attributes, state, state.clue);
@@ -115,7 +122,7 @@ export class BodyReader {
     return state;
   }
 
-  private start(element: Element, attributes: Attributes, state: State): void {
+  private start(element: Element, attributes: Attributes, state: State, outer: State): void {
     const flow = this.flows.of(state);
     switch (element.role) {
       case 'break':
@@ -127,7 +134,8 @@ export class BodyReader {
         this.inReadingBracket = true;
         return;
       case 'item':
-        flow.writer.marker = state.style.list?.nextMarker(attributes) ?? BULLET;
+        // An item that is hidden in a visible list takes no number.
+        flow.writer.marker = this.around(state, outer).style.list?.nextMarker(attributes) ?? BULLET;
         return;
       case 'link':
         flow.noteLink();
@@ -175,6 +183,8 @@ export class BodyReader {
       this.flows.of(state).space(state);
     } else if (state.style.revision !== outer.style.revision) {
       this.flows.of(state).interrupt(this.around(state, outer));
+    } else if (element.role !== 'index') {
+      this.flows.endNumber(state);
     }
   }
 

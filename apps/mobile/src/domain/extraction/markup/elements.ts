@@ -46,12 +46,13 @@ const OTHERS_BY_ROLE = {
   image: 'img',
   input: 'input',
   index: 'sub sup',
+  quoted: 'q',
   deleted: 'del s strike',
   inserted: 'ins',
   formula: `menclose mfenced mfrac mi mlabeledtr mmultiscripts mn mo mover mpadded mprescripts mroot
     mrow ms mspace msqrt mstyle msub msubsup msup mtable mtd mtext mtr munder munderover none`,
   /** Its text is no part of the line that it stands in: a reading, or a stand-in for media. */
-  unshown: 'audio datalist mphantom rt video',
+  unshown: 'audio datalist mphantom rt rtc video',
   /** Besides the spec's four, stand-ins and descriptions that a browser never shows. */
   dropped: `annotation annotation-xml desc iframe metadata noembed noframes noscript script style
     template`,
@@ -87,6 +88,7 @@ const OWN_ATTRIBUTES = new Map(
     img: 'alt',
     input: 'type',
     li: 'value',
+    math: 'display',
     meta: 'http-equiv name property',
     mfenced: 'close open',
     mfrac: 'linethickness',
@@ -129,6 +131,8 @@ export const UNKNOWN = define('', 'inline');
 /** Past this many names of a page's own, the rest are all one element. */
 const MAX_OWN_NAMES = 500;
 const MAX_NAME_LENGTH = 100;
+/** Journals' pages that are made from XML keep it, as in `<mml:mfrac>`. */
+const MATHML_PREFIX = /^(?:m|mml):/;
 
 export const familyOf = (name: string): number => (ELEMENTS.get(name) ?? UNKNOWN).family;
 
@@ -138,7 +142,7 @@ export function createElementFinder(): (name: string) => Element {
   return (written) => {
     const usual = known.get(written);
     if (usual) return usual;
-    const name = written.toLowerCase();
+    const name = written.toLowerCase().replace(MATHML_PREFIX, '');
     const isFull = known.size >= ELEMENTS.size + MAX_OWN_NAMES || name.length > MAX_NAME_LENGTH;
     if (!known.has(name) && !isFull) known.set(name, { ...UNKNOWN, name, family: known.size });
     return known.get(name) ?? UNKNOWN;

@@ -3,6 +3,7 @@ import { PLAIN, type Revision, type Setting } from './setting';
 import {
   hasLineEnding,
   joinsWithoutSpace,
+  readAsOneNumber,
   UNTIDY,
   withLineFeeds,
   withoutControls,
@@ -12,8 +13,11 @@ import { ASIDE } from '../article/hints';
 import { type Mark, MAX_BLOCK_LENGTH, REVISION_LABELS } from '../blocks';
 import { CUT_LOOKAHEAD, cutPoint } from '../textParts';
 
-/** What will stand before the next words. `wrap` is a space with a line ending of the source. */
-type Gap = 'none' | 'space' | 'wrap' | 'line';
+/**
+ * What will stand before the next words. `number` is a space only between two digits, and `wrap` is
+ * a space with a line ending of the source.
+ */
+type Gap = 'none' | 'number' | 'space' | 'wrap' | 'line';
 
 const MAX_INDENT = 200;
 /** Later revisions get brackets alone, or a page of nothing else would triple in length. */
@@ -45,9 +49,13 @@ export class BlockWriter {
     return this.text === '';
   }
 
-  /** Text written now would touch the text before it. */
-  get isMidWord(): boolean {
-    return this.text !== '' && this.gap === 'none';
+  /** The character that text written now would touch, or else nothing. */
+  get touched(): string {
+    return this.text === '' || this.hasGap ? '' : this.latest.slice(-1);
+  }
+
+  private get hasGap(): boolean {
+    return this.gap !== 'none' && this.gap !== 'number';
   }
 
   write(content: string, setting: Setting, isFootnote = false): void {
@@ -67,7 +75,12 @@ export class BlockWriter {
   }
 
   space(): void {
-    if (this.gap === 'none' && this.style.kind !== 'preformatted') this.gap = 'space';
+    if (!this.hasGap && this.style.kind !== 'preformatted') this.gap = 'space';
+  }
+
+  /** Digits on the two sides of this point are not one number. */
+  endNumber(): void {
+    if (this.gap === 'none' && this.style.kind !== 'preformatted') this.gap = 'number';
   }
 
   /** Two in a row end a paragraph. */
@@ -131,6 +144,7 @@ export class BlockWriter {
     const { gap } = this;
     this.gap = 'none';
     if (gap === 'none' || this.text === '') return;
+    if (gap === 'number' && !readAsOneNumber(this.latest, next)) return;
     if (gap === 'wrap' && joinsWithoutSpace(this.latest.slice(-1), next.charAt(0))) return;
     this.text += gap === 'line' ? '\n' : ' ';
   }

@@ -1,6 +1,6 @@
 import { BlockWriter } from './blockWriter';
 import { Label } from './label';
-import { addPart, type Notation, plainTextOf, writeOut } from './notations';
+import { addPart, leadsAway, type Notation, plainTextOf, writeOut } from './notations';
 import type { Passage } from './passage';
 import type { Setting } from './setting';
 import { Tables } from './tables';
@@ -84,7 +84,7 @@ export class Flow {
     const notation: Notation = {
       element,
       attributes,
-      isMidWord: this.writer.isMidWord,
+      touches: this.writer.touched,
       parts: [],
       run: '',
       length: 0,
@@ -98,9 +98,15 @@ export class Flow {
   closeNotation(notation: Notation, setting: Setting): void {
     if (this.notations.at(-1) !== notation) return;
     this.notations.pop();
-    const { text, isFootnote } = writeOut(notation);
+    const { text, isFootnote } = writeOut(notation, setting.style);
     const outer = this.notations.at(-1);
-    if (!outer) return this.write(text, setting, isFootnote);
+    if (!outer) {
+      const { isInLink } = this.writer;
+      this.writer.isInLink ||= !isFootnote && leadsAway(notation, setting.style);
+      this.write(text, setting, isFootnote);
+      this.writer.isInLink = isInLink;
+      return;
+    }
 
     this.addToLabels(text);
     addPart(outer, notation, text);

@@ -29,6 +29,10 @@ export class Flows {
     this.of(setting).write(text, setting);
   }
 
+  endNumber(setting: Setting): void {
+    if (!this.isAtRest) this.of(setting).writer.endNumber();
+  }
+
   openNotation(element: Element, attributes: Attributes, setting: Setting): Notation | null {
     this.isAtRest = false;
     return this.of(setting).openNotation(element, attributes);

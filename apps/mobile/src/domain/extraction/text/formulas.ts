@@ -1,10 +1,16 @@
 import { lowered, raised } from './indices';
+import { readAsOneNumber } from './spacing';
 import type { Attributes } from '../markup/elements';
 
 /** A number, a letter, or something already in brackets. */
 const ONE_TERM = /^(?:[\d.,]+|.|\([^()]*\))[\p{No}\p{Lm}′″]*$/u;
 const ENDS_IN_FRACTION = /\/(?:[^\s+−=<>,()-]+|\([^()]*\))$/;
-const STARTS_TERM = /^[\p{L}\d(√]/u;
+const STARTS_TERM = /^[\p{L}\d(√!]/u;
+const DIVIDES = /^[/÷∕]$/;
+/** Of a function or an operator, such as "sin" or "mod". */
+const NAME = /^\p{Ll}{2,}$/u;
+/** Under a power these need brackets, as sin² and cm² do not. */
+const SEVERAL_TERMS = /[-+−±/×⋅· ]|\d\p{L}/u;
 const TIMES = '\u2062';
 /** MathML's "apply function", and its invisible times, comma and plus. */
 const INVISIBLE_OPERATOR = /^[\u2061-\u2064]$/;
@@ -18,9 +24,6 @@ const ACCENTS = new Map(
 
 const term = (text: string): string => (text === '' || ONE_TERM.test(text) ? text : `(${text})`);
 
-const areNumbers = (before = '', after = ''): boolean =>
-  /^\d\d$/.test(before.slice(-1) + after.charAt(0));
-
 function scripts(below = '', above = ''): string {
   return (below && lowered(below)) + (above && raised(above));
 }
@@ -28,14 +31,18 @@ function scripts(below = '', above = ''): string {
 /** Parts side by side, with a space where they would read as one number or one denominator. */
 function row(parts: readonly string[]): string {
   const shown = parts
-    .map((part, at) => (part === TIMES && areNumbers(parts[at - 1], parts[at + 1]) ? '×' : part))
+    .map((part, at) =>
+      part === TIMES && readAsOneNumber(parts[at - 1], parts[at + 1]) ? '×' : part
+    )
     .filter((part) => part !== '' && !INVISIBLE_OPERATOR.test(part));
   return shown
     .map((part, at) => {
       const next = shown[at + 1] ?? '';
-      if (ENDS_IN_FRACTION.test(part) && STARTS_TERM.test(next)) return `(${part})`;
-      const isName = /^\p{Ll}{2,}$/u.test(part) && /^[\p{L}\d]/u.test(next);
-      return areNumbers(part, next) || isName ? `${part} ` : part;
+      const bindsTighter = STARTS_TERM.test(next) || DIVIDES.test(shown[at - 1] ?? '');
+      if (bindsTighter && ENDS_IN_FRACTION.test(part)) return `(${part})`;
+      const touchesName =
+        (NAME.test(part) && /^[\p{L}\d]/u.test(next)) || (NAME.test(next) && /\p{L}$/u.test(part));
+      return readAsOneNumber(part, next) || touchesName ? `${part} ` : part;
     })
     .join('');
 }
@@ -64,11 +71,11 @@ export function formula(name: string, attributes: Attributes, parts: readonly st
     case 'mroot':
       return `${raised(second)}√(${first})`;
     case 'msup':
-      return (
-        (first.includes('/') || /.[+−-]/.test(first) ? term(first) : first) + scripts('', second)
-      );
+      return (SEVERAL_TERMS.test(first) ? term(first) : first) + scripts('', second);
     case 'mover':
-      return first + (ACCENTS.get(second) ?? scripts('', second));
+      return ACCENTS.has(second)
+        ? first.replace(/[\p{Ll}\p{Lu}\d]/gu, `$&${ACCENTS.get(second)}`)
+        : first + scripts('', second);
     case 'msub':
     case 'munder':
     case 'msubsup':
@@ -87,6 +94,8 @@ export function formula(name: string, attributes: Attributes, parts: readonly st
       return parts.filter((part) => part !== '').join(' ');
     case 'mo':
       return parts.join('');
+    case 'math':
+      return attributes.display === 'block' ? ` ${row(parts)} ` : row(parts);
     case 'mspace':
       return ' ';
     default:

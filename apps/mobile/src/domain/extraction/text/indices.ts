@@ -14,9 +14,12 @@ const LOWERED = alphabet(
 const WORD = /[a-z]{2}/i;
 /** Ordinals, abbreviations and signs, which mean the same on the line. */
 const SAME_ON_THE_LINE =
-  /^(?:st|nd|rd|th|ers?|[eè]?res?|[eè]?mes?|es|nde|lles?|TM|SM|[ºª°®©™℠*†‡§¶,.′″]+)$/;
+  /^(?:st|nd|rd|th|ers?|[eè]?res?|[eè]?mes?|es|nde|lles?|TM|SM|°[CF]|[℃℉ºª°®©™℠*†‡§¶,.′″]+)$/;
+const ALREADY_SHIFTED = /^[¹²³\u2070-\u209c]+$/;
 
 function shifted(text: string, letters: ReadonlyMap<string, string>, sign: string): string {
+  // A page may say it twice, with an element and with a style.
+  if (ALREADY_SHIFTED.test(text)) return text;
   const characters = [...text].map((character) => letters.get(character));
   return WORD.test(text) || characters.includes(undefined)
     ? `${sign}(${text})`

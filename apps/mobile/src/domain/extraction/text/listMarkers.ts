@@ -11,6 +11,15 @@ const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 const ROMAN_TENS = ['', 'x', 'xx', 'xxx', 'xl', 'l', 'lx', 'lxx', 'lxxx', 'xc'];
 const WHOLE_NUMBER = /^\s*-?\d{1,9}\s*$/;
+const LIST_STYLE = /list-style(?:-type)?\s*:\s*([a-z-]+)/;
+const TYPE_BY_STYLE = new Map([
+  ['lower-alpha', 'a'],
+  ['lower-latin', 'a'],
+  ['lower-roman', 'i'],
+  ['upper-alpha', 'A'],
+  ['upper-latin', 'A'],
+  ['upper-roman', 'I'],
+]);
 
 const numberIn = (value = ''): number | null => (WHOLE_NUMBER.test(value) ? Number(value) : null);
 
@@ -24,7 +33,7 @@ function numeral(number: number, type = '1'): string {
 
 export function createListCounter(
   { name }: Element,
-  { start, reversed, type }: Attributes,
+  { start, reversed, style = '', type }: Attributes,
   outer: ListCounter | null
 ): ListCounter {
   const depth = (outer?.depth ?? 0) + 1;
@@ -33,13 +42,14 @@ export function createListCounter(
   if (name !== 'ol' || (reversed !== undefined && first === null)) {
     return { depth, nextMarker: () => BULLET };
   }
+  const numbering = TYPE_BY_STYLE.get(LIST_STYLE.exec(style)?.[1] ?? '') ?? type;
   let next = first ?? 1;
   return {
     depth,
     nextMarker({ value }) {
       const number = numberIn(value) ?? next;
       next = number + (reversed === undefined ? 1 : -1);
-      return `${numeral(number, type)}.`;
+      return `${numeral(number, numbering)}.`;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { formula } from './formulas';
 import { lowered, raised } from './indices';
+import type { Style } from './setting';
 import { withoutControls } from './spacing';
 import { collapseWhitespace } from '../../../support/whitespace';
 import type { Attributes, Element } from '../markup/elements';
@@ -8,8 +9,8 @@ import type { Attributes, Element } from '../markup/elements';
 export type Notation = {
   readonly element: Element;
   readonly attributes: Attributes;
-  /** It touches the text before it. */
-  readonly isMidWord: boolean;
+  /** The character just before it, or nothing if a space stands there. */
+  readonly touches: string;
   /** The text of each child element, and of each run of text between them. */
   readonly parts: string[];
   /** The run of text since the last child. */
@@ -27,8 +28,17 @@ const MAX_INDEX_LENGTH = 30;
 const BRACKETED = /^\[.*\]$/;
 const NOTE_NUMBER = /^\[?\d{1,3}\]?$/;
 const NOTE_NAME = /note|fn|ref|cit/i;
+/** After one of these, a linked number is part of the sentence: §5, (1), $40. */
+const OPENS_NUMBER = /^[(§¶#$€£¥/–-]?$/;
+const QUOTATION_MARK = /^["'“‘„«»「]/;
+const WORD = /\p{L}{3}/u;
+const PERMALINK_SIGN = /^(?:[¶#§\u200b]|🔗)$/;
+const PERMALINK_NAME = /anchor|link/i;
 
 const tidy = (text: string): string => collapseWhitespace(withoutControls(text)).trim();
+
+const inPlaceOf = (plain: string, written: string): string =>
+  (/^\s/.test(plain) ? ' ' : '') + written + (/\s$/.test(plain) ? ' ' : '');
 
 export const plainTextOf = ({ parts, run }: Notation): string => parts.join('') + run;
 
@@ -39,7 +49,18 @@ function isFormula({ role, name }: Element): boolean {
 /** A link within the page may be a footnote's mark, which a style sheet would have raised. */
 export function isNotation(element: Element, { href }: Attributes): boolean {
   if (element.role === 'link') return href !== undefined && href.includes('#');
-  return element.role === 'index' || isFormula(element);
+  return element.role === 'index' || element.role === 'quoted' || isFormula(element);
+}
+
+/** A link does, unless it is a heading's link to itself. */
+export function leadsAway({ element, attributes }: Notation, { kind }: Style): boolean {
+  return element.role === 'link' && !(kind === 'heading' && /^#./.test(attributes.href ?? ''));
+}
+
+/** Pages show this sign only under the pointer, as a link to the place where it stands. */
+function isPermalink({ element, attributes }: Notation, text: string, { kind }: Style): boolean {
+  if (element.role !== 'link' || !PERMALINK_SIGN.test(text)) return false;
+  return PERMALINK_NAME.test(attributes.class ?? '') || (kind === 'heading' && text !== '§');
 }
 
 /** The footnote's mark that an element holds, if that is what it is. */
@@ -52,11 +73,12 @@ function footnoteIn(notation: Notation, text: string): string | null {
   }
   if (element.role !== 'link') return null;
   if (superscript && [raised(superscript), superscript].includes(text)) return superscript;
-  return NOTE_NUMBER.test(text) && (notation.isMidWord || BRACKETED.test(text)) ? text : null;
+  if (!NOTE_NUMBER.test(text)) return null;
+  return BRACKETED.test(text) || !OPENS_NUMBER.test(notation.touches) ? text : null;
 }
 
-export function writeOut(notation: Notation): Written {
-  const { element, attributes, parts } = notation;
+export function writeOut(notation: Notation, style: Style): Written {
+  const { element, attributes, parts, touches } = notation;
   if (element.name === 'mtext') return { text: plainTextOf(notation), isFootnote: false };
   if (isFormula(element)) {
     endRun(notation);
@@ -64,14 +86,21 @@ export function writeOut(notation: Notation): Written {
   }
   const plain = plainTextOf(notation);
   const text = tidy(plain);
+  if (element.role === 'quoted') {
+    const needsMarks = text !== '' && !QUOTATION_MARK.test(text);
+    return { text: needsMarks ? inPlaceOf(plain, `“${plain.trim()}”`) : plain, isFootnote: false };
+  }
   if (text === '' || text.length > MAX_INDEX_LENGTH) return { text: plain, isFootnote: false };
 
+  if (isPermalink(notation, text, style)) return { text: ' ', isFootnote: false };
+
   const note = footnoteIn(notation, text);
-  if (note === null && element.role === 'link') return { text: plain, isFootnote: false };
+  const isPlain = element.role === 'link' || (touches === '' && WORD.test(text));
+  if (note === null && isPlain) return { text: plain, isFootnote: false };
   const index = element.name === 'sup' ? raised : lowered;
-  const written = note === null ? index(text) : BRACKETED.test(note) ? note : `[${note}]`;
-  const [before, after] = [/^\s/.test(plain) ? ' ' : '', /\s$/.test(plain) ? ' ' : ''];
-  return { text: before + written + after, isFootnote: note !== null };
+  const written =
+    note === null ? index(text) : BRACKETED.test(note) || touches === '[' ? note : `[${note}]`;
+  return { text: inPlaceOf(plain, written), isFootnote: note !== null };
 }
 
 /** Adds a child that has been written out. */

@@ -20,6 +20,9 @@ export function joinsWithoutSpace(before: string, after: string): boolean {
   return UNSPACED_CHARACTER.test(after) && UNSPACED_CHARACTER.test(before);
 }
 
+export const readAsOneNumber = (before = '', after = ''): boolean =>
+  /^\d\d$/.test(before.slice(-1) + after.charAt(0));
+
 export function withSingleSpaces(text: string): string {
   if (!hasLineEnding(text)) return collapseWhitespace(text);
   return collapseWhitespace(

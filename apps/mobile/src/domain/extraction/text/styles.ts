@@ -5,10 +5,33 @@ import type { Attributes, Element } from '../markup/elements';
 const HIDING_STYLE =
   /(?:^|;)\s*(?:display\s*:\s*none|visibility\s*:\s*(?:hidden|collapse))\s*(?:!|;|$)/i;
 
-/** By the element's own markup. Style sheets are never loaded, so a class hides nothing. */
+/** What a `<span>` stands for, by an inline style or by a class that is named after its effect. */
+const STAND_INS: readonly (readonly [RegExp, Partial<Element>])[] = [
+  [/vertical-align\s*:\s*super|(?:^| )sup(?:erscript)?(?: |$)/i, { role: 'index', name: 'sup' }],
+  [/vertical-align\s*:\s*sub|(?:^| )subscript(?: |$)/i, { role: 'index', name: 'sub' }],
+  [
+    /text-decoration[-:\w ]{0,40}line-through|(?:^| )(?:line-|strike-?)through(?: |$)/i,
+    { role: 'deleted' },
+  ],
+  [/(?:^| )sort-?key(?: |$)/i, { role: 'unshown' }],
+];
+const MAY_STAND_IN = /su[bp]|through|sort/i;
+
+/** Editors write `<span style="vertical-align: super">` where they mean `<sup>`, and the like. */
+export function asStyled(element: Element, attributes: Attributes): Element {
+  for (const written of [attributes.style, attributes.class]) {
+    if (written === undefined || !MAY_STAND_IN.test(written)) continue;
+    const standIn = STAND_INS.find(([pattern]) => pattern.test(written));
+    if (standIn) return { ...element, ...standIn[1] };
+  }
+  return element;
+}
+
+/** By the element's own markup. Style sheets are never loaded. */
 export function isHiding({ name, role }: Element, { hidden, style, open }: Attributes): boolean {
   return (
-    hidden !== undefined ||
+    // Text that is hidden until found is only folded away, like that of `<details>`.
+    (hidden !== undefined && hidden !== 'until-found') ||
     role === 'unshown' ||
     (style !== undefined && HIDING_STYLE.test(style)) ||
     (name === 'dialog' && open === undefined)

@@ -1,4 +1,5 @@
 import { join, newOrigin, type Passage } from './passage';
+import { readAsOneNumber } from './spacing';
 import type { Region } from '../article/regions';
 import { MAX_BLOCK_LENGTH } from '../blocks';
 import type { Attributes, Element } from '../markup/elements';
@@ -13,6 +14,9 @@ const MAX_SPANNED_CELLS = 1_000_000;
 /** A cell with more than this holds a page's layout, unless the table has heading cells. */
 const MAX_PLAIN_CELL_LENGTH = 500;
 const MAX_PLAIN_CELL_BLOCKS = 5;
+/** A lesser heading that is alone in its cell only labels a row or column. */
+const LEAST_RANK_OF_LABEL = 3;
+const LEAST_COLUMN_NAMES = 3;
 const LAYOUT_ROLES = ['presentation', 'none'];
 
 /**
@@ -46,15 +50,12 @@ export class Tables {
   add(passage: Passage): void {
     const { cell, row } = this;
     if (!cell || !row || row.isTooLong) return this.take(passage);
-    const { text, kind } = passage.draft;
+    const { text } = passage.draft;
     cell.passages.push(passage);
     cell.length += text.length + 1;
     row.length += text.length + 1;
-    const isLong =
-      cell.length > MAX_PLAIN_CELL_LENGTH || cell.passages.length > MAX_PLAIN_CELL_BLOCKS;
-    const isProse = isLong || kind === 'heading' || kind === 'preformatted';
     const isKnown = this.hasHeadings || this.isData;
-    if (isProse && !isKnown) this.giveUp();
+    if (!isKnown && holdsLayout(cell) && !namesColumns(this.rows[0])) this.giveUp();
     else if (row.length > MAX_BLOCK_LENGTH - MAX_COLUMNS) this.giveUpRow(row);
   }
 
@@ -156,6 +157,22 @@ export class Tables {
   }
 }
 
+function holdsLayout({ length, passages }: Cell): boolean {
+  if (length > MAX_PLAIN_CELL_LENGTH || passages.length > MAX_PLAIN_CELL_BLOCKS) return true;
+  return passages.some(
+    ({ draft: { kind, level = 1 } }) =>
+      kind === 'preformatted' ||
+      (kind === 'heading' && (passages.length > 1 || level < LEAST_RANK_OF_LABEL))
+  );
+}
+
+/** Word processors write a table's heading row with ordinary cells. */
+function namesColumns(row: Row | undefined): boolean {
+  const isName = ({ passages }: Cell): boolean =>
+    passages.length === 1 && passages[0]?.origin.linkLength === 0;
+  return row !== undefined && row.cells.filter(isName).length >= LEAST_COLUMN_NAMES;
+}
+
 const hasData = ({ cells }: Row): boolean =>
   cells.some((cell) => cell.length > 0 && !cell.isHeading);
 
@@ -169,13 +186,17 @@ function tableOf(rows: readonly Row[], isFirst: boolean, region: Region | null):
     let separator = rowIndex > 0 ? '\n' : '';
     let reached = 0;
     for (const { column, passages } of cells) {
+      let above = '';
       for (const passage of passages) {
         separator += '\t'.repeat(column - reached);
         reached = column;
-        passage.draft.text = passage.draft.text.replace(/[\t\n]/g, ' ');
-        if (passage.draft.hidden) table.draft.hidden = true;
-        join(table, separator || (passage === passages[0] ? '' : ' '), passage);
-        separator = '';
+        const { draft } = passage;
+        draft.text = draft.text.replace(/(\d)\n(?=\d)/g, '$1;').replace(/[\t\n]/g, ' ');
+        if (draft.hidden) table.draft.hidden = true;
+        // With only a space between them, 100 above 200 would read as 100,200.
+        if (above !== '') separator = readAsOneNumber(above, draft.text) ? ';' : ' ';
+        join(table, separator, passage);
+        [separator, above] = ['', draft.text];
       }
     }
   });
