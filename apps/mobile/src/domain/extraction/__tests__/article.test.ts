@@ -75,8 +75,48 @@ test.each([
   [`<p>First, 5 pence.</p>${TEXT}<p>Last, 5%.</p>`, 'First, One Two Last,'],
   [`${prose('One')}<table><tr><td>Table<td>1<tr><td>b<td>2</table>`, 'One Table'],
   [`${prose('One')}<p>Toll: 5 pence</p>`, 'One Toll:'],
+  [
+    `<p><a href=/a>Ann</a> won.</p>${TEXT}<p>See also <a href=/r>rule 5</a>.</p>`,
+    'Ann One Two See',
+  ],
+  [`${TEXT}<p>Your subscription renews unless you <a href=/c>cancel</a>.</p>`, 'One Two Your'],
+  [`${TEXT}<dl><dt>Price<dd>$40</dl>`, 'One Two Price $40'],
+  [
+    `<ul><li>Eggs</ul><div>${TEXT}</div><div><h2>Fees</h2><p>It costs $5.</p></div><h2>More</h2>`,
+    'Eggs One Two Fees It',
+  ],
 ])('it keeps short statements at its edges, case %#', async (text, words) => {
   expect(await firstWords(page(`<main>${HEADLINE}${text}</main>`))).toBe(words);
+});
+
+test.each([
+  ['a question that unfolds', '<h3><button>Kept where?</button></h3>'],
+  ['a dated heading', '<h2><time>Kept</time></h2>'],
+  ['a warning', '<aside class=warning>Kept</aside>'],
+  ['a term', '<dl><dt id=re.search>Kept</dl>'],
+  ['code with a toolbar', '<div class=code-toolbar><pre>Kept</pre><button>Copy</button></div>'],
+  ['a sentence about a notice', '<p>Kept copies must bear the © notice.</p>'],
+  ['a linked sentence', '<p><a href=/a>Kept open by a vote of the council on Monday</a>.</p>'],
+])('it does not take %s for clutter', async (_name, html) => {
+  expect(
+    await firstWords(page(`<div>${HEADLINE}${prose('One')}${html}${prose('Two')}</div>`))
+  ).toBe('One Kept Two');
+});
+
+test('it has every section of a policy, whatever its name, and no table of contents', async () => {
+  const names = ['data', 'cookies', 'rights', 'advertising', 'law'];
+  const link = (name) => `<a href=#${name}>${name}</a>`;
+  const contents = names.map((name) => `<li>${link(name)}`).join('');
+  const sections = names.map(
+    (name) => `<div id=${name}><h2>${link(name)}</h2>${prose('We')}</div>`
+  );
+  expect(
+    await firstWords(page(`<main>${HEADLINE}<ul>${contents}</ul>${sections.join('')}</main>`))
+  ).toBe(names.map((name) => `${name} We`).join(' '));
+});
+
+test('it is found inside a heading that was left open', async () => {
+  expect(await firstWords(page(`<div>${HEADLINE}<h4>${TEXT}</div>`))).toBe('One Two');
 });
 
 test('it has its headline only where the title does not give it', async () => {

@@ -1,4 +1,4 @@
-import { ASIDE, BODY, CAPTION, NOTES, PROMOTION, WIDGET } from './hints';
+import { ASIDE, BODY, CAPTION, COMMENTS, NOTES, PROMOTION, WIDGET } from './hints';
 import { holds, type Line, lineCount, type Outline, type Part } from './outline';
 
 export type ClutterTest = (line: Line) => boolean;
@@ -10,9 +10,10 @@ const MOST_LINKS = { group: 0.65, paragraph: 0.8, afterLabel: 0.5 };
 const LEAST_PROSE_SHARE = 0.25;
 const MOST_ASIDE = 0.6;
 const MAX_CREDIT_LENGTH = 200;
+const UNJUDGED_INSIDE = ['table', 'heading'];
 
 const ADVERT_LABEL =
-  /^\W*(?:ad|advert\w*|anzeige|werbung|publicit[ée]|publicidade?|pubblicità|reklama|реклама|sponsored)\W*$/i;
+  /^[-–—\s(\[]*(?:ad|advert(?:isements?)?|anzeige|werbung|publicit[ée]|publicidade?|pubblicità|reklama|реклама|sponsored)[-–—\s)\]:.]*$/i;
 const PICTURE_CREDIT =
   /©|(?:^|[(|/.]\s*)(?:photo|foto|bild|image|picture|credit|illustration)s?(?: credits?)?(?::| by )/i;
 /** As in "Read more: …", in any language. */
@@ -21,22 +22,24 @@ const WRITTEN_ADDRESS = /https?:|www\./;
 
 /** Tables, code and quotations come in figures and embeds, and are text all the same. */
 function isExhibit({ hints, start, end }: Part, lines: readonly Line[]): boolean {
-  if (hints & ASIDE & ~(CAPTION | PROMOTION | WIDGET)) return false;
   const kinds = [lines[start]?.kind, lines[end - 1]?.kind];
+  if (kinds.includes('preformatted') && !(hints & (COMMENTS | PROMOTION))) return true;
+  if (hints & ASIDE & ~(CAPTION | PROMOTION | WIDGET)) return false;
   if (kinds.every((kind) => kind === 'quotation')) return true;
-  return (
-    !(hints & PROMOTION) &&
-    kinds.some((kind) => kind === 'table' || kind === 'preformatted' || kind === 'quotation')
-  );
+  return !(hints & PROMOTION) && kinds.some((kind) => kind === 'table' || kind === 'quotation');
 }
 
-function isClutterLine({ kind, length, linkShare, opening }: Line): boolean {
+/** A heading may be the button that unfolds its section, or the date of its entry. */
+const isInHeading = ({ parent }: Part): boolean => /^h\d$/.test(parent?.region.name ?? '');
+
+function isClutterLine({ kind, length, linkShare, opening, endsSentence, picture }: Line): boolean {
   if (kind !== 'paragraph' && kind !== 'heading') return false;
-  if (length < MAX_CREDIT_LENGTH && (ADVERT_LABEL.test(opening) || PICTURE_CREDIT.test(opening))) {
-    return true;
-  }
+  const mayBeCredit = length < MAX_CREDIT_LENGTH && (picture !== null || !endsSentence);
+  if (ADVERT_LABEL.test(opening) || (mayBeCredit && PICTURE_CREDIT.test(opening))) return true;
   if (linkShare <= MOST_LINKS.afterLabel || WRITTEN_ADDRESS.test(opening)) return false;
-  return LABEL.test(opening) || (kind === 'paragraph' && linkShare > MOST_LINKS.paragraph);
+  if (LABEL.test(opening)) return true;
+  const isSentence = endsSentence && opening.endsWith('.');
+  return kind === 'paragraph' && linkShare > MOST_LINKS.paragraph && !isSentence;
 }
 
 /** Tells the lines that may stand in or near the article without being part of its text. */
@@ -44,7 +47,8 @@ export function createClutterTest({ parts, lines }: Outline, core: Part): Clutte
   const telling = ASIDE & ~(core.region.allHints & WIDGET);
 
   function isClutter(part: Part): boolean {
-    const isHinted = (part.hints & telling) !== 0 && !(part.hints & (BODY | NOTES));
+    const isHinted =
+      (part.hints & telling) !== 0 && !(part.hints & (BODY | NOTES)) && !isInHeading(part);
     const isLinkList =
       lineCount(part) > 1 &&
       part.prose < part.length * LEAST_PROSE_SHARE &&
@@ -61,6 +65,8 @@ export function createClutterTest({ parts, lines }: Outline, core: Part): Clutte
 
   return (line) =>
     clutter.has(line.part) ||
-    (line.asideShare > MOST_ASIDE && line.kind !== 'table' && !holds(line.part, core)) ||
+    (line.asideShare > MOST_ASIDE &&
+      !UNJUDGED_INSIDE.includes(line.kind) &&
+      !holds(line.part, core)) ||
     (!(line.region.allHints & NOTES) && isClutterLine(line));
 }

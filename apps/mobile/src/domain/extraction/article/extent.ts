@@ -11,9 +11,11 @@ const COSTS = { line: 20, clutterShare: 0.3, clutterLength: 100 };
 const LIKENESS_BONUS = 4;
 /** With less of the prose than this above the headline, the article starts below it. */
 const MOST_PROSE_ABOVE_HEADLINE = 0.15;
-const SOLID = { prose: 30, linkShare: 0.3 };
-const APPEAL = /follow (?:us|@|him|her)|subscri|sign up|newsletter|click here|share (?:it|this)/i;
+const SOLID = { prose: 30, linkShare: 0.3, linkShareInSentence: 0.5 };
+const APPEAL =
+  /follow (?:us|@|him|her)|subscribe\b|sign up|newsletter|click here|share (?:it|this)/i;
 const MAX_APPEAL_LENGTH = 200;
+const MAX_LABEL_LENGTH = 100;
 
 /** The look of the core, and that of its paragraphs where most share one. */
 function looksOf({ region, children, prose }: Part): Set<number> {
@@ -59,15 +61,17 @@ export function widen(
 
 /** The article neither starts nor ends on a stray label, date or link. */
 function isSolid({ kind, prose, endsSentence, linkShare, region }: Line): boolean {
-  if (kind === 'item' && region.allHints & NOTES) return true;
+  if (region.name === 'dd' || (kind === 'item' && region.allHints & NOTES)) return true;
   if (prose > SOLID.prose || (prose > 0 && (endsSentence || region.name === 'p'))) return true;
-  if (kind === 'paragraph' && endsSentence && linkShare === 0) return true;
+  if (kind === 'paragraph' && endsSentence && linkShare < SOLID.linkShareInSentence) return true;
   return kind !== 'paragraph' && kind !== 'heading' && linkShare < SOLID.linkShare;
 }
 
 /** It asks the reader for something, or introduces what has been left out. */
-const isAppeal = ({ length, opening, linkShare }: Line): boolean =>
-  length < MAX_APPEAL_LENGTH && (opening.endsWith(':') || (linkShare > 0 && APPEAL.test(opening)));
+export const isAppeal = ({ length, opening, linkShare }: Line): boolean =>
+  opening.endsWith(':')
+    ? length < MAX_LABEL_LENGTH
+    : length < MAX_APPEAL_LENGTH && linkShare > 0 && APPEAL.test(opening);
 
 /** The lines of the article's text, from the part that holds it. */
 export function textIn(

@@ -1,5 +1,6 @@
 import { createClutterTest } from './clutter';
 import { findCore } from './core';
+import { withEdges } from './edges';
 import { textIn, widen } from './extent';
 import { findHeadline, titleMatcher } from './headline';
 import { findLead } from './lead';
@@ -45,10 +46,11 @@ async function articleAmong(
   if (isListing(outline, core, headline, text)) return [];
   if (!headline || headline.position >= (text[0]?.position ?? 0)) return text;
 
-  const lead = findLead(outline.lines, headline, text, isClutter);
+  const whole = withEdges(text, root, outline.lines, headline, isClutter);
+  const lead = findLead(outline.lines, headline, whole, isClutter);
   // The capture's title is shown above the article, so a headline that repeats it is left out.
   const isNew = titleMatcher(page.title ?? '')(headline) === 0;
-  return [...(isNew ? [headline] : []), ...(lead ? [lead] : []), ...text];
+  return [...(isNew ? [headline] : []), ...(lead ? [lead] : []), ...whole];
 }
 
 /** Says whether a block is in the article. Where none stands out, all visible blocks are. */

@@ -10,7 +10,7 @@ const WORDS: readonly (readonly [Hints, string])[] = [
     `abstract chapeau chapo deck dek description excerpt intro* lead* lede perex standfirst
     subhead* subtitle summary teaser*`,
   ],
-  [hint.NOTES, 'admonition bibliography endnote* footnote* references reflist'],
+  [hint.NOTES, 'admonition bibliography endnote* footnote* references reflist warning'],
   [
     hint.COMMENTS,
     `comentario* comment commentaire* commentbox commentform commentlist comments
@@ -82,9 +82,10 @@ function hintsInWord(written: string): Hints {
   return BY_WORD.get(word) ?? BY_WORD.get(`${STEM.exec(word)?.[0]}*`) ?? 0;
 }
 
-/** The id of a heading or its section is made of the heading's words, which may be any. */
+/** The id of a heading, a term or a section is made of its own words, which may be any. */
 function isNamedAfterText({ role, name }: Element, id: string, classes = ''): boolean {
-  return role === 'heading' || ((name === 'section' || classes === 'section') && SLUG.test(id));
+  if (role === 'heading' || name === 'dt') return true;
+  return (name === 'section' || classes === 'section') && SLUG.test(id);
 }
 
 /** A reader for one page, which repeats its class names and their words many times over. */
@@ -106,6 +107,6 @@ export function createHintReader(): (element: Element, attributes: Attributes) =
     (BY_ELEMENT.get(element.name) ?? 0) |
     (classes ? inNames(classes) : 0) |
     (id && !isNamedAfterText(element, id, classes) ? inNames(id) : 0) |
-    (role ? inNames(role) : 0) |
+    (role === 'note' ? hint.NOTES : role ? inNames(role) : 0) |
     (itemprop ? inNames(itemprop) : 0);
 }

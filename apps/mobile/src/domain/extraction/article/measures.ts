@@ -46,7 +46,9 @@ function proseIn(
   const own = length * (1 - linkShare);
   // A table with headings holds data, however many links it has.
   if (headerRows) return own * PROSE_IN_TABLES;
-  if (kind === 'heading' || own < LEAST_PROSE_LENGTH || linkShare > MOST_LINKS_IN_PROSE) return 0;
+  // A heading that is left open takes in the paragraphs after it.
+  if (kind === 'heading' && !(isSentence && own > SURE_PROSE_LENGTH)) return 0;
+  if (own < LEAST_PROSE_LENGTH || linkShare > MOST_LINKS_IN_PROSE) return 0;
   const likelihood = isSentence ? 1 : Math.min(own / SURE_PROSE_LENGTH, 1);
   return own * likelihood * (kind === 'table' ? PROSE_IN_TABLES : 1);
 }

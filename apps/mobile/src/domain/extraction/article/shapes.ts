@@ -11,13 +11,19 @@ const TEASER_SHAPE = {
   inARow: 3,
 };
 const PICTURE_BOX = { lines: 2, length: 300, depth: 4 };
-const CHAPTER = { prose: 200, others: 2, linkShare: 0.2 };
+const CHAPTER = { prose: 100, others: 2, linkShare: 0.2 };
 const LEAST_ARTICLE_PROSE = 200;
+
+function opensWithHeading(part: Part, lines: readonly Line[]): boolean {
+  const first = lines[part.start];
+  return lineCount(part) > 1 && first?.kind === 'heading' && first.linkShare === 0;
+}
 
 /** A few lines that open with a link to somewhere else. */
 function isTeaser(part: Part, lines: readonly Line[]): boolean {
   const count = lineCount(part);
   if (count < 2 || count > TEASER_SHAPE.lines || part.prose > TEASER_SHAPE.prose) return false;
+  if (part.region.name === 'section' && opensWithHeading(part, lines)) return false;
   return lines
     .slice(part.start, Math.min(part.start + TEASER_SHAPE.linkedLines, part.end))
     .some(
@@ -46,17 +52,22 @@ function isOtherArticle(part: Part, own: Part): boolean {
   return !holds(own, part) && !holds(part, own);
 }
 
-/** A section named after its subject, such as "related-work", is one of a run of like sections. */
+/** A section named after its subject, such as "cookies", is one of a run of like sections. */
 function clearChapters({ children }: Part, lines: readonly Line[]): void {
-  const chapters = children.filter(
-    (child) =>
-      child.prose > CHAPTER.prose &&
-      child.region.name === 'section' &&
-      lines[child.start]?.kind === 'heading'
-  );
-  if (chapters.filter(({ hints }) => !(hints & ASIDE)).length < CHAPTER.others) return;
-  for (const chapter of chapters) {
-    if (chapter.linkLength < chapter.length * CHAPTER.linkShare) chapter.hints &= ~ASIDE | COMMENTS;
+  const headed = children.filter((child) => opensWithHeading(child, lines));
+  const shapeOf = ({ region, start }: Part): string =>
+    region.name === 'section' ? '' : `${region.name} ${region.look} ${lines[start]?.rank}`;
+  const counts = new Map<string, number>();
+  for (const part of headed) {
+    if (part.hints & ASIDE || part.prose < CHAPTER.prose) continue;
+    counts.set(shapeOf(part), (counts.get(shapeOf(part)) ?? 0) + 1);
+  }
+  for (const part of headed) {
+    const isText =
+      part.linkLength < part.length * CHAPTER.linkShare &&
+      (part.prose > CHAPTER.prose || lines[part.start + 1]?.endsSentence);
+    if (isText && (counts.get(shapeOf(part)) ?? 0) >= CHAPTER.others)
+      part.hints &= ~ASIDE | COMMENTS;
   }
 }
 
@@ -71,6 +82,8 @@ export function hintByShape({ parts, lines }: Outline, headline: Line | null): v
     if (part.children.length < TEASER_SHAPE.inARow) continue;
     clearChapters(part, lines);
     const teasers = part.children.filter((child) => isTeaser(child, lines));
-    if (teasers.length >= TEASER_SHAPE.inARow) for (const teaser of teasers) teaser.hints |= TEASER;
+    const usual = teasers[teasers.length >> 1]?.region.name;
+    const alike = teasers.filter(({ region }) => region.name === usual);
+    if (alike.length >= TEASER_SHAPE.inARow) for (const teaser of alike) teaser.hints |= TEASER;
   }
 }

@@ -52,9 +52,10 @@ export function isNotation(element: Element, { href }: Attributes): boolean {
   return element.role === 'index' || element.role === 'quoted' || isFormula(element);
 }
 
-/** A link does, unless it is a heading's link to itself. */
-export function leadsAway({ element, attributes }: Notation, { kind }: Style): boolean {
-  return element.role === 'link' && !(kind === 'heading' && /^#./.test(attributes.href ?? ''));
+/** A link does, unless it is a heading or a sentence that links to a place in its own page. */
+export function leadsAway({ element, attributes, run }: Notation, { kind }: Style): boolean {
+  const isText = kind === 'heading' || run.trimEnd().endsWith('.');
+  return element.role === 'link' && !(isText && /^#./.test(attributes.href ?? ''));
 }
 
 /** Pages show this sign only under the pointer, as a link to the place where it stands. */
