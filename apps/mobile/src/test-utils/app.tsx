@@ -40,6 +40,22 @@ export async function press(label) {
   await fireEvent.press(screen.getByLabelText(label));
 }
 
+/** Presses what is under the finger twice. No timer fires between, however slow the machine. */
+export async function doubleTap(underFinger) {
+  await waitFor(() => expect(underFinger()).toBeEnabled());
+  const [ended, startTimer] = [Promise.withResolvers(), setTimeout];
+  const timers = jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((fire, ms) => startTimer(() => ended.promise.then(fire), ms));
+  try {
+    await fireEvent.press(underFinger());
+    await fireEvent.press(underFinger());
+  } finally {
+    timers.mockRestore();
+    ended.resolve();
+  }
+}
+
 export const type = async (testID, text) => fireEvent.changeText(await find(testID), text);
 
 /** Starts the whole app on the test phone, as a launch would. */

@@ -76,7 +76,7 @@ test('6. a deleted file is missing, on opening and on verifying', async () => {
   await tap('capture-row');
   await shows('detail-integrity', 'Missing');
   expect(stored()).toEqual([before]);
-  await tap('verify-now', 'view-receipt');
+  await tap('verify-now', 'facts-toggle', 'view-receipt');
   await count('history-row', 2);
   expect(screen.getAllByTestId('history-row')[0]).toHaveTextContent(/Missing/);
 });

@@ -6,6 +6,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import {
   captureOnScreen,
   count,
+  doubleTap,
   eventually,
   find,
   launch,
@@ -121,10 +122,7 @@ test('a list splits into people, and a second tap brings it back', async () => {
 test('a double tap on Undo the split leaves the name that slides under it alone', async () => {
   await cite(paper('Tides', ['Jane Doe and John Smith', 'Ann Lee']));
   await tap('author-switch');
-  const second = () => screen.getAllByTestId('author-switch')[1];
-  await eventually(() => expect(second()).toBeEnabled());
-  await fireEvent.press(second());
-  await fireEvent.press(second());
+  await doubleTap(() => screen.getAllByTestId('author-switch')[1]);
   await shows('reference', /^Jane Doe and John Smith,? & Ann Lee\./);
 });
 
@@ -134,8 +132,7 @@ test('authors are split all at once and reordered, and a double tap removes one'
   await press('Move author 2 up');
   await shows('reference', /^Smith, J\., Doe, J\., & Tide Institute\./);
 
-  await press('Remove author 1');
-  await fireEvent.press(screen.getByLabelText('Remove author 1'));
+  await doubleTap(() => screen.getByLabelText('Remove author 1'));
   await shows('reference', /^Doe, J\., & Tide Institute\./);
   await see('Removed “John Smith”');
   await tap('undo');
