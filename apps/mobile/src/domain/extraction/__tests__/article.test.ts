@@ -170,9 +170,9 @@ describeWith(['testdata'], 'labelled articles', () => {
       answers.push({ labels, text: articleText(content) });
     }
     const setAside = answers.filter(({ labels }) => isSetAside(labels));
-    expect(shingleScore(answers)).toBeGreaterThan(0.975);
-    expect(shingleScore(setAside)).toBeGreaterThan(0.97);
-    expect(passageScore(answers)).toBeGreaterThan(0.925);
-    expect(passageScore(setAside)).toBeGreaterThan(0.91);
+    expect(shingleScore(answers)).toBeGreaterThan(0.98);
+    expect(shingleScore(setAside)).toBeGreaterThan(0.975);
+    expect(passageScore(answers)).toBeGreaterThan(0.93);
+    expect(passageScore(setAside)).toBeGreaterThan(0.915);
   }, 180_000);
 });
