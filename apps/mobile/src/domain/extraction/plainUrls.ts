@@ -8,11 +8,11 @@ const PATH = /^(?:\/(?!\.|%2e)[\w!$%&()*+,.:;=@~-]*)+(?:[?#][\w!#$%&()*+,./:;=?@
  */
 export function plainUrlResolver(base: string): (href: string) => string | null {
   const baseOrigin = ORIGIN.exec(base)?.[0];
+  const scheme = base.slice(0, base.indexOf(':') + 1);
   return (href) => {
-    if (href.startsWith('/')) {
-      return baseOrigin && href[1] !== '/' && PATH.test(href) ? baseOrigin + href : null;
-    }
-    const origin = ORIGIN.exec(href)?.[0];
-    return origin && PATH.test(href.slice(origin.length)) ? href : null;
+    const url = href.startsWith('//') ? scheme + href : href;
+    if (url.startsWith('/')) return baseOrigin && PATH.test(url) ? baseOrigin + url : null;
+    const origin = ORIGIN.exec(url)?.[0];
+    return origin && PATH.test(url.slice(origin.length)) ? url : null;
   };
 }

@@ -91,18 +91,19 @@ function isNamedAfterText({ role, name }: Element, id: string, classes = ''): bo
 /** A reader for one page, which repeats its class names and their words many times over. */
 export function createHintReader(): (element: Element, attributes: Attributes) => Hints {
   const inWord = remembering(hintsInWord);
-  const inName = remembering((name) => {
+  const withWord = (hints: Hints, word: string): Hints => hints | inWord(word);
+  function inName(name: string): Hints {
     if (HIDING_NAME.test(name)) return hint.UNSEEN;
     if (SILENT_NAME.test(name)) return 0;
-    let hints = 0;
-    for (const word of name.match(WORD) ?? []) hints |= inWord(word);
+    const hints = name.match(WORD)?.reduce(withWord, 0) ?? 0;
     return hints & hint.CONTENT && BODY_NAME.test(name) ? hints | hint.BODY : hints;
-  });
-  const inNames = remembering((names) => {
-    let hints = 0;
-    for (const name of names.slice(0, MAX_NAMES_LENGTH).split(' ')) hints |= inName(name);
-    return hints;
-  });
+  }
+  const inNames = remembering((names) =>
+    names.length > MAX_NAMES_LENGTH || names.includes(' ')
+      ? names.slice(0, MAX_NAMES_LENGTH).split(' ').reduce(withName, 0)
+      : inName(names)
+  );
+  const withName = (hints: Hints, name: string): Hints => hints | inNames(name);
   return (element, { class: classes, id, role, itemprop }) =>
     (BY_ELEMENT.get(element.name) ?? 0) |
     (classes ? inNames(classes) : 0) |

@@ -55,7 +55,7 @@ function proseIn(
 
 function measure(draft: Draft, origin: Origin, index: number): Measure {
   const { kind, text, level, hidden } = draft;
-  const sample = text.charAt(text.length / 4) + text.charAt(text.length / 2);
+  const sample = text.charAt(text.length >> 2) + text.charAt(text.length >> 1);
   const length = text.length * (DENSE_SCRIPT.test(sample) ? LETTERS_PER_DENSE_CHARACTER : 1);
   const linkShare = Math.min(origin.linkLength / text.length, 1);
   const endsSentence = linkShare < 1 && SENTENCE_END.test(text.slice(-ENDING_LENGTH));

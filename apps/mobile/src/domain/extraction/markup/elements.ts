@@ -76,6 +76,8 @@ const ENDS_FOREIGN = words(`b blockquote br center dd div dl dt em h1 h2 h3 h4 h
 const FOREIGN_ONLY = words('annotation annotation-xml desc metadata');
 
 const COMMON_ATTRIBUTES = words('aria-hidden class content hidden id itemprop role style title');
+/** The common attributes speak of an element's text, and these show none. */
+const WITHOUT_TEXT: readonly Role[] = ['dropped', 'ignored', 'image', 'input'];
 const OWN_ATTRIBUTES = new Map(
   Object.entries({
     a: 'href rel',
@@ -107,6 +109,7 @@ function define(name: string, role: Role): Element {
   const familyName = CLOSING_ONE_ANOTHER.includes(role) ? role : name;
   if (!families.includes(familyName)) families.push(familyName);
   const own = OWN_ATTRIBUTES.get(name);
+  const common = WITHOUT_TEXT.includes(role) ? [] : COMMON_ATTRIBUTES;
   return {
     name,
     role,
@@ -116,7 +119,7 @@ function define(name: string, role: Role): Element {
     isRawText: RAW_TEXT.includes(name),
     endsForeign: ENDS_FOREIGN.includes(name),
     isForeignOnly: FOREIGN_ONLY.includes(name),
-    attributes: new Set([...COMMON_ATTRIBUTES, ...(own ? words(own) : [])]),
+    attributes: new Set([...common, ...(own ? words(own) : [])]),
   };
 }
 

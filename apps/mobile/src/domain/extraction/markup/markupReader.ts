@@ -23,8 +23,8 @@ const MAX_UNFINISHED = 40;
 const ignore = (): void => {};
 
 /**
- * Turns markup into events. htmlparser2's tokenizer reads whatever is not usual markup: scripts,
- * comments, malformed tags, and a tag that runs on into the next slice.
+ * Turns markup into events. htmlparser2's tokenizer reads whatever is not usual markup: malformed
+ * tags, scripts and comments that hold tags, and whatever runs on into the next slice.
  */
 export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): MarkupReader {
   const findElement = createElementFinder();
@@ -52,19 +52,18 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
     start < offset ? '' : source.slice(start - offset, end - offset);
 
   function text(written: string): void {
-    const decoded = written.includes('&') ? decodeHTML(written) : written;
+    const hasEntities = rawText === null || rawText.name === 'title' || rawText.name === 'textarea';
+    const decoded = hasEntities && written.includes('&') ? decodeHTML(written) : written;
     handler.text(hasNul ? withoutNul(decoded) : decoded);
   }
 
-  function readRawText({ name }: Element, end: number): void {
+  function readRawText(end: number): void {
     if (end <= textReadTo) return;
-    const written = between(textReadTo, end);
+    text(between(textReadTo, end));
     textReadTo = end;
-    if (name === 'title' || name === 'textarea') text(written);
-    else handler.text(hasNul ? withoutNul(written) : written);
   }
 
-  function open(opened: Element, itsAttributes: Attributes, isSelfClosing: boolean): void {
+  function open(opened: Element, itsAttributes: Attributes, isSelfClosing: boolean): boolean {
     if (foreignDepth > islandDepth && opened.endsForeign) foreignDepth = islandDepth;
     const inForeign = foreignDepth > islandDepth;
     if (opened.role === 'foreign') foreignDepth++;
@@ -74,6 +73,7 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
     // HTML ignores the slash.
     const mayClose = isXhtml || inForeign || opened.role === 'foreign';
     if (isSelfClosing && mayClose && !opened.isVoid) close(opened);
+    return rawText !== null;
   }
 
   function close(closed: Element): void {
@@ -86,9 +86,8 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
   }
 
   function endOpenTag(end: number, isSelfClosing: boolean): void {
-    open(element, attributes, isSelfClosing);
-    if (rawText === null) restedAt = end + 1;
-    else textReadTo = end + 1;
+    if (open(element, attributes, isSelfClosing)) textReadTo = end + 1;
+    else restedAt = end + 1;
   }
 
   const tokens: Tokens = { findElement, open, close, text };
@@ -115,7 +114,7 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
         close(findElement(between(start, end)));
         if (source[end - offset] === '>') restedAt = end + 1;
       },
-      ontext: (start, end) => (rawText ? readRawText(rawText, end) : text(between(start, end))),
+      ontext: (start, end) => (rawText ? readRawText(end) : text(between(start, end))),
       oncdata(start, end, endOffset) {
         if (end - start <= LOOKBACK) handler.text(withoutNul(between(start, end - endOffset)));
       },
@@ -151,7 +150,7 @@ export function createMarkupReader(handler: MarkupHandler, isXhtml: boolean): Ma
       if (position < source.length) position = tokenize(position);
     }
     // After a "<", the tokenizer holds raw text back for longer than the lookback lasts.
-    if (rawText !== null) readRawText(rawText, given);
+    if (rawText !== null) readRawText(given);
   }
 
   return {

@@ -3,7 +3,8 @@ import type { Attributes, Element } from './elements';
 
 export type Tokens = Readonly<{
   findElement: (name: string) => Element;
-  open: (element: Element, attributes: Attributes, isSelfClosing: boolean) => void;
+  /** True if what follows is text even where it looks like markup, as in a script. */
+  open: (element: Element, attributes: Attributes, isSelfClosing: boolean) => boolean;
   close: (element: Element) => void;
   /** With its entities as written. */
   text: (text: string) => void;
@@ -20,7 +21,7 @@ const NEXT_ATTRIBUTE = new RegExp(`()${ATTRIBUTE}${UNREAD}${END}`, 'y');
 const END_TAG = /<\/[a-zA-Z][\w:-]*>/y;
 
 /**
- * Reads text and well-formed tags from `start`, and returns where it met anything else. With no
+ * Reads text, comments and well-formed tags from `start`, and returns where it met anything else. With no
  * JIT, this is several times as fast as the tokenizer, which steps through each character.
  */
 export function readUsualMarkup(source: string, start: number, tokens: Tokens): number {
@@ -29,7 +30,8 @@ export function readUsualMarkup(source: string, start: number, tokens: Tokens): 
     const textEnd = tagStart < 0 ? source.length : tagStart;
     if (textEnd > position) tokens.text(source.slice(position, textEnd));
     if (tagStart < 0) return textEnd;
-    const readTag = source[tagStart + 1] === '/' ? readEndTag : readStartTag;
+    const sign = source[tagStart + 1];
+    const readTag = sign === '/' ? readEndTag : sign === '!' ? passComment : readStartTag;
     position = readTag(source, tagStart, tokens);
     if (position < 0) return textEnd;
   }
@@ -44,12 +46,16 @@ function readEndTag(source: string, start: number, tokens: Tokens): number {
   return end;
 }
 
+function passComment(source: string, start: number): number {
+  const end = source.indexOf('>', start) + 1;
+  return source.startsWith('<!--', start) && source.endsWith('-->', end) ? end : -1;
+}
+
 function readStartTag(source: string, start: number, tokens: Tokens): number {
   START_TAG.lastIndex = start;
   let match = START_TAG.exec(source);
   if (match === null) return -1;
   const element = tokens.findElement(match[1] ?? '');
-  if (element.isRawText) return -1;
 
   const attributes: AttributeDraft = {};
   for (let end = START_TAG.lastIndex; match !== null; end = NEXT_ATTRIBUTE.lastIndex) {
@@ -59,11 +65,20 @@ function readStartTag(source: string, start: number, tokens: Tokens): number {
     }
     const slash = match[6];
     if (slash !== undefined) {
-      tokens.open(element, attributes, slash === '/');
-      return end;
+      const textEnd = element.isRawText ? findRawTextEnd(source, end, element) : end;
+      if (textEnd < 0) return -1;
+      if (!tokens.open(element, attributes, slash === '/')) return end;
+      tokens.text(source.slice(end, textEnd));
+      return textEnd;
     }
     NEXT_ATTRIBUTE.lastIndex = end;
     match = NEXT_ATTRIBUTE.exec(source);
   }
   return -1;
+}
+
+/** Where the element's text ends, or -1 unless its own end tag is the next. */
+function findRawTextEnd(source: string, start: number, { name }: Element): number {
+  const end = source.indexOf('</', start);
+  return name !== 'plaintext' && source.startsWith(`</${name}>`, end) ? end : -1;
 }

@@ -17,14 +17,15 @@ const STAND_INS: readonly (readonly [RegExp, Partial<Element>])[] = [
 ];
 const MAY_STAND_IN = /su[bp]|through|sort/i;
 
+function standInFor(written: string | undefined): Partial<Element> | undefined {
+  if (written === undefined || !MAY_STAND_IN.test(written)) return undefined;
+  return STAND_INS.find(([pattern]) => pattern.test(written))?.[1];
+}
+
 /** Editors write `<span style="vertical-align: super">` where they mean `<sup>`, and the like. */
 export function asStyled(element: Element, attributes: Attributes): Element {
-  for (const written of [attributes.style, attributes.class]) {
-    if (written === undefined || !MAY_STAND_IN.test(written)) continue;
-    const standIn = STAND_INS.find(([pattern]) => pattern.test(written));
-    if (standIn) return { ...element, ...standIn[1] };
-  }
-  return element;
+  const standIn = standInFor(attributes.style) ?? standInFor(attributes.class);
+  return standIn ? { ...element, ...standIn } : element;
 }
 
 /** By the element's own markup. Style sheets are never loaded. */
