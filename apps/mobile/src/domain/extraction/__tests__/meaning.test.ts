@@ -40,6 +40,7 @@ describe.each([
       ['<math><msup><mrow><mn>2</mn><mi>a</mi></mrow><mn>2</mn></msup></math>', '(2a)²'],
       ['<math><mi>a</mi><mi>sin</mi><mi>x</mi></math>', 'a sin x'],
       [`<math>${THIRD}</math>`.replace(/<\/?/g, '$&mml:'), '1/3'],
+      ['<m:title>a <b>b</b></m:title>', 'a b'],
       ['so<math display=block><mi>x</mi></math>is', 'so x is'],
     ],
   ],

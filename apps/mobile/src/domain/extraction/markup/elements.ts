@@ -135,7 +135,7 @@ export const UNKNOWN = define('', 'inline');
 const MAX_OWN_NAMES = 500;
 const MAX_NAME_LENGTH = 100;
 /** Journals' pages that are made from XML keep it, as in `<mml:mfrac>`. */
-const MATHML_PREFIX = /^(?:m|mml):/;
+const MATHML_PREFIX = /^(?:m|mml):(?=m|annotation|none)/;
 
 export const familyOf = (name: string): number => (ELEMENTS.get(name) ?? UNKNOWN).family;
 
