@@ -8,17 +8,22 @@ export type Glance = Readonly<{
   names: readonly string[];
   /** The visible text, a line a block, without long paragraphs or anything that is quoted. */
   messages: string;
-  /** The first few of those lines, from where the page's own content starts. */
+  /** The first few of those lines that are not links, from the main heading on. */
   opening: string;
   textLength: number;
-  /** How much of it is in paragraphs, which menus and footers lack, a cookie banner aside. */
+  /** How much of it is in paragraphs, which menus lack, a cookie banner and small print aside. */
   proseLength: number;
+  /** How much of that prose is links, such as the headlines of other pages. */
+  linkedProseLength: number;
+  smallPrintLength: number;
   /** How much of it is in paragraphs about cookies and consent. */
   consentLength: number;
   hiddenArticleLength: number;
   /** Walls are undated, and most need a script or a form. This page differs. */
   isLikeAnArticle: boolean;
   hasMainHeading: boolean;
+  /** The title and the main heading name the same subject, with the site's name beside it. */
+  hasHeadline: boolean;
 }>;
 
 /** No wall says this much, so the reading stops there. */
@@ -31,11 +36,15 @@ const LONGEST_BANNER = 1500;
 const LONGEST_MESSAGE = 600;
 const LONGEST_NAME = 200;
 const OPENING_LINES = 3;
+const MOST_LINKS = 1000;
 
 /** Between a page's name and its site's, or between two sentences. A colon leads to a subtitle. */
 const SEPARATOR = /\s[-–—·•»/]\s|[|｜\n]|::|[!.]\s/;
-const TRIMMINGS = /^(?:w?h?oops|sorry|uh.oh|ups)\b[ ,:]*|[!.?…。！]{1,4}$/g;
+const TRIMMINGS =
+  /^(?:w?h?oops|(?:we're |we are )?sorry|uh.oh|o?ups|hoppla)\b[ ,:]*|[!.?…。！]{1,4}$/g;
 const QUOTED = /[“„«"][^“”„«»"\n]{1,200}[”“»"]/g;
+const SMALL_PRINT =
+  /©|rights (?:are )?reserved|rechte vorbehalten|droits réservés|derechos reservados/i;
 const STARTS_WITH_IDEOGRAPHS = /^.{0,8}[ぁ-ヿ一-鿿가-힣]/;
 
 const plain = (text: string): string => text.toLowerCase().replace(/[’‘]/g, "'");
@@ -51,6 +60,9 @@ const isMessage = ({ kind, text }: Block): boolean =>
   text.length <= LONGEST_MESSAGE && kind !== 'preformatted' && kind !== 'quotation';
 
 const isMainHeading = ({ kind, level }: Block): boolean => kind === 'heading' && level === 1;
+
+const isHeadline = ({ text }: Block, title: string | null): boolean =>
+  title !== null && title !== text && title.startsWith(text);
 
 function namesOf(title: string | null, blocks: readonly Block[]): string[] {
   const headings = blocks.filter(({ kind }) => kind === 'heading');
@@ -69,17 +81,34 @@ function isLikeAnArticle({ machinery, clues, metadata }: PageContent): boolean {
   );
 }
 
+function anchorTextsOf({ links }: PageContent): Set<string> {
+  const texts = new Set<string>();
+  for (const { anchorText } of links) if (texts.add(anchorText).size === MOST_LINKS) break;
+  return texts;
+}
+
+/** A notice is too short to be found as the article, so its heading is the better guide. */
+function openingOf(messages: readonly Block[], isLink: (block: Block) => boolean): string {
+  const own = messages.filter((block) => !isLink(block));
+  const heading = own.findIndex(isMainHeading);
+  const afterHeading = heading < 0 ? own : own.slice(heading);
+  const article = own.filter(({ inArticle }) => inArticle);
+  return linesOf([afterHeading, article].flatMap((blocks) => blocks.slice(0, OPENING_LINES)));
+}
+
 /** Null for a page that plainly has content of its own, which is nearly every page. */
 export function glanceAt(page: PageContent): Glance | null {
   const visible: Block[] = [];
   let [textLength, paragraphLength, consentLength, proseLength] = [0, 0, 0, 0];
-  let hiddenArticleLength = 0;
+  let [hiddenArticleLength, smallPrintLength] = [0, 0];
   for (const block of page.blocks) {
     if (block.hidden && block.inArticle) hiddenArticleLength += block.text.length;
     if (block.hidden) continue;
     const length = lengthOf(block.text);
     textLength += length;
-    if (length >= SHORTEST_PARAGRAPH) {
+    const isParagraph = length >= SHORTEST_PARAGRAPH;
+    if (isParagraph && isMessage(block) && SMALL_PRINT.test(block.text)) smallPrintLength += length;
+    else if (isParagraph) {
       paragraphLength += length;
       if (CONSENT_TALK.test(block.text.slice(0, TOPIC_LENGTH).toLowerCase()))
         consentLength += length;
@@ -89,15 +118,21 @@ export function glanceAt(page: PageContent): Glance | null {
     visible.push(block);
   }
   const messages = visible.filter(isMessage);
+  const anchorTexts = anchorTextsOf(page);
+  const isLink = ({ text }: Block): boolean => anchorTexts.has(text);
+  const linkLengths = visible.filter(isLink).map(({ text }) => lengthOf(text));
   return {
     names: namesOf(page.title, visible),
     messages: linesOf(messages),
-    opening: linesOf(messages.filter(({ inArticle }) => inArticle).slice(0, OPENING_LINES)),
+    opening: openingOf(messages, isLink),
     textLength,
     proseLength,
+    linkedProseLength: linkLengths.reduce((sum, n) => sum + (n < SHORTEST_PARAGRAPH ? 0 : n), 0),
+    smallPrintLength,
     consentLength,
     hiddenArticleLength,
     hasMainHeading: visible.some(isMainHeading),
+    hasHeadline: visible.some((block) => isMainHeading(block) && isHeadline(block, page.title)),
     isLikeAnArticle: isLikeAnArticle(page),
   };
 }

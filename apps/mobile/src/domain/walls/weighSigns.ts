@@ -41,6 +41,8 @@ type Found = Partial<Record<Sign, boolean>>;
 const total = (found: Found): number =>
   (Object.keys(found) as Sign[]).reduce((sum, sign) => sum + (found[sign] ? POINTS[sign] : 0), 0);
 
+const ownProse = (glance: Glance): number => glance.proseLength - glance.linkedProseLength;
+
 /** A page at `/status/404` that is called "404" and has much to say is about that error. */
 function isSubject(name: string, { glance, finalUrl }: Evidence): boolean {
   const ending = finalUrl.toLowerCase().replace(/\/$/, '').split('/').pop() ?? '';
@@ -59,16 +61,19 @@ function findSigns(signs: Signs, evidence: Evidence): Found {
     vendor: page.machinery.sources.some((source) => signs.sources?.test(source.toLowerCase())),
   };
   // Looking for sayings is the slow part, and on a longer page they alone would decide nothing.
-  if (total(found) === 0 && glance.proseLength >= SHORT_PROSE && !isMostlyBanner(glance))
+  if (total(found) === 0 && ownProse(glance) >= SHORT_PROSE && !isMostlyBanner(glance))
     return found;
   const says = (text: string): boolean => signs.sayings.some((saying) => saying.test(text));
-  return { ...found, opening: says(glance.opening), saying: says(glance.messages) };
+  // Under a headline of its own, a page may open by speaking of a wall without being one.
+  const mayReport = total(found) === 0 && glance.hasHeadline && !glance.names.some(says);
+  return { ...found, opening: !mayReport && says(glance.opening), saying: says(glance.messages) };
 }
 
 /** Many sites have a password field in every page's margin, so alone it needs a nearly bare page. */
 function signInPoints(evidence: Evidence): number {
   const found = findSigns(SIGN_IN, evidence);
-  const counts = total(found) > 0 || evidence.glance.textLength < BARE_PAGE;
+  const { textLength, hasHeadline } = evidence.glance;
+  const counts = total(found) > 0 || (textLength < BARE_PAGE && !hasHeadline);
   return total({ ...found, password: counts && evidence.page.machinery.passwordCount > 0 });
 }
 
@@ -90,5 +95,5 @@ export function weighSigns(evidence: Evidence): Verdict | null {
   ];
   const best = verdicts.reduce((a, b) => (b.points > a.points ? b : a));
   const points = best.points - (glance.isLikeAnArticle ? 1 : 0);
-  return points > 0 && glance.proseLength < (PROSE_OUTWEIGHED[points] ?? MOST_PROSE) ? best : null;
+  return points > 0 && ownProse(glance) < (PROSE_OUTWEIGHED[points] ?? MOST_PROSE) ? best : null;
 }

@@ -4,18 +4,20 @@ import { type Signs, wholly } from './signs';
 export const CONSENT: Signs = {
   names: wholly(
     /before you continue(?: to .{1,30})?|(?:we (?:value|respect|care about) )?your privacy(?: choices| matters)?/,
-    /(?:cookie|privacy)[ -]?(?:consent|wall|gate)|consent(?: required)?|cookies (?:required|disabled|not supported)/,
+    /(?:cookie|privacy)[ -]?(?:consent|wall|gate)|consent(?: required)?|(?:error )?cookies (?:are )?(?:required|disabled|turned off|not (?:supported|enabled))|(?:please )?enable cookies/,
     /(?:allow|accept) (?:the use of )?cookies.{0,40}/,
     /bevor (?:sie|du) (?:zu .{1,30} weitergeh|fortf[aä]hr).{1,2}|(?:ihre |cookie-)?(?:zustimmung|einwilligung)/,
     /avant d(?:e continuer|'accéder à .{1,30})|antes de (?:continuar|ir a .{1,30})|prima di continuare.{0,30}/,
-    /voordat je (?:verdergaat|doorgaat).{0,30}|cookiemuur|прежде чем перейти.{0,30}/
+    /voordat je (?:verdergaat|doorgaat).{0,30}|cookiemuur|прежде чем перейти.{0,30}/,
+    /innan du fortsätter.{0,30}|før du forts[æe]tter.{0,30}|ennen kuin jatkat.{0,30}|zanim przejdziesz.{0,30}/
   ),
   sayings: [
     /(?:accept|allow|reject|decline|refuse) (?:all|cookies)|(?:accept|agree|consent) (?:and|&) (?:continue|close|proceed)|\bi (?:agree|accept)\b/,
-    /(?:alle |cookies )(?:akzeptieren|ablehnen)|(?:akzeptieren|zustimmen) und weiter|einverstanden|mit werbung (?:weiter)?lesen/,
+    /(?:alle |cookies )(?:akzeptieren|ablehnen)|(?:akzeptieren|zustimmen) (?:und|&) weiter|einverstanden|mit werbung (?:weiter)?lesen/,
     /tout (?:accepter|refuser)|accepter (?:et|&) (?:continuer|fermer)|continuer sans accepter|j'accepte/,
     /(?:aceptar|rechazar) (?:todo|todas|y )|(?:accetta|rifiuta) (?:tutt|e )|(?:aceitar|rejeitar) (?:tudo|todos)/,
     /(?:alles|cookies) accepteren|akkoord|akceptuję|zaakceptuj|godkänn alla|принять все|すべて(?:同意|許可)|全部接受|모두 (?:수락|동의)/,
+    /(?:^|\n)(?:accept|agree|zustimmen|akzeptieren|accepter|aceptar|accetta|aceitar|accepteren)(?:\n|$)/,
   ],
   places: wholly(
     /(?:collect|cookie|privacy)?[-_]?consent|cookie-?wall|cookieabsent|privacy-?gate|gdpr|zustimmung/

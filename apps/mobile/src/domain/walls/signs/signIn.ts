@@ -9,7 +9,9 @@ export const SIGN_IN: Signs = {
     /anmeld(?:en|ung)(?: erforderlich)?|einloggen|(?:se )?connecter|connexion|identifiez-vous|connectez-vous/,
     /inici(?:ar|a|o de) sesión|acceder|accedi|entrar|iniciar sessão|fazer login|inloggen|aanmelden/,
     /zaloguj się|logowanie|logga in|logg inn|log ind|giriş yap|вход|войти|авторизация/,
-    /登录|登入|ログイン|サインイン|로그인|تسجيل الدخول/
+    /登录|登入|ログイン|サインイン|로그인|تسجيل الدخول/,
+    /subscribe to (?:read|continue).{0,20}|subscribers only|restricted (?:access|content)/,
+    /přihlášení|bejelentkezés|autentificare|kirjaudu(?: sisään)?|σύνδεση|вхід|đăng nhập|masuk|เข้าสู่ระบบ|התחברות/
   ),
   sayings: [
     /(?:sign|log) ?in (?:or [a-z ]{1,24} )?to (?:continue|view|see|read|access|proceed|your account)/,
@@ -19,6 +21,10 @@ export const SIGN_IN: Signs = {
     /melden sie sich an, um|müssen (?:sich anmelden|angemeldet sein)|(?:connectez-vous|vous connecter|être connecté) pour/,
     /inici(?:a|e|ar) sesión para|accedi per|(?:faça|fazer) login para|log in om|zaloguj się, aby/,
     /войдите, чтобы|необходимо (?:войти|авторизоваться)|请先?登录|登录后|ログインが必要|ログインしてください|로그인이 필요/,
+    /(?:article|story|content|page) is (?:only |reserved |exclusively )?for (?:our |paid |paying )?(?:subscribers|members)/,
+    /you are not (?:logged|signed) in,? or|(?:register|create a free account|sign up) to (?:continue|keep) reading/,
+    /réservée? (?:aux|à nos) (?:abonnés|membres)|(?:nur|exklusiv) für (?:abonnenten|mitglieder|registrierte)/,
+    /(?:exclusivo|s[oó]lo) para (?:suscriptores|assinantes)|riservato agli abbonati|alleen voor abonnees|会員限定/,
   ],
   places: wholly(
     /(?:wp-|service|user_?)?(?:log|sign)[-_]?(?:in|on)|sso|saml2?|idp|cas|auth(?:wall|orize|enticate)?|oauth2?/
