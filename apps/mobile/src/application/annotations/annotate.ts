@@ -4,7 +4,7 @@ import { withoutTag, withTag } from '../../domain/capture/tags';
 import type { CitationFields } from '../../domain/citation/fields';
 import { accepted, checkNote, checkTagName } from '../../validation/annotations';
 import type { Archive } from '../archive';
-import { commitEdits, editDetails, publishEdits } from '../storage/editDetails';
+import { commitEdits, type EditControls, editDetails, publishEdits } from '../storage/editDetails';
 import { explainingFullDisk } from '../storage/storageSpace';
 
 export type Annotations = Readonly<{ notes: string; tags: readonly Tag[] }>;
@@ -30,17 +30,24 @@ export async function saveNotes(archive: Archive, id: string, typed: string): Pr
 export async function addTag(
   archive: Archive,
   ids: readonly string[],
-  typed: string
+  typed: string,
+  controls?: EditControls
 ): Promise<void> {
   const name = accepted(checkTagName(typed));
-  await editDetails(archive, ids, (details) => retagged(details, withTag(details.tags, name)));
+  const edit = (details: Details): Details => retagged(details, withTag(details.tags, name));
+  await editDetails(archive, ids, edit, controls);
 }
 
 export const removeTag = (archive: Archive, id: string, name: string): Promise<void> =>
   editDetails(archive, [id], (details) => retagged(details, withoutTag(details.tags, name)));
 
 /** Gives every capture with a tag another in its place, or none, all in one commit. */
-async function replaceTag(archive: Archive, tagId: string, name: string | null): Promise<void> {
+async function replaceTag(
+  archive: Archive,
+  tagId: string,
+  name: string | null,
+  controls?: EditControls
+): Promise<void> {
   await archive.exclusively(async () => {
     const tag = await archive.withStore(({ tags }) => tags.get(tagId));
     if (!tag) return;
@@ -50,7 +57,9 @@ async function replaceTag(archive: Archive, tagId: string, name: string | null):
       return retagged(details, name === null ? others : withTag(others, name));
     }
     await explainingFullDisk('save this change', () =>
-      commitEdits(archive, ids, edit, ({ tags }, entries) => tags.replace(tagId, name, entries))
+      commitEdits(archive, ids, edit, controls, ({ tags }, writes) =>
+        tags.replace(tagId, name, writes)
+      )
     );
   });
   await publishEdits(archive);
@@ -64,19 +73,23 @@ export async function renameTag(
   archive: Archive,
   tagId: string,
   typed: string,
-  acceptMerge: (namesake: Tag) => Promise<boolean>
+  acceptMerge: (namesake: Tag) => Promise<boolean>,
+  controls?: EditControls
 ): Promise<Tag | null> {
   const name = accepted(checkTagName(typed));
   const namesake = await archive.withStore(({ tags }) => tags.named(name));
   const merging = namesake !== null && namesake.id !== tagId;
   if (merging && !(await acceptMerge(namesake))) return null;
   const survivor = merging ? namesake : { id: tagId, name };
-  await replaceTag(archive, tagId, survivor.name);
+  await replaceTag(archive, tagId, survivor.name, controls);
   return survivor;
 }
 
-export const deleteTag = (archive: Archive, tagId: string): Promise<void> =>
-  replaceTag(archive, tagId, null);
+export const deleteTag = (
+  archive: Archive,
+  tagId: string,
+  controls?: EditControls
+): Promise<void> => replaceTag(archive, tagId, null, controls);
 
 export const saveCitation = (
   archive: Archive,

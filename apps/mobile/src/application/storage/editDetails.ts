@@ -1,7 +1,10 @@
-import type { Entry } from '../../db/catalogue/entries';
+import { putEntries } from '../../db/catalogue/entries';
 import type { Store } from '../../db/store';
 import { type Details, stampUserEdit } from '../../domain/capture/details';
-import type { Archive } from '../archive';
+import { batches } from '../../support/batches';
+import { createPause } from '../../support/pacing';
+import type { Statement } from '../../support/sql';
+import type { Archive, Progress } from '../archive';
 import { mirrorSome } from './mirror';
 import { markers } from './pageFiles';
 import { explainingFullDisk } from './storageSpace';
@@ -9,10 +12,18 @@ import { explainingFullDisk } from './storageSpace';
 /** Gives the same object to change nothing. It may be called twice for one capture. */
 export type Edit = (details: Details) => Details;
 
-type Commit = (store: Store, entries: readonly Entry[]) => Promise<void>;
+/** For an edit of many captures. Cancelling it changes none of them. */
+export type EditControls = Readonly<{
+  signal?: AbortSignal;
+  onProgress?(progress: Progress): void;
+}>;
 
-const put: Commit = async ({ catalogue }, entries) => {
-  if (entries.length > 0) await catalogue.put(entries);
+type Commit = (store: Store, writes: readonly Statement[]) => Promise<void>;
+
+export const EDITED_AT_ONCE = 100;
+
+const write: Commit = async ({ catalogue }, writes) => {
+  if (writes.length > 0) await catalogue.commit(writes);
 };
 
 /** Commits edits to the catalogue alone, in one transaction. Its caller holds `exclusively`. */
@@ -20,16 +31,25 @@ export function commitEdits(
   archive: Archive,
   ids: readonly string[],
   edit: Edit,
-  commit = put
+  { signal, onProgress }: EditControls = {},
+  commit = write
 ): Promise<void> {
   return archive.withStore(async (store) => {
-    const edited = (await store.catalogue.load(ids)).flatMap(({ details, revision, mirrored }) => {
-      const next = edit(details);
-      if (next === details) return [];
-      return { details: stampUserEdit(details, next), revision: revision + 1, mirrored };
-    });
-    if (edited.length > 0) await markers.markUnmirrored();
-    await commit(store, edited);
+    const pause = createPause(signal);
+    const writes: Statement[] = [];
+    for (const [batch, start] of batches(ids, EDITED_AT_ONCE)) {
+      await pause();
+      const entries = await store.catalogue.load(batch);
+      const edited = entries.flatMap(({ details, revision, mirrored }) => {
+        const next = edit(details);
+        if (next === details) return [];
+        return { details: stampUserEdit(details, next), revision: revision + 1, mirrored };
+      });
+      if (edited.length > 0) writes.push(...putEntries(edited));
+      onProgress?.({ done: start + batch.length, total: ids.length });
+    }
+    if (writes.length > 0) await markers.markUnmirrored();
+    await commit(store, writes);
   });
 }
 
@@ -47,10 +67,11 @@ export async function publishEdits(archive: Archive): Promise<void> {
 export async function editDetails(
   archive: Archive,
   ids: readonly string[],
-  edit: Edit
+  edit: Edit,
+  controls?: EditControls
 ): Promise<void> {
   await archive.exclusively(() =>
-    explainingFullDisk('save this change', () => commitEdits(archive, ids, edit))
+    explainingFullDisk('save this change', () => commitEdits(archive, ids, edit, controls))
   );
   await publishEdits(archive);
 }

@@ -2,7 +2,7 @@ import { DamagedCatalogue } from './damage';
 import { type Entry, type EntryRow, putEntries, type Revisions, toEntry } from './entries';
 import { type CaptureRow, toCapture } from './rows';
 import type { Capture, Integrity } from '../../domain/capture/capture';
-import type { SqlConnection } from '../../support/sql';
+import type { SqlConnection, Statement } from '../../support/sql';
 
 export type Totals = Readonly<{ captureCount: number; byteCount: number }>;
 export type Changes = Readonly<{ count: number; earliest: number | null }>;
@@ -35,7 +35,12 @@ export class Catalogue {
   }
 
   put(entries: readonly Entry[]): Promise<void> {
-    return this.db.transact(putEntries(entries));
+    return this.commit(putEntries(entries));
+  }
+
+  /** Runs what `putEntries` prepared. */
+  commit(writes: readonly Statement[]): Promise<void> {
+    return this.db.transact(writes);
   }
 
   /** Of every capture, the newest first. */

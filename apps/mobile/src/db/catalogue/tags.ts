@@ -1,8 +1,8 @@
-import { createTags, type Entry, putEntries } from './entries';
+import { createTags } from './entries';
 import type { CountedTag, Tag } from '../../domain/capture/capture';
 import { caselessName } from '../../domain/capture/tags';
 import { fold } from '../../domain/search/fold';
-import type { SqlConnection } from '../../support/sql';
+import type { SqlConnection, Statement } from '../../support/sql';
 
 /** Which captures have a tag is among their details. This is the list of tags themselves. */
 export class Tags {
@@ -50,17 +50,17 @@ export class Tags {
   }
 
   /**
-   * Renames a tag, in one transaction with the entries that had it. If the name is null or another
-   * tag's, this tag is removed.
+   * Renames a tag, in one transaction with the writes to the entries that had it. If the name is
+   * null or another tag's, this tag is removed.
    */
-  replace(tagId: string, name: string | null, entries: readonly Entry[]): Promise<void> {
+  replace(tagId: string, name: string | null, writes: readonly Statement[]): Promise<void> {
     const caseless = name && caselessName(name);
     return this.db.transact([
       {
         sql: 'UPDATE OR IGNORE tags SET name = ?, caseless = ?, folded = ? WHERE id = ?',
         params: [name, caseless, name && fold(name), tagId],
       },
-      ...putEntries(entries),
+      ...writes,
       { sql: 'DELETE FROM tags WHERE id = ? AND caseless IS NOT ?', params: [tagId, caseless] },
     ]);
   }

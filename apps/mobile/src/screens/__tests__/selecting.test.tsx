@@ -2,9 +2,10 @@ import { appendFileSync } from 'node:fs';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addTag } from '../../application/annotations/annotate';
+import * as annotations from '../../application/annotations/annotate';
 import * as deletion from '../../application/library/deleteCaptures';
 import { openArchive } from '../../application/storage/openArchive';
+import { Cancelled } from '../../support/pacing';
 import { count, eventually, find, launch, pageFiles, see, tap, type } from '../../test-utils/app';
 import { filedDetails } from '../../test-utils/library';
 import { article } from '../../test-utils/server';
@@ -24,7 +25,7 @@ async function launchWith(titles) {
   for (const [n, title] of titles.entries()) {
     ids.push(await saveWithoutRequest(archive, `https://pages.test/${n}`, article(title)));
   }
-  await addTag(archive, ids.slice(0, 1), 'law');
+  await annotations.addTag(archive, ids.slice(0, 1), 'law');
   closeDatabases();
   await launch();
   return ids;
@@ -49,6 +50,23 @@ describe('with Alder and Birch selected, and Cedar not', () => {
     await tap('tag-suggestion', 'tag-add');
     await count('row-tags', 3);
     await eventually(() => expect(filedDetails(ids[2]).tags).toEqual(['law']));
+  });
+
+  test('tagging them shows its progress, and can be cancelled', async () => {
+    const held = jest
+      .spyOn(annotations, 'addTag')
+      .mockImplementation(async (_archive, _ids, _name, { signal, onProgress }) => {
+        onProgress({ done: 1, total: 2 });
+        await new Promise((resolve) => signal.addEventListener('abort', resolve));
+        throw new Cancelled();
+      });
+    await tap('selection-tag');
+    await type('tag-input', 'trees');
+    await tap('tag-add');
+    await see('Updating 1 of 2');
+    await tap('tag-cancel');
+    await eventually(() => expect(screen.getByTestId('tag-add')).toBeEnabled());
+    held.mockRestore();
   });
 
   test('only they are verified', async () => {

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { TagProgress } from './TagProgress';
 import { addTag } from '../../application/annotations/annotate';
+import type { Progress } from '../../application/archive';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Frame, Scrolling } from '../../components/Frame';
@@ -14,15 +16,15 @@ import { useJob } from '../shared/useJob';
 export function AddTagScreen({ navigation, route }: StackProps<'AddTag'>): ReactElement {
   const { ids } = route.params;
   const archive = useArchive();
-  const job = useJob('The tag was not added');
+  const job = useJob<Progress>('The tag was not added');
   const [typed, setTyped] = useState('');
   const name = checkTagName(typed);
 
   const add = (): void =>
-    job.start(async (signal) => {
+    job.start(async (signal, onProgress) => {
       if (!name.ok) return;
-      await addTag(archive, ids, typed);
-      if (!signal.aborted) navigation.goBack();
+      await addTag(archive, ids, typed, { signal, onProgress });
+      if (navigation.isFocused()) navigation.goBack();
     });
 
   return (
@@ -42,13 +44,14 @@ export function AddTagScreen({ navigation, route }: StackProps<'AddTag'>): React
         {/* A suggestion only fills the field, since a tag on thousands is slow to take back. */}
         <TagSuggestions typed={typed} except={[typed]} onChoose={setTyped} />
         <Button
-          label={job.running ? 'Adding…' : 'Add tag'}
+          label="Add tag"
           look="brand"
           disabled={!name.ok || job.running}
           onPress={add}
           testID="tag-add"
         />
       </Scrolling>
+      <TagProgress job={job} />
     </Frame>
   );
 }

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { followMerge } from './followMerge';
+import { TagProgress } from './TagProgress';
 import { renameTag } from '../../application/annotations/annotate';
+import type { Progress } from '../../application/archive';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
 import { Field } from '../../components/Field';
@@ -16,7 +18,7 @@ export function RenameTagScreen({ navigation, route }: StackProps<'RenameTag'>):
   const { tag } = route.params;
   const archive = useArchive();
   const ask = useAsk();
-  const job = useJob('The tag was not renamed');
+  const job = useJob<Progress>('The tag was not renamed');
   const [typed, setTyped] = useState(tag.name);
   const name = checkTagName(typed);
 
@@ -31,11 +33,12 @@ export function RenameTagScreen({ navigation, route }: StackProps<'RenameTag'>):
   }
 
   const rename = (): void =>
-    job.start(async (signal) => {
-      const survivor = name.ok && (await renameTag(archive, tag.id, typed, acceptMerge));
-      if (!survivor || signal.aborted) return;
+    job.start(async (signal, onProgress) => {
+      if (!name.ok) return;
+      const survivor = await renameTag(archive, tag.id, typed, acceptMerge, { signal, onProgress });
+      if (!survivor) return;
       followMerge(navigation, tag.id, survivor.id);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     });
 
   return (
@@ -55,11 +58,12 @@ export function RenameTagScreen({ navigation, route }: StackProps<'RenameTag'>):
         <Button
           label="Rename"
           look="brand"
-          disabled={!name.ok}
+          disabled={!name.ok || job.running}
           onPress={rename}
           testID="tag-rename"
         />
       </Scrolling>
+      <TagProgress job={job} />
     </Frame>
   );
 }

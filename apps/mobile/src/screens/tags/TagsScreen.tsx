@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TagProgress } from './TagProgress';
 import { deleteTag, listTags } from '../../application/annotations/annotate';
+import type { Progress } from '../../application/archive';
+import type { EditControls } from '../../application/storage/editDetails';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useAsk } from '../../components/Dialogs';
@@ -22,18 +25,21 @@ import { useJob } from '../shared/useJob';
 export function TagsScreen({ navigation }: HomeProps<'Tags'>): ReactElement {
   const archive = useArchive();
   const ask = useAsk();
-  const job = useJob('The tag was not deleted');
+  const job = useJob<Progress>('The tag was not deleted');
   const { data, error, refetch } = useRead([LIVE, 'tags'], listTags);
   const [chosen, setChosen] = useState<CountedTag | null>(null);
 
-  async function askToDelete({ id, name, captureCount }: CountedTag): Promise<void> {
+  async function askToDelete(
+    { id, name, captureCount }: CountedTag,
+    controls: EditControls
+  ): Promise<void> {
     const answer = await ask({
       title: `Delete the tag “${name}”?`,
       message: `It will be removed from ${countOf(captureCount, 'capture')}. No capture is deleted.`,
       confirm: 'Delete tag',
       destructive: true,
     });
-    if (answer === 'confirm') await deleteTag(archive, id);
+    if (answer === 'confirm') await deleteTag(archive, id, controls);
   }
 
   const renderRow = (tag: CountedTag): ReactElement => (
@@ -72,6 +78,7 @@ export function TagsScreen({ navigation }: HomeProps<'Tags'>): ReactElement {
           />
         }
       />
+      <TagProgress job={job} />
       {chosen && (
         <Menu
           title={chosen.name}
@@ -88,7 +95,8 @@ export function TagsScreen({ navigation }: HomeProps<'Tags'>): ReactElement {
               icon: 'delete-outline',
               testID: 'delete-tag',
               destructive: true,
-              run: () => job.start(() => askToDelete(chosen)),
+              run: () =>
+                job.start((signal, onProgress) => askToDelete(chosen, { signal, onProgress })),
             },
           ]}
         />

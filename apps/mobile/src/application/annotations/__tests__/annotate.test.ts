@@ -7,9 +7,10 @@ import {
   relaunch,
 } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
-import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { capture, saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { loadPreference, savePreference, SORT, TEXT_SIZE } from '../../preferences';
+import { EDITED_AT_ONCE } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
 import { verifyCapture } from '../../verify/verify';
 import {
@@ -171,6 +172,33 @@ test('removing or deleting a tag keeps the captures', async () => {
   await deleteTag(archive, await tagId('law'));
   expect(await counts()).toEqual({});
   expect(await allCaptures(archive)).toHaveLength(2);
+});
+
+test('a change to many tags reports its progress, and Cancel leaves all as they were', async () => {
+  const ids = [first, second];
+  while (ids.length <= EDITED_AT_ONCE) {
+    ids.push(await saveWithoutRequest(archive, `https://pages.test/${ids.length}`, 'x'));
+  }
+  const total = ids.length;
+  const onProgress = jest.fn();
+  await addTag(archive, ids, 'law', { onProgress });
+  expect(onProgress.mock.calls.flat()).toEqual([
+    { done: EDITED_AT_ONCE, total },
+    { done: total, total },
+  ]);
+
+  const law = await tagId('law');
+  for (const change of [
+    (controls) => addTag(archive, ids, 'tides', controls),
+    (controls) => renameTag(archive, law, 'tides', agree, controls),
+    (controls) => deleteTag(archive, law, controls),
+  ]) {
+    const user = new AbortController();
+    const controls = { signal: user.signal, onProgress: () => user.abort() };
+    await expect(change(controls)).rejects.toThrow('Cancelled');
+    expect(await counts()).toEqual({ law: total });
+  }
+  await archive.catchUp();
 });
 
 test('an autosave that arrives after Delete stores nothing', async () => {
