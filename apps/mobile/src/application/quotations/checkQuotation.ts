@@ -17,9 +17,9 @@ const MOST_NEAR_CANDIDATES = 16;
 /** So few unread captures are worth waiting for. */
 const MOST_TO_READ_FIRST = 20;
 
-/** `words` is how many of the quotation's words and pairs of words the capture may hold. */
-type Candidate = readonly [id: string, words: number];
-type Match = Readonly<{ id: string; finding: Finding }>;
+/** `lacks` is how many of the quotation's words and pairs of words the capture cannot hold. */
+type Candidate = Readonly<{ id: string; lacks: number }>;
+type Match = Candidate & Readonly<{ finding: Finding }>;
 
 async function readFewUnread(archive: Archive, pause: Pause): Promise<void> {
   if (archive.unread.size > MOST_TO_READ_FIRST) return;
@@ -30,15 +30,17 @@ async function readFewUnread(archive: Archive, pause: Pause): Promise<void> {
   }
 }
 
-/** Every capture that may hold all of the quotation's words, and then those that may hold most. */
 async function rankCandidates(archive: Archive, sought: SoughtQuotation): Promise<Candidate[]> {
   const terms = indexTermsOf(sought);
-  if (terms.length === 0) return [];
-  const ranked = [...(await candidatesFor(archive, terms))].sort((a, b) => b[1] - a[1]);
-  const withAll = ranked.filter(([, words]) => words === terms.length).length;
-  return ranked.slice(0, withAll + MOST_NEAR_CANDIDATES);
+  const byLack = terms.map((): Candidate[] => []);
+  (await candidatesFor(archive, terms)).forEach((count, id) => {
+    const lacks = terms.length - count;
+    byLack[lacks]?.push({ id, lacks });
+  });
+  return byLack.flat();
 }
 
+/** Reads every capture that may hold all of the quotation's words, then a few that may hold most. */
 async function bestMatches(
   archive: Archive,
   sought: SoughtQuotation,
@@ -47,15 +49,16 @@ async function bestMatches(
 ): Promise<Match[]> {
   const found: Match[] = [];
   let nearest: Match | undefined;
-  let wordsWhenFound = 0;
-  for (const [id, words] of candidates) {
-    if (words < wordsWhenFound || found.length === MOST_SOURCES) break;
+  let spare = MOST_NEAR_CANDIDATES;
+  for (const { id, lacks } of candidates) {
+    // One that ranks with the best so far is always read: it may be the version that agrees.
+    const ranksLower = lacks > ((found[0] ?? nearest)?.lacks ?? 0);
+    if (lacks > 0) spare--;
+    if ((ranksLower && (found.length > 0 || spare < 0)) || found.length === MOST_SOURCES) break;
     const finding = await findQuotation(sought, await readAllBlocks(archive, id, pause), pause);
-    if (finding && isFound(finding)) {
-      found.push({ id, finding });
-      wordsWhenFound = words;
-    } else if (finding && finding.closeness > (nearest?.finding.closeness ?? 0)) {
-      nearest = { id, finding };
+    if (finding && isFound(finding)) found.push({ id, lacks, finding });
+    else if (finding && finding.closeness > (nearest?.finding.closeness ?? 0)) {
+      nearest = { id, lacks, finding };
     }
     await pause();
   }
@@ -79,7 +82,7 @@ export async function checkQuotation(
   const sought = seek(accepted(checkTypedQuotation(typed)));
   const pause = createPause(signal);
   if (id === undefined) await readFewUnread(archive, pause);
-  const candidates = id === undefined ? await rankCandidates(archive, sought) : [[id, 0] as const];
+  const candidates = id === undefined ? await rankCandidates(archive, sought) : [{ id, lacks: 0 }];
   const unreadCount = id === undefined ? archive.unread.size : 0;
   const sources: Source[] = [];
   for (const match of await bestMatches(archive, sought, candidates, pause)) {

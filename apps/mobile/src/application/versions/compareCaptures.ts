@@ -39,7 +39,7 @@ export async function compareCaptures(
     const sections = sectionsOf(
       await compareTexts(await textOf(earlier), await textOf(later), pause)
     );
-    return { ...versions, verdict: verdictOnText(versions, sections), sections };
+    return { ...versions, verdict: verdictOnText(sections), sections };
   } catch (error) {
     if (!(error instanceof TooLargeToCompare)) throw error;
     return { ...versions, verdict: notCompared(error.message), sections: [] };

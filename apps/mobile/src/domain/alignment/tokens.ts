@@ -9,14 +9,18 @@ const UNSPACED = String.raw`[\u0e00-\u109f\u1780-\u17ff\u3005-\u3007\u3040-\u30f
 const LETTERS = String.raw`(?:[A-Za-z\d]+|(?!${UNSPACED})[\p{L}\p{M}\p{N}\u00ad\u200c\u200d]){1,100}`;
 
 /** A minus sign or a decimal point belongs to its figure, unless it follows a word or a dash. */
-const SIGN = String.raw`(?:(?<![\p{L}\p{N}%)\].\-–]|\d )[\-–](?=[$€£¥]?\.?\d)|−)[$€£¥]?`;
+const SIGN = String.raw`(?:(?<![\p{L}\p{N}%)\].\-–]|\d )[\-–](?=[$€£¥]?\.?\d)|(?<!\d)−)[$€£¥]?`;
 const POINT = String.raw`(?<![^\s(=<>$€£¥\-–−])\.(?=\d)`;
+/** As keyboards and word processors variously write it. */
+export const APOSTROPHE = "['’‘ʼ´`′]";
 /** In French, what follows "l’" or "qu’" is a word of its own. */
 const ELISION = String.raw`(?<!\p{L})(?:[CDJLMSTcdjlmst]|[Qq]u)`;
-const JOINER = String.raw`(?<=\d)[.,:/](?=\d)|(?<!${ELISION})['’](?=\p{L})`;
+const JOINER = String.raw`(?<=\p{Nd})[.,:/．](?=\p{Nd})|(?<!${ELISION})${APOSTROPHE}(?=\p{L})`;
+/** Any other character. A flag or an emoji of several parts is one too. */
+const OTHER = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}|\S(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d\p{So}){0,100}`;
 
 const TOKEN = new RegExp(
-  String.raw`(?:${SIGN})?(?:${POINT})?${LETTERS}(?:(?:${JOINER})${LETTERS}){0,6}|\S\p{M}*`,
+  String.raw`(?:${SIGN})?(?:${POINT})?${LETTERS}(?:(?:${JOINER})${LETTERS}){0,6}|${OTHER}`,
   'gu'
 );
 const WORD = /[\p{L}\p{N}]/u;

@@ -69,20 +69,19 @@ export function verdictOnPages(versions: Versions): Verdict | null {
   return null;
 }
 
-export function verdictOnText({ earlier, later }: Versions, sections: readonly Section[]): Verdict {
+export function verdictOnText(sections: readonly Section[]): Verdict {
   const placesIn = (name: SectionName): string | undefined => {
     const section = sections.find((each) => each.name === name);
     return section && countOf(section.places, 'place');
   };
   const [article, rest] = [placesIn('article'), placesIn('rest')];
-  const title = earlier.title === later.title ? '' : ' The title changed.';
   if (article) {
     const more = rest ? `, and the rest of the page in ${rest}` : '';
-    return { kind: 'articleChanged', detail: `It differs in ${article}${more}.${title}` };
+    return { kind: 'articleChanged', detail: `It differs in ${article}${more}.` };
   }
   if (rest) {
-    return { kind: 'sameArticle', detail: `The rest of the page differs in ${rest}.${title}` };
+    return { kind: 'sameArticle', detail: `The rest of the page differs in ${rest}.` };
   }
   const what = placesIn('hidden') ? 'markup and hidden text' : 'markup';
-  return { kind: 'sameText', detail: `The files differ in their ${what}.${title}` };
+  return { kind: 'sameText', detail: `The files differ in their ${what}.` };
 }

@@ -1,3 +1,4 @@
+import { isNegation } from './gaps';
 import type { Part } from './parts';
 import type { Placement, Range } from './placement';
 import type { Term } from './terms';
@@ -8,20 +9,25 @@ const withSmallInitial = (text: string): string => text.charAt(0).toLowerCase() 
 export const agreeButForInitial = (a: string, b: string): boolean =>
   withSmallInitial(a) === withSmallInitial(b);
 
-export const spellingOf = (terms: readonly Term[]): string => terms.map(({ key }) => key).join('');
+/** What an author puts between two lines, such as a list's items, to quote them as one. */
+const isJoin = (sign: string, next: Term): boolean =>
+  next.opensLine && '.,;:/¶'.includes(sign) && !next.key.startsWith(sign);
+
+const spellingOf = (terms: readonly Term[]): string => terms.map(({ key }) => key).join('');
 
 /** Says where a part ends if it starts at a term of the source, and -1 if it is not there. */
 export function partMatcher(part: Part, source: readonly Term[]): (start: number) => number {
   const wanted = spellingOf(part.terms);
-  const first = part.terms[0]?.key ?? '';
   return (start) => {
     let [at, matched] = [start, 0];
-    if (part.openStart && source[at]?.key.endsWith(first)) [at, matched] = [at + 1, first.length];
     for (; matched < wanted.length; at++) {
       const term = source[at];
       if (!term) return -1;
+      if (matched > 0 && isJoin(wanted.charAt(matched), term)) matched++;
       const typed = wanted.slice(matched, matched + term.key.length);
-      const key = part.openEnd ? term.key.slice(0, typed.length) : term.key;
+      // "is[]" must not pass for "isn't".
+      const isCut = part.openEnd && typed.length < term.key.length && !isNegation(term.text);
+      const key = isCut ? term.key.slice(0, typed.length) : term.key;
       const mayChangeCase = matched === 0 || term.opensSentence;
       if (typed !== key && !(mayChangeCase && agreeButForInitial(typed, key))) return -1;
       matched += term.key.length;
@@ -62,11 +68,17 @@ export function placeExactly(parts: readonly Part[], source: readonly Term[]): P
   }
   const [shortest] = chains?.sort((a, b) => a.end - a.start - (b.end - b.start)) ?? [];
   if (!shortest) return null;
-  return { spans: shortest.spans, sourceDifferences: [], typedDifferences: [], closeness: 1 };
+  return {
+    isExact: true,
+    spans: shortest.spans,
+    sourceDifferences: [],
+    typedDifferences: [],
+    closeness: 1,
+  };
 }
 
 /** The punctuation at the edges of two parts was trimmed, so it lies between them in the source. */
-function isWithinReach(
+export function isWithinReach(
   source: readonly Term[],
   start: number,
   end: number,

@@ -1,9 +1,10 @@
 import { placeExactly } from './exactPlacement';
 import { describePlacement, type Finding } from './finding';
+import { withMisusesMarked } from './gaps';
 import { extentOf, likelyExcerpts, outlineOfTerms, seedsOf } from './likelyExcerpts';
 import { placeNearest } from './nearestPlacement';
 import { asOnePart, type Part, partsOf } from './parts';
-import { PLAIN_READING, readingsOf } from './readings';
+import { PLAIN_READING } from './readings';
 import { SourceText } from './sourceText';
 import type { Pause } from '../../support/pacing';
 import type { Block } from '../extraction/blocks';
@@ -21,9 +22,8 @@ export type SoughtQuotation = Readonly<{
 
 export function seek(typed: string): SoughtQuotation {
   const [literal, withGaps] = [asOnePart(typed), partsOf(typed)];
-  const hasGaps = withGaps.length > 1 || withGaps[0]?.terms.length !== literal[0]?.terms.length;
-  const isOpen = withGaps.some(({ openStart, openEnd }) => openStart || openEnd);
-  const forms = (hasGaps || isOpen ? [literal, withGaps] : [literal])
+  const hasGaps = JSON.stringify(literal) !== JSON.stringify(withGaps);
+  const forms = (hasGaps ? [literal, withGaps] : [literal])
     .filter((parts) => parts.length > 0)
     .map((parts) => ({
       parts,
@@ -34,23 +34,28 @@ export function seek(typed: string): SoughtQuotation {
   return { typed, forms, seeds: seedsOf(forms.at(-1)?.parts ?? []) };
 }
 
-async function findExactly(
+/** A passage that has every part word for word. It is exact unless a gap is misused. */
+async function findParts(
   { typed, forms }: SoughtQuotation,
   source: SourceText,
   pause: Pause
 ): Promise<Finding | null> {
+  const { reliesOn } = source.reading;
+  let misquoted: Finding | null = null;
   for (const { parts, outlines, extent } of forms) {
     if (!outlines.every((outline) => source.outline.includes(outline))) continue;
     for (const excerpt of source.excerptsAround(outlines[0] ?? '', extent)) {
       const placement = placeExactly(parts, excerpt.terms);
       if (placement) {
-        const { reliesOn } = source.reading;
-        return { ...describePlacement(typed, excerpt, placement), isExact: true, reliesOn };
+        const checked = withMisusesMarked(placement, typed, parts, excerpt.terms);
+        const finding = { ...describePlacement(typed, excerpt, checked), reliesOn };
+        if (finding.isExact) return finding;
+        misquoted ??= finding;
       }
       await pause();
     }
   }
-  return null;
+  return misquoted;
 }
 
 async function findNearest(
@@ -65,7 +70,7 @@ async function findNearest(
     const placement = await placeNearest(form.parts, excerpt.terms, pause);
     if (!placement || placement.closeness <= (nearest?.closeness ?? 0)) continue;
     const { reliesOn } = source.reading;
-    nearest = { ...describePlacement(typed, excerpt, placement), isExact: false, reliesOn };
+    nearest = { ...describePlacement(typed, excerpt, placement), reliesOn };
   }
   return nearest;
 }
@@ -77,10 +82,10 @@ export async function findQuotation(
   pause: Pause
 ): Promise<Finding | null> {
   let nearest: Finding | null = null;
-  for (const reading of readingsOf(blocks)) {
-    const source = await SourceText.of(blocks, reading, pause);
-    const exact = await findExactly(sought, source, pause);
-    if (exact) return exact;
+  for await (const source of SourceText.inEachReading(blocks, pause)) {
+    const finding = await findParts(sought, source, pause);
+    if (finding) return finding;
+    const { reading } = source;
     if (reading === PLAIN_READING || (reading.reliesOn === 'hidden' && !nearest)) {
       nearest = await findNearest(sought, source, pause);
     }

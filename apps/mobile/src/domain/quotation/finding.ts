@@ -1,7 +1,7 @@
+import { negationsIn, omissionAfter } from './gaps';
 import type { Placement, Range } from './placement';
 import type { Reading } from './readings';
 import type { Excerpt } from './sourceText';
-import type { Term } from './terms';
 import type { Passage } from '../search/passage';
 
 /** `omitted` is what an ellipsis or a bracket stands for, and `context` lies around the passage. */
@@ -25,10 +25,6 @@ export type Finding = Readonly<{
 type Marking = readonly [...Range, kind: 'omitted' | 'differs'];
 
 const CONTEXT_LENGTH = 60;
-
-/** In English, and the commonest in French, German, Spanish, Italian, Dutch, Russian and Chinese. */
-const NEGATION =
-  /^(not|no|never|none|nor|neither|nobody|nothing|nowhere|cannot|without|unless|except|\p{L}+n['’]t|ne|pas|jamais|nicht|kein\p{L}*|nie|nunca|non|não|niet|не|нет|不|没|未)$/iu;
 
 function marked(text: string, [from, to]: Range, markings: readonly Marking[]): MarkedText {
   const pieces: MarkedText[number][] = [];
@@ -54,41 +50,26 @@ function contextOf({ text, terms }: Excerpt, [start, end]: Range): [string, stri
   ];
 }
 
-/** The terms between each two spans, from their first word to their last. */
-function omissionsOf(terms: readonly Term[], spans: readonly Range[]): Range[] {
-  return spans.slice(1).flatMap(([next], index): Range[] => {
-    const start = spans[index]?.[1] ?? next;
-    const areWords = terms.slice(start, next).map(({ isWord }) => isWord);
-    if (!areWords.includes(true)) return [];
-    return [[start + areWords.indexOf(true), start + areWords.lastIndexOf(true) + 1]];
-  });
-}
-
-function negationsIn(omitted: readonly string[], typed: string): string[] {
-  const bracketed = (typed.match(/\[[^\]]*\]/g) ?? []).flatMap((text) => text.split(/[\s[\]]/));
-  const [left, put] = [omitted, bracketed].map((words) =>
-    words.filter((word) => NEGATION.test(word)).map((word) => word.toLowerCase())
-  ) as [string[], string[]];
-  return [...new Set([...left, ...put])].filter(
-    (word) => left.includes(word) !== put.includes(word)
-  );
-}
-
 export function describePlacement(
   typed: string,
   excerpt: Excerpt,
-  { spans, sourceDifferences, typedDifferences, closeness }: Placement
-): Omit<Finding, 'isExact' | 'reliesOn'> {
+  { isExact, spans, sourceDifferences, typedDifferences, closeness }: Placement
+): Omit<Finding, 'reliesOn'> {
   const { text, terms } = excerpt;
   const inText = ([start, end]: Range): Range => [
     terms[start]?.start ?? 0,
     terms[end - 1]?.end ?? 0,
   ];
   const range = inText([spans[0]?.[0] ?? 0, spans.at(-1)?.[1] ?? 0]);
-  const omissions = omissionsOf(terms, spans);
-  const omittedWords = omissions.flatMap((omission) => terms.slice(...omission));
+  // An omission that is itself a difference is marked as one.
+  const omissions = spans
+    .map((_, index) => omissionAfter(index, spans, terms))
+    .filter((omission) => omission !== null)
+    .filter(([start]) => !sourceDifferences.some((difference) => difference[0] === start));
+  const omitted = omissions.flatMap((omission) => terms.slice(...omission));
   const [before, after] = contextOf(excerpt, range);
   return {
+    isExact,
     closeness,
     passage: excerpt.passageOf(range),
     source: [
@@ -104,9 +85,6 @@ export function describePlacement(
       [0, typed.length],
       typedDifferences.map((difference): Marking => [...difference, 'differs'])
     ),
-    negations: negationsIn(
-      omittedWords.map((term) => term.text),
-      typed
-    ),
+    negations: negationsIn(omitted, typed),
   };
 }

@@ -1,7 +1,7 @@
-import { agreeButForInitial, partMatcher } from './exactPlacement';
+import { agreeButForInitial, isWithinReach, partMatcher } from './exactPlacement';
 import type { Part } from './parts';
 import type { Placement, Range } from './placement';
-import { bestChain, caselessKeys, costOfGap, type SharedRun } from './sharedRuns';
+import { bestChain, foldedKeys, costOfGap, type SharedRun } from './sharedRuns';
 import { countWords, type Term } from './terms';
 import type { Pause } from '../../support/pacing';
 import { align } from '../alignment/align';
@@ -17,7 +17,7 @@ const SLACK = 3;
 const TIE_BREAK = 0.001;
 
 /** In its stretches, the part is the earlier sequence and the source the later. */
-type PlacedPart = Readonly<{ span: Range } & Record<'words' | 'capitals', readonly Stretch[]>>;
+type PlacedPart = Readonly<{ span: Range } & Record<'words' | 'spellings', readonly Stretch[]>>;
 
 /** The terms of the source that a part should lie in, to judge by its runs. */
 function windowFor({ terms }: Part, first: SharedRun, last: SharedRun, bounds: Range): Range {
@@ -29,8 +29,8 @@ function windowFor({ terms }: Part, first: SharedRun, last: SharedRun, bounds: R
   ];
 }
 
-/** The aligned terms whose capitals differ other than at the start of a sentence. */
-function caseDifferences(
+/** The aligned terms that differ in an accent, or in a capital other than a sentence's first. */
+function spellingDifferences(
   { terms }: Part,
   source: readonly Term[],
   differences: readonly Stretch[]
@@ -52,14 +52,13 @@ function isOnlyCutOtherwise(part: Part, source: readonly Term[], stretch: Stretc
   const piece = {
     ...part,
     terms: part.terms.slice(stretch.earlierStart, stretch.earlierEnd),
-    openStart: part.openStart && stretch.earlierStart === 0,
     openEnd: part.openEnd && stretch.earlierEnd === part.terms.length,
   };
   return partMatcher(piece, source)(stretch.laterStart) === stretch.laterEnd;
 }
 
 async function alignPart(part: Part, window: readonly Term[], pause: Pause): Promise<PlacedPart> {
-  const aligned = await align(caselessKeys(part.terms), caselessKeys(window), pause);
+  const aligned = await align(foldedKeys(part.terms), foldedKeys(window), pause);
   let [start, end] = [0, window.length];
   // The window's slack is no difference, so at each end the source gives as many terms as differ.
   const trimmed = aligned.map((stretch) => {
@@ -75,7 +74,7 @@ async function alignPart(part: Part, window: readonly Term[], pause: Pause): Pro
   return {
     span: [start, end],
     words: trimmed.filter((stretch) => !isOnlyCutOtherwise(part, window, stretch)),
-    capitals: caseDifferences(part, window, aligned),
+    spellings: spellingDifferences(part, window, aligned),
   };
 }
 
@@ -124,9 +123,14 @@ export async function placeNearest(
     const nextStart = chain.find((run) => run.part > index)?.source ?? source.length;
     const [from, to] = windowFor(part, first, last, [spans.at(-1)?.[1] ?? 0, nextStart]);
     const window = source.slice(from, to);
-    const { span, words, capitals } = await alignPart(part, window, pause);
+    const { span, words, spellings } = await alignPart(part, window, pause);
+    const previousEnd = spans.at(-1)?.[1];
+    if (previousEnd && !isWithinReach(source, previousEnd, from + span[0], part.reach)) {
+      // The gap before this part stands for more than it may.
+      typedDifferences.push([parts[index - 1]?.terms.at(-1)?.end ?? 0, part.terms[0]?.start ?? 0]);
+    }
     spans.push([from + span[0], from + span[1]]);
-    for (const { earlierStart, earlierEnd, laterStart, laterEnd } of [...words, ...capitals]) {
+    for (const { earlierStart, earlierEnd, laterStart, laterEnd } of [...words, ...spellings]) {
       markTyped(part.terms.slice(earlierStart, earlierEnd));
       if (laterEnd > laterStart) sourceDifferences.push([from + laterStart, from + laterEnd]);
     }
@@ -140,5 +144,6 @@ export async function placeNearest(
 
   const all = parts.flatMap(({ terms }) => terms);
   const closeness = closenessOf(all, wrong, gapCosts, chain);
-  return closeness === null ? null : { spans, sourceDifferences, typedDifferences, closeness };
+  if (closeness === null) return null;
+  return { isExact: false, spans, sourceDifferences, typedDifferences, closeness };
 }

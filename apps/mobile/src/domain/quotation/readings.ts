@@ -1,10 +1,14 @@
-import { isOutOfSight } from '../alignment/visibility';
+import { blank, withNoteMarksBlank } from './noteMarks';
+import { isOutOfSight, itemNumberOf } from '../alignment/asSeen';
 import type { Block, Mark } from '../extraction/blocks';
 
 /** A way to read a page: which of its marked text counts, and whether its hidden text does. */
 export type Reading = Readonly<{
   keeps: readonly Mark[2][];
   articleOnly?: true;
+  /** Text that only looks like a footnote's mark is skipped too. */
+  skipsLookalikes?: true;
+  withItemNumbers?: true;
   /** The kind of text that a quotation must rely on, if only this reading has it. */
   reliesOn: 'visible' | 'hidden' | 'deleted';
 }>;
@@ -27,6 +31,12 @@ export function readingsOf(blocks: readonly Block[]): Reading[] {
   if (isArticleInterrupted(blocks)) readings.push({ ...PLAIN_READING, articleOnly: true });
   // A browser copies a footnote's number with the text around it.
   if (has('footnote')) readings.push({ keeps: ['inserted', 'footnote'], reliesOn: 'visible' });
+  const hasLookalike = (block: Block): boolean => {
+    const text = textAsRead(block, PLAIN_READING);
+    return withNoteMarksBlank(text) !== text;
+  };
+  if (blocks.some(hasLookalike)) readings.push({ ...PLAIN_READING, skipsLookalikes: true });
+  if (blocks.some(itemNumberOf)) readings.push({ ...PLAIN_READING, withItemNumbers: true });
   if (blocks.some(isOutOfSight)) readings.push({ keeps: ['inserted'], reliesOn: 'hidden' });
   if (has('deleted')) {
     readings.push({ keeps: ['deleted'], reliesOn: 'deleted' });
@@ -41,10 +51,12 @@ export const isRead = (block: Block, { articleOnly, reliesOn }: Reading): boolea
 /** The brackets and label that extraction puts around marked text. */
 const WRAPPING = /^\[(?:[a-z]+: )?|\]$/g;
 
-const blank = (text: string): string => ' '.repeat(text.length);
+export const itemNumberAsRead = (block: Block, { withItemNumbers }: Reading): string =>
+  withItemNumbers ? itemNumberOf(block) : '';
 
 /** A block's text in a reading. By default what is skipped becomes spaces, so places stay true. */
-export function textAsRead({ text, marks = [] }: Block, { keeps }: Reading, skip = blank): string {
+export function textAsRead({ text, marks = [] }: Block, reading: Reading, skip = blank): string {
+  const { keeps, skipsLookalikes } = reading;
   let [read, done] = ['', 0];
   for (const [start, end, kind] of marks) {
     const marked = text.slice(start, end);
@@ -52,5 +64,6 @@ export function textAsRead({ text, marks = [] }: Block, { keeps }: Reading, skip
     read += keeps.includes(kind) ? marked.replace(WRAPPING, skip) : skip(marked);
     done = end;
   }
-  return read + text.slice(done);
+  read += text.slice(done);
+  return skipsLookalikes ? withNoteMarksBlank(read) : read;
 }

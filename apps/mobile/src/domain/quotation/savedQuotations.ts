@@ -1,7 +1,6 @@
 import { occurrencesOf } from './exactPlacement';
 import { outlineOfTerms } from './likelyExcerpts';
 import { asOnePart } from './parts';
-import { readingsOf } from './readings';
 import { outlineOf, SourceText } from './sourceText';
 import type { Pause } from '../../support/pacing';
 import type { Quotation } from '../capture/details';
@@ -51,12 +50,11 @@ export async function placeQuotations(
   pause: Pause
 ): Promise<(Passage | null)[]> {
   const passages = anchors.map((): Passage | null => null);
-  for (const reading of readingsOf(blocks)) {
-    if (!passages.includes(null)) break;
-    const source = await SourceText.of(blocks, reading, pause);
+  for await (const source of SourceText.inEachReading(blocks, pause)) {
     for (const [index, anchor] of anchors.entries()) {
       passages[index] ??= await placeIn(source, anchor, pause);
     }
+    if (!passages.includes(null)) break;
   }
   return passages;
 }

@@ -4,15 +4,23 @@ import { type Anchor, CONTEXT_LENGTH } from './savedQuotations';
 import { eachToken, isUnspaced, isWord } from '../alignment/tokens';
 import type { Block } from '../extraction/blocks';
 
-/** A paragraph to quote from. `words` are ranges of its text, each with its punctuation. */
-export type Quotable = Anchor & Readonly<{ words: readonly Range[] }>;
+/** A paragraph to quote from. */
+export type Quotable = Anchor &
+  Readonly<{
+    /** Ranges of its text, each with its punctuation. */
+    words: readonly Range[];
+    /** The places in its text where the page has more, such as a footnote's mark. */
+    cuts: readonly number[];
+  }>;
 
+/** No block's text has this character. */
+const CUT = '\0';
 const OPENS = /^[\p{Ps}\p{Pi}]/u;
 const LONG_DASH = /^[—―]/;
 
 /** Footnote marks and struck-out text are not part of what the author says. */
-const quotableText = (block?: Block): string =>
-  block ? textAsRead(block, PLAIN_READING, () => '').replace(/(?<=\S) {2,}/g, ' ') : '';
+const textWithCuts = (block?: Block): string =>
+  block ? textAsRead(block, PLAIN_READING, () => CUT).replace(/( \0+) +/g, '$1') : '';
 
 function wordsOf(text: string): Range[] {
   const words: [number, number][] = [];
@@ -35,12 +43,32 @@ function wordsOf(text: string): Range[] {
 }
 
 export function quotableOf(block: Block, previous?: Block, next?: Block): Quotable {
-  const text = quotableText(block);
+  const runs = textWithCuts(block).split(CUT);
+  const text = runs.join('');
+  let length = 0;
   return {
     text,
     words: wordsOf(text),
-    before: `${quotableText(previous)}\n`,
-    after: `\n${quotableText(next)}`,
+    cuts: runs.slice(0, -1).map((run) => (length += run.length)),
+    before: `${textWithCuts(previous).replaceAll(CUT, '')}\n`,
+    after: `\n${textWithCuts(next).replaceAll(CUT, '')}`,
+  };
+}
+
+/** A passage of a paragraph with a line break at each cut, which no link to it may span. */
+export function brokenAtCuts(anchor: Anchor, { text, cuts, before }: Quotable): Anchor {
+  const found = (before + text).indexOf(anchor.before + anchor.text);
+  if (found < 0) return anchor;
+  const start = found + anchor.before.length - before.length;
+  const broken = (part: string, from: number): string =>
+    cuts
+      .map((cut) => cut - from)
+      .filter((at) => at >= 0 && at <= part.length)
+      .reduceRight((rest, at) => `${rest.slice(0, at)}\n${rest.slice(at)}`, part);
+  return {
+    before: broken(anchor.before, start - anchor.before.length),
+    text: broken(anchor.text, start),
+    after: broken(anchor.after, start + anchor.text.length),
   };
 }
 

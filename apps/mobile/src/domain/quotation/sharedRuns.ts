@@ -1,5 +1,6 @@
 import type { Part } from './parts';
 import type { Term } from './terms';
+import { fold } from '../search/fold';
 
 /** Terms that a part shares with the source: their place in each, and how many they are. */
 export type SharedRun = Readonly<{ part: number; typed: number; source: number; length: number }>;
@@ -9,14 +10,17 @@ const SHORT_PART = 8;
 const MOST_PLACES_PER_WORD = 32;
 const MOST_RUNS = 200;
 
-export const caselessKeys = (terms: readonly Term[]): string[] =>
-  terms.map(({ key }) => key.toLowerCase());
+const BEYOND_ASCII = /[^\0-~]+/g;
+
+/** With no case or accents, so that a passage that was typed without them is still recognised. */
+export const foldedKeys = (terms: readonly Term[]): string[] =>
+  terms.map(({ key }) => key.toLowerCase().replace(BEYOND_ASCII, fold));
 
 /** What it costs, in shared words, that one text has `count` more words than the other somewhere. */
 export const costOfGap = (count: number): number => Math.min(3, Math.abs(count) / 2);
 
 function runsOfPart({ terms }: Part, part: number, source: readonly string[]): SharedRun[] {
-  const keys = caselessKeys(terms);
+  const keys = foldedKeys(terms);
   const places = new Map<string, number[]>();
   keys.forEach((key, at) => {
     const known = places.get(key) ?? [];
@@ -54,7 +58,7 @@ function gain(last: SharedRun, run: SharedRun, parts: readonly Part[]): number {
 
 /** The runs that, in order and close together, cover most of a quotation. */
 export function bestChain(parts: readonly Part[], source: readonly Term[]): SharedRun[] {
-  const keys = caselessKeys(source);
+  const keys = foldedKeys(source);
   const runs = parts
     .flatMap((part, index) => runsOfPart(part, index, keys))
     .sort((a, b) => b.length - a.length)

@@ -1,5 +1,5 @@
 import type { Range } from './placement';
-import { isRead, type Reading, textAsRead } from './readings';
+import { isRead, itemNumberAsRead, type Reading, readingsOf, textAsRead } from './readings';
 import { type Term, termsOf } from './terms';
 import { firstIndexWhere } from '../../support/binarySearch';
 import type { Pause } from '../../support/pacing';
@@ -20,6 +20,7 @@ export const outlineOf = (text: string): string => fold(text).replace(/[^\p{L}\p
 
 /** Hits that are closer together than this share an excerpt. */
 const MIN_STEP = 4096;
+const BLOCKS_PER_PAUSE = 16;
 
 type Entry = Readonly<{ block: Block; position: number; outlineStart: number }>;
 
@@ -34,16 +35,23 @@ export class SourceText {
     private readonly entries: readonly Entry[]
   ) {}
 
-  static async of(blocks: readonly Block[], reading: Reading, pause: Pause): Promise<SourceText> {
-    const entries: Entry[] = [];
-    let outline = '';
-    for (const [position, block] of blocks.entries()) {
-      if (!isRead(block, reading)) continue;
-      entries.push({ block, position, outlineStart: outline.length });
-      outline += outlineOf(textAsRead(block, reading));
-      if (entries.length % 16 === 0) await pause();
+  /** The page in each of its readings, the most natural first. */
+  static async *inEachReading(blocks: readonly Block[], pause: Pause): AsyncGenerator<SourceText> {
+    // Most blocks are the same in every reading.
+    const outlines = new Map<string, string>();
+    for (const reading of readingsOf(blocks)) {
+      const entries: Entry[] = [];
+      let outline = '';
+      for (const [position, block] of blocks.entries()) {
+        if (!isRead(block, reading)) continue;
+        entries.push({ block, position, outlineStart: outline.length });
+        const text = itemNumberAsRead(block, reading) + textAsRead(block, reading);
+        if (!outlines.has(text)) outlines.set(text, outlineOf(text));
+        outline += outlines.get(text);
+        if (entries.length % BLOCKS_PER_PAUSE === 0) await pause();
+      }
+      yield new SourceText(outline, reading, entries);
     }
-    return new SourceText(outline, reading, entries);
   }
 
   /** The excerpts that hold each occurrence of `wanted` with `margin` letters on either side. */
@@ -62,14 +70,15 @@ export class SourceText {
     const starts: number[] = [];
     let [text, asRead] = ['', ''];
     for (const { block } of entries) {
-      const separator = starts.length === 0 || block.continues ? '' : '\n';
+      const lineBreak = starts.length === 0 || block.continues ? '' : '\n';
+      const separator = lineBreak + itemNumberAsRead(block, this.reading);
       starts.push(text.length + separator.length);
       text += separator + block.text;
       asRead += separator + textAsRead(block, this.reading);
     }
     const placeOf = (at: number): [block: number, offset: number] => {
-      const index = starts.filter((start) => start <= at).length - 1;
-      return [entries[index]?.position ?? 0, at - (starts[index] ?? 0)];
+      const index = entries.findIndex(({ block }, n) => at < (starts[n] ?? 0) + block.text.length);
+      return [entries[index]?.position ?? 0, Math.max(0, at - (starts[index] ?? 0))];
     };
     return {
       text,

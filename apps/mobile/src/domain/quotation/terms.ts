@@ -1,4 +1,4 @@
-import { eachToken, isWord, type Token } from '../alignment/tokens';
+import { APOSTROPHE, eachToken, isWord, type Token } from '../alignment/tokens';
 
 /** A token that counts in a quotation, which quote marks and dashes do not. */
 export type Term = Token &
@@ -6,16 +6,19 @@ export type Term = Token &
     /** Its spelling. Keys are compared end to end, so that spacing does not count either. */
     key: string;
     isWord: boolean;
+    opensLine: boolean;
     opensSentence: boolean;
   }>;
 
-const QUOTE_MARK = /^["'`´«»‘-‟‹›ʼ「」『』〝〞＂＇]/;
-const DASH_OR_BULLET = /^[\p{Pd}\p{Cf}―•]+$/u;
+const QUOTE_MARK = /^["'`´«»‘-‟‹›ʼ′″「」『』〝〞＂＇]/;
+const DASH_OR_BULLET = /^[\p{Pd}\p{Cf}―−•]+$/u;
 const SENTENCE_END = /^[.!?:…。]$/;
 const PLAIN_WORD = /^[A-Za-z]+$/;
 const FIGURES = /\p{Nd}+|[⁰¹²³⁴-⁹]+|[₀-₉]+/gu;
-/** Without such a prefix, the rest of a hyphenated word means its opposite. */
-const NEGATIVE_PREFIX = /^(non|un|anti)$/i;
+const APOSTROPHES = new RegExp(APOSTROPHE, 'g');
+/** Half of "non-profit", "twenty-five" or "3–4" says something else, so each is one term. */
+const COMPOUND =
+  /^(?:(?:non|un|anti|ex|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)[-‐‑]\p{L}+|\d[\d.,]*[-‐‑–]\d[\d.,]*)$/iu;
 
 /** Each figure is closed with a sign of its own, which keeps "1 5" and "1⁵" apart from "15". */
 function keyOf(text: string): string {
@@ -23,8 +26,8 @@ function keyOf(text: string): string {
   return text
     .replace(/\p{Cf}/gu, '')
     .replace(FIGURES, '$&\0')
+    .replace(APOSTROPHES, "'")
     .normalize('NFKC')
-    .replace(/[’ʼ]/g, "'")
     .replace(/[–−]/g, '-');
 }
 
@@ -41,13 +44,14 @@ export function termsOf(text: string, offset = 0): Term[] {
     }
     const last = terms.at(-1);
     const [key, end] = [keyOf(token.text), offset + token.end];
-    if (last && word && /^[-‐‑]$/.test(gap) && NEGATIVE_PREFIX.test(last.key)) {
+    if (last && word && gap !== ' ' && gap !== '' && COMPOUND.test(last.text + gap + token.text)) {
       const whole = last.text + gap + token.text;
       terms[terms.length - 1] = { ...last, text: whole, key: last.key + key, end };
     } else {
-      opensSentence ||= /[\n\t]/.test(gap);
+      const opensLine = /[\n\t]/.test(gap);
+      opensSentence ||= opensLine;
       const start = offset + token.start;
-      terms.push({ text: token.text, start, end, key, isWord: word, opensSentence });
+      terms.push({ text: token.text, start, end, key, isWord: word, opensLine, opensSentence });
     }
     [opensSentence, lastEnd] = [SENTENCE_END.test(token.text), token.end];
   }

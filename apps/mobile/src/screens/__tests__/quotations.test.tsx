@@ -48,15 +48,15 @@ test('gives each verdict, and opens the passage', async () => {
   await check('The harbour froze over in October');
   await shows('quotation-verdict', /^Not found/);
 
-  await check('The ferry will … sail');
+  await check('The ferry … after 31 October');
   await shows(
     'quotation-verdict',
     /^Found\s+It is in “Ferry”, captured .* Intact\. Its meaning may differ/
   );
-  await shows('quotation-omitted', 'not');
+  await shows('quotation-omitted', 'will not sail');
   await shows('quotation-warning', /“not”, which may reverse the meaning/);
   await tap('quotation-source');
-  await shows('find-current', 'The ferry will not sail');
+  await shows('find-current', 'The ferry will not sail after 31 October');
 });
 
 test('checks against the one capture that is chosen', async () => {
@@ -80,7 +80,7 @@ test('copies the chosen words, alone or with their reference and a link', async 
   expect(pasteboard.text.split('\n')).toEqual([
     '“ferry will not sail after 31 October,”',
     expect.stringMatching(/^Ferry\. .*https:\/\/pages\.test\/ferry$/),
-    'https://pages.test/ferry#:~:text=ferry%20will%20not%20sail%20after%2031%20October%2C',
+    'https://pages.test/ferry#:~:text=The-,ferry%20will%20not%20sail%20after%2031%20October%2C',
   ]);
 });
 

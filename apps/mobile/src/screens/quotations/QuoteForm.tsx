@@ -15,6 +15,7 @@ import type { Quotation } from '../../domain/capture/details';
 import type { CitationStyle } from '../../domain/citation/styles';
 import { quotedWithReference } from '../../domain/quotation/quotedWithReference';
 import type { Anchor } from '../../domain/quotation/savedQuotations';
+import type { Quotable } from '../../domain/quotation/selection';
 import { messageOf } from '../../support/errors';
 import { layout } from '../../theme/metrics';
 import { useArchive } from '../shared/archiveContext';
@@ -25,13 +26,22 @@ type Props = Readonly<{
   record: CaptureRecord;
   /** Null until some words are chosen. */
   anchor: Anchor | null;
+  /** Absent if a saved passage can no longer be placed. */
+  paragraph: Quotable | undefined;
   saved?: Quotation;
   prompt?: string;
   children: ReactNode;
 }>;
 
 /** What can be done with a passage. As with a note, a typed comment is saved on leaving. */
-export function QuoteForm({ record, anchor, saved, prompt, children }: Props): ReactElement {
+export function QuoteForm({
+  record,
+  anchor,
+  paragraph,
+  saved,
+  prompt,
+  children,
+}: Props): ReactElement {
   const archive = useArchive();
   const navigation = useNavigation();
   const [style = CITATION_STYLE.initial] = usePreference<CitationStyle>(CITATION_STYLE);
@@ -73,7 +83,7 @@ export function QuoteForm({ record, anchor, saved, prompt, children }: Props): R
           />
           <CopyButton
             label="Copy with reference"
-            text={anchor ? quotedWithReference(anchor, record, style) : ''}
+            text={anchor ? quotedWithReference(anchor, paragraph, record, style) : ''}
             isHtml
             disabled={!anchor}
             testID="quote-copy-reference"

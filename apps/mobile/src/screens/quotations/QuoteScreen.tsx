@@ -1,12 +1,14 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { QuoteForm } from './QuoteForm';
+import { useSavedQuotations } from './useSavedQuotations';
 import { WordPicker } from './WordPicker';
 import { loadQuotable } from '../../application/quotations/savedQuotations';
 import { AppText } from '../../components/AppText';
 import { Frame } from '../../components/Frame';
 import { Empty, Loading } from '../../components/States';
 import type { CaptureRecord } from '../../domain/capture/captureRecord';
+import type { Quotation } from '../../domain/capture/details';
 import { anchorOf } from '../../domain/quotation/selection';
 import type { StackProps } from '../../navigation/routes';
 import { FIXED, useRead } from '../shared/reads';
@@ -40,8 +42,26 @@ function NewQuote({
   const [first, last = first] = ends;
   const anchor = first === undefined ? null : anchorOf(read.data, first, last ?? first);
   return (
-    <QuoteForm record={record} anchor={anchor} prompt={PROMPTS[ends.length]}>
+    <QuoteForm record={record} anchor={anchor} paragraph={read.data} prompt={PROMPTS[ends.length]}>
       <WordPicker quotable={read.data} ends={ends} onTap={tap} />
+    </QuoteForm>
+  );
+}
+
+function SavedQuote({
+  record,
+  saved,
+}: Readonly<{ record: CaptureRecord; saved: Quotation }>): ReactElement {
+  const { id } = record.capture;
+  const passage = useSavedQuotations(id).find(
+    ({ quotation }) => quotation.id === saved.id
+  )?.passage;
+  const { data } = useRead([FIXED, 'quotable', id, passage?.block], async (archive) =>
+    passage ? loadQuotable(archive, id, passage.block) : null
+  );
+  return (
+    <QuoteForm record={record} anchor={saved} paragraph={data ?? undefined} saved={saved}>
+      <AppText selectable>“{saved.text}”</AppText>
     </QuoteForm>
   );
 }
@@ -53,12 +73,7 @@ export function QuoteScreen({ route: { params } }: StackProps<'Quote'>): ReactEl
   function content(record: CaptureRecord): ReactElement {
     if ('block' in params) return <NewQuote record={record} block={params.block} />;
     const saved = record.quotations.find(({ id }) => id === params.quotationId);
-    if (!saved) return NO_WORDS;
-    return (
-      <QuoteForm record={record} anchor={saved} saved={saved}>
-        <AppText selectable>“{saved.text}”</AppText>
-      </QuoteForm>
-    );
+    return saved ? <SavedQuote record={record} saved={saved} /> : NO_WORDS;
   }
 
   return <Frame title="Quote">{read.data ? content(read.data) : <Loading read={read} />}</Frame>;

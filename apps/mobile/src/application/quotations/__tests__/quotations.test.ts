@@ -38,6 +38,13 @@ describe('checking', () => {
     expect(await labelOf('October ferry master sail')).toBe('Not found');
   });
 
+  test('finds the one version that agrees, among many that the index ranks alike', async () => {
+    for (let day = 1; day <= 20; day++) await add(`Day${day}`, SENTENCE.replace('31', day));
+    // No capture has "harbourmaster", and the figure is too short to be asked of the index.
+    const typed = 'The ferry will not sail after “20” October, the harbourmaster said';
+    expect(await labelOf(typed)).toBe('Found');
+  });
+
   test('checks against one capture only, if it is given one', async () => {
     const other = await add('Bridge', SENTENCE.replace('31', '30'));
     expect(await labelOf(SENTENCE, other)).toBe('Differs');

@@ -33,10 +33,7 @@ test.each([
   [PAGE, 'Same bytes. The two files are identical.'],
   [`${PAGE}<script>nonce = 7</script>`, 'Same text. The files differ in their markup.'],
   [`${PAGE}<p hidden>Token 7</p>`, 'Same text. The files differ in their markup and hidden text.'],
-  [
-    PAGE.replace('Ford', 'Bridge'),
-    'Same text. The files differ in their markup. The title changed.',
-  ],
+  [PAGE.replace('Ford', 'Bridge'), 'Same article. The rest of the page differs in 1 place.'],
   [EDITED, 'Article changed. It differs in 1 place.'],
   [PAGE.replace('5 pence', '<del>5 pence</del>'), 'Article changed. It differs in 1 place.'],
 ])('gives its verdict on version %#', async (later, sentence) => {

@@ -24,6 +24,7 @@ test.each([
   ['Let us eat, Grandma', 'Let us eat Grandma', 'Let us eat[-,-] Grandma'],
   ['It was sent to us today', 'It was sent to US today', 'It was sent to [-us-]{+US+} today'],
   ['name\tsize of it', 'name size of it', 'name[-\t-]{+ +}size of it'],
+  ['Made in 🇩🇪 today 👍🏻', 'Made in 🇩🇰 today 👍🏿', 'Made in [-🇩🇪-]{+🇩🇰+} today [-👍🏻-]{+👍🏿+}'],
   ['今日の気温は高いです。', '今日の気温は低いです。', '今日の気温は[-高-]{+低+}いです。'],
   [
     'As stated before, we keep all records of the first kind for a year.',
@@ -75,7 +76,49 @@ test('keeps changes of hidden text apart', async () => {
 
 const headline = (text) => ({ ...block(`~${text}`), kind: 'heading', level: 1 });
 
+/** A paragraph that the article finder left out. */
+const prose = (n) => `~${TIDES} There were ${n}. ${NOTES}`;
+
 test.each([
+  [
+    'an overlooked lead',
+    [headline('Tides'), prose(1), GAUGE],
+    [headline('Tides'), prose(2), GAUGE],
+    true,
+  ],
+  [
+    'text that goes on past the border',
+    [GAUGE, '~Part two', ...[1, 2, 3].map(prose)],
+    [GAUGE, '~Part two', ...[1, 2, 3, 4].map(prose)],
+    true,
+  ],
+  [
+    'a last line that an edit puts outside',
+    [TIDES, 'We do not sell data'],
+    [TIDES, '~We do sell data'],
+    true,
+  ],
+  ['a year in a long footer', [GAUGE, prose(2025)], [GAUGE, prose(2026)], false],
+  [
+    'a long teaser swapped within the article',
+    [
+      TIDES,
+      `~Read how the storm of the century took the roof of the church and of the inn in one night.`,
+      NOTES,
+    ],
+    [
+      TIDES,
+      `~See why the mayor of the town sold the keys of the hall and of the gaol in one day, for a song.`,
+      NOTES,
+    ],
+    false,
+  ],
+  [
+    'a top heading in the footer',
+    [TIDES, headline('Sale in May')],
+    [TIDES, headline('Sale in June')],
+    false,
+  ],
   ['a paragraph added at the end', [TIDES, '~Home'], [TIDES, NOTES, '~Home'], true],
   ['a new headline', [headline('Tides rise'), TIDES], [headline('Tides fall'), TIDES], true],
   ['a whole new article', ['~Home', TIDES], ['~Home', NOTES], true],

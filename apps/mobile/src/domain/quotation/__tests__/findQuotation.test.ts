@@ -36,6 +36,10 @@ test.each([
 
 test.each([
   ['it would approve the plan', [], ['not']],
+  ['it would … approve the plan', ['…'], ['not']],
+  ['it would [now] approve the plan', ['[now]'], ['not']],
+  ['She [never] walks to the café', ['[never]'], []],
+  ['Costs rose by [15] per cent', ['[15]'], ['1.5']],
   ['would approve the plan at any price', [], ['not']],
   ['the committee never said that it would', ['never'], []],
   ['Costs rose by 15 per cent', ['15'], ['1.5']],
@@ -80,12 +84,59 @@ test.each([
 });
 
 test('shows the omitted words, and names a negation that is left out or put in', async () => {
-  const finding = await checked('said that it would … approve the plan', PAGE);
+  const finding = await checked('The committee said … approve the plan', PAGE);
   expect(finding).toMatchObject({ isExact: true, negations: ['not'] });
-  expect(textsOf(finding.source, 'omitted')).toEqual(['not']);
-  expect((await checked('She [never] walks to the café', PAGE)).negations).toEqual(['never']);
-  expect((await checked('it [did not] approve the plan', PAGE)).negations).toEqual([]);
+  expect(textsOf(finding.source, 'omitted')).toEqual(['that it would not']);
+  expect((await checked('[Nobody] walks to the café', PAGE)).negations).toEqual(['nobody']);
+  expect((await checked('it [didn’t] approve the plan', PAGE)).negations).toEqual([]);
 });
+
+test.each([
+  ['It isn’t clear to us', ['It isn´t clear', 'It isn`t clear', 'It isn‘t clear']],
+  ['He is 5′10″ tall in 2019–2020', [`is 5'10" tall`, 'in 2019−2020', 'in 2019 - 2020']],
+  [
+    'It fell.⁴ Others agreed^(5,6) at once.† Few [12] left.',
+    ['fell. Others agreed at once. Few left'],
+  ],
+  [
+    'It was void. See Smith v. Jones. It stands.',
+    ['“was void. [citation omitted] It stands.” (emphasis added)'],
+  ],
+  [
+    `It rose fast [${'a note '.repeat(9)}] and then it slowly fell.`,
+    [`It rose fast [${'a note '.repeat(9)}] and then it … fell`],
+  ],
+  ['They lost five ships last year.', ['They lost [5] ships [in 1805]']],
+])('finds honest quotations of "%s"', async (source, quotations) => {
+  for (const typed of quotations) {
+    expect([typed, verdictOf(await checked(typed, [source]))]).toEqual([typed, 'Found']);
+  }
+});
+
+test.each([
+  ['It isn’t clear to us now', 'It is[] clear to us now', 'isn’t'],
+  ['It is illegal to park here', '[L]egal to park here', 'illegal'],
+  ['They lost $5 million in May', 'lost $5 [b]illion in May', 'million'],
+  ['Rents rose twenty-five per cent in May', 'five per cent in May', 'twenty-five'],
+  ['Rents rose 3–4 per cent in May', '4 per cent in May', '3–4'],
+  ['The plot is 40 metres² in all', 'plot is 40 metres in all', 'metres²'],
+  ['物価は３．５％増えた', '５％増えた', '３．５'],
+  ['Él llegó a Bogotá después', 'El llego a Bogota despues', 'llegó'],
+])('"%s" is not "%s"', async (source, typed, word) => {
+  const finding = await checked(typed, [source]);
+  expect(verdictOf(finding)).toBe('Differs');
+  expect(textsOf(finding.source, 'differs')).toContain(word);
+});
+
+test.each(['Shut the gate; dogs stay out', '1. Shut the gate 2. Dogs stay out'])(
+  'finds a list quoted as "%s"',
+  async (typed) => {
+    const item = (marker, text) => ({ kind: 'item', marker, text, inArticle: true });
+    expect(
+      await checked(typed, ['Rules', item('1.', 'Shut the gate'), item('2.', 'Dogs stay out')])
+    ).toMatchObject({ isExact: true, passage: { block: 1, start: 0, endBlock: 2, end: 13 } });
+  }
+);
 
 test('places a quotation across paragraphs, and gives the words around it', async () => {
   const { passage, source } = await checked('-5 degrees. She walks', PAGE);

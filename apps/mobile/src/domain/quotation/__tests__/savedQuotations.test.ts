@@ -1,7 +1,7 @@
 import { block, noPause } from '../../../test-utils/alignment';
 import { passageLink } from '../passageLink';
 import { placeQuotations } from '../savedQuotations';
-import { anchorOf, quotableOf } from '../selection';
+import { anchorOf, brokenAtCuts, quotableOf } from '../selection';
 
 const wordsOf = (text) => {
   const quotable = quotableOf(block(text));
@@ -44,4 +44,18 @@ test.each([
   expect(passageLink('https://example.org/a?b#top', { text, before, after: '' })).toBe(
     `https://example.org/a?b#:~:text=${directive}`
   );
+});
+
+test.each([
+  ['It rose.[1] Then it fell[2] back.', [1, 3], 'It-,rose.,Then it'],
+  ['It rose.[1] Then it fell[2] back.', [2, 4], 'Then it fell'],
+  ['A plot of 40 m² in all', [3, 6], 'plot of-,40 m,in all'],
+  ['昨日、政府は予算を発表した。以上', [3, 8], '昨日、政-,府は予算を発,-表した。'],
+])('links to words of "%s" by terms that a browser can match', (text, ends, directive) => {
+  const paragraph = quotableOf(block(text));
+  const link = passageLink(
+    'https://a.test/',
+    brokenAtCuts(anchorOf(paragraph, ...ends), paragraph)
+  );
+  expect(decodeURIComponent(link)).toBe(`https://a.test/#:~:text=${directive}`);
 });
