@@ -136,7 +136,8 @@ export async function answerRow(
 /** Erases a list, with its waiting responses and its CSV files. Its captures stay. */
 export async function dismissList(archive: Archive, id: string): Promise<void> {
   await cancelList(archive, id);
-  const { store, exports } = await openLists(archive);
+  const { store, runner, exports } = await openLists(archive);
+  await runner.answersSettled();
   const list = store.get(id);
   for (const { key } of list ? rowsIn(list, ['waiting']) : []) await removeWaitingPage(key);
   for (const [folderName, listId] of exports) {

@@ -28,7 +28,7 @@ const hostIn = (address: string): string =>
 function outcomeOfError(error: unknown, address: string): Outcome {
   if (error instanceof Cancelled) return { state: 'cancelled', address };
   const finalUrl = error instanceof CaptureFailure ? error.redirectedTo : undefined;
-  return { state: 'failed', address, reason: messageOf(error), finalUrl };
+  return { state: 'failed', address, since: Date.now(), reason: messageOf(error), finalUrl };
 }
 
 /** Captures the queued rows of every list: four at a time, and one at a time for each host. */
@@ -64,18 +64,24 @@ export class ListRunner {
 
   /** Saves the response that a row kept, with no new request. If that fails, the row waits on. */
   saveAnyway(list: CaptureList, key: string): Promise<void> {
-    return this.answer(list.id, key, async ({ address }) => {
+    return this.answer(list.id, key, async ({ address, since }) => {
       const page = await readWaitingPage(key);
       if (page) await this.save(list, key, page, new AbortController().signal);
-      else this.store.setOutcome(list.id, key, { state: 'failed', address, reason: NOT_KEPT });
+      else
+        this.store.setOutcome(list.id, key, { state: 'failed', address, since, reason: NOT_KEPT });
     });
   }
 
   decline(listId: string, key: string): Promise<void> {
-    return this.answer(listId, key, async ({ address, finalUrl, question }) => {
+    return this.answer(listId, key, async ({ address, since, finalUrl, question }) => {
       const reason = asStatement(question);
-      this.store.setOutcome(listId, key, { state: 'declined', address, finalUrl, reason });
+      this.store.setOutcome(listId, key, { state: 'declined', address, since, finalUrl, reason });
     });
+  }
+
+  /** Waits until every answer that has been given is carried out. */
+  answersSettled(): Promise<void> {
+    return this.inTurn(async () => undefined);
   }
 
   /** A row takes one answer, however many taps were queued for it. */

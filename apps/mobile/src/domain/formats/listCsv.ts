@@ -23,13 +23,14 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 function cellsOf({ labels, outcome }: Row, fingerprints: ReadonlyMap<string, string>): string[] {
   const capture = outcome.state === 'saved' ? outcome.capture : undefined;
+  const time = 'since' in outcome ? outcome.since : capture?.capturedAt;
   return [
     labels.join(', '),
     addressOf(outcome),
     capture?.finalUrl ?? ('finalUrl' in outcome ? outcome.finalUrl : undefined),
     verdictOf(outcome),
     detailOf(outcome),
-    capture && isoTime(capture.capturedAt),
+    time === undefined ? '' : isoTime(time),
     capture?.sha256,
     capture && fingerprints.get(capture.id),
   ].map((cell = '') => oneLine(cell));

@@ -22,9 +22,11 @@ const OUTCOME = v.variant('state', [
     finalUrl: v.string(),
     question: v.string(),
   }),
+  v.object({ state: v.literal('refused'), address, reason: v.string() }),
   v.object({
-    state: v.picklist(['failed', 'refused', 'declined']),
+    state: v.picklist(['failed', 'declined']),
     address,
+    since,
     reason: v.string(),
     finalUrl: v.optional(v.string()),
   }),

@@ -7,8 +7,16 @@ export type OutcomeWith<Saved> = Readonly<
   | { state: 'working'; address: string; since: number }
   /** The response came at `since`, and is kept on disk until the user answers. */
   | { state: 'waiting'; address: string; since: number; finalUrl: string; question: string }
-  /** A `refused` address was never requested, and `declined` answers "save anyway?". */
-  | { state: 'failed' | 'refused' | 'declined'; address: string; reason: string; finalUrl?: string }
+  /** The address was never requested. */
+  | { state: 'refused'; address: string; reason: string }
+  /** The request ended at `since`. `declined` answers "save anyway?". */
+  | {
+      state: 'failed' | 'declined';
+      address: string;
+      since: number;
+      reason: string;
+      finalUrl?: string;
+    }
   | ({ state: 'saved' } & Saved)
   | { state: 'deleted' }
 >;

@@ -91,3 +91,17 @@ test('Cancel stops the rest, and Resume takes it up', async () => {
   await fireEvent.press(await see('https://pages.test/a'));
   await shows('detail-title', 'Opened');
 });
+
+test('an earlier list can be reached without dismissing the later one', async () => {
+  await type('url-input', 'pages.test/gone\nhttp://pages.test/');
+  await tap('list-submit');
+  await shows('list-summary', '1 failed, 1 waiting for an answer');
+  await tap('back', 'new-capture');
+  await type('url-input', `${server.serve('/a', article('A'))}\nhttp://pages.test/`);
+  await tap('list-submit');
+  await shows('list-summary', '1 saved, 1 failed');
+
+  await tap('other-list', 'list-save-anyway');
+  await shows('list-summary', '1 saved with a caution, 1 failed');
+  await shows('other-list', /1 saved, 1 failed/);
+});

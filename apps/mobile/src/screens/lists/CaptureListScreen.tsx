@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DRAW_DISTANCE } from './AddressCard';
+import { OtherLists } from './ListBanner';
 import { ListSummary } from './ListSummary';
 import { OutcomeRow } from './OutcomeRow';
 import { useLists } from './useLists';
@@ -64,18 +65,21 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
   }
 
   const header = list && (
-    <Panel style={styles.header}>
-      {isRunning(list) ? (
-        <Progress
-          label={describeList(list)}
-          fraction={1 - rowsIn(list, UNDER_WAY).length / list.rows.length}
-          onCancel={() => void cancelList(archive, id)}
-          cancelTestID="list-cancel"
-        />
-      ) : (
-        <ListSummary list={list} />
-      )}
-    </Panel>
+    <>
+      <Panel style={styles.header}>
+        {isRunning(list) ? (
+          <Progress
+            label={describeList(list)}
+            fraction={1 - rowsIn(list, UNDER_WAY).length / list.rows.length}
+            onCancel={() => void cancelList(archive, id)}
+            cancelTestID="list-cancel"
+          />
+        ) : (
+          <ListSummary list={list} />
+        )}
+      </Panel>
+      <OtherLists except={id} />
+    </>
   );
   const renderRow = (row: Row): ReactElement => (
     <OutcomeRow
@@ -92,12 +96,7 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
       actions={
         list && (
           <View style={styles.dismiss}>
-            <Button
-              label="Dismiss list"
-
-              onPress={dismiss}
-              testID="list-dismiss"
-            />
+            <Button label="Dismiss list" onPress={dismiss} testID="list-dismiss" />
           </View>
         )
       }

@@ -22,3 +22,20 @@ export function ListBanner(): ReactElement | null {
     />
   );
 }
+
+/** The Library has a line for one list only, so each list leads to the others. */
+export function OtherLists({ except }: Readonly<{ except: string }>): ReactElement[] {
+  const navigation = useNavigation<StackNavigation>();
+  const { lists = [] } = useLists();
+  return lists
+    .filter(({ id }) => id !== except)
+    .map((list) => (
+      <Banner
+        key={list.id}
+        icon="format-list-checks"
+        text={`Another list${list.tag === null ? '' : ` (${list.tag})`}: ${describeList(list)}`}
+        onPress={() => navigation.replace('CaptureList', { id: list.id })}
+        testID="other-list"
+      />
+    ));
+}

@@ -176,6 +176,14 @@ test('a dismissed list is in no file, and its captures stay', async () => {
   expect(await allCaptures(archive)).toHaveLength(1);
 });
 
+test('a page that was to be saved anyway is saved, though its list is dismissed at once', async () => {
+  const id = await paste(archive, 'pages.test/gone\npages.test/also-gone');
+  const { rows } = await ended(archive, id);
+  const answers = rows.map(({ key }) => answerRow(archive, id, key, true));
+  await Promise.all([...answers, dismissList(archive, id)]);
+  expect(await allCaptures(archive)).toHaveLength(2);
+});
+
 test('a deleted capture leaves neither its address nor its label in the list', async () => {
   const id = await paste(
     archive,

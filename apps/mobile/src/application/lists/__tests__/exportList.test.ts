@@ -72,6 +72,12 @@ describeWith(['ssconvert'], "a list's CSV in a spreadsheet", () => {
     ]);
     // A spreadsheet holds a time as the days since the end of 1899.
     expect(Date.UTC(1899, 11, 30) + note('31')[4] * 86_400_000).toBeCloseTo(moved.capturedAt, 0);
+    // When a link was found dead matters too. The last of these was never requested.
+    expect(['32', '34', '36'].map((label) => Number(note(label)[4]) > 0)).toEqual([
+      true,
+      true,
+      false,
+    ]);
     expect(['2, 38, 39', '30', '32', '34', '36'].map((label) => note(label).slice(2, 4))).toEqual([
       ['Saved', ''],
       ['Saved with a caution', expect.stringMatching(/may be/)],
