@@ -16,8 +16,15 @@ const TYPED_FOR: Readonly<Record<string, string>> = {
   σ: 'ς',
   '\u064a': '\u06cc\u0649',
   '\u0643': '\u06a9',
-  "'": '‘’‚‛ʼ‹›′',
-  '"': '“”„‟«»',
+  '\u0647': '\u0629\u06c1\u06d5',
+  '\u0627': '\u0671',
+  // Arabic and Persian each have digits of their own, most of which look alike.
+  ...Object.fromEntries(
+    [...Array(10).keys()].map((n) => [n, String.fromCharCode(0x660 + n, 0x6f0 + n)])
+  ),
+  "'": '‘’‚‛ʻʼʹ‹›′\u05f3',
+  '"': '“”„‟«»\u05f4',
+  '~': '〜',
   '-': '\u2010\u2012\u2013\u2014\u2015\u2043\u2212\u2796\u2e3a\u2e3b\u058a\u05be',
   '/': '⁄∕',
   ' ': '\u0085\u1680\u2028\u2029',
@@ -40,6 +47,9 @@ const UNSTORABLE = /[\ud800-\udfff\ufffe\uffff]/gu;
 /** Normalising a pile of marks takes the square of its height, and no language piles them high. */
 const PILED_MARKS = /([\p{M}\uff9e\uff9f]{8})[\p{M}\uff9e\uff9f]+/gu;
 
+/** These stand for an apostrophe and for inches, but decompose to a space and to two primes. */
+const LIKE_QUOTES = /[´″]/g;
+
 /** All but two Arabic signs that each stand for several words, and would swell the text. */
 const DECOMPOSED = /[^\ufdfa\ufdfb]+/g;
 
@@ -56,6 +66,7 @@ function foldRun(run: string): string {
   return run
     .replace(IGNORED, '')
     .replace(PILED_MARKS, '$1')
+    .replace(LIKE_QUOTES, (sign) => (sign === '´' ? "'" : '"'))
     .replace(DECOMPOSED, (letters) => letters.normalize('NFKD'))
     .toLowerCase()
     .replace(IGNORED, '')
