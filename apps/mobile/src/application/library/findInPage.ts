@@ -49,12 +49,12 @@ export async function findInPage(
 
 /** Null if the hit is only in the title, a tag or the address, so the capture opens as usual. */
 export function locateHit(archive: Archive, id: string, search: string): Promise<HitPlace | null> {
-  const { terms, typed } = parseQuery(search);
+  const { terms, together, typed } = parseQuery(search);
   const pause = createPause();
   return withContent(archive, id, async ({ catalogue, content, listings }) => {
     const title = fold((await catalogue.get(id))?.title ?? '');
     const notes = notesIn((await listings.writings([id])).get(id) ?? {}).map(fold);
-    for (const term of terms) {
+    for (const term of new Set([together, ...terms].filter(Boolean))) {
       // The headline is not in the Article, and the title stands in for it there.
       const views = title.includes(term) ? (['article'] as const) : (['article', 'whole'] as const);
       for (const view of views) {
@@ -62,6 +62,7 @@ export function locateHit(archive: Archive, id: string, search: string): Promise
         if (passage) return { in: 'text', view, find: typed.get(term) ?? term, passage };
       }
       if (notes.some((note) => note.includes(term))) return { in: 'note' };
+      if (title.includes(together)) break;
     }
     return null;
   });

@@ -2,9 +2,10 @@ import { allowedBy } from './restrictions';
 import { TermSearch } from './termSearch';
 import { UnreadLabels } from './unreadLabels';
 import { type Placed, Walk } from './walk';
-import { snippetOfHit, type Writings } from '../../domain/search/hitSnippet';
+import { snippetOutsidePage, type Writings } from '../../domain/search/hitSnippet';
 import type { ListedCapture, Listing, ListPosition } from '../../domain/search/listing';
 import { parseQuery } from '../../domain/search/query';
+import { buildSnippet, type SnippetPiece } from '../../domain/search/snippet';
 import type { SqlConnection } from '../../support/sql';
 import { withoutFragment } from '../../support/urls';
 import { type CaptureRow, toCapture } from '../catalogue/rows';
@@ -28,14 +29,21 @@ export class Listings {
     limit: number
   ): Promise<ListedCapture[]> {
     const hits = await this.find(listing, after, limit);
-    const { terms } = parseQuery(listing.search ?? '');
-    if (terms.length === 0 || hits.length === 0) return hits;
-    const ids = hits.map(({ id }) => id);
-    const excerpts = await this.content.search.excerpts(ids, terms[0] ?? '');
-    const writings = await this.writings(ids.filter((id) => !excerpts.has(id)));
+    const { terms, together } = parseQuery(listing.search ?? '');
+    if (terms.length === 0) return hits;
+    const snippets = new Map<string, SnippetPiece[] | null>();
+    let rest = hits.map(({ id }) => id);
+    for (const lead of new Set([together, ...terms.slice(0, 1)])) {
+      if (rest.length === 0) break;
+      for (const [id, excerpt] of await this.content.search.excerpts(rest, lead)) {
+        snippets.set(id, buildSnippet(excerpt, lead, terms));
+      }
+      rest = rest.filter((id) => !snippets.get(id));
+    }
+    const writings = await this.writings(rest);
     return hits.map((hit) => ({
       ...hit,
-      snippet: snippetOfHit(hit, excerpts.get(hit.id), writings.get(hit.id), terms),
+      snippet: snippets.get(hit.id) ?? snippetOutsidePage(hit, writings.get(hit.id), terms),
     }));
   }
 

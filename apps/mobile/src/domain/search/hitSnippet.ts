@@ -11,19 +11,17 @@ export function notesIn({ notes = '', quotations = [] }: Writings): string[] {
   return [notes, ...quotations.flatMap(({ text, comment }) => [text, comment])].map(oneLine);
 }
 
-/** A snippet from the first field that holds the first term. `excerpt` is from the page's text. */
-export function snippetOfHit(
+/** For a hit whose page lacks the first term, a snippet from the first other field that holds it. */
+export function snippetOutsidePage(
   hit: Labelled & Pick<Details, 'tags'>,
-  excerpt: string | undefined,
   writings: Writings = {},
   terms: readonly string[]
 ): SnippetPiece[] | undefined {
   const firstIn = (sources: readonly string[]): SnippetPiece[] | undefined =>
     sources.reduce<SnippetPiece[] | null>(
-      (found, source) => found ?? buildSnippet(source, terms),
+      (found, source) => found ?? buildSnippet(source, terms[0] ?? '', terms),
       null
     ) ?? undefined;
-  if (excerpt !== undefined) return firstIn([excerpt]);
   const inNotes = firstIn(notesIn(writings));
   if (inNotes) return inNotes;
   const inTag = firstIn(hit.tags);

@@ -4,7 +4,9 @@ import { hostOf } from '../../support/urls';
 export type SearchQuery = Readonly<{
   /** Folded words and phrases, longest first. Each must occur in some field. */
   terms: readonly string[];
-  /** Each term as it was typed. */
+  /** All the terms as one phrase, in the order typed. A page that has it is shown there. */
+  together: string;
+  /** Each term, and that phrase, as it was typed. */
   typed: ReadonlyMap<string, string>;
   domains: readonly string[];
   /** Tag names as they were typed. */
@@ -51,7 +53,7 @@ function hostIn(typed: string): string {
 }
 
 export function parseQuery(text: string): SearchQuery {
-  const typed = new Map<string, string>();
+  const words: [term: string, typed: string][] = [];
   const domains = new Set<string>();
   const tags = new Set<string>();
   for (const [filter, value] of tokensOf(text.trim())) {
@@ -59,8 +61,11 @@ export function parseQuery(text: string): SearchQuery {
     if (!term) continue;
     if (filter === 'tag') tags.add(value);
     else if (filter === 'domain') domains.add(hostIn(value));
-    else typed.set(term, value);
+    else words.push([term, value]);
   }
+  const typed = new Map(words);
   const terms = [...typed.keys()].sort((a, b) => b.length - a.length);
-  return { terms, typed, domains: [...domains], tags: [...tags] };
+  const together = words.map(([term]) => term).join(' ');
+  typed.set(together, words.map(([, value]) => value).join(' '));
+  return { terms, together, typed, domains: [...domains], tags: [...tags] };
 }

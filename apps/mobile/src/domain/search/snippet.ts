@@ -33,12 +33,12 @@ function windowAround(text: string, [matchStart, matchEnd]: Span): Span {
 }
 
 /**
- * An excerpt around the first term, with every term marked as the source wrote it. Null if the
- * source does not hold that term.
+ * An excerpt around `lead`, with every term marked as the source wrote it. Null if the source does
+ * not hold the lead.
  */
-export function buildSnippet(source: string, terms: readonly string[]): SnippetPiece[] | null {
-  const [whole, shown] = [source.trim(), terms.map((term) => term.slice(0, LONGEST_MATCH))];
-  const [first = ''] = shown;
+export function buildSnippet(source: string, lead: string, terms: readonly string[]): SnippetPiece[] | null {
+  const whole = source.trim();
+  const [first = '', ...shown] = [lead, ...terms].map((term) => term.slice(0, LONGEST_MATCH));
   const found = fold(whole).indexOf(first);
   if (found < 0) return null;
   const match = new Unfolder(whole).spanOf([found, found + first.length]);

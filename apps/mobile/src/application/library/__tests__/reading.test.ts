@@ -141,6 +141,18 @@ test('a hit opens in the view that holds it, or in the note, and its snippet agr
   }
 });
 
+test('several words lead to where they stand together, or to the top if that is the title', async () => {
+  const blocks = [block('The water is slow'), block('Slack rope'), block('Sail at slack water')];
+  const id = await captureOf({ blocks, title: 'On Slow Water' });
+  expect(await locateHit(archive, id, 'Slack  water')).toMatchObject({
+    find: 'Slack water',
+    passage: { block: 2, start: 8, end: 19 },
+  });
+  const { rows } = await listCaptures(archive, { sort: 'newest', search: 'slack water' });
+  expect(rows[0].snippet.map(({ text }) => text)).toEqual(['Sail at ', 'slack', ' ', 'water']);
+  expect(await locateHit(archive, id, 'slow water')).toBeNull();
+});
+
 test('the reading place outlives a relaunch, and is not left to the next capture', async () => {
   const id = await captureOf({ blocks: LONG });
   const place = { view: 'whole', block: 1234, fraction: 0.5 };
