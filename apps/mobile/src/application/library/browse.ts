@@ -39,7 +39,7 @@ export function candidatesFor(
     for (const term of terms) {
       const candidates = await content.candidates([term], async () => []);
       await candidates.narrow(EFFORT_PER_TERM);
-      for (const id of candidates.ids()) counts.set(id, (counts.get(id) ?? 0) + 1);
+      for (const id of candidates) counts.set(id, (counts.get(id) ?? 0) + 1);
     }
     return counts;
   });

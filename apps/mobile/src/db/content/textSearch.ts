@@ -25,18 +25,24 @@ const HOLDING_ALL = `SELECT wanted.key AS place FROM json_each(?1) wanted WHERE 
 /**
  * For each capture in `?1`, the blocks that the term `?2` first lies in, the article's if it can.
  * There are none if it starts in the part before. `found` is the part, and the place in its text.
+ * `LIMIT -1` keeps SQLite from searching each text twice.
  */
 const FIRST_MATCHES = `WITH hits AS MATERIALIZED (
     SELECT hit.key AS place, (
-      SELECT json_array(id, coalesce(
-        article_start + nullif(instr(substr(folded, article_start + 1), ?2), 0), instr(folded, ?2)))
-      FROM parts WHERE parts.id BETWEEN hit.value AND hit.value + 65535 AND folded GLOB ?3
+      SELECT json_array(id, at) FROM (
+        SELECT id, instr(folded, ?2) AS at FROM parts
+        WHERE parts.id BETWEEN hit.value AND hit.value + 65535 LIMIT -1)
+      WHERE at > 0
     ) AS found FROM json_each(?1) hit),
+  preferred AS MATERIALIZED (
+    SELECT place, id AS part, iif(found ->> 1 > article_start, found ->> 1, coalesce(
+      article_start + nullif(instr(substr(folded, article_start + 1), ?2), 0), found ->> 1)) AS at
+    FROM hits CROSS JOIN parts ON id = found ->> 0),
   spans AS MATERIALIZED (
-    SELECT place, found ->> 0 AS part,
+    SELECT place, part,
       (SELECT max(key) FROM json_each(starts) WHERE value < at) AS first,
       (SELECT max(key) FROM json_each(starts) WHERE value < at + length(?2) - 1) AS last
-    FROM (SELECT *, found ->> 1 AS at FROM hits LIMIT -1) CROSS JOIN parts ON id = found ->> 0)
+    FROM preferred CROSS JOIN parts ON id = part)
   SELECT place,
     (SELECT json_group_array(value) FROM json_each(blocks) WHERE key BETWEEN first AND last) AS blocks
   FROM spans CROSS JOIN parts ON id = part`;
@@ -73,7 +79,6 @@ export class TextSearch {
     const rows = await this.db.query<{ place: number; blocks: string }>(FIRST_MATCHES, [
       JSON.stringify(ids.map((id) => this.firstPartOf(id))),
       termStart(term),
-      patternOf(term),
     ]);
     const excerpts = new Map<string, string>();
     for (const row of rows) {

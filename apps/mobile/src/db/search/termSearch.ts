@@ -6,8 +6,10 @@ import type { ContentStore } from '../content/contentStore';
 /** In rows of the filters. Among 10,000 captures it is a dozen bits, which settles most searches. */
 const FIRST_EFFORT = 4000;
 const GROWTH = 3;
-/** A few candidates turn out not to match, so the first batch has some to spare. */
-const CANDIDATES_PER_HIT = 1.2;
+/** So few are confirmed sooner than they are filtered. */
+const FEW_CANDIDATES = 10;
+/** Some candidates turn out not to match, so the first batch has some to spare. */
+const CANDIDATES_PER_HIT = 2;
 const LARGEST_FIRST_BATCH = 200;
 
 const ANNOTATED_WITH = `SELECT json_group_array(id) AS ids
@@ -36,8 +38,9 @@ export class TermSearch {
     const firstSize = Math.min(limit * CANDIDATES_PER_HIT, LARGEST_FIRST_BATCH);
     let found: Placed[] = [];
     for (let scale = 1; !walk.isOver && found.length < limit; scale *= GROWTH) {
-      await candidates.narrow(FIRST_EFFORT * scale);
-      const among = within(allowed, [...candidates.ids(), ...unread]);
+      await candidates.narrow(FIRST_EFFORT * scale, FEW_CANDIDATES);
+      const among =
+        allowed || unread.length > 0 ? within(allowed, [...candidates, ...unread]) : candidates;
       const batch = await walk.next(among, firstSize * scale);
       const ids = batch.map(({ id }) => id);
       const hits = new Set(await this.confirm(ids, Math.min(limit - found.length, ids.length)));

@@ -3,6 +3,8 @@ import type { SqlConnection } from '../../support/sql';
 
 export type Placed = ListPosition & Readonly<{ id: string }>;
 
+export type IdSet = Pick<ReadonlySet<string>, 'has' | 'size'> & Iterable<string>;
+
 const LONGEST_STRETCH = 2000;
 
 const NAMED = 'SELECT seq FROM captures WHERE id IN (SELECT value FROM json_each(?5))';
@@ -46,7 +48,7 @@ export class Walk {
   }
 
   /** About `count` more captures, or fewer, of those in `among`. Null is the whole library. */
-  async next(among: ReadonlySet<string> | null, count: number): Promise<Placed[]> {
+  async next(among: IdSet | null, count: number): Promise<Placed[]> {
     const { from } = this;
     this.from = undefined;
     if (!from || among?.size === 0) return [];

@@ -36,7 +36,11 @@ function windowAround(text: string, [matchStart, matchEnd]: Span): Span {
  * An excerpt around `lead`, with every term marked as the source wrote it. Null if the source does
  * not hold the lead.
  */
-export function buildSnippet(source: string, lead: string, terms: readonly string[]): SnippetPiece[] | null {
+export function buildSnippet(
+  source: string,
+  lead: string,
+  terms: readonly string[]
+): SnippetPiece[] | null {
   const whole = source.trim();
   const [first = '', ...shown] = [lead, ...terms].map((term) => term.slice(0, LONGEST_MATCH));
   const found = fold(whole).indexOf(first);

@@ -20,8 +20,8 @@ const MOST_TEXT = 1_000_000;
 
 /**
  * A Bloom filter of folded text. Each run of up to six characters in a word sets a bit or more.
- * For phrases, so does each space with the two characters on either side, and each two of those in
- * a row. A text can hold a term only if its filter has every bit that the term's has.
+ * For phrases, so does each space with two or three characters on either side, and each two spaces
+ * in a row. A text can hold a term only if its filter has every bit that the term's has.
  */
 export class TextFilter {
   /** Zero where a bit is not set, and otherwise how much it tells. */
@@ -47,7 +47,8 @@ export class TextFilter {
   /** `a3` is hash A of the last three characters, and so on. */
   private addWords(words: string): void {
     const { bits } = this;
-    const shortRuns = new Uint8Array(FILTER_BITS);
+    // By hash A, the last character of a pair that has set its bits. The two tell the whole pair.
+    const seenPairs = new Uint16Array(FILTER_BITS);
     let [a1, a2, a3, a4, a5, b2, length] = [0, 0, 0, 0, 0, 0, 0];
     for (let at = 0; at < words.length; at++) {
       const code = words.charCodeAt(at);
@@ -64,15 +65,20 @@ export class TextFilter {
         bits[(b2 * B + code) & LAST_BIT] = 3;
       }
       b2 = (a1 * B + code) & LAST_BIT;
-      shortRuns[(a2 = (a1 * A + code) & LAST_BIT)] = 2;
-      shortRuns[(a1 = code)] = 1;
+      a2 = (a1 * A + code) & LAST_BIT;
+      a1 = code;
+      if (seenPairs[a2] === code) continue;
+      seenPairs[a2] = code;
+      this.addShortRun(a2, b2, 2);
+      this.addShortRun(code, code, 1);
     }
-    for (const kind of [1, 2]) {
-      for (let hash of indexesOf(shortRuns, kind)) {
-        for (let n = 0; n < BITS_PER_SHORT_RUN; n++)
-          bits[(hash = (hash * B + 1) & LAST_BIT)] = kind;
-      }
-    }
+  }
+
+  /** The bits come from both hashes, so runs that share one of them still differ. */
+  private addShortRun(a: number, b: number, length: number): void {
+    const { bits } = this;
+    const step = ((b * A) & LAST_BIT) | 1;
+    for (let n = 1; n <= BITS_PER_SHORT_RUN; n++) bits[(a + n * step) & LAST_BIT] = length;
   }
 
   private addSpaces(text: string): void {
@@ -84,6 +90,8 @@ export class TextFilter {
       const after = (text.charCodeAt(at + 1) * B + text.charCodeAt(at + 2)) & LAST_BIT;
       const hash = (before * A + after) & LAST_BIT;
       bits[hash] = PHRASE;
+      if (at >= 3) bits[(hash * B + text.charCodeAt(at - 3)) & LAST_BIT] = PHRASE;
+      if (at < last) bits[(hash * A + text.charCodeAt(at + 3)) & LAST_BIT] = PHRASE;
       if (previous >= 0) bits[(previous * A + hash) & LAST_BIT] = PHRASE;
       previous = hash;
     }

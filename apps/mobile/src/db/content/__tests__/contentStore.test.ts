@@ -85,7 +85,7 @@ async function readBack(store, id) {
 async function holders(store, term) {
   const candidates = await store.candidates([term], async () => []);
   await candidates.narrow(Infinity);
-  const wanted = candidates.ids().map((id) => ({ id, terms: [term] }));
+  const wanted = [...candidates].map((id) => ({ id, terms: [term] }));
   return store.search.confirm(wanted, wanted.length);
 }
 
