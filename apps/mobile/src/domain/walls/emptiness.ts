@@ -12,10 +12,11 @@ const LONGER_THAN_A_DIALOG = 1000;
 const SCRIPTS_OF_AN_APP = 3;
 
 const MENTIONS_SCRIPTS = /javascript|no-?(?:js|script)|\bjs\b/i;
+const ABOUT_COMMENTS = /[ck]omm?ent/i;
 const ASKS_FOR_SCRIPTS =
   /(?:enabl|turn on|requir|need|activ|aktiv|habilit|abilit|włącz|включ|启用|开启)[^.\n]{0,40}javascript|javascript[^.\n]{0,40}(?:abled|requir|turned off|activ|aktiv|habilit|inschakel|etkinleştir|включ|有効|启用|활성화)/;
 const PLACEHOLDER =
-  /^(?:loading|lädt|wird geladen|chargement|cargando|caricamento|carregando|загрузка|加载中|読み込み中)[a-z ]{0,20}[.…]*$|\{\{[^{}\n]{1,60}\}\}/m;
+  /^(?:loading|lädt|wird geladen|chargement|cargando|caricamento|carregando|загрузка|加载中|読み込み中)[a-z ]{0,20}[.…]*$|^you(?:'re| are) being redirected|\{\{[^{}\n]{1,60}\}\}/m;
 
 function isOnlyMenus({ links }: PageContent, glance: Glance): boolean {
   let ownText = glance.textLength - glance.consentLength - glance.smallPrintLength;
@@ -36,11 +37,12 @@ export function emptinessOf(
   const hasSubject = glance.hasMainHeading || glance.isLikeAnArticle;
   if (scriptCount === 0 || proseLength >= (hasSubject ? LITTLE_PROSE : FOOTER_PROSE)) return null;
   const isApp = scriptCount >= SCRIPTS_OF_AN_APP && proseLength < LITTLE_PROSE;
+  const isBare = textLength < BARE_FRAME && proseLength < LITTLE_TEXT && !glance.isLikeAnArticle;
   const isShell =
-    MENTIONS_SCRIPTS.test(`${noscriptText} ${refresh ?? ''}`) ||
+    (MENTIONS_SCRIPTS.test(`${noscriptText} ${refresh ?? ''}`) &&
+      !ABOUT_COMMENTS.test(noscriptText)) ||
     ASKS_FOR_SCRIPTS.test(messages) ||
     PLACEHOLDER.test(messages) ||
-    (isApp && textLength < BARE_FRAME && !glance.isLikeAnArticle) ||
-    (isApp && isOnlyMenus(page, glance));
+    (isApp && (isBare || isOnlyMenus(page, glance)));
   return isShell ? 'needs-scripts' : null;
 }

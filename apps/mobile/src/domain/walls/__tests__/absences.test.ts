@@ -11,6 +11,17 @@ import {
 
 // These pages are written for the tests. Model-labelled.
 test.each([
+  ['error-page', 'a lapsed site', bare('Host - Website Expired', SCRIPT + PROSE.repeat(2))],
+  [
+    'error-page',
+    'a program’s last words',
+    p('Fatal error: out of memory in /site/index.php on line 19') + PROSE.repeat(2),
+  ],
+  [
+    'needs-scripts',
+    'a redirect by script',
+    bare('Courier', SCRIPT + p('You are being redirected.') + PROSE.repeat(2)),
+  ],
   [
     'error-page',
     'an edge server’s refusal with no script',

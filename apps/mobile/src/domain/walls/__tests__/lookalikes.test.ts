@@ -1,15 +1,23 @@
 import {
+  bare,
   brief,
   cautionFor,
   inSite,
   p,
   PASSWORD,
+  PROSE,
+  SCRIPT,
   story,
   TEASERS,
 } from '../../../test-utils/sitePages';
 
 // These pages are written for the tests. Model-labelled.
 test.each([
+  ['a small personal page', bare('Ann Lee', SCRIPT.repeat(3) + PROSE.repeat(2))],
+  [
+    'a brief whose comments need scripts',
+    `${brief('Ferry times')}${PROSE.repeat(2)}<noscript>Enable JavaScript to view the comments.</noscript>`,
+  ],
   [
     'news of an outage',
     story(

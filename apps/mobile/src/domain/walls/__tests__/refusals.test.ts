@@ -10,6 +10,8 @@ import {
 
 // These pages are written for the tests. Model-labelled.
 test.each([
+  ['consent', 'an age gate', notice('Are you over 18?')],
+  ['sign-in', 'an invitation to join', inSite('Sign up | The Courier', PASSWORD)],
   [
     'bot-check',
     'a firewall’s block',

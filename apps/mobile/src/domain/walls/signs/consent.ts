@@ -9,7 +9,8 @@ export const CONSENT: Signs = {
     /bevor (?:sie|du) (?:zu .{1,30} weitergeh|fortf[aä]hr).{1,2}|(?:ihre |cookie-)?(?:zustimmung|einwilligung)/,
     /avant d(?:e continuer|'accéder à .{1,30})|antes de (?:continuar|ir a .{1,30})|prima di continuare.{0,30}/,
     /voordat je (?:verdergaat|doorgaat).{0,30}|cookiemuur|прежде чем перейти.{0,30}/,
-    /innan du fortsätter.{0,30}|før du forts[æe]tter.{0,30}|ennen kuin jatkat.{0,30}|zanim przejdziesz.{0,30}/
+    /innan du fortsätter.{0,30}|før du forts[æe]tter.{0,30}|ennen kuin jatkat.{0,30}|zanim przejdziesz.{0,30}/,
+    /age (?:verification|check|gate)|are you (?:of legal (?:drinking )?age|(?:over |at least )?(?:18|21)\b.{0,24})/
   ),
   sayings: [
     /(?:accept|allow|reject|decline|refuse) (?:all|cookies)|(?:accept|agree|consent) (?:and|&) (?:continue|close|proceed)|\bi (?:agree|accept)\b/,

@@ -19,10 +19,11 @@ export const ERROR_PAGE: Signs = {
     /(?:please )?(?:update|upgrade) your browser|test page for .{0,30}server.{0,30}|no such (?:app|page|site)/,
     /(?:site|sitio|sito) (?:en|em|in) (?:maintenance|mantenimiento|manutenção|manutenzione)|wartungsmodus|przerwa techniczna/,
     /stránka (?:nenalezena|nebyla nalezena)|az oldal nem található|sivua ei löy(?:dy|tynyt)|siden (?:blev?) ikke fun[nd]et/,
-    /сторінку не знайдено|η σελίδα δεν βρέθηκε|halaman tidak ditemukan|không tìm thấy trang|ไม่พบหน้า.{0,20}|הדף לא נמצא/
+    /сторінку не знайдено|η σελίδα δεν βρέθηκε|halaman tidak ditemukan|không tìm thấy trang|ไม่พบหน้า.{0,20}|הדף לא נמצא/,
+    /(?:this )?(?:(?:web)?site|domain|account|store) (?:has |is )?(?:been )?(?:expired|suspended|seized|disabled)|server error in .{1,40}/
   ),
   sayings: [
-    /(?:page|site|article|post|video|listing|content|file|url|resource|document)[a-z' ]{0,40}(?:(?:could|can) ?n(?:o|')?t be found|can't be found|was not found|does(?: not|n't)(?: seem to)? exist|no longer (?:exists|available)|is(?: not|n't) available|is (?:currently |temporarily )?unavailable|(?:has|(?:may|might) have) been (?:(?:re)?moved|deleted))/,
+    /(?:page|site|article|post|video|listing|content|file|url|resource|document)[a-z' ]{0,40}(?:(?:could|can) ?n(?:o|')?t be found|can't be found|was not found|does(?: not|n't)(?: seem to)? exist|no longer (?:exists|available)|is(?: not|n't) available|is (?:currently |temporarily )?unavailable|has been (?:removed|deleted)|(?:may|might) have been (?:(?:re)?moved|deleted))/,
     /(?:can(?:no|')t|could(?: no|n')t|unable to) (?:seem to )?(?:find|locate) (?:the|that|this|what)|page not found|nothing was found/,
     /something went wrong(?:[.,!\n]|$| on our)|an (?:unexpected )?error (?:has )?occurred|error establishing a database connection/,
     /(?:not available|unavailable) in (?:your|most european) (?:country|countries|region|location)/,
@@ -32,13 +33,14 @@ export const ERROR_PAGE: Signs = {
     /temporalmente (?:no disponible|fuera)|(?:en|em|in) man(?:tenimiento|utenção|utenzione)|временно недоступ|технические работы|メンテナンス中|系统维护/,
     /seite[a-zäöü, ]{0,50}(?:nicht gefunden|existiert (?:leider )?nicht|nicht (?:mehr )?verfügbar)|ein fehler (?:ist )?aufgetreten/,
     /page[a-zé' ]{0,40}(?:n'existe (?:pas|plus)|introuvable)|une erreur (?:est survenue|s'est produite)/,
-    /p[aá]gina[a-záê ]{0,40}(?:n(?:o|ão) existe|non esiste|não foi encontrada|bestaat niet|niet (?:worden )?gevonden)/,
-    /страниц[аы] не (?:найдена|существует)|strona nie istnieje|页面不存在|ページ[がは]見つかりません|페이지를 찾을 수 없/,
+    /p[aá]gina[a-záê ]{0,40}(?:n(?:o|ão) existe|non (?:esiste|è (?:più )?disponibile)|não foi encontrada|bestaat niet|niet (?:worden )?gevonden)/,
+    /страниц[аы] не (?:найдена|существует)|strona nie istnieje|页面不存在|ページ[がは]見つかりません|페이지(?:를 찾을 수 없|가 존재하지 않)/,
     /(?:unavailable|not available) (?:to|for) (?:visitors|users|readers) (?:from|in)|(?:access|visit)(?:ing)? (?:this|our) (?:web)?site from (?:a country|outside|the eu)/,
     /in (?:ihre[mr]|deine[mr]) (?:land|region)[^.\n]{0,40} nicht|pas disponible dans votre (?:pays|région)|disponible en [st]u (?:país|región)|недоступ\S+ в вашей стране/,
     /(?:we're|we are) (?:currently )?(?:performing|doing|carrying out) [a-z ]{0,16}maintenance/,
     /(?:podido|pudimos|podemos|puede|possível) encontrar (?:l?a|esta) página|(?:pas pu trouver|ne trouvons pas) (?:la|cette) page/,
     /такой страницы нет|[页頁]面.{0,4}(?:找不到|不见了|[删刪]除|无法访问)|お探しのページは/,
+    /fatal error:[^\n]{1,300} on line \d|an application error occurred|there is currently no text in this page/,
   ],
   places: wholly(
     /(?:error|page)?[-_]?(?:404|not[-_]?found)|errors?|error[-_]?page|unavailable|unsupported[-_]?browser|suspendedpage/

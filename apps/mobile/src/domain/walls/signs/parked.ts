@@ -16,7 +16,7 @@ export const PARKED: Signs = {
     /domaine (?:est |peut être )?(?:à vendre|en vente)|dom[ií]nio (?:está |è )?(?:en venta|a la venta|in vendita|à venda)/,
     /domein(?:naam)? is (?:te koop|gereserveerd|geregistreerd)|domena (?:jest )?na sprzedaż/,
     /домен (?:прода[её]тся|припаркован)|срок регистрации домена ист[её]к|域名(?:正在|可以)?(?:出售|转让)|域名已过期|このドメインは.{0,12}(?:販売|取得され)/,
-    /(?:interested in|inquire about|offer (?:on|for)|owner of) this domain|this domain(?: name)? is (?:already )?(?:registered|reserved|not (?:yet )?(?:connected|configured|linked))/,
+    /(?:interested in|inquire about|offer (?:on|for)|owner of) this domain|this domain(?: name)? is(?: (?:already )?(?:registered|reserved)|(?: not|n't) (?:yet )?(?:connected|configured|linked))/,
     /diese domain (?:wurde|ist)[^.\n]{0,40} (?:registriert|reserviert)|ce (?:nom de )?domaine (?:a été|est) (?:enregistré|réservé)/,
   ],
   sources:

@@ -5,7 +5,7 @@ export const SIGN_IN: Signs = {
     /(?:please |user |member |account |customer |secure )?(?:sign|log)[ -]?(?:in|on)(?: page| required)?/,
     /(?:please )?(?:sign|log)[ -]?(?:in|on) ?(?:to|with|or|and|\/) .{1,40}|log ?into .{1,30}/,
     /(?:sign up|register|join) or (?:sign|log) ?in|single sign.on|(?:authentication|authorization|subscription) required/,
-    /members only|(?:this (?:page|site|content) is )?password.protected|central authentication service/,
+    /sign up|create (?:an|your) account|members only|(?:this (?:page|site|content) is )?password.protected|central authentication service/,
     /anmeld(?:en|ung)(?: erforderlich)?|einloggen|(?:se )?connecter|connexion|identifiez-vous|connectez-vous/,
     /inici(?:ar|a|o de) sesión|acceder|accedi|entrar|iniciar sessão|fazer login|inloggen|aanmelden/,
     /zaloguj się|logowanie|logga in|logg inn|log ind|giriş yap|вход|войти|авторизация/,
