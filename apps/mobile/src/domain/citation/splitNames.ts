@@ -1,37 +1,61 @@
 import type { Author } from './fields';
 import { isEastAsian, takeSuffix, tidyAuthor } from './names';
+import { areCredentials, isDegree, withoutHonorifics } from './nameTitles';
 import { joinPresent, withFirstCapitals, wordSet } from './text';
 import { oneLine } from '../../support/whitespace';
 
-const BETWEEN_NAMES = / ?[;、，&] ?| \/ |,? (?:and|AND|und|et|och|og|with) /;
-const AND_OTHERS = /,? (?:et al\.?|and others)$/;
-const HONORIFICS =
-  /^(?:(?:Dr|Prof|Professor|Mr|Mrs|Ms|Mx|Rev|Sir|Dame|Dipl\.-\w+|Mag|med|rer|nat|phil)(?:\. ?| ))+(?=\S)/;
-const DEGREE =
-  /^(?:Ph\.?D|D\.?Phil|Psy\.?D|Pharm\.?D|Ed\.?D|M\.?D|J\.?D|D\.?O|[BM]\.?Sc?|[BM]\.?A|MPH|MBA|MBBS|MSW|LL\.?[BM]|DDS|DVM|RDN?|RN|CPA|CFA|FRCP|FACS|FRS|[MOC]BE|[QK]C|Esq)\.?$/;
+const BETWEEN_NAMES = / ?[;、，&•] ?| [/+·|] |,? (?:[Aa]nd|AND|und|et|och|og|with) /;
+/** These also stand within a name, as in "Ortega y Gasset", so they divide only whole names. */
+const BETWEEN_WHOLE_NAMES = / (?:[yeiaиі]|en|ve|ja|és|și|dan) |\//;
+const AROUND_THE_NAMES = /^[Bb][Yy]:? |,? (?:et al\.?|and others)$/g;
+/** An affiliation's number or mark, or a remark in brackets, after a name of several words. */
+const NOTE =
+  /( \p{L}[\p{L}'’-]+)(?:[\d¹²³⁴-⁹*†‡]{1,3}(?:,\d){0,4}| \([^()]{1,60}\))(?=$|[,;]| and | &)/gu;
 const JOB =
   /\b(?:writer|editor|reporter|correspondent|contributor|columnist|journalist|producer|director|analyst|professor|photographer|manager|critic|founder|president|CEO|Redakteur(?:in)?|Korrespondent(?:in)?|journaliste)s?\b/i;
 const ORGANISATION =
-  /[|\d]|\w\w\.[a-z]{2}|^the |\b(?:staff|team|desk|editors|editorial|news|media|group|consortium|collaboration|committee|commission|association|society|organi[sz]ation|institute|university|department|ministry|office|agency|administration|council|cent(?:er|re)s?|foundation|inc|ltd|llc|gmbh|co|press|redaktion|rédaction|for|of)\b/i;
-const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|La|Le|St\.)$)/u;
+  /[|\d]|\w\w\.[a-z]{2}|^the |\b(?:staff|team|desk|editors|editorial|news|media|group|consortium|collaboration|committee|commission|association|society|organi[sz]ation|institute|university|department|ministry|office|agency|administration|council|cent(?:er|re)s?|foundation|inc|ltd|llc|gmbh|co|press|bureau|newsroom|magazine?|verlag|stiftung|redaktion|rédaction|redacción|redação|redazione|redakcja|for|of)\b/i;
+const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|Dos|Den|Ter|El|Al|La|Le|St\.)$)/u;
 const INITIALS = /^(?:\p{Lu}\.?[ -]?){1,3}$/u;
 const SHOUTED = /^\p{Lu}[\p{Lu}'’-]+$/u;
 /** Family names that are as short as a pair of initials. */
 const SHORT_NAMES =
   wordSet(`LI LU WU XU YU HU HE SU DU FU GU QI JI YE NG HO KO VU LE LIU LEE KIM LIN
-  LIM GAO GUO LUO ZHU SUN TAN HAN PAN CAO CAI XIE JIN WEI YAO LAM LAU ITO ROY DOE RAO DAS FOX`);
+  LIM GAO GUO LUO ZHU SUN TAN HAN PAN CAO CAI XIE JIN WEI YAO LAM LAU ITO ROY DOE RAO DAS FOX
+  SHI CHO CHU CUI DAI FAN HOU MAO NIU QIN QIU REN WEN XIA XUE YAN YIN ZOU AHN BAE SEO YOO ONG GOH ALI`);
 
-/** Reads a name, or a list of names, as people: one author for each. */
+/** Reads a name, or a list of names, as people: one author for each. A group in a list stays whole. */
 export function splitNames(text: string): Author[] {
-  const names = oneLine(text).replace(AND_OTHERS, '').split(BETWEEN_NAMES).flatMap(splitAtCommas);
+  const names = oneLine(text)
+    .replace(AROUND_THE_NAMES, '')
+    .replace(NOTE, '$1')
+    .split(BETWEEN_NAMES)
+    .flatMap(splitAtCommas)
+    .flatMap(splitWholeNames);
   // Medical indexes write "Smith JK, Jones LI", where no ending is a family name.
   const isIndexed = names.some((name) => endsInInitials(name.split(' '), false));
-  return names.map((name) => readName(name, isIndexed));
+  return names.map((name) =>
+    names.length > 1 && looksLikeOrganisation(name) ? { literal: name } : readName(name, isIndexed)
+  );
+}
+
+/** Reads what is known to be one person's name, such as "García Márquez, Gabriel José". */
+export function splitOneName(name: string): Author[] {
+  const [family, given = '', ...rest] = takeSuffix(name)[0].split(/ ?, ?/);
+  const isGiven = given !== '' && (given.includes('.') ? !/^Ph/.test(given) : !isDegree(given));
+  const isInverted = family && isGiven && rest.length === 0 && !BETWEEN_NAMES.test(name);
+  return isInverted && !isFamilyName(family) ? [readName(name, false)] : splitNames(name);
+}
+
+function splitWholeNames(text: string): string[] {
+  if (isEastAsian(text)) return /^\S{2,3}(?: \S{2,3}){2,}$/.test(text) ? text.split(' ') : [text];
+  const names = text.split(BETWEEN_WHOLE_NAMES);
+  return names.every((name) => /^[^ ,]+ [^,]+$/.test(name)) ? names : [text];
 }
 
 /** Whether a name has a word that people's names do not. */
 export function looksLikeOrganisation(name: string): boolean {
-  return ORGANISATION.test(name.replace(HONORIFICS, ''));
+  return ORGANISATION.test(withoutHonorifics(name));
 }
 
 export function isJobTitle(text: string): boolean {
@@ -44,10 +68,15 @@ function splitAtCommas(text: string): string[] {
   for (const part of text.split(/ ?, ?/).map(withoutTitles).filter(Boolean)) {
     const last = parts.at(-1) ?? '';
     const isWhole = last.includes(',') || !isFamilyName(last);
-    if (last && isWhole && (part.split(' ').every(isDegree) || isJobTitle(part))) continue;
+    if (last && isWhole && (areCredentials(part, last) || isJobTitle(part))) continue;
     const isSuffix = takeSuffix(` ${part}`)[0] === '';
     const isGiven = !last.includes(',') && (!isWhole || INITIALS.test(part)) && !isEastAsian(part);
-    if (last && (isSuffix || isGiven)) parts[parts.length - 1] = `${last}, ${withoutDegree(part)}`;
+    // The word between two whole names is a place: "Ann Abel, London, Bo Berg".
+    const isAfterAPlace =
+      !isWhole && /^[^ ,]+ [^,]+$/.test(parts.at(-2) ?? '') && / \S{3}/.test(part);
+    if (isAfterAPlace) parts[parts.length - 1] = part;
+    else if (last && (isSuffix || isGiven))
+      parts[parts.length - 1] = `${last}, ${withoutDegree(part)}`;
     else parts.push(part);
   }
   // "García Lorca, Federico": one word cannot be the second of two whole names.
@@ -58,8 +87,6 @@ function splitAtCommas(text: string): string[] {
     ? [`${family}, ${given}`]
     : parts;
 }
-
-const isDegree = (word: string): boolean => DEGREE.test(word);
 
 function withoutDegree(given: string): string {
   return given
@@ -77,7 +104,7 @@ function isFamilyName(text: string): boolean {
 }
 
 function withoutTitles(name: string): string {
-  const words = name.replace(HONORIFICS, '').split(' ');
+  const words = withoutHonorifics(name).split(' ');
   // In "Smith MD" the letters are initials, since a degree follows a whole name.
   while (isDegree(words.at(-1) ?? '') && !isFamilyName(words.slice(0, -1).join(' '))) words.pop();
   return words.join(' ');
@@ -123,7 +150,9 @@ function familyAndGiven(name: string, isIndexed: boolean): readonly [string, str
   const particleAt =
     name === name.toLowerCase()
       ? -1
-      : words.findIndex((word, index) => index > 0 && PARTICLE.test(word));
+      : words.findIndex(
+          (word, index) => index > 0 && (PARTICLE.test(word) || words[index + 1] === 'y')
+        );
   return [words.slice(particleAt).join(' '), words.slice(0, particleAt).join(' ')];
 }
 

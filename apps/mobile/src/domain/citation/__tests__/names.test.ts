@@ -50,6 +50,20 @@ test.each([
   ['Wei LI and Ming ZHANG', 'Li/Wei; Zhang/Ming'],
   ['DUPONT Marie-Claire', 'Dupont/Marie-Claire'],
   ['Tolkien JRR', 'Tolkien/J. R. R.'],
+  ['By Jane Doe And John Smith', 'Doe/Jane; Smith/John'],
+  ['Jane Doe/John Smith • Ann Lee', 'Doe/Jane; Smith/John; Lee/Ann'],
+  ['Ana Ruiz y Luis Gil', 'Ruiz/Ana; Gil/Luis'],
+  ['Иван Петров и Анна Ли', 'Петров/Иван; Ли/Анна'],
+  ['José Ortega y Gasset', 'Ortega y Gasset/José'],
+  ['张三 李四 王五', '张三/; 李四/; 王五/'],
+  ['Jane Doe, London, John Smith', 'Doe/Jane; Smith/John'],
+  ['Jane Doe1,2, John Smith²*', 'Doe/Jane; Smith/John'],
+  ['Jane Doe (she/her)', 'Doe/Jane'],
+  ['Jane Doe, Ph. D., RD, CSSD', 'Doe/Jane'],
+  ['Jane Doe, R.N., PA-C', 'Doe/Jane'],
+  ['Assoc. Prof. Jane Doe MP', 'Doe/Jane'],
+  ['Dr.-Ing. Jo Maier', 'Maier/Jo'],
+  ['dr. Jan de Vries', 'de Vries/Jan'],
   ['', ''],
 ])('%j is read as %s', (text, expected) => {
   expect(
@@ -57,6 +71,13 @@ test.each([
       .map(({ family, given }) => `${family}/${given}`)
       .join('; ')
   ).toBe(expected);
+});
+
+test('a group in a list of people is not taken apart', () => {
+  expect(splitNames('Jane Doe, University of Leeds')).toEqual([
+    { family: 'Doe', given: 'Jane' },
+    { literal: 'University of Leeds' },
+  ]);
 });
 
 test('a whole name stays as it is', () => {

@@ -19,6 +19,13 @@ test.each([
   ['Escherichia coli and mRNA at 5 mg', 'Escherichia coli and mRNA at 5 mg'],
   ['β-catenin and the value of x', 'β-Catenin and the Value of x'],
   ['Notes on node.js', 'Notes on node.js'],
+  ['Homo erectus in 10 µm slices', 'Homo erectus in 10 µm Slices'],
+  ['Drosophila wings and #metoo', 'Drosophila Wings and #metoo'],
+  ['Yahoo! and the web', 'Yahoo! and the Web'],
+  ['The white van of Leonardo da Vinci', 'The White Van of Leonardo da Vinci'],
+  // An adverb is no preposition.
+  ['How to log in to built-in tools', 'How to Log In to Built-In Tools'],
+  ['An all-in-one guide', 'An All-in-One Guide'],
   // English that looks foreign.
   ['Naïve T cells in aging', 'Naïve T Cells in Aging'],
   ['Aging naïve cells', 'Aging Naïve Cells'],
