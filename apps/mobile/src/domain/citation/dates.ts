@@ -33,13 +33,14 @@ export function readDate(line: string): DateReading {
   if (range) return monthRange([range[0] ?? 0, range[1]], [range[2] ?? 0, range[3]]);
 
   const words = line
+    .normalize('NFKC')
     .toLowerCase()
     .replace(WEEKDAY, '')
     .replace(TIME, '')
     .replace(COMPACT, '$1-$2-$3')
     .replace(ORDINAL, '$1')
     .split(/[ ,./年月日년월일–—-]+/)
-    .filter((word) => word && word !== 'de');
+    .filter((word) => word && word !== 'de' && word !== 'to');
   return readSeason(words) ?? readMonths(words) ?? readDay(words);
 }
 

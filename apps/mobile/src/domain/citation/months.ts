@@ -11,6 +11,7 @@ const OTHER_LANGUAGES = [
   'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro',
   'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre',
   'januari februari maart/mrt/marts april mei/maj juni juli augustus/augusti september oktober november desember',
+  'januari pebruari maret april mei juni juli agustus/avgust septembar oktobar novembar decembar',
   'stycznia/styczeń lutego/luty marca/marzec kwietnia/kwiecień maja czerwca/czerwiec lipca/lipiec sierpnia/sierpień września/wrzesień października listopada grudnia/grudzień',
   'ledna/leden února března/březen dubna/duben května/květen června/červen července/červenec srpna/srpen září října/říjen listopadu prosince/prosinec',
   'ianuarie februarie martie aprilie mai iunie iulie august septembrie octombrie noiembrie decembrie',

@@ -16,7 +16,7 @@ import { citationTags, dublinCore, indexTags, openGraph, otherTags } from './sou
 import { pageBylines } from './sources/pageBylines';
 import { dateOfValue, publicationDate } from './sources/pageDates';
 import { type PageHead, readHead } from './sources/pageHead';
-import { isCompany, siteMatcher, withoutSlogan } from './sources/siteNames';
+import { isCompany, SEPARATOR, siteMatcher, withoutSlogan } from './sources/siteNames';
 import type { Source, SourceField } from './sources/source';
 import { titleOf } from './sources/title';
 import { revisionAddress, revisionDate } from './sources/wiki';
@@ -28,7 +28,11 @@ const MOST_VALUES = 20;
 type Values = (field: SourceField, limit: number) => string[];
 
 /** Each field comes from the highest-ranked source that has a usable value, or stays empty. */
-export function prefillCitation(page: PageContent, requestedUrl: string): CitationFields {
+export function prefillCitation(
+  page: PageContent,
+  requestedUrl: string,
+  finalUrl: string = requestedUrl
+): CitationFields {
   const tags = indexTags(page.metadata.tags);
   const sources: readonly Source[] = [
     citationTags(tags),
@@ -39,20 +43,27 @@ export function prefillCitation(page: PageContent, requestedUrl: string): Citati
     { headline: [page.title ?? ''], credits: [] },
   ];
   const values: Values = (field, limit) =>
-    sources.flatMap((source) => usable(source[field] ?? [], limit));
+    usable(
+      sources.flatMap((source) => source[field]?.slice(0, MOST_VALUES) ?? []),
+      limit
+    );
 
   const [kind, work] = kindOfWork(values, /wiki/i.test(tags('generator').join()));
   const fullSiteNames = values('site', CITATION_LIMITS.container).filter(
-    (name) => !name.includes('://')
+    (name) => !/^@|:\/\//.test(name)
   );
-  const sites = fullSiteNames.map(withoutSlogan).filter(Boolean);
-  const isSite = siteMatcher([work ?? '', ...sites, ...fullSiteNames], requestedUrl);
+  const sites = fullSiteNames
+    .map((name) => withoutSlogan(name, tags('og:title')[0]))
+    .filter(Boolean);
+  const isSite = siteMatcher([work ?? '', ...sites, ...fullSiteNames], finalUrl);
   const headlines = values('headline', CITATION_LIMITS.title);
   const head = readHead(page, { headlines, isSite });
 
   const isWiki = kind === 'entry-encyclopedia';
   const credits = sources.map((source) => source.credits);
-  const authors = isWiki ? [] : chooseAuthors(credits, () => pageBylines(head, page.clues), isSite);
+  const authors = isWiki
+    ? []
+    : chooseAuthors(credits, pageBylines(head, page.clues), head.lines, isSite);
   const named = titleOf(head.heading, headlines, isSite, authors);
   const title = values('title', CITATION_LIMITS.title)[0] ?? named.title;
   const [siteInTitle] = usable(named.sites, CITATION_LIMITS.container);
@@ -66,15 +77,18 @@ export function prefillCitation(page: PageContent, requestedUrl: string): Citati
     authors,
     ...(kindHas(kind, 'editors') && {
       editors: toAuthors(
-        tags('citation_editor').map((name) => ({ name, isPerson: true })),
+        tags('citation_editor').map((name) => ({ name, isPerson: true, isSingle: true })),
         isSite
       ),
       publisher: extra('publisher'),
     }),
     container: work ?? sites.find((site) => !isCompany(site)) ?? siteInTitle ?? sites[0] ?? '',
-    published: dateOf(page, kind, values, head, requestedUrl),
+    published: dateOf(page, kind, values, head, [
+      finalUrl,
+      ...usable(tags('og:url').slice(0, 1), CITATION_LIMITS.url),
+    ]),
     doi: values('doi', CITATION_LIMITS.doi).map(readDoi).find(Boolean) ?? '',
-    url: (isWiki && revisionAddress(page.links, requestedUrl)) || requestedUrl,
+    url: (isWiki && revisionAddress(page.links, finalUrl)) || requestedUrl,
     volume: extra('volume'),
     issue: extra('issue'),
     pages: extra('pages'),
@@ -83,8 +97,7 @@ export function prefillCitation(page: PageContent, requestedUrl: string): Citati
 
 function usable(values: readonly string[], limit: number): string[] {
   return values
-    .slice(0, MOST_VALUES)
-    .filter((value) => value.length <= 4 * limit)
+    .filter((value) => value && value.length <= 4 * limit)
     .map(oneLine)
     .filter((value) => value && value.length <= limit);
 }
@@ -108,7 +121,7 @@ function dateOf(
   kind: CitationKind,
   values: Values,
   head: PageHead,
-  url: string
+  addresses: readonly string[]
 ): string {
   const given = (field: SourceField): string[] => values(field, CITATION_LIMITS.published);
   const firstOf = (field: SourceField): string => given(field).map(dateOfValue).find(Boolean) ?? '';
@@ -123,7 +136,8 @@ function dateOf(
       vague: given('dated'),
       clues: page.clues,
       head,
-      url,
+      addresses,
+      titleEndings: (page.title ?? '').split(SEPARATOR, MOST_VALUES).slice(2),
       dayFirst,
     })
   );

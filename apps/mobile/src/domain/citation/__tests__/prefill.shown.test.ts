@@ -42,7 +42,10 @@ test.each([
   ['en', 'Updated 9 May 2022. Published 4 Mar. 2021'],
   ['en-GB', '04/03/2021'],
   ['de', 'Veröffentlicht am 4. März 2021'],
+  ['en', '10:15 - 4 March 2021'],
+  ['en', 'Mar 4 2021<span>4:29 AM</span>'],
   ['de', '04.03.21, 10:15 Uhr'],
+  ['de', '04.03.2021 - 10.15 Uhr'],
   ['fr', 'Publié le jeudi 4 mars 2021 à 10h'],
   ['es', '4 de marzo de 2021'],
   ['pt', '4 de março de 2021'],
@@ -76,6 +79,43 @@ test.each([
     { head: meta('date', '2022-05-09'), under: '<p>March 4, 2021</p>' },
     '2021-03-04',
   ],
+  [
+    'beside a number in the address',
+    { url: 'https://coast.test/2021/03/10-best-walks' },
+    '2021-03',
+  ],
+  [
+    'in the address that the page gives',
+    { head: meta('og:url', 'https://coast.test/2021/03/04/a') },
+    '2021-03-04',
+  ],
+  [
+    'far from that of the address',
+    { url: 'https://coast.test/2021/03/a', under: '<p>May 9, 2019</p>' },
+    '2021-03',
+  ],
+  ['with slashes where the language has dots', { lang: 'de', under: '<p>04/03/2021</p>' }, '2021'],
+  [
+    'of the design, in a plain tag',
+    { head: meta('dc.date', '2008-05-09'), under: '<p>March 4, 2021</p>' },
+    '2021-03-04',
+  ],
+  [
+    'of a change on the next day',
+    { head: meta('article:published_time', '2021-03-04T06:00:00Z'), under: '<p>March 5, 2021</p>' },
+    '2021-03-04',
+  ],
+  [
+    'in a caption',
+    { under: '<p>A ferry leaves the pier on March 4, 2021. (Coast Pictures)</p>' },
+    '',
+  ],
+  [
+    'of the next article',
+    { after: '<aside><h2>Read on</h2><time class="published">March 4, 2021</time></aside>' },
+    '',
+  ],
+  ['that ends a range', { under: '<p>2 - 4 March 2021</p>' }, ''],
   ['of an event', { under: '<p>Open until March 4, 2021</p>' }, ''],
   [
     'in a sentence',
@@ -106,9 +146,22 @@ test.each([
 test.each([
   { under: '<p>By the way, the tide is out</p>' },
   { under: '<p>Photo by Ann Abel</p>' },
+  { under: '<p><a class="byline-section" href="/f">Features</a></p>' },
+  { under: '<p><a href="/author/28">more</a></p>' },
   { after: '<div class="comments"><span class="author">Ann Abel</span> Well put.</div>' },
 ])('%j names no author', async (page) => {
   expect((await prefill(page)).authors).toEqual([]);
+});
+
+test.each([
+  ['Ann Abel', 'By Ann Abel', [person('Abel', 'Ann')]],
+  ['Ann Abel', 'By Ann Abel, New York', [person('Abel', 'Ann')]],
+  ['Ann Abel', 'By Ann Abel and Bo Berg', [person('Abel', 'Ann'), person('Berg', 'Bo')]],
+  ['Harbour Board', 'By Bo Berg', [person('Berg', 'Bo')]],
+  ['Harbour Board', 'Harbour Board', [{ literal: 'Harbour Board' }]],
+])('the tag %j with the line %j', async (name, line, authors) => {
+  const fields = await prefill({ head: meta('author', name), under: `<p>${line}</p>` });
+  expect(fields.authors).toEqual(authors);
 });
 
 test('a chapter names its book, editors and publisher', async () => {

@@ -6,14 +6,21 @@ import { checkCitation } from '../../../validation/citationForm';
 import { CITATION_LIMITS } from '../fields';
 import { prefillCitation } from '../prefill';
 
-function prefill({ title = null, tags = {}, ld = [], url = 'https://www.coast.test/a' }) {
+function prefill({
+  title = null,
+  tags = {},
+  ld = [],
+  url = 'https://www.coast.test/a',
+  finalUrl = url,
+}) {
   const pairs = Object.entries(tags).flatMap(([name, values]) =>
     [values].flat().map((value) => [name, value])
   );
   const jsonLd = ld.map((data) => (typeof data === 'string' ? data : JSON.stringify(data)));
   return prefillCitation(
     { title, metadata: { tags: pairs, jsonLd }, language: '', blocks: [], clues: [], links: [] },
-    url
+    url,
+    finalUrl
   );
 }
 const article = (properties) => ({ '@type': 'NewsArticle', headline: 'Tides', ...properties });
@@ -137,6 +144,27 @@ test.each([
 ])('the byline %j', (name, authors) => {
   const ld = [article({ author: { '@type': 'Person', name }, publisher: 'Coast Notes' })];
   expect(prefill({ ld }).authors).toEqual(authors);
+});
+
+test.each([
+  [{ citation_author: 'García Márquez, Gabriel José' }, [person('García Márquez', 'Gabriel José')]],
+  [{ citation_author: 'Santos Silva, J.D.' }, [person('Santos Silva', 'J.D.')]],
+  [{ citation_author: 'Ann Abel, MD' }, [person('Abel', 'Ann')]],
+  [{ citation_authors: 'Ann Abel, Bo Berg' }, [person('Abel', 'Ann'), person('Berg', 'Bo')]],
+  [{ 'dc.creator': 'Abel, Ann' }, [person('Abel', 'Ann')]],
+  [{ 'dc.creator': 'Ann Abel', 'dc.identifier': 'doi:10.1000/x' }, [person('Abel', 'Ann')]],
+])('the authors of %j', (tags, authors) => {
+  expect(prefill({ tags }).authors).toEqual(authors);
+});
+
+test('a short link is cited, but the site and date are those of the address that it led to', () => {
+  const [url, finalUrl] = ['https://short.test/x', 'https://coast.test/2021/03/04/tides'];
+  expect(prefill({ title: 'Tides - Coast', url, finalUrl })).toMatchObject({
+    title: 'Tides',
+    container: 'Coast',
+    published: '2021-03-04',
+    url,
+  });
 });
 
 test('of too many authors the last is kept, and a repeated author counts once', () => {

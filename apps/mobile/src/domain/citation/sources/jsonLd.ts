@@ -108,7 +108,7 @@ function titlesOf(work: Node, pageTitle: string): string[] {
 
 function credit(node: Node): Credit {
   const [family, given] = [text(node.familyName), text(node.givenName)];
-  if (family && given) return { name: `${family}, ${given}`, isPerson: true };
+  if (family && given) return { name: `${family}, ${given}`, isPerson: true, isSingle: true };
   return { name: text(node.name), isPerson: ofType([node], /Person$/).length > 0 };
 }
 

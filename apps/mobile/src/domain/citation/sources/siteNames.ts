@@ -8,14 +8,15 @@ const BAR = /[|｜·•»]/;
 const PUBLIC_SUFFIX = /(?:\.(?:ac|co|com|edu|gov|ne|net|or|org))?\.[a-z]+$/i;
 const KIND_OF_SITE = / (?:news|magazine|blog|online|docs|documentation)$/i;
 
-/** A site's name without the slogan that follows it. */
-export function withoutSlogan(site: string): string {
-  return site.split(SEPARATOR)[0] ?? site;
+/** A site's name without the slogan that follows it, or a long headline that comes before it. */
+export function withoutSlogan(site: string, headline: string | undefined): string {
+  const [first = '', , second] = site.split(SEPARATOR);
+  return second && first === headline && first.length > second.length ? second : first;
 }
 
 /** Whether a name is that of the company behind a site, which a reference does not give. */
 export function isCompany(name: string): boolean {
-  return /\b(?:Inc|Ltd|Limited|LLC|GmbH)\.?$/.test(name);
+  return /\b(?:Inc|Ltd|Limited|LLC|GmbH|AG|KG)\.?$/.test(name);
 }
 
 /** Tells the names by which a site goes, its address among them, from other words. */

@@ -1,5 +1,10 @@
 /** A name as a page gives it, and whether the page says that it is a person's. */
-export type Credit = Readonly<{ name: string; isPerson: boolean }>;
+export type Credit = Readonly<{
+  name: string;
+  isPerson: boolean;
+  /** It names just one author, so a comma in it divides the family name from the given one. */
+  isSingle?: boolean;
+}>;
 
 /** What one kind of metadata says about a page: raw values, the most trusted first. */
 export type Source = Readonly<{
