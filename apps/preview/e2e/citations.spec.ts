@@ -39,4 +39,13 @@ test('two citations are corrected and become a bibliography', async ({ page, use
   expect(Object.keys(await user.download(1, 'bibliography-share'))).toEqual([
     expect.stringMatching(/\.docx$/),
   ]);
+
+  // A correction keeps the place in a list that is longer than the screen.
+  await page.setViewportSize({ width: 320, height: 360 });
+  const last = user.id('bibliography-entry').last();
+  await last.click();
+  await page.getByLabel('Title', { exact: true }).fill('Yaks');
+  await user.tap('back');
+  await expect(last).toHaveText(/Yaks/);
+  await expect(last).toBeInViewport();
 });

@@ -40,11 +40,10 @@ export function BibliographyScreen({
   const archive = useArchive();
   const job = useExport<CitationProgress>();
   const [style = CITATION_STYLE.initial, setStyle] = usePreference<CitationStyle>(CITATION_STYLE);
-  const { citations, list, progress: loading } = useBibliography(scope, style);
+  const { citations, list, isCurrent, progress: loading } = useBibliography(scope, style);
   const { data, error, refetch } = citations;
   const progress = error ? null : (job.progress ?? loading);
-  // After a correction, the old list stays on screen until the new one is read.
-  const isReady = Boolean(list?.entries.length) && !citations.isFetching && !error;
+  const isReady = Boolean(list?.entries.length) && isCurrent && !error;
 
   const exportAs = (kind: FileKind): void =>
     job.start((signal, onProgress) =>

@@ -14,6 +14,8 @@ type List = Readonly<{ entries: readonly ListEntry[]; html: string }>;
 export type Bibliography = Readonly<{
   citations: UseQueryResult<Citations>;
   list: List | undefined;
+  /** After a correction or a change of style, the old list stays until the new one is made. */
+  isCurrent: boolean;
   /** Of the first reading of a long list. */
   progress: CitationProgress | null;
 }>;
@@ -33,5 +35,9 @@ export function useBibliography(scope: ExportScope, style: CitationStyle): Bibli
     const entries = await formatList(data.items, style, createPause(signal));
     return { entries, html: listHtml(entries) };
   });
-  return { citations, list: list.data ?? undefined, progress: data ? null : progress };
+  // Emptying the list after each correction would lose the user's place in it.
+  const [shown, setShown] = useState<List>();
+  if (list.data && list.data !== shown) setShown(list.data);
+  const isCurrent = Boolean(list.data) && !citations.isFetching;
+  return { citations, list: shown, isCurrent, progress: data ? null : progress };
 }
