@@ -27,7 +27,7 @@ export type PageReading = Readonly<{
 
 function contentOf(page: PageContent, { requestedUrl, finalUrl }: CaptureFacts): Content {
   const { language, blocks, links } = page;
-  const citation = prefillCitation(page, requestedUrl);
+  const citation = prefillCitation(page, requestedUrl, finalUrl);
   return { language, blocks, links, citation, forwardsTo: forwardsTo(page, finalUrl) };
 }
 

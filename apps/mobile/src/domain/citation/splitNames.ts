@@ -15,7 +15,7 @@ const JOB =
   /\b(?:writer|editor|reporter|correspondent|contributor|columnist|journalist|producer|director|analyst|professor|photographer|manager|critic|founder|president|CEO|Redakteur(?:in)?|Korrespondent(?:in)?|journaliste)s?\b/i;
 const ORGANISATION =
   /[|\d]|\w\w\.[a-z]{2}|^the |\b(?:staff|team|desk|editors|editorial|news|media|group|consortium|collaboration|committee|commission|association|society|organi[sz]ation|institute|university|department|ministry|office|agency|administration|council|cent(?:er|re)s?|foundation|inc|ltd|llc|gmbh|co|press|bureau|newsroom|magazine?|verlag|stiftung|redaktion|rédaction|redacción|redação|redazione|redakcja|for|of)\b/i;
-const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|Dos|Den|Ter|El|Al|La|Le|St\.)$)/u;
+const PARTICLE = /^(?:\p{Ll}|(?:Van|Von|De|Del|Della|Di|Da|Du|Dos|Den|Ter|El|La|Le|St\.)$)/u;
 const INITIALS = /^(?:\p{Lu}\.?[ -]?){1,3}$/u;
 const SHOUTED = /^\p{Lu}[\p{Lu}'’-]+$/u;
 /** Family names that are as short as a pair of initials. */
