@@ -21,10 +21,7 @@ export function titleOf(
     .map((headline) => trimTitle(headline, isSite, (text) => names.has(comparable(text))));
   const titles = trimmed.map(({ title }) => title);
   // A home page's only title is the site's name.
-  const title =
-    [withoutExtras(heading, titles), ...titles, ...headlines].find(
-      Boolean
-    ) ?? '';
+  const title = [withoutExtras(heading, titles), ...titles, ...headlines].find(Boolean) ?? '';
   const besideTitle = headlines
     .filter(
       (headline) =>
