@@ -128,8 +128,7 @@ export async function download(
   onBytes: OnBytes,
   evenIfOffline = false
 ): Promise<Download> {
-  const offline = async (): Promise<boolean> => !evenIfOffline && (await isOffline());
-  if (await offline()) throw new CaptureFailure('offline');
+  if (!evenIfOffline && (await isOffline())) throw new CaptureFailure('offline');
 
   let wasSuspended = false;
   const stopWatching = watchSuspension(() => (wasSuspended = true));
@@ -137,7 +136,7 @@ export async function download(
     return await downloadInTime(url, signal, onBytes);
   } catch (error) {
     if (!(error instanceof CaptureFailure)) throw error;
-    if (CAUSED_BY_NO_NETWORK.includes(error.kind) && (await offline()))
+    if (CAUSED_BY_NO_NETWORK.includes(error.kind) && (await isOffline()))
       throw new CaptureFailure('offline');
     throw wasSuspended && CAUSED_BY_SUSPENSION.includes(error.kind)
       ? new CaptureFailure('interrupted')

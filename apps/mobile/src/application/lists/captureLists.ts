@@ -93,7 +93,9 @@ export async function resumeList(archive: Archive, id: string): Promise<void> {
 }
 
 export async function retryFailures(archive: Archive, id: string): Promise<void> {
-  (await moveRows(archive, id, ['failed'], 'queued')).runner.run();
+  const { runner } = await moveRows(archive, id, ['failed'], 'queued');
+  runner.retried.add(id);
+  runner.run();
 }
 
 /** Stops the rest of a list. What was saved stays, and so does what waits for an answer. */

@@ -33,6 +33,8 @@ function outcomeOfError(error: unknown, address: string): Outcome {
 
 /** Captures the queued rows of every list: four at a time, and one at a time for each host. */
 export class ListRunner {
+  /** The lists that the user has retried. A phone can be wrong about being offline, so these try. */
+  readonly retried = new Set<string>();
   private readonly jobs = new Set<Job>();
   /** Saving takes several times a page's size in memory, so pages take turns at it. */
   private readonly inTurn = createQueue();
@@ -123,7 +125,7 @@ export class ListRunner {
     this.store.setOutcome(list.id, key, { state: 'working', address, since: Date.now() });
     await this.store.save();
 
-    const received = await receive(key, address, signal);
+    const received = await receive(key, address, signal, this.retried.has(list.id));
     if ('state' in received) return this.store.setOutcome(list.id, key, received);
     await this.inTurn(async () => this.save(list, key, await received.take(), signal));
   }

@@ -25,9 +25,10 @@ const onDisk = (key: string): Ready => ({
 export async function receive(
   key: string,
   address: string,
-  signal: AbortSignal
+  signal: AbortSignal,
+  evenIfOffline: boolean
 ): Promise<Ready | Outcome> {
-  const page = await requestPage(address, { signal });
+  const page = await requestPage(address, { signal, evenIfOffline });
   const mustAsk = page.acceptedWarnings.length > 0;
   if (!mustAsk && page.body.length <= MAX_HELD_BYTES) return inMemory(page);
 

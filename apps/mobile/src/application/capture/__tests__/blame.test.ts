@@ -64,6 +64,12 @@ onBothPlatforms(() => {
     expect(exchange.requestHeaders['Accept-Language']).toBe('en-GB');
   });
 
+  test('where the device was right to say offline, the address is not blamed', async () => {
+    phone.online = false;
+    const attempt = request('https://gone.invalid/', { evenIfOffline: true });
+    expect(await failureOf(attempt)).toMatch(/^You're offline/);
+  });
+
   test('a device that says it is offline requests nothing, unless the user overrules it', async () => {
     const url = server.serve('/a', article('A'));
     phone.online = false;

@@ -233,3 +233,11 @@ test('offline, every row fails and nothing is requested', async () => {
   );
   expect(paths()).toEqual([]);
 });
+
+test('Retry overrules a phone that wrongly says it is offline', async () => {
+  phone.online = false;
+  const id = await paste(archive, `${server.serve('/a', article('A'))}\nhttp://pages.test/b`);
+  await ended(archive, id);
+  await retryFailures(archive, id);
+  expect(verdicts(await ended(archive, id))).toEqual(['Saved', 'Failed']);
+});
