@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { NameList } from './useNameList';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import type { Author } from '../../domain/citation/fields';
@@ -24,8 +25,9 @@ const TITLES = { author: 'Author', editor: 'Editor' } as const;
 export function NameFields({ role, name, index, count, list, onBlur }: Props): ReactElement {
   const isWhole = 'literal' in name;
   const isNew = index === count - 1 && wholeName(name) === '';
+  const title = `${TITLES[role]} ${index + 1}`;
   const which = `${role} ${index + 1}`;
-  const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'An organisation? Keep it whole';
+  const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'Keep it whole';
   const part = (
     label: string,
     value: string,
@@ -34,7 +36,8 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
   ): ReactElement => (
     <View style={layout.fill}>
       <Field
-        label={`${TITLES[role]} ${index + 1}${label}`}
+        label={label}
+        aria-label={`${title} ${label.toLowerCase()}`}
         value={value}
         onChangeText={(text) => list.edit(index, edited(text))}
         onBlur={onBlur}
@@ -46,13 +49,14 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
   );
   return (
     <View testID={`cite-${role}`}>
+      <AppText kind="strong">{title}</AppText>
       <View style={[layout.row, styles.names]}>
         {isWhole ? (
-          part('', name.literal, (literal) => ({ literal }))
+          part('Name or organisation', name.literal, (literal) => ({ literal }))
         ) : (
           <>
-            {part(' family name', name.family, (family) => ({ ...name, family }), isNew)}
-            {part(' given name', name.given, (given) => ({ ...name, given }))}
+            {part('Family name', name.family, (family) => ({ ...name, family }), isNew)}
+            {part('Given name', name.given, (given) => ({ ...name, given }))}
           </>
         )}
         <Button
@@ -65,7 +69,7 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
       <View style={styles.actions}>
         <View style={[layout.fill, layout.row]}>
           <Button
-            label={isWhole ? 'A person? Split the name' : joinLabel}
+            label={isWhole ? 'Split the name' : joinLabel}
             icon={isWhole ? 'account-outline' : 'domain'}
             onPress={() => list.switchForm(index)}
             testID={`${role}-switch`}
