@@ -8,6 +8,7 @@ import { explainingFullDisk } from './storageSpace';
 import { updateEarlierLibrary } from './update';
 import { doUpkeep } from './upkeep';
 import { clearExports } from '../exports/exportFolders';
+import { keepingAwake } from '../keepAwake';
 
 const ignore = (): void => undefined;
 
@@ -25,7 +26,7 @@ export async function openArchive(listener: Partial<ArchiveListener> = {}): Prom
   }
 
   async function fill(store: Store, earlierFaults: readonly string[]): Promise<void> {
-    const found = await syncWithFiles(archive, store);
+    const found = await keepingAwake(() => syncWithFiles(archive, store));
     const recovery = { ...found, faults: [...earlierFaults, ...found.faults] };
     const isNews = recovery.faults.length + (store.isNew ? found.loosePageCount : 0) > 0;
     if (isNews || (found.captureCount > 0 && !isUpdating)) archive.onRecovered(recovery);

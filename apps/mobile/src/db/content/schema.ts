@@ -57,6 +57,7 @@ export function parseStored<Value>(json: string): Value {
 /** It keeps SQLite's rollback journal, since a write-ahead log cannot be opened on a full disk. */
 export async function prepareSchema(db: SqlConnection): Promise<void> {
   await db.query('PRAGMA secure_delete = ON');
+  await db.query('PRAGMA fullfsync = ON');
   const [row] = await db.query<{ user_version: number }>('PRAGMA user_version');
   if (row?.user_version === VERSION) return;
   if (row?.user_version !== 0) throw damaged('it has another schema');

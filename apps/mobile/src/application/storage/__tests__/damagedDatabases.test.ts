@@ -211,10 +211,10 @@ test('a library from a newer version is reported each time, and no file changes'
   expect(readFileSync(databasePath()).equals(database)).toBe(true);
 });
 
-test('a commit to the catalogue reaches the disk on iOS', async () => {
-  const [catalogue] = phone.openDatabases;
-  const setting = (name) => catalogue.prepare(`PRAGMA ${name}`).get()[name];
-  expect(['fullfsync', 'synchronous'].map(setting)).toEqual([1, 2]);
+test('a commit to either database reaches the disk on iOS', async () => {
+  const settings = (name) => phone.openDatabases.map((db) => db.prepare(`PRAGMA ${name}`).get()[name]);
+  expect(settings('fullfsync')).toEqual([1, 1]);
+  expect(settings('synchronous')).toEqual([2, 2]);
 });
 
 test('a launch removes its old exports, and nothing else that lies beside them', async () => {
