@@ -212,7 +212,8 @@ test('a library from a newer version is reported each time, and no file changes'
 });
 
 test('a commit to either database reaches the disk on iOS', async () => {
-  const settings = (name) => phone.openDatabases.map((db) => db.prepare(`PRAGMA ${name}`).get()[name]);
+  const settings = (name) =>
+    phone.openDatabases.map((db) => db.prepare(`PRAGMA ${name}`).get()[name]);
   expect(settings('fullfsync')).toEqual([1, 1]);
   expect(settings('synchronous')).toEqual([2, 2]);
 });
