@@ -44,3 +44,31 @@ test('compares two captures, then saves a quotation and checks it', async ({
   await user.tap('quotation-verdict');
   await expect(user.id('find-current')).toHaveText('the toll at the ford is 6 pence');
 });
+
+test('a saved quotation’s link leads Chromium to its passage', async ({
+  page,
+  site,
+  user,
+  context,
+}) => {
+  const rule = (day) =>
+    `<p id="${day}">On ${day} dogs pay.<sup><a href="#note">1</a></sup> Well-kept cats do not.</p>`;
+  const html = article('Ford', rule('Monday') + rule('Friday'));
+  await user.capture(site.serve('/ford', html));
+  await user.tap('back', 'check-quotation');
+  await user.id('quotation-input').fill('On Friday dogs');
+  await user.tap('quotation-submit', 'quotation-verdict');
+
+  await user.id('text-part').filter({ hasText: 'Friday' }).click({ delay: 800 });
+  for (const word of ['dogs', 'cats']) await user.id('quote-word').getByText(word).click();
+  await user.tap('quote-save');
+  await expect(user.id('saved-passage').last()).toContainText('Well-kept cats');
+
+  await user.tap('tab-notes', 'saved-edit', 'quote-copy-reference');
+  await expect(user.text('Copied')).toBeVisible();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  const tab = await context.newPage();
+  await tab.route('**', (route) => route.fulfill({ contentType: 'text/html', body: html }));
+  await tab.goto(copied.split('\n').at(-1));
+  await expect(tab.locator(':target')).toHaveId('Friday');
+});

@@ -14,6 +14,8 @@ import { loadWithCurrentState } from '../verify/currentState';
 const MOST_SOURCES = 10;
 /** How many captures are read that lack some of the quotation's words. */
 const MOST_NEAR_CANDIDATES = 16;
+/** A capture that lacks more terms than this beyond those of a near one is not read. */
+const MOST_BEHIND = 4;
 /** So few unread captures are worth waiting for. */
 const MOST_TO_READ_FIRST = 20;
 
@@ -51,10 +53,12 @@ async function bestMatches(
   let nearest: Match | undefined;
   let spare = MOST_NEAR_CANDIDATES;
   for (const { id, lacks } of candidates) {
+    const best = found[0] ?? nearest;
     // One that ranks with the best so far is always read: it may be the version that agrees.
-    const ranksLower = lacks > ((found[0] ?? nearest)?.lacks ?? 0);
+    const behind = lacks - (best?.lacks ?? 0);
     if (lacks > 0) spare--;
-    if ((ranksLower && (found.length > 0 || spare < 0)) || found.length === MOST_SOURCES) break;
+    if (behind > 0 && (found.length > 0 || spare < 0)) break;
+    if ((best && behind > MOST_BEHIND) || found.length === MOST_SOURCES) break;
     const finding = await findQuotation(sought, await readAllBlocks(archive, id, pause), pause);
     if (finding && isFound(finding)) found.push({ id, lacks, finding });
     else if (finding && finding.closeness > (nearest?.finding.closeness ?? 0)) {

@@ -30,7 +30,19 @@ export const LINE_LABELS: Readonly<Record<Exclude<LineKind, 'same'>, string>> = 
 const SPACING_SIGNS: Readonly<Record<string, string>> = { '\n': '¶', '\t': '⇥' };
 
 /** A piece's text to show. A change of spacing or of an invisible sign gets a sign to be seen by. */
-export function shownText({ kind, text }: Piece): string {
+function shownText({ kind, text }: Piece): string {
   if (kind === 'same' || /[^\s\p{Cf}]/u.test(text)) return text;
   return text.replace(/[^]/gu, (space) => SPACING_SIGNS[space] ?? '␣');
+}
+
+/** Keeps "5" and the "6" that replaced it from reading as "56". */
+const THIN_SPACE: Piece = { kind: 'same', text: '\u2009' };
+
+/** A line's pieces as a screen or a report shows them. */
+export function shownPieces({ pieces }: ComparedLine): Piece[] {
+  return pieces.flatMap((piece, index) => {
+    const shown = { ...piece, text: shownText(piece) };
+    const replaces = piece.kind === 'added' && pieces[index - 1]?.kind === 'removed';
+    return replaces ? [THIN_SPACE, shown] : [shown];
+  });
 }

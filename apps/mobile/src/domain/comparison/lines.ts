@@ -25,11 +25,12 @@ export async function linesOf({ title, blocks }: PageText, pause: Pause): Promis
   if (title) page.visible.push({ text: `Page title: ${title}`, inArticle: false });
   const articleEnd = blocks.findLastIndex(({ inArticle }) => inArticle);
   for (const [position, block] of blocks.entries()) {
-    const { text, continues } = block;
+    // A tab is too faint to show which column a value is in.
+    const text = block.kind === 'table' ? block.text.replaceAll('\t', ' | ') : block.text;
     const inArticle = block.inArticle || (position < articleEnd && isHeadline(block, title));
     const lines = isOutOfSight(block) ? page.hidden : page.visible;
     let opening = itemNumberOf(block);
-    if (continues) opening = lines.pop()?.text ?? '';
+    if (block.continues) opening = lines.pop()?.text ?? '';
     for (const line of text.split('\n')) {
       lines.push({ text: opening + line, inArticle });
       opening = '';

@@ -1,4 +1,4 @@
-import type { Anchor } from './savedQuotations';
+import { type Anchor, CONTEXT_LENGTH } from './savedQuotations';
 import { withoutFragment } from '../../support/urls';
 
 /** A longer passage is named by so many words at each end. */
@@ -14,6 +14,12 @@ const BREAK = /[\n\t⁰¹²³⁴-ₜ]+|[_^]\([^)]*\)/;
 const WORD_EDGE = /(?<=[\s、。，！？；：])(?=\S)/;
 
 const wordsOf = (text = ''): string[] => text.trim().split(WORD_EDGE);
+
+/** The words on the last line of a context, less one that the context's start may have cut. */
+function wholeWordsEnding(context: string): string[] {
+  const line = context.split(BREAK).at(-1) ?? '';
+  return wordsOf(line).slice(line.length < CONTEXT_LENGTH ? 0 : 1);
+}
 
 /** A hyphen has a meaning in a text fragment, and a bracket would end a link in running text. */
 const encode = (words: readonly string[]): string =>
@@ -31,7 +37,7 @@ export function passageLink(url: string, { text, before, after }: Anchor): strin
 
   // The prefix tells the passage from an earlier one that starts alike. With it a passage may
   // start within a word, and with a suffix end within one, as Chinese or Japanese often does.
-  const prefix = encode(wordsOf(before.split(BREAK).at(-1)).slice(-PREFIX_WORDS));
+  const prefix = encode(wholeWordsEnding(before).slice(-PREFIX_WORDS));
   const endsInWord = /^\p{L}/u.test(after) && text.endsWith(runs.at(-1) ?? '');
   const suffix = endsInWord ? encode(wordsOf(after.split(BREAK)[0]).slice(0, 1)) : '';
   const directive = [prefix && `${prefix}-`, ...terms.map(encode), suffix && `-${suffix}`];

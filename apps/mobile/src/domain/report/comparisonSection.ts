@@ -1,18 +1,18 @@
 import { address, code, markup, type Markup, quoted, row } from './html';
 import { countOf, utcTime } from '../../support/display';
 import { type Capture, displayTitle } from '../capture/capture';
-import { type ComparedLine, LINE_LABELS, type Piece, shownText } from '../comparison/changes';
+import { type ComparedLine, LINE_LABELS, type Piece, shownPieces } from '../comparison/changes';
 import { foldingOf, type Section, SECTION_TITLES } from '../comparison/sections';
 import { type Comparison, verdictSentence } from '../comparison/verdict';
 
-function pieceOf(piece: Piece): Markup {
-  const text = shownText(piece);
-  if (piece.kind === 'same') return markup`${text}`;
-  return piece.kind === 'added' ? markup`<ins>${text}</ins>` : markup`<del>${text}</del>`;
+function pieceOf({ kind, text }: Piece): Markup {
+  if (kind === 'same') return markup`${text}`;
+  return kind === 'added' ? markup`<ins>${text}</ins>` : markup`<del>${text}</del>`;
 }
 
-function lineRow({ kind, pieces }: ComparedLine): Markup {
-  const text = pieces.map(pieceOf);
+function lineRow(line: ComparedLine): Markup {
+  const { kind } = line;
+  const text = shownPieces(line).map(pieceOf);
   if (kind !== 'same') return row(LINE_LABELS[kind], text);
   return markup`<tr class="unchanged"><td></td><td>${text}</td></tr>\n`;
 }

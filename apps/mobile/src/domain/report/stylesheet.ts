@@ -44,6 +44,5 @@ th[scope=row] { width: 10.5em; white-space: nowrap; }
 .changes .folded td { font-style: italic; }
 ins { font-weight: bold; text-decoration: underline; }
 del { text-decoration: line-through; }
-.changes del + ins { margin-inline-start: .25em; }
 @media screen and (max-width: 36rem) { thead { display: none; } tr, th, td { display: block; } td { padding-top: 0; border: 0; } tr { border-top: 1px solid #bbb; } th { border: 0; } }
 `;

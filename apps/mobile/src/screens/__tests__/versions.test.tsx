@@ -101,7 +101,7 @@ test('hands a comparison over as a package, whose report keeps text as text', as
     .match(/<section id="comparison">[^]*?<\/section>/);
 
   expect(section).toContain('Article changed. It differs in 1 place.');
-  expect(section).toContain('<del>5</del><ins>&lt;script&gt;six</ins>');
+  expect(section).toContain('<del>5</del>\u2009<ins>&lt;script&gt;six</ins>');
   const fingerprints = texts('receipt.json').map(sha256Of);
   expect(fingerprints).toHaveLength(2);
   for (const fingerprint of fingerprints) expect(section).toContain(fingerprint);

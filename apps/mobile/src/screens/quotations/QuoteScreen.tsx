@@ -53,14 +53,15 @@ function SavedQuote({
   saved,
 }: Readonly<{ record: CaptureRecord; saved: Quotation }>): ReactElement {
   const { id } = record.capture;
-  const passage = useSavedQuotations(id).find(
-    ({ quotation }) => quotation.id === saved.id
-  )?.passage;
-  const { data } = useRead([FIXED, 'quotable', id, passage?.block], async (archive) =>
-    passage ? loadQuotable(archive, id, passage.block) : null
+  const placed = useSavedQuotations(id).find(({ quotation }) => quotation.id === saved.id);
+  // As it is known on opening, since to load again would lose a comment that is being typed.
+  const [block] = useState(placed?.passage?.block);
+  const read = useRead([FIXED, 'quotable', id, block], async (archive) =>
+    block === undefined ? null : loadQuotable(archive, id, block)
   );
+  if (read.isPending) return <Loading read={read} />;
   return (
-    <QuoteForm record={record} anchor={saved} paragraph={data ?? undefined} saved={saved}>
+    <QuoteForm record={record} anchor={saved} paragraph={read.data ?? undefined} saved={saved}>
       <AppText selectable>“{saved.text}”</AppText>
     </QuoteForm>
   );

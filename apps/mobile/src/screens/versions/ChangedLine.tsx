@@ -8,7 +8,7 @@ import {
   type ComparedLine,
   LINE_LABELS,
   type Piece,
-  shownText,
+  shownPieces,
 } from '../../domain/comparison/changes';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
@@ -23,19 +23,12 @@ const ICONS: Readonly<Record<keyof typeof LINE_LABELS, IconName>> = {
   movedHere: 'import',
 };
 
-/** Keeps "5" and the "6" that replaced it from reading as "56". */
-const THIN_SPACE: Span = { text: '\u2009' };
-
-function spansOf(piece: Piece, index: number, pieces: readonly Piece[]): Span[] {
-  const { kind } = piece;
-  if (kind === 'same') return [{ text: piece.text }];
-  const span = { text: shownText(piece), look: kind, meaning: kind, testID: `change-${kind}` };
-  return pieces[index - 1]?.kind === 'removed' ? [THIN_SPACE, span] : [span];
-}
+const spanOf = ({ kind, text }: Piece): Span =>
+  kind === 'same' ? { text } : { text, look: kind, meaning: kind, testID: `change-${kind}` };
 
 export const ChangedLine = memo(function ChangedLine({ line, isCurrent }: Props): ReactElement {
   const palette = usePalette();
-  const { kind, pieces } = line;
+  const { kind } = line;
   const isMoved = kind === 'movedAway' || kind === 'movedHere';
   const edge = kind === 'same' ? palette.ground : isCurrent ? palette.ink : palette.rule;
   return (
@@ -52,7 +45,7 @@ export const ChangedLine = memo(function ChangedLine({ line, isCurrent }: Props)
         </View>
       )}
       <SpannedText
-        spans={pieces.flatMap(spansOf)}
+        spans={shownPieces(line).map(spanOf)}
         colour={kind === 'same' || kind === 'movedAway' ? 'muted' : 'ink'}
       />
     </View>

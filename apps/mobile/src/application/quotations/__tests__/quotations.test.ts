@@ -4,9 +4,16 @@ import { anchorOf } from '../../../domain/quotation/selection';
 import { quotationVerdict, warningsOf } from '../../../domain/quotation/verdict';
 import { Cancelled } from '../../../support/pacing';
 import { exportedRecord, makePackage } from '../../../test-utils/exports';
+import { backUp, importZip, newPhone } from '../../../test-utils/imports';
 import { filesHolding, idsFound, recordOf, relaunch } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
-import { pagePath, saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  closeDatabases,
+  documentsPath,
+  pagePath,
+  saveWithoutRequest,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import { checkQuotation } from '../checkQuotation';
@@ -108,6 +115,20 @@ describe('a saved quotation', () => {
     expect(await idsFound(archive, 'zebedee')).toEqual([]);
     await removeQuotation(archive, id, 'q1');
     expect((await recordOf(archive, id)).quotations).toEqual([]);
+  });
+
+  test('comes through a backup and the loss of both databases', async () => {
+    const [zip] = await backUp(archive);
+    archive = await newPhone(archive);
+    await importZip(archive, zip);
+    closeDatabases();
+    rmSync(documentsPath('SQLite'), { recursive: true });
+    archive = await relaunch();
+    await archive.catchUp();
+
+    expect((await recordOf(archive, id)).quotations).toEqual([quotation]);
+    expect(await locateQuotations(archive, id, [quotation], NEVER)).toMatchObject([{ start: 4 }]);
+    expect(await idsFound(archive, 'zebedee')).toEqual([id]);
   });
 
   test('is in a package only with the notes, and never in the provenance record', async () => {

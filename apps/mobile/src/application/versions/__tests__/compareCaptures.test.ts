@@ -8,6 +8,8 @@ import { recordOf } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { markUnread } from '../../storage/deriveContent';
+import { editDetails } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
 import { compareCaptures, verifyAndCompare } from '../compareCaptures';
 import { listVersions } from '../listVersions';
@@ -58,6 +60,15 @@ test.each([
 test('does not pass an error page off as a change to the article', async () => {
   const pair = await captureBoth(PAGE, article('Unavailable'), {}, 503);
   expect(await sentenceOn(pair)).toMatch('Not compared. The later capture may be an error page.');
+});
+
+test('names a wall that an earlier version of the app did not flag', async () => {
+  const pair = await captureBoth(PAGE, '<title>Just a moment...</title><p>Verify you are human.');
+  await editDetails(archive, [pair.laterId], (details) => ({ ...details, caution: null }));
+  await archive.catchUp();
+  await markUnread(archive, pair.laterId);
+  const { verdict } = await compareCaptures(archive, pair, NEVER);
+  expect(verdictSentence(verdict)).toMatch('Not compared. The later capture may be a bot check.');
 });
 
 test('compares two short pages, though both are flagged', async () => {

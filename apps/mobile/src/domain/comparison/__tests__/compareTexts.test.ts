@@ -68,6 +68,12 @@ test('shows a renumbered clause', async () => {
   ]);
 });
 
+test('shows the columns of a changed row', async () => {
+  const table = (row) => [{ ...block(`Plan\tSeats\tPrice\n${row}`), kind: 'table' }];
+  const changes = await changesOf(table('Pro\t5\t10'), table('Pro\t5\t12'));
+  expect(changes.map(written)).toEqual(['Pro | 5 | [-10-]{+12+}']);
+});
+
 test('keeps changes of hidden text apart', async () => {
   const { visible, hidden } = await compared([TIDES, '#token 1'], [TIDES, '#token 2']);
   expect(visible.filter(isChange)).toEqual([]);

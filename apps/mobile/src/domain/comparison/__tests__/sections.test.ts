@@ -1,6 +1,6 @@
 import { compared } from '../../../test-utils/alignment';
 import { MAX_BLOCK_LENGTH } from '../../extraction/blocks';
-import { shownText } from '../changes';
+import { shownPieces } from '../changes';
 import { foldingOf, sectionsOf } from '../sections';
 
 const textOf = ({ pieces }) => pieces.map(({ text }) => text).join('');
@@ -39,6 +39,9 @@ test('cuts a very long paragraph between characters, so that most of it folds aw
 });
 
 test('gives a sign to a change that could not be seen', () => {
-  expect(shownText({ kind: 'added', text: '\n\t \u200b' })).toBe('¶⇥␣␣');
-  expect(shownText({ kind: 'added', text: 'not ' })).toBe('not ');
+  const pieces = [
+    { kind: 'removed', text: '\n\t \u200b' },
+    { kind: 'added', text: 'not ' },
+  ];
+  expect(shownPieces({ pieces }).map(({ text }) => text)).toEqual(['¶⇥␣␣', '\u2009', 'not ']);
 });

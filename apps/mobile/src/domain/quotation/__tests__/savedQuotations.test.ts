@@ -39,6 +39,7 @@ test.each([
   ['a well-kept log, & more', '', 'a%20well%2Dkept%20log%2C%20%26%20more'],
   ['the tide', 'Then at dusk ', 'at%20dusk-,the%20tide'],
   ['a b c d e f g h i j k', '', 'a%20b%20c%20d%20e,g%20h%20i%20j%20k'],
+  ['the tide', `${'x'.repeat(74)} dusk `, 'dusk-,the%20tide'],
   ['one row\tanother', '', 'one%20row,another'],
 ])('links to "%s"', (text, before, directive) => {
   expect(passageLink('https://example.org/a?b#top', { text, before, after: '' })).toBe(
