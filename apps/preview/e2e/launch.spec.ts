@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { expectAccessible } from './support/accessibility';
 import { expect, root, test, userOn } from './support/fixtures';
+import { holdCalls } from './support/heldCalls';
 import { article } from '../../mobile/src/test-utils/server';
 
 const storeLibrary = (preview, name) =>
@@ -23,10 +24,13 @@ test('a 0.1.0 library is updated, takes a capture, and comes back whole without 
   storeLibrary(preview, 'library-v2');
   const user = userOn(page);
   // The first try is left waiting for one of its receipts to be written.
-  await page.route(/append.*receipt/, () => {}, { times: 1 });
+  let receipts = 0;
+  const forGood = new Promise(() => {});
+  await holdCalls(page, (call) => /append.*receipt/s.test(call) && ++receipts === 1 && forGood);
   await page.goto(preview.address);
   await expect(user.text('Updating your archive')).toBeVisible();
   await expectAccessibleInBothSchemes(page);
+  await expect.poll(() => receipts).toBeGreaterThan(0);
   await page.reload();
   await expect(user.id('capture-row')).toHaveCount(5);
 

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { holdCalls } from './support/heldCalls';
 import { article } from '../../mobile/src/test-utils/server';
 
 test('a swipe asks before it deletes, and does not open the row', async ({ page, user, site }) => {
@@ -35,13 +36,12 @@ test('a slow answer never replaces a newer one', async ({ page, user, site }) =>
   }
   const held = Promise.withResolvers();
   const release = Promise.withResolvers();
-  await page.route('**/device/query*', async (route) => {
-    if (route.request().postData().includes('alder')) {
-      held.resolve();
-      await release.promise;
-    }
-    await route.continue();
+  await holdCalls(page, (call) => {
+    if (!call.includes('alder')) return undefined;
+    held.resolve();
+    return release.promise;
   });
+  await page.reload();
   await user.id('search-input').fill('alder');
   await held.promise;
   await user.id('search-input').fill('birch');
@@ -83,11 +83,13 @@ test('a reference is copied with its italics, and a package downloads', async ({
 });
 
 test('a double tap on Share does not cancel the package', async ({ page, user, site }) => {
+  let release;
+  await holdCalls(page, () => release?.promise);
+  await page.reload();
   await user.capture(site.serve('/a', article('Tapped twice')));
   await user.tap('detail-menu', 'export-package');
   await expect(user.id('package-share')).toBeVisible();
-  const release = Promise.withResolvers();
-  await page.route('**/device/*', (route) => release.promise.then(() => route.continue()));
+  release = Promise.withResolvers();
   const { x, y, width, height } = await user.id('package-share').boundingBox();
   const tapThere = () => page.mouse.click(x + width / 2, y + height / 2);
 

@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs/promises';
+import type { ServerResponse } from 'node:http';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
-import { type Call, type Handler, Refusal } from './calls';
+import { Refusal, type Route } from './calls';
+import type { Bytes } from '../../mobile/src/support/bytes';
+import type { FileCalls } from '../../mobile/src/support/previewProtocol';
 
 const PLAIN_NAME = /^[\w-][\w.-]*$/;
 const AREAS = new Map([
@@ -39,7 +42,7 @@ const AS_DOWNLOAD = {
   'Content-Disposition': 'attachment',
 };
 
-async function send(path: string, { response }: Call): Promise<void> {
+async function send(path: string, response: ServerResponse): Promise<void> {
   const found = await unlessAbsent(fs.stat(path));
   if (!found) return void response.writeHead(204).end();
   if (!found.isFile()) throw new Error('It is not a file.');
@@ -48,16 +51,19 @@ async function send(path: string, { response }: Call): Promise<void> {
   await pipeline(file.createReadStream(), response);
 }
 
-async function sendRange(path: string, { args, response }: Call): Promise<void> {
-  const start = Number(args.get('start'));
-  const end = start + Number(args.get('length')) - 1;
-  const stream = (await fs.open(path)).createReadStream({ start, end, highWaterMark: 1 << 20 });
-  await pipeline(stream, response.writeHead(200, AS_DOWNLOAD));
+async function readRange(path: string, position: number, length: number): Promise<Bytes> {
+  const file = await fs.open(path);
+  try {
+    const { buffer, bytesRead } = await file.read(new Uint8Array(length), { position });
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await file.close();
+  }
 }
 
-export function fileHandlers(root: string): Record<string, Handler> {
-  function pathIn({ args }: Call, name = 'path'): string {
-    const [area = '', ...names] = (args.get(name) ?? '').split('/');
+export function filesIn(root: string): FileCalls & { download: Route } {
+  function onDisk(path: string): string {
+    const [area = '', ...names] = path.split('/');
     const folder = AREAS.get(area);
     if (!folder || names.length === 0 || !names.every((part) => PLAIN_NAME.test(part))) {
       throw new Refusal("That path is outside the archive's folder.");
@@ -71,29 +77,24 @@ export function fileHandlers(root: string): Record<string, Handler> {
   }
 
   return {
-    create: async (call) => fs.writeFile(await withFolder(pathIn(call)), '', { flag: 'wx' }),
-    async append(call) {
-      // The whole body is taken first, so that a failed write can still be answered.
-      const path = pathIn(call);
-      await fs.appendFile(path, Buffer.concat((await call.request.toArray()) as Buffer[]));
-    },
-    read: async (call) => send(pathIn(call), call),
-    range: async (call) => sendRange(pathIn(call), call),
-    size: async (call) => sizeOf(pathIn(call)),
-    digest: async (call) => unlessAbsent(digest(pathIn(call))),
-    exists: async (call) => exists(pathIn(call)),
-    async move(call) {
-      const [from, to] = [pathIn(call), pathIn(call, 'to')];
+    create: async (path) => fs.writeFile(await withFolder(onDisk(path)), '', { flag: 'wx' }),
+    append: async (path, bytes) => fs.appendFile(onDisk(path), bytes),
+    read: async (path) => unlessAbsent(fs.readFile(onDisk(path))),
+    readRange: async (path, start, length) => readRange(onDisk(path), start, length),
+    download: async ({ args, response }) => send(onDisk(args.get('path') ?? ''), response),
+    size: async (path) => sizeOf(onDisk(path)),
+    digest: async (path) => unlessAbsent(digest(onDisk(path))),
+    exists: async (path) => exists(onDisk(path)),
+    async move(path, target) {
+      const [from, to] = [onDisk(path), onDisk(target)];
       if (await exists(to)) throw new Error('A file of that name already exists.');
       await fs.rename(from, await withFolder(to));
     },
-    async copy(call) {
-      const to = await withFolder(pathIn(call, 'to'));
-      await fs.copyFile(pathIn(call), to, fs.constants.COPYFILE_EXCL);
-    },
-    remove: async (call) => fs.rm(pathIn(call), { recursive: true, force: true }),
-    list: async (call) => (await unlessAbsent(fs.readdir(pathIn(call)))) ?? [],
-    async free() {
+    copy: async (path, to) =>
+      fs.copyFile(onDisk(path), await withFolder(onDisk(to)), fs.constants.COPYFILE_EXCL),
+    remove: async (path) => fs.rm(onDisk(path), { recursive: true, force: true }),
+    list: async (path) => (await unlessAbsent(fs.readdir(onDisk(path)))) ?? [],
+    async freeBytes() {
       const { bavail, bsize } = await fs.statfs(root);
       return bavail * bsize;
     },

@@ -6,7 +6,8 @@ import { json } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createBrotliDecompress, createUnzip, type Zlib } from 'node:zlib';
 
-import type { Call, Handler } from './calls';
+import type { Route } from './calls';
+import type { PreviewCalls } from '../../mobile/src/support/previewProtocol';
 
 type HopRequest = Readonly<{ url: string; headers: Record<string, string> }>;
 
@@ -61,12 +62,11 @@ async function* bodyOf(upstream: IncomingMessage): AsyncGenerator<Buffer> {
   }
 }
 
-export function hopHandlers(): Record<string, Handler> {
-  /** Why a body broke off, which its own response can no longer say. */
+export function createHops(): Pick<PreviewCalls, 'hopFailure'> & { hop: Route } {
   const failures = new Map<string, string>();
 
   /** One HTTPS request, as iOS makes it: the body is unpacked and the headers are kept. */
-  async function hop({ request: asked, response, signal }: Call): Promise<void> {
+  const hop: Route = async ({ request: asked, response, signal }) => {
     const upstream = await request((await json(asked)) as HopRequest, signal);
     const id = randomUUID();
     try {
@@ -89,8 +89,7 @@ export function hopHandlers(): Record<string, Handler> {
 
   return {
     hop: (call) => hop(call).catch((error: Error) => Promise.reject(new Error(worded(error)))),
-    async hopFailure({ args }) {
-      const id = args.get('id') ?? '';
+    async hopFailure(id) {
       const reason = failures.get(id) ?? '';
       failures.delete(id);
       return reason;

@@ -1,3 +1,5 @@
+import './require';
+
 import { join, resolve } from 'node:path';
 
 import envPaths from 'env-paths';

@@ -4,12 +4,14 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 
 import sirv from 'sirv';
+import { WebSocketServer } from 'ws';
 
-import { type Call, type Handler, Refusal } from './calls';
-import { fileHandlers } from './files';
+import { Refusal } from './calls';
+import { filesIn } from './files';
 import { takeFolder } from './folder';
-import { hopHandlers } from './hop';
-import { sqlHandlers } from './sql';
+import { createHops } from './hop';
+import { answerCalls } from './socket';
+import { databasesIn } from './sql';
 import { oneTabAtATime } from './tabs';
 import { messageOf } from '../../mobile/src/support/errors';
 
@@ -29,23 +31,20 @@ const SECURITY_HEADERS = new Map([
 /** The app's own code and fonts hold nothing of the user's, and a browser asks for them bare. */
 const STATIC_ASSET = /^\/(_expo\/|assets\/|favicon\.ico$)/;
 
-function checkCaller(request: IncomingMessage, url: URL, token: Buffer): void {
+/** Gives the address that was asked for. */
+function checkCaller(request: IncomingMessage, token: Buffer): URL {
+  const url = new URL(request.url ?? '/', 'http://127.0.0.1');
   const { host = '', origin } = request.headers;
   const port = request.socket.localPort;
   if (![`127.0.0.1:${port}`, `localhost:${port}`].includes(host))
     throw new Refusal('Foreign Host.');
   if (origin !== undefined && origin !== `http://${host}`) throw new Refusal('Foreign Origin.');
-  if (STATIC_ASSET.test(url.pathname)) return;
+  if (STATIC_ASSET.test(url.pathname)) return url;
   const given = Buffer.from(url.searchParams.get('token') ?? '');
   if (given.length !== token.length || !timingSafeEqual(given, token)) {
     throw new Refusal('Open the address that the preview printed. It changes at each start.');
   }
-}
-
-async function answer(handler: Handler, call: Call): Promise<void> {
-  const result = await handler(call);
-  if (call.response.headersSent) return;
-  call.response.setHeader('Content-Type', 'application/json').end(JSON.stringify(result ?? null));
+  return url;
 }
 
 function fail(response: ServerResponse, error: unknown): void {
@@ -57,33 +56,42 @@ function fail(response: ServerResponse, error: unknown): void {
 /** Serves the app and its device calls on loopback, and gives the address to open. */
 export async function startPreview({ archiveDir, webDir, port }: PreviewSettings): Promise<string> {
   takeFolder(archiveDir);
-  const { takeOver, admit } = oneTabAtATime();
+  const tabs = oneTabAtATime();
   const token = Buffer.from(randomBytes(24).toString('hex'));
   const serveApp = sirv(webDir, { dev: true });
-  const handlers = new Map(
-    Object.entries({
-      ...fileHandlers(archiveDir),
-      ...sqlHandlers(archiveDir),
-      ...hopHandlers(),
-      takeOver,
-    })
-  );
+  const { download, ...files } = filesIn(archiveDir);
+  const { hop, hopFailure } = createHops();
+  const calls = { ...files, ...databasesIn(archiveDir), hopFailure };
+  const routes = new Map([
+    ['/device/hop', hop],
+    ['/device/download', download],
+  ]);
 
-  async function route(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  async function respond(request: IncomingMessage, response: ServerResponse): Promise<void> {
     response.setHeaders(SECURITY_HEADERS);
-    const url = new URL(request.url ?? '/', 'http://127.0.0.1');
-    checkCaller(request, url, token);
-    const handler = handlers.get(/^\/device\/(\w+)$/.exec(url.pathname)?.[1] ?? '');
-    if (!handler) return serveApp(request, response);
+    const { pathname, searchParams: args } = checkCaller(request, token);
+    const route = routes.get(pathname);
+    if (!route) return serveApp(request, response);
     const gone = new AbortController();
     response.on('close', () => response.writableFinished || gone.abort());
-    const args = url.searchParams;
-    const signal = handler === takeOver ? gone.signal : AbortSignal.any([gone.signal, admit(args)]);
-    await answer(handler, { request, response, args, signal });
+    const signal = AbortSignal.any([gone.signal, tabs.admit(args.get('tab'))]);
+    await route({ request, response, args, signal });
   }
 
   const server = createServer((request, response) => {
-    route(request, response).catch((error: unknown) => fail(response, error));
+    respond(request, response).catch((error: unknown) => fail(response, error));
+  });
+  const sockets = new WebSocketServer({ noServer: true });
+  server.on('upgrade', (request, stream, head) => {
+    try {
+      const { pathname, searchParams } = checkCaller(request, token);
+      if (pathname !== '/device/calls') throw new Refusal('There is no socket here.');
+      sockets.handleUpgrade(request, stream, head, (socket) =>
+        answerCalls(socket, calls, tabs, searchParams.get('tab'))
+      );
+    } catch {
+      stream.destroy();
+    }
   });
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}/?token=${token}`;

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { text } from 'node:stream/consumers';
 
-import { type Call, type Handler, Refusal } from './calls';
-import { fromPortable, toPortable } from '../../mobile/src/support/portableSql';
-import { queuedConnection, type SqlConnection, type Statement } from '../../mobile/src/support/sql';
+import { Refusal } from './calls';
+import type { SqlCalls } from '../../mobile/src/support/previewProtocol';
+import { queuedConnection, type SqlConnection } from '../../mobile/src/support/sql';
 
 /** All that lets SQL name another file. Values are bound, so no text of a page is ever tested. */
 const REACHES_OUTSIDE = /attach|vacuum[^]*into|load_extension|store_directory/i;
@@ -24,11 +23,11 @@ function connect(path: string): SqlConnection {
   );
 }
 
-export function sqlHandlers(root: string): Record<string, Handler> {
+export function databasesIn(root: string): SqlCalls {
   const open = new Map<string, Readonly<{ name: string; connection: SqlConnection }>>();
 
-  function connectionIn({ args }: Call): SqlConnection {
-    const found = open.get(args.get('connection') ?? '');
+  function connectionOf(key: string): SqlConnection {
+    const found = open.get(key);
     if (!found) throw new Error('The database is closed.');
     return found.connection;
   }
@@ -40,8 +39,7 @@ export function sqlHandlers(root: string): Record<string, Handler> {
   }
 
   return {
-    async openDatabase({ args }) {
-      const name = args.get('name') ?? '';
+    async openDatabase(name) {
       if (!PLAIN_NAME.test(name)) throw new Refusal("That name is outside the archive's folder.");
       // A tab that was closed or reloaded leaves its connections behind.
       for (const [key, earlier] of open) if (earlier.name === name) await close(key);
@@ -50,14 +48,8 @@ export function sqlHandlers(root: string): Record<string, Handler> {
       open.set(key, { name, connection: connect(join(root, 'SQLite', name)) });
       return key;
     },
-    closeDatabase: ({ args }) => close(args.get('connection') ?? ''),
-    async query(call) {
-      const { sql, params } = fromPortable<Statement>(await text(call.request));
-      return toPortable(await connectionIn(call).query(sql, params));
-    },
-    async transact(call) {
-      const statements = fromPortable<Statement[]>(await text(call.request));
-      return connectionIn(call).transact(statements);
-    },
+    closeDatabase: close,
+    query: async (key, { sql, params }) => connectionOf(key).query(sql, params),
+    transact: async (key, statements) => connectionOf(key).transact(statements),
   };
 }

@@ -1,10 +1,9 @@
-import { type Handler, Refusal } from './calls';
+import { Refusal } from './calls';
 
-type Tabs = Readonly<{
-  /** Hands the archive to the calling tab. */
-  takeOver: Handler;
+export type Tabs = Readonly<{
+  takeOver(tab: string | null): void;
   /** Refuses any other tab. The signal is aborted when this one loses the archive. */
-  admit: (args: URLSearchParams) => AbortSignal;
+  admit(tab: string | null): AbortSignal;
 }>;
 
 /** A phone runs the app once. Two tabs would overwrite each other's notes and unfinished files. */
@@ -12,12 +11,12 @@ export function oneTabAtATime(): Tabs {
   let holder: string | null = null;
   let tenure = new AbortController();
   return {
-    async takeOver({ args }) {
+    takeOver(tab) {
       tenure.abort();
-      [holder, tenure] = [args.get('tab'), new AbortController()];
+      [holder, tenure] = [tab, new AbortController()];
     },
-    admit(args) {
-      if (args.get('tab') === holder || holder === null) return tenure.signal;
+    admit(tab) {
+      if (tab === holder || holder === null) return tenure.signal;
       throw new Refusal('The archive is now open in another tab. Reload this one to use it here.');
     },
   };

@@ -1,13 +1,12 @@
 import { ask } from './previewCalls';
-import { fromPortable, toPortable } from '../support/portableSql';
-import type { SqlConnection } from '../support/sql';
+import type { SqlConnection, SqlValue } from '../support/sql';
 
 export async function connectToDatabase(name: string): Promise<SqlConnection> {
-  const connection = await ask<string>('openDatabase', { name });
+  const connection = await ask('openDatabase', name);
   return {
-    query: async (sql, params) =>
-      fromPortable(await ask<string>('query', { connection }, toPortable({ sql, params }))),
-    transact: (statements) => ask('transact', { connection }, toPortable(statements)),
-    close: () => ask('closeDatabase', { connection }),
+    query: <Row>(sql: string, params?: readonly SqlValue[]) =>
+      ask('query', connection, { sql, params }) as Promise<Row[]>,
+    transact: (statements) => ask('transact', connection, statements),
+    close: () => ask('closeDatabase', connection),
   };
 }

@@ -11,7 +11,7 @@ import { buildSync } from 'esbuild';
 import { repoRoot } from './outside';
 
 /** Node's own web classes, which jest-expo replaces with stubs inside a test. */
-const webGlobals = runInThisContext('({ fetch, Blob, AbortController })');
+const webGlobals = runInThisContext('({ fetch, WebSocket, AbortController })');
 
 /** Runs the preview's real command for the tests in a file, trusting their server. */
 export function withPreview(server) {
@@ -49,12 +49,7 @@ export function withPreview(server) {
 
 /** Makes the tests in a `describe` run as if in a browser tab that has the preview open. */
 export function asBrowserTab(preview) {
-  const { fetch, Blob, AbortController, location } = globalThis;
-  beforeEach(() => {
-    Object.assign(globalThis, webGlobals, {
-      location: preview.address,
-      fetch: (path, init) => webGlobals.fetch(`${preview.address.origin}${path}`, init),
-    });
-  });
-  afterEach(() => void Object.assign(globalThis, { fetch, Blob, AbortController, location }));
+  const { fetch, WebSocket, AbortController, location } = globalThis;
+  beforeEach(() => void Object.assign(globalThis, webGlobals, { location: preview.address }));
+  afterEach(() => void Object.assign(globalThis, { fetch, WebSocket, AbortController, location }));
 }
