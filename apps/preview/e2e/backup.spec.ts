@@ -67,7 +67,7 @@ test('a package gets its verdict, after another file was refused', async ({ user
   await user
     .id('fingerprint-input')
     .fill('6b02726b604eefc5197ae3691726c2266da3d0a9b4c6b14bd02c217a1576e915');
-  await expect(user.id('fingerprint-result')).toHaveText(/^Match.*Weirs of the Łódź plain/);
+  await expect(user.id('fingerprint-result')).toHaveText(/^Match.*Weirs of the Łódź plain/s);
   await expectAccessible(page, 'Backup or package');
   await user.tap('import-confirm', 'done');
   await expect(user.id('capture-row').first()).toContainText('Received');

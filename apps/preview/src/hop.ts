@@ -85,7 +85,7 @@ export function createHops(): Pick<PreviewCalls, 'hopFailure'> & { hop: Route } 
     } finally {
       upstream.destroy();
     }
-  }
+  };
 
   return {
     hop: (call) => hop(call).catch((error: Error) => Promise.reject(new Error(worded(error)))),

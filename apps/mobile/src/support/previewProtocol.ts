@@ -44,5 +44,6 @@ extensionCodec.register({
 export const pack = (message: Question | Answer): Bytes =>
   encode(message, { extensionCodec, ignoreUndefined: true });
 
-export const unpack = <Message extends Question | Answer>(packed: ArrayBuffer | Uint8Array): Message =>
-  decode(packed, { extensionCodec }) as Message;
+export const unpack = <Message extends Question | Answer>(
+  packed: ArrayBuffer | Uint8Array
+): Message => decode(packed, { extensionCodec }) as Message;

@@ -112,10 +112,23 @@ test.each([
   '',
 ])('the path %j is refused by every file call', async (path) => {
   const own = 'documents/captures/page.html';
-  const names = ['create', 'append', 'read', 'readRange', 'size', 'digest', 'exists', 'remove', 'list'];
+  const names = [
+    'create',
+    'append',
+    'read',
+    'readRange',
+    'size',
+    'digest',
+    'exists',
+    'remove',
+    'list',
+  ];
   const calls = [
     ...names.map((name) => [name, path]),
-    ...['move', 'copy'].flatMap((name) => [[name, path, 'documents/taken'], [name, own, path]]),
+    ...['move', 'copy'].flatMap((name) => [
+      [name, path, 'documents/taken'],
+      [name, own, path],
+    ]),
   ];
 
   for (const made of calls) await expect(ask(...made)).rejects.toThrow('outside the archive');
@@ -156,7 +169,11 @@ test.each([
 test('a page is only ever a download, stored or straight from its site', async () => {
   server.serve('/a', PAGE, { 'Set-Cookie': 'a=1' });
   const body = JSON.stringify({ url: `https://localhost:${server.port}/a`, headers: {} });
-  const stored = await call('download', { path: 'documents/captures/page.html' }, { body: undefined });
+  const stored = await call(
+    'download',
+    { path: 'documents/captures/page.html' },
+    { body: undefined }
+  );
 
   for (const { text, headers } of [stored, await call('hop', {}, { body })]) {
     expect(text).toBe(PAGE);
