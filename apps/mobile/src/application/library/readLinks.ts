@@ -4,7 +4,7 @@ import type { ListedLink } from '../../domain/capture/capture';
 import { fold } from '../../domain/search/fold';
 import { foldTerm } from '../../domain/search/query';
 import { createPause } from '../../support/pacing';
-import { readableAddress } from '../../support/urls';
+import { readableAddress, withoutFragment } from '../../support/urls';
 import type { Archive } from '../archive';
 import { withContent } from '../storage/deriveContent';
 
@@ -38,16 +38,20 @@ export function readLinks(
   filter: LinkFilter = {},
   start = 0
 ): Promise<Page<ListedLink, number>> {
-  return withContent(archive, id, async ({ content, listings }) => {
+  return withContent(archive, id, async ({ content }) => {
     const links: PlacedLink[] = [];
     for await (const run of passing(content.reader(id), filter, start)) {
       if (links.push(...run) > LINKS_PER_PAGE) break;
     }
     const [following] = links.splice(LINKS_PER_PAGE);
-    const counts = await listings.timesCaptured(links.map(({ url }) => url));
-    const rows = links.map((link, index) => ({ ...link, timesCaptured: counts[index] ?? 0 }));
-    return { rows, next: following?.position ?? null };
+    return { rows: links, next: following?.position ?? null };
   });
+}
+
+/** Gives how often an address has been captured. It is apart from the links, which never change. */
+export async function loadTimesCaptured(archive: Archive): Promise<(url: string) => number> {
+  const counts = await archive.withStore(({ listings }) => listings.timesCaptured());
+  return (url) => counts.get(withoutFragment(url)) ?? 0;
 }
 
 export function countLinks(archive: Archive, id: string, filter: LinkFilter): Promise<number> {

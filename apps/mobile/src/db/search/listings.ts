@@ -7,7 +7,6 @@ import type { ListedCapture, Listing, ListPosition } from '../../domain/search/l
 import { parseQuery } from '../../domain/search/query';
 import { buildSnippet, type SnippetPiece } from '../../domain/search/snippet';
 import type { SqlConnection } from '../../support/sql';
-import { withoutFragment } from '../../support/urls';
 import { type CaptureRow, toCapture } from '../catalogue/rows';
 import type { ContentStore } from '../content/contentStore';
 
@@ -56,13 +55,15 @@ export class Listings {
   }
 
   /** How many captures there are of each address, whether it was asked for or redirected to. */
-  async timesCaptured(urls: readonly string[]): Promise<number[]> {
-    const rows = await this.catalogue.query<{ count: number }>(
-      `SELECT (SELECT count(*) FROM captures WHERE address = value OR redirected_to = value) AS count
-      FROM json_each(?)`,
-      [JSON.stringify(urls.map(withoutFragment))]
+  async timesCaptured(): Promise<Map<string, number>> {
+    const [row] = await this.catalogue.query<{ counts: string }>(
+      `SELECT json_group_array(json_array(address, count)) AS counts FROM (
+        SELECT address, count(*) AS count FROM (
+          SELECT address FROM captures
+          UNION ALL SELECT redirected_to FROM captures WHERE redirected_to IS NOT NULL)
+        GROUP BY address)`
     );
-    return rows.map(({ count }) => count);
+    return new Map(JSON.parse(row?.counts ?? '[]') as [string, number][]);
   }
 
   async find(

@@ -52,7 +52,6 @@ export type ListedLink = Readonly<{
   position: number;
   url: string;
   anchorText: string;
-  timesCaptured: number;
 }>;
 
 export const INTEGRITY_LABELS: Readonly<Record<Integrity, string>> = {

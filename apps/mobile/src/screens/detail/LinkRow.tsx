@@ -10,9 +10,11 @@ import { isHttps, readableAddress } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-export function LinkRow({ link }: Readonly<{ link: ListedLink }>): ReactElement {
+type Props = Readonly<{ link: ListedLink; timesCaptured: number }>;
+
+export function LinkRow({ link, timesCaptured }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const { url, anchorText, timesCaptured } = link;
+  const { url, anchorText } = link;
   return (
     <View
       style={[layout.row, styles.link, { borderBottomColor: usePalette().rule }]}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinkRow } from './LinkRow';
 import { useSummary } from './useSummary';
-import { countLinks, readLinks } from '../../application/library/readLinks';
+import { countLinks, loadTimesCaptured, readLinks } from '../../application/library/readLinks';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
@@ -31,9 +31,10 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
   const filter = { text: search.settled.trim(), articleOnly };
   const isFiltered = filter.text !== '' || articleOnly;
   const source = usePagedRead<ListedLink, number>(
-    [LIVE_BUT_FOR_EDITS, 'links', id, filter],
+    [FIXED, 'links', id, filter],
     (archive, start) => readLinks(archive, id, filter, start)
   );
+  const { data: timesCaptured } = useRead([LIVE_BUT_FOR_EDITS, 'timesCaptured'], loadTimesCaptured);
   const { data: matching } = useRead([FIXED, 'linkCount', id, filter], async (archive) =>
     isFiltered ? countLinks(archive, id, filter) : null
   );
@@ -81,7 +82,7 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
         testID="link-list"
         source={source}
         keyExtractor={(link) => String(link.position)}
-        renderRow={(link) => <LinkRow link={link} />}
+        renderRow={(link) => <LinkRow link={link} timesCaptured={timesCaptured?.(link.url) ?? 0} />}
         empty={
           isFiltered ? (
             <Empty

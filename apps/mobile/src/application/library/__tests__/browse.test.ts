@@ -6,7 +6,7 @@ import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testP
 import { openArchive } from '../../storage/openArchive';
 import { verifyCaptures } from '../../verify/verify';
 import { listCaptures, listIds, loadTotals } from '../browse';
-import { readLinks } from '../readLinks';
+import { loadTimesCaptured, readLinks } from '../readLinks';
 import { readSource } from '../readSource';
 import { readBlocks } from '../readText';
 
@@ -54,7 +54,8 @@ test('captures of an address are counted without fragments, by either end of a r
   const index = await capture(archive, server.serve('/index', html));
 
   expect((await allCaptures(archive)).map((row) => row.sameUrlCount)).toEqual([2, 2, 1, 1]);
-  expect((await allLinks(archive, index)).map((link) => link.timesCaptured)).toEqual([3, 1, 0]);
+  const timesCaptured = await loadTimesCaptured(archive);
+  expect((await allLinks(archive, index)).map(({ url }) => timesCaptured(url))).toEqual([3, 1, 0]);
   const { rows } = await listCaptures(archive, { sort: 'oldest', url: `${target}#x` });
   expect(rows.map((row) => row.id)).toEqual(ids);
   expect(await loadTotals(archive)).toEqual({ captureCount: 4, byteCount: 12 + html.length });

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { loadTimesCaptured } from '../../library/readLinks';
 import { unzipSync } from 'fflate';
 
 import { FORMAT_VERSION } from '../../../db/catalogue/openCatalogue';
@@ -54,8 +55,9 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
     });
     expect(await allText(archive, maree.id)).toContain('L’écluse coûte 5 €.');
     expect(await allLinks(archive, weirs.id)).toMatchObject([
-      { url: ferries.finalUrl, timesCaptured: 1 },
+      { url: ferries.finalUrl },
     ]);
+    expect((await loadTimesCaptured(archive))(ferries.finalUrl)).toBe(1);
     expect((await loadAnnotations(archive, weirs.id)).notes).toBe(
       'Quote in draft ch2.\nÜberprüfen.'
     );
