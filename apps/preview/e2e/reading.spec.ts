@@ -66,6 +66,10 @@ test('a hit opens on its passage, and the text scrolls back from there', async (
     await page.mouse.wheel(0, -20_000);
     await expect(user.id('headline')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [50], timeout: 40_000 });
+
+  // Selecting, the Tab key and a screen reader all go by the order of the elements.
+  const tops = await user.id('text-part').evaluateAll((parts) => parts.map((part) => part.getBoundingClientRect().top));
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 });
 
 test('text size, the facts, the other view and reopening keep the place', async ({ user }) => {

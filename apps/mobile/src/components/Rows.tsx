@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListScrollView } from './KeyboardScrollView';
+import { ListCell } from './ListCell';
 import { Loading, type Read } from './States';
 import { MARGIN } from '../theme/metrics';
 
@@ -44,6 +45,7 @@ export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<R
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       maxItemsInRecyclePool={SPARE_ROWS}
+      CellRendererComponent={ListCell}
       renderScrollComponent={ListScrollView}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

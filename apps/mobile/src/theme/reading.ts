@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from 'react-native';
 
-import { typeStyles } from './metrics';
+import { MARGIN, MAX_WIDTH, typeStyles } from './metrics';
 
 /** The system's own serif, so that every script has a face and nothing is bundled for it. */
 const SERIF = Platform.select({
@@ -15,6 +15,12 @@ const HEADING_SCALES = [1.55, 1.28, 1.12];
 export const MEASURE = 36;
 /** The mean width of a letter, in ems. */
 export const LETTER_WIDTH = { prose: 0.5, table: 0.6, code: 0.6 } as const;
+
+export const PAGE_MARGIN = MARGIN + 4;
+
+/** The width of a line of text on a screen, in points. */
+export const lineLength = (screenWidth: number, size: number): number =>
+  Math.min(Math.min(screenWidth, MAX_WIDTH) - 2 * PAGE_MARGIN, size * MEASURE);
 
 export type Face = TextStyle & Readonly<{ fontSize: number; lineHeight: number }>;
 

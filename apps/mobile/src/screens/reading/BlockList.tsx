@@ -5,11 +5,13 @@ import { Platform, StyleSheet } from 'react-native';
 import { type List, placeIn, type Row, scrollTo } from './scrolling';
 import type { Blocks } from './useBlocks';
 import { ListScrollView } from '../../components/KeyboardScrollView';
+import { ListCell } from '../../components/ListCell';
 import { SPARE_ROWS } from '../../components/Rows';
 import { Loading } from '../../components/States';
 import type { Place, Target } from '../../domain/reading/target';
 import type { PlacedBlock } from '../../domain/search/passage';
 import { MARGIN } from '../../theme/metrics';
+import { PAGE_MARGIN } from '../../theme/reading';
 
 type Props = Readonly<{
   blocks: Blocks;
@@ -80,6 +82,7 @@ export function BlockList(props: Props): ReactElement {
       onEndReached={() => extend('end')}
       onEndReachedThreshold={READ_AHEAD}
       maxItemsInRecyclePool={SPARE_ROWS}
+      CellRendererComponent={ListCell}
       renderScrollComponent={ListScrollView}
       // A browser would take the jump to a match for a drag, and leave the field in mid-word.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -92,5 +95,5 @@ export function BlockList(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: MARGIN + 4, paddingBottom: MARGIN * 3 },
+  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: MARGIN * 3 },
 });
