@@ -68,7 +68,9 @@ test('a hit opens on its passage, and the text scrolls back from there', async (
   }).toPass({ intervals: [50], timeout: 40_000 });
 
   // Selecting, the Tab key and a screen reader all go by the order of the elements.
-  const tops = await user.id('text-part').evaluateAll((parts) => parts.map((part) => part.getBoundingClientRect().top));
+  const tops = await user
+    .id('text-part')
+    .evaluateAll((parts) => parts.map((part) => part.getBoundingClientRect().top));
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
 });
 

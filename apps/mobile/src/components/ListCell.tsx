@@ -1,7 +1,8 @@
 import { type ComponentRef, type ReactElement, type RefObject, useLayoutEffect } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
-type Props = ViewProps & Readonly<{ index: number; ref: RefObject<ComponentRef<typeof View> & Element> }>;
+type Props = ViewProps &
+  Readonly<{ index: number; ref: RefObject<ComponentRef<typeof View> & Element> }>;
 
 /** The index of each cell that is known to be in order. */
 const indexes = new WeakMap<Element, number>();

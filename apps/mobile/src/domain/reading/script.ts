@@ -16,3 +16,12 @@ export function directionOf(text: string): Direction {
 
 /** About how wide a text is, in Latin letters. A Chinese, Japanese or Korean one counts twice. */
 export const widthOf = (text: string): number => text.length + countIn(text, WIDE);
+
+/** The most letters that must stay on one line. Chinese, Japanese and Korean break anywhere. */
+export const longestWordIn = (text: string): number =>
+  Math.max(
+    ...text
+      .replace(WIDE, ' ')
+      .split(' ')
+      .map((word) => word.length)
+  );

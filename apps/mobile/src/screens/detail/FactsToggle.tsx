@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -17,7 +17,7 @@ export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
     <Tappable
       aria-expanded={open}
       onPress={onPress}
-      style={[layout.fill, layout.row]}
+      style={[layout.fill, layout.row, styles.toggle]}
       testID="facts-toggle"
     >
       <View style={layout.shrink}>
@@ -32,3 +32,5 @@ export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { justifyContent: 'flex-start' } });

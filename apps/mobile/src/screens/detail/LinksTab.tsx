@@ -30,9 +30,8 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
   const [articleOnly, setArticleOnly] = useState(false);
   const filter = { text: search.settled.trim(), articleOnly };
   const isFiltered = filter.text !== '' || articleOnly;
-  const source = usePagedRead<ListedLink, number>(
-    [FIXED, 'links', id, filter],
-    (archive, start) => readLinks(archive, id, filter, start)
+  const source = usePagedRead<ListedLink, number>([FIXED, 'links', id, filter], (archive, start) =>
+    readLinks(archive, id, filter, start)
   );
   const { data: timesCaptured } = useRead([LIVE_BUT_FOR_EDITS, 'timesCaptured'], loadTimesCaptured);
   const { data: matching } = useRead([FIXED, 'linkCount', id, filter], async (archive) =>

@@ -73,7 +73,7 @@ export function BlockView(props: Props): ReactElement {
             marked={markUp(block, highlights)}
             size={size}
             direction={direction}
-            currentAt={highlights.find(([, , kind]) => kind === 'current')?.[0]}
+            current={highlights.find(([, , kind]) => kind === 'current')}
             text={{ colour: apart ? 'muted' : 'ink', selectable }}
           />
         </View>

@@ -11,10 +11,12 @@ import { widthOf } from '../../domain/reading/script';
 import { usePalette } from '../../theme/palette';
 import { faces, LETTER_WIDTH } from '../../theme/reading';
 
-export function CodeBlock({ block, marked, size, currentAt = 0, text }: BodyProps): ReactElement {
+export function CodeBlock({ block, marked, size, current, text }: BodyProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const face = faces.code(size);
   const { start, end } = shownPart(block.text);
+  const [currentAt = 0, currentEnd = 0] = current ?? [];
+  const letterWidth = face.fontSize * fontScale * LETTER_WIDTH.code;
   const lineSoFar = block.text.slice(block.text.lastIndexOf('\n', currentAt) + 1, currentAt);
   const code = (
     <AppText {...text} style={[face, styles.code, textDirection('ltr')]} testID="text-part">
@@ -28,7 +30,8 @@ export function CodeBlock({ block, marked, size, currentAt = 0, text }: BodyProp
       ) : (
         <Sideways
           key={block.text}
-          reveal={widthOf(lineSoFar) * face.fontSize * fontScale * LETTER_WIDTH.code}
+          left={styles.code.padding + widthOf(lineSoFar) * letterWidth}
+          length={widthOf(block.text.slice(currentAt, currentEnd)) * letterWidth}
         >
           {code}
         </Sideways>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { textDirection } from './direction';
-import { type Marked, MarkedText } from './MarkedText';
+import { type Highlight, type Marked, MarkedText } from './MarkedText';
 import { AppText } from '../../components/AppText';
 import type { Block } from '../../domain/extraction/blocks';
 import { shownPart } from '../../domain/reading/layout';
@@ -17,8 +17,8 @@ export type BodyProps = Readonly<{
   marked: Marked;
   size: number;
   direction: Direction;
-  /** Where the current highlight starts, if it is in this block. */
-  currentAt?: number;
+  /** The current highlight, if it is in this block. */
+  current?: Highlight;
   text: Readonly<{ colour: Colour; selectable: boolean }>;
 }>;
 

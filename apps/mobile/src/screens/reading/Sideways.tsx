@@ -12,8 +12,9 @@ import { viewDirection } from './direction';
 import { usePalette } from '../../theme/palette';
 
 type Props = Readonly<{
-  /** A distance from the left edge to bring into view. */
-  reveal: number;
+  /** A stretch to bring into view, unless it shows without scrolling. */
+  left: number;
+  length: number;
   children: ReactNode;
 }>;
 
@@ -24,13 +25,14 @@ const CONTEXT = 40;
  * Holds a table or code that may be wider than the screen, and shades an edge with more beyond it.
  * Give it a key, or a recycled row keeps another's scroll offset.
  */
-export function Sideways({ reveal, children }: Props): ReactElement {
+export function Sideways({ left, length, children }: Props): ReactElement {
   const { outline } = usePalette();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [offset, setOffset] = useState(0);
-  const x = Math.max(0, reveal - CONTEXT);
+  const context = Math.max(0, Math.min(CONTEXT, left, width - length));
+  const x = width === 0 || left + length <= width ? 0 : left - context;
   useEffect(() => scroller.current?.scrollTo({ x, animated: false }), [x, contentWidth]);
 
   const shadedSides = [offset > 1 && 1, offset + width < contentWidth - 1 && -1];

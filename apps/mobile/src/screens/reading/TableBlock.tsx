@@ -6,32 +6,30 @@ import { MarkedText } from './MarkedText';
 import type { BodyProps } from './ProseBlock';
 import { Sideways } from './Sideways';
 import { AppText } from '../../components/AppText';
-import { tableOf } from '../../domain/reading/layout';
+import { CELL_PADDING, tableOf, totalWidth } from '../../domain/reading/layout';
 import { usePalette } from '../../theme/palette';
-import { faces, LETTER_WIDTH } from '../../theme/reading';
+import { faces, LETTER_WIDTH, lineLength } from '../../theme/reading';
 
-const CELL_PADDING = 10;
-
-const sum = (widths: readonly number[]): number => widths.reduce((a, b) => a + b, 0);
+const BORDER = 1;
 
 export function TableBlock(props: BodyProps): ReactElement {
-  const { block, marked, size, direction, currentAt, text } = props;
+  const { block, marked, size, direction, current, text } = props;
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const face = faces.table(size);
-  const { rows, columnWidths } = tableOf(block.text);
   const letterWidth = face.fontSize * fontScale * LETTER_WIDTH.table;
-  const widths = columnWidths.map(
-    (letters) => Math.ceil((letters + 1) * letterWidth) + 2 * CELL_PADDING
-  );
-  const row = rows.find((cells) => cells.some(({ end }) => end > (currentAt ?? -1))) ?? [];
-  const column = row.findIndex(({ end }) => end > (currentAt ?? -1));
+  const room = lineLength(width, size) - 2 * BORDER;
+  const { rows, columnWidths } = tableOf(block.text, room / letterWidth);
+  const widths = columnWidths.map((letters) => letters * letterWidth);
+  const [currentAt = -1] = current ?? [];
+  const row = rows.find((cells) => cells.some(({ end }) => end > currentAt)) ?? [];
+  const column = row.findIndex(({ end }) => end > currentAt);
   const toItsLeft = direction === 'rtl' ? widths.slice(column + 1) : widths.slice(0, column);
   const { style: flow, ...flowProps } = viewDirection(direction);
 
   return (
     <View style={[styles.frame, { borderColor: palette.rule }]}>
-      <Sideways key={block.text} reveal={sum(toItsLeft)}>
+      <Sideways key={block.text} left={totalWidth(toItsLeft)} length={widths[column] ?? 0}>
         <View role="table" {...flowProps} style={[styles.table, flow]} testID="text-part">
           {rows.map((cells, index) => {
             const isHeader = index < (block.headerRows ?? 0);
@@ -45,7 +43,10 @@ export function TableBlock(props: BodyProps): ReactElement {
                   <View
                     key={start}
                     role={isHeader ? 'columnheader' : 'cell'}
-                    style={[styles.cell, { width: widths[at] }]}
+                    style={[
+                      styles.cell,
+                      { width: widths[at], paddingHorizontal: CELL_PADDING * letterWidth },
+                    ]}
                   >
                     <AppText
                       {...text}
@@ -70,9 +71,9 @@ export function TableBlock(props: BodyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderWidth: 1, borderRadius: 8, overflow: 'hidden' },
+  frame: { borderWidth: BORDER, borderRadius: 8, overflow: 'hidden' },
   table: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 8 },
+  cell: { paddingVertical: 8 },
   header: { fontWeight: '600' },
 });

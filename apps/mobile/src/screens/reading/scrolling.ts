@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { depthOf } from '../../domain/reading/layout';
 import { blockOf, type Place, type Target } from '../../domain/reading/target';
 import type { PlacedBlock } from '../../domain/search/passage';
-import { LETTER_WIDTH, MEASURE } from '../../theme/reading';
+import { LETTER_WIDTH, lineLength } from '../../theme/reading';
 
 /** The header is a row, so that the list holds its place when that comes in above the blocks. */
 export type Row = PlacedBlock | 'header';
@@ -64,7 +64,7 @@ export async function scrollTo(
     return list.scrollToTop({ animated: false });
   }
   const { width, height } = list.getWindowSize();
-  const lineWidth = Math.min(width / textSize, MEASURE) / LETTER_WIDTH.prose;
+  const lineWidth = lineLength(width, textSize) / textSize / LETTER_WIDTH.prose;
   const [depth, lead] =
     'passage' in target
       ? [depthOf(block, target.passage.start, lineWidth), PASSAGE_LEAD]

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { loadTimesCaptured } from '../../library/readLinks';
 import { unzipSync } from 'fflate';
 
 import { FORMAT_VERSION } from '../../../db/catalogue/openCatalogue';
@@ -15,6 +14,7 @@ import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
 import { exportPackage, planPackage } from '../../exports/exportPackage';
 import { deleteCaptures } from '../../library/deleteCaptures';
+import { loadTimesCaptured } from '../../library/readLinks';
 import { verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
 
@@ -54,9 +54,7 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
       finalUrl: 'https://other.test/locks',
     });
     expect(await allText(archive, maree.id)).toContain('L’écluse coûte 5 €.');
-    expect(await allLinks(archive, weirs.id)).toMatchObject([
-      { url: ferries.finalUrl },
-    ]);
+    expect(await allLinks(archive, weirs.id)).toMatchObject([{ url: ferries.finalUrl }]);
     expect((await loadTimesCaptured(archive))(ferries.finalUrl)).toBe(1);
     expect((await loadAnnotations(archive, weirs.id)).notes).toBe(
       'Quote in draft ch2.\nÜberprüfen.'

@@ -29,13 +29,20 @@ test('a passage over three blocks takes up all of the middle one', () => {
 });
 
 test('an empty cell keeps the others in their columns', () => {
-  const { rows, columnWidths } = tableOf('\t2023\t2024\n東京都\t\t7');
+  const { rows, columnWidths } = tableOf('\t2023\t2024\n東京都\t\t7', 20);
   expect(rows.map((cells) => cells.map(({ text }) => text))).toEqual([
     ['', '2023', '2024'],
     ['東京都', '', '7'],
   ]);
-  expect(columnWidths).toEqual([6, 4, 4]);
+  expect(columnWidths).toEqual([9, 7, 7]);
 });
+
+test.each([
+  ['are stretched to fill the line', 'ab\tabcdefg', [10, 20]],
+  ['of prose wrap to fit it', `abc\t${'some words '.repeat(9)}`, [6, 24]],
+  ['of Japanese wrap to fit it', `${'東京'.repeat(20)}\t${'some words '.repeat(9)}`, [15, 15]],
+  ['scroll sooner than break a word', `${'a'.repeat(20)}\t${'some words '.repeat(9)}`, [23, 29]],
+])('columns %s', (_, text, widths) => expect(tableOf(text, 30).columnWidths).toEqual(widths));
 
 test('depth in a block goes by drawn lines, not by characters', () => {
   const text = `${'a\n'.repeat(10)}${'b'.repeat(400)}`;
