@@ -53,7 +53,7 @@ test('a 0.1.0 library is updated, takes a capture, and comes back whole without 
   await expectAccessibleInBothSchemes(page);
   for (const [search, title] of [
     ['twopence', /Bridge tolls/],
-    ['"the gates"', /Sluices/],
+    ['"check the gates"', /Sluices/],
   ]) {
     await user.id('search-input').fill(search);
     await expect(user.id('capture-row')).toHaveText([title]);

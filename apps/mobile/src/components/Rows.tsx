@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListScrollView } from './KeyboardScrollView';
@@ -30,6 +30,7 @@ export const SPARE_ROWS = 20;
 export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<Row>): ReactElement {
   const unsettled = !source.rows || Boolean(source.error);
   const ref = useRef<FlashListRef<Row>>(null);
+  const renderItem = useCallback(({ item }: { item: Row }) => renderRow(item), [renderRow]);
   useEffect(() => {
     if (source.resultOf) ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [source.resultOf]);
@@ -37,7 +38,7 @@ export function Rows<Row>({ source, renderRow, header, empty, ...list }: Props<R
     <FlashList
       ref={ref}
       data={source.rows ?? []}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={unsettled ? null : empty}
       ListFooterComponent={unsettled ? <Loading read={source} /> : null}

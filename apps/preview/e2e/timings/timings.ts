@@ -88,9 +88,9 @@ async function timeMoving({ page, user, time }, site) {
   }
 }
 
-async function enterList(user, addresses) {
-  await user.tap('new-capture');
-  await user.id('url-input').fill(addresses.join('\n'));
+async function enterList(page, user, addresses) {
+  await page.evaluate((text) => navigator.clipboard.writeText(text), addresses.join('\n'));
+  await user.tap('new-capture', 'paste');
 }
 
 for (const size of LIBRARY ? ['10', '10,000'] : ['10']) {
@@ -106,7 +106,7 @@ for (const size of LIBRARY ? ['10', '10,000'] : ['10']) {
     try {
       await page.goto(preview.address);
       const urls = serveList(site, 'first', 10);
-      await enterList(user, urls);
+      await enterList(page, user, urls);
       await user.tap('list-submit');
       await expect(user.id('list-summary')).toBeVisible();
 
@@ -120,7 +120,7 @@ for (const size of LIBRARY ? ['10', '10,000'] : ['10']) {
 
       await page.goto(preview.address);
       const list = serveList(site, 'list', 500);
-      await time('Review a list of 500', () => enterList(user, list), { testID: 'list-row' });
+      await time('Review a list of 500', () => enterList(page, user, list), { testID: 'list-row' });
       await time('Capture the list', () => user.tap('list-submit'), { testID: 'list-summary' });
     } finally {
       await preview.stop();

@@ -7,6 +7,8 @@ import { LIVE, useRead } from '../shared/reads';
 import { usePreference } from '../shared/usePreference';
 import { type SearchText, useSearchText } from '../shared/useSearchText';
 
+const DEBOUNCE_MS = 250;
+
 export type Filter = Readonly<{
   listing: Listing;
   search: SearchText;
@@ -19,7 +21,7 @@ export type Filter = Readonly<{
 /** What the Library lists, and in what order. Null until the remembered order has been read. */
 export function useFilter({ navigation, route }: HomeProps<'Library'>): Filter | null {
   const { tagId, state, visit } = route.params ?? {};
-  const search = useSearchText(visit);
+  const search = useSearchText({ visit, pauseMs: DEBOUNCE_MS });
   const [sort, sortBy] = usePreference<Sort>(SORT);
   const { data: tags = [] } = useRead([LIVE, 'tags'], listTags);
   if (!sort) return null;

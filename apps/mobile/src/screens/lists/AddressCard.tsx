@@ -14,8 +14,9 @@ type Props = Readonly<{
   children?: ReactNode;
 }>;
 
-/** How far ahead a list of these is drawn, so that a chapter's footnotes are all there at once. */
-export const DRAW_DISTANCE = 6000;
+/** A chapter's footnotes are all drawn at once. A longer list is drawn as it comes into view. */
+export const drawDistanceFor = (rows: readonly unknown[]): number | undefined =>
+  rows.length <= 50 ? 6000 : undefined;
 
 /** One address of a list, under review or being captured. */
 export function AddressCard({ labels, address, status, children }: Props): ReactElement {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DRAW_DISTANCE } from './AddressCard';
+import { drawDistanceFor } from './AddressCard';
 import { OtherLists } from './ListBanner';
 import { ListSummary } from './ListSummary';
 import { OutcomeRow } from './OutcomeRow';
@@ -49,12 +49,26 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
   // A caution may have been dismissed on another screen. If this read fails, the rows stay as they are.
   useFocusEffect(useCallback(() => void refreshLists(archive).catch(() => undefined), [archive]));
 
-  function answer(work: Promise<void>): void {
-    setAnswers(answers + 1);
-    work.catch((error: unknown) =>
-      ask({ title: 'The page was not saved', message: messageOf(error) })
-    );
-  }
+  // It stays the same function, so that a running list draws only the rows that change.
+  const renderRow = useCallback(
+    (row: Row): ReactElement => {
+      function answer(work: Promise<void>): void {
+        setAnswers((count) => count + 1);
+        work.catch((error: unknown) =>
+          ask({ title: 'The page was not saved', message: messageOf(error) })
+        );
+      }
+      return (
+        <OutcomeRow
+          row={row}
+          onOpen={(captureId) => navigation.navigate('Detail', { id: captureId })}
+          onAnswer={(save) => answer(answerRow(archive, id, row.key, save))}
+          onTryHttps={() => answer(tryHttps(archive, id, row.key))}
+        />
+      );
+    },
+    [archive, ask, id, navigation]
+  );
 
   function dismiss(): void {
     dismissing.start(async () => {
@@ -81,14 +95,6 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
       <OtherLists except={id} />
     </>
   );
-  const renderRow = (row: Row): ReactElement => (
-    <OutcomeRow
-      row={row}
-      onOpen={(captureId) => navigation.navigate('Detail', { id: captureId })}
-      onAnswer={(save) => answer(answerRow(archive, id, row.key, save))}
-      onTryHttps={() => answer(tryHttps(archive, id, row.key))}
-    />
-  );
 
   return (
     <Frame
@@ -107,7 +113,7 @@ export function CaptureListScreen({ navigation, route }: StackProps<'CaptureList
           keyExtractor={({ key }) => key}
           renderRow={renderRow}
           header={header}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={drawDistanceFor(list?.rows ?? [])}
         />
       </TapGuard>
     </Frame>

@@ -13,7 +13,7 @@ import { TapGuard } from '../../components/TapGuard';
 import type { StackProps } from '../../navigation/routes';
 import { MARGIN } from '../../theme/metrics';
 import { checkText, httpsForm } from '../../validation/address';
-import { DRAW_DISTANCE } from '../lists/AddressCard';
+import { drawDistanceFor } from '../lists/AddressCard';
 
 export function NewCaptureScreen({ route }: StackProps<'NewCapture'>): ReactElement {
   const { url = '', startAtOnce = false } = route.params ?? {};
@@ -63,7 +63,7 @@ export function NewCaptureScreen({ route }: StackProps<'NewCapture'>): ReactElem
         source={{ rows: list ?? [], error: null, refetch: () => undefined }}
         keyExtractor={(entry) => entry.address}
         header={form}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistanceFor(list ?? [])}
         renderRow={(entry) => (
           <TapGuard layoutKey={asHttps.size}>
             <ReviewRow

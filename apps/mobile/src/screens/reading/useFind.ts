@@ -27,7 +27,7 @@ export type Find = Readonly<{
 
 /** Find in page. It starts on `first`, which stays highlighted until something else is sought. */
 export function useFind(id: string, view: TextView, text?: string, first?: Passage): Find {
-  const search = useSearchText(undefined, text);
+  const search = useSearchText({ initial: text });
   const [isOpen, setOpen] = useState(text !== undefined);
   const sought = isOpen ? search.settled.trim() : '';
   const [choice, setChoice] = useState(first && { passage: first, sought });
