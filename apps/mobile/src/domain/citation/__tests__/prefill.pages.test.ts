@@ -66,11 +66,11 @@ describeWith(['testdata'], 'prefill on labelled pages', () => {
   test('keeps its scores', async () => {
     const answers = [];
     for await (const page of labelledPages(testDataPath('articles'))) answers.push(prefilled(page));
-    expect(percentage(answers, 'title', 'right')).toBeGreaterThan(86);
-    expect(percentage(answers, 'byline', 'right')).toBeGreaterThan(68);
-    expect(percentage(answers, 'byline', 'wrong')).toBeLessThan(15);
-    expect(percentage(answers, 'published', 'right')).toBeGreaterThan(85);
-    expect(percentage(answers, 'published', 'wrong')).toBeLessThan(8);
+    expect(percentage(answers, 'title', 'right')).toBeGreaterThan(88);
+    expect(percentage(answers, 'byline', 'right')).toBeGreaterThan(73);
+    expect(percentage(answers, 'byline', 'wrong')).toBeLessThan(13);
+    expect(percentage(answers, 'published', 'right')).toBeGreaterThan(87);
+    expect(percentage(answers, 'published', 'wrong')).toBeLessThan(6);
   }, 180_000);
 
   test('passes the reported cases', async () => {

@@ -136,6 +136,7 @@ test.each([
 test.each([
   '<p>By Ann Abel and Bo Berg | March 4, 2021</p>',
   '<p>Von Ann Abel und Bo Berg, dpa</p>',
+  '<p class="byline"><span class="author">Ann Abel and Bo Berg</span> Coastwire</p>',
   '<p class="byline">ANN ABEL and BO BERG</p>',
   '<p><a rel="author" href="/a">Ann Abel</a>, <a rel="author" href="/b">Bo Berg</a></p>',
 ])('the byline %j comes before a tag that names the site', async (under) => {

@@ -33,6 +33,10 @@ const STYLES = `${XML}
 <w:style w:type="paragraph" w:styleId="Bibliography"><w:name w:val="Bibliography"/><w:pPr><w:ind w:left="720" w:hanging="720"/></w:pPr></w:style>
 </w:styles>`;
 
+/** An inch on each side, as all three styles ask. */
+const MARGINS =
+  '<w:sectPr><w:pgMar w:top="1440" w:right="1440" w:bottom="1440" w:left="1440" w:header="720" w:footer="720" w:gutter="0"/></w:sectPr>';
+
 /** XML cannot hold these, and Word refuses a file with one. */
 const NOT_XML = /[\ud800-\udfff\ufffe\uffff]/gu;
 
@@ -51,7 +55,7 @@ export function writeDocx(heading: string, entries: readonly ListEntry[]): Bytes
     ...entries.map(({ runs }) => paragraph('Bibliography', runs)),
   ];
   const document = `${XML}
-<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${body.join('\n')}</w:body></w:document>`;
+<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${body.join('\n')}${MARGINS}</w:body></w:document>`;
   const parts = {
     '[Content_Types].xml': utf8(CONTENT_TYPES),
     '_rels/.rels': utf8(relationship('officeDocument', 'word/document.xml')),

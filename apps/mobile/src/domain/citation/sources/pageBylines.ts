@@ -72,9 +72,18 @@ function inClues(clues: readonly Clue[]): string[][] {
     (clue) => clue.element === 'a' && (mayHoldAPenName(clue) || clue.text.includes(' '))
   );
   const linked = links.filter(({ block }) => block === links.find(textOf)?.block);
+  const people = namesOf(authors).filter(looksLikePeople);
+  // An outer element may run the employer's name into the author's.
+  const runsOn = (outer: string): boolean =>
+    people.some(
+      (name) =>
+        outer.startsWith(name) &&
+        /^ \p{Lu}/u.test(outer.slice(name.length)) &&
+        !outer.includes(' AND ')
+    );
   return [
     namesOf(linked).filter(isNameOrPenName),
-    ...namesOf(authors).filter(looksLikePeople).map(alone),
+    ...people.filter((name) => !runsOn(name)).map(alone),
     ...namesOf(authors.filter(mayHoldAPenName)).filter(isPenName).map(alone),
   ];
 }
