@@ -9,10 +9,11 @@ import { prefillCitation } from '../prefill';
 
 /** Readability finds a byline in the page's body, where the app is not sure enough of it. */
 const BYLINE_LEFT_EMPTY = ['readability-yahoo-4.html'];
-/** The names alone, where Readability keeps the words around them. */
+/** The names as they are spoken, where the source inverts them or keeps the words around them. */
 const NAMES = {
   'readability-cnet-svg-classes.html': ['César Salza'],
   'readability-google-sre-book-1.html': ['Rob Ewaschuk'],
+  'readability-ietf-1.html': ['F. Kooman', 'Michiel de Jong'],
   'readability-lemonde-1.html': ['Martin Untersinger'],
   'readability-yahoo-2.html': ['Nataliya Vasilyeva'],
 };
@@ -26,7 +27,7 @@ function expectedFields({ file, scholarlyMeta, metadata }) {
     title: tag('citation_title', 'dc.title')?.[0],
     authors: BYLINE_LEFT_EMPTY.includes(file)
       ? []
-      : (tag('citation_author', 'dc.creator') ?? NAMES[file] ?? byline),
+      : (NAMES[file] ?? tag('citation_author', 'dc.creator') ?? byline),
     container: (tag('citation_journal_title')?.[0] ?? metadata?.siteName)?.toLowerCase(),
     published: date?.slice(0, 10).replaceAll('/', '-'),
     doi: tag('citation_doi', 'dc.identifier')?.[0].match(/10\.\d+\/.+/)?.[0],

@@ -30,7 +30,7 @@ export function jsonLd(scripts: readonly string[], pageTitle: string): Source {
   for (let depth = 0; depth < 3; depth += 1) {
     wholes.push(...follow(wholes[depth]?.isPartOf).slice(0, 1));
   }
-  const publishers = works.flatMap((work) => follow(work.publisher));
+  const publishers = works.flatMap((work) => follow(work.publisher).slice(0, 1));
   const authors = works.map((work) => follow(work.author ?? work.creator));
   return {
     headline: works.flatMap((work) => titlesOf(work, pageTitle)),

@@ -58,7 +58,7 @@ export function titleCase(text: string, minorWords: ReadonlySet<string>): string
     if (minorWords.has(word) && !closes) {
       // The mark in "Yahoo! and the web" is part of a name.
       const staysLower = opens
-        ? gap === '! '
+        ? gap === '! ' && (word === 'and' || word === 'vs')
         : !PHRASAL_VERB.test(before + gap + word + after.charAt(0));
       if (staysLower) return word;
     }
