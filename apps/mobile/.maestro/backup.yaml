@@ -5,6 +5,9 @@ appId: org.pagearchive.app
     id: back
 - tapOn:
     id: tab-settings
+- scrollUntilVisible:
+    element:
+      id: backup
 - tapOn:
     id: backup
 - assertVisible: 1 capture, about .*

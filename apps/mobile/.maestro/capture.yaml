@@ -12,5 +12,5 @@ appId: org.pagearchive.app
     id: capture-submit
 - extendedWaitUntil:
     visible:
-      id: detail-title
+      id: facts-toggle
     timeout: 40000

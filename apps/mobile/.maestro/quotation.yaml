@@ -9,6 +9,8 @@ appId: org.pagearchive.app
     id: quote-word
 - tapOn:
     id: quote-save
+- tapOn:
+    id: tab-notes
 - assertVisible:
     id: saved-quotation
 - tapOn:

@@ -6,6 +6,8 @@ appId: org.pagearchive.app
 - tapOn:
     id: search-input
 - inputText: ${PHRASE}
+# The search runs after a pause in typing.
+- waitForAnimationToEnd
 - tapOn:
     id: capture-row
 - assertVisible:

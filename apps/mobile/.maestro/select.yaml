@@ -8,6 +8,8 @@ appId: org.pagearchive.app
 - assertVisible: 1 selected
 - tapOn:
     id: selection-delete
+    enabled: true
 - tapOn:
     id: dialog-confirm
+    enabled: true
 - assertVisible: No captures yet

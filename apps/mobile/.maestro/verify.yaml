@@ -8,6 +8,10 @@ appId: org.pagearchive.app
     id: back
 - tapOn:
     id: tab-settings
+- scrollUntilVisible:
+    element:
+      id: verify-all
 - tapOn:
     id: verify-all
-- assertVisible: Verified 1 capture
+- scrollUntilVisible:
+    element: Verified 1 capture
