@@ -3,6 +3,12 @@ import type { Queue } from '../support/queue';
 
 export type Progress = Readonly<{ done: number; total: number }>;
 
+/** How a screen cancels and follows long work. */
+export type Controls<Report = Progress> = Readonly<{
+  signal: AbortSignal;
+  onProgress(progress: Report): void;
+}>;
+
 /** What a rebuild from the files found. */
 export type Recovery = Readonly<{
   /** How many captures were read back into the catalogue. */

@@ -2,6 +2,8 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+export const MB = 1024 * 1024;
+
 const encoder = new TextEncoder();
 
 export const utf8 = (text: string): Bytes => encoder.encode(text);

@@ -8,6 +8,9 @@ export const groupDigits = (value: number): string =>
 export const countOf = (count: number, noun: string): string =>
   `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+export const outOf = (part: number, whole: number): string =>
+  `${groupDigits(part)} of ${groupDigits(whole)}`;
+
 export function shortSize(bytes: number): string {
   if (bytes < KB) return countOf(bytes, 'byte');
   // Just under a megabyte is "1.0 MB", not "1024.0 KB".

@@ -24,7 +24,7 @@ const names = (text: string): string =>
     .sort()
     .join();
 
-export function verdictOn(label: CitationLabel, found: string, wanted: string): Verdict {
+function verdictOn(label: CitationLabel, found: string, wanted: string): Verdict {
   if (label === 'title') return words(found).join() === words(wanted).join() ? 'right' : 'wrong';
   if (label === 'byline' ? names(found) === names(wanted) : found === wanted) return 'right';
   const isPartOfTheDate = label === 'published' && wanted.startsWith(found);

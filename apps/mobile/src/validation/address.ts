@@ -3,7 +3,7 @@ import { groupDigits } from '../support/display';
 import { isHttps, resolveUrl, withoutFragment } from '../support/urls';
 
 export const MAX_ADDRESS_LENGTH = 2048;
-export const MAX_LIST_LENGTH = 500;
+const MAX_LIST_LENGTH = 500;
 const MAX_TEXT_LENGTH = 1_000_000;
 
 export type AddressCheck =

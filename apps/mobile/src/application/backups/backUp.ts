@@ -9,7 +9,7 @@ import { ZIP_TYPE } from '../../domain/formats/zip/zipWriter';
 import { isoTime } from '../../support/display';
 import type { AppPath } from '../../support/files';
 import { Cancelled, createPause } from '../../support/pacing';
-import type { Archive, Progress } from '../archive';
+import type { Archive, Controls, Progress } from '../archive';
 import { discardExport, type Finding, prepareExport, shareExport } from '../exports/exportFolders';
 import { explainingFullDisk, requireSpace } from '../storage/storageSpace';
 
@@ -26,11 +26,6 @@ export type BackupPlan = Readonly<{
 
 /** Each capture counts twice: as it is packed, and as it is read back. */
 export type BackupProgress = Progress & Readonly<{ stage: 'packing' | 'checking' }>;
-
-export type BackupControls = Readonly<{
-  signal: AbortSignal;
-  onProgress(progress: BackupProgress): void;
-}>;
 
 export type MadeBackup = Readonly<{
   fileNames: readonly string[];
@@ -54,7 +49,7 @@ async function writeParts(
   archive: Archive,
   { madeAt, parts, captureCount }: BackupPlan,
   folder: Folder,
-  { signal, onProgress }: BackupControls
+  { signal, onProgress }: Controls<BackupProgress>
 ): Promise<MadeBackup> {
   const tags = (await archive.withStore((store) => store.tags.all())).map(({ name }) => name);
   const pause = createPause(signal);
@@ -85,7 +80,7 @@ async function writeParts(
 /** Backs up to a folder that the user picks, with no second copy. Null if they pick none. */
 export async function saveBackup(
   archive: Archive,
-  controls: BackupControls
+  controls: Controls<BackupProgress>
 ): Promise<MadeBackup | null> {
   const folder = await pickFolder();
   if (!folder) return null;
@@ -109,7 +104,7 @@ const appFolder = (folder: AppPath): Folder => ({
  */
 export async function shareBackup(
   archive: Archive,
-  controls: BackupControls,
+  controls: Controls<BackupProgress>,
   wasKept: () => Promise<boolean>
 ): Promise<MadeBackup> {
   const plan = await planBackup(archive);

@@ -6,8 +6,8 @@ import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { fileStem, timeStamp } from '../../domain/formats/fileNames';
 import type { AppPath } from '../../support/files';
 import { createPause } from '../../support/pacing';
-import type { Archive } from '../archive';
-import { type Citations, type CitationWatch, loadCitations } from '../library/loadCitations';
+import type { Archive, Controls } from '../archive';
+import { type Citations, loadCitations } from '../library/loadCitations';
 import { eachRecord } from '../library/loadRecords';
 import { writeAndReadBack } from '../storage/pageFiles';
 
@@ -16,7 +16,7 @@ const NO_LIMIT = 2 ** 31;
 export async function previewBibliography(
   archive: Archive,
   scope: ExportScope,
-  watch: CitationWatch
+  watch: Partial<Controls>
 ): Promise<Citations> {
   const captures = await capturesIn(archive, scope, NO_LIMIT);
   return loadCitations(
@@ -30,7 +30,7 @@ export async function previewBibliography(
 async function checkedCitations(
   archive: Archive,
   ids: readonly string[],
-  { signal, onProgress }: CitationWatch
+  { signal, onProgress }: Partial<Controls>
 ): Promise<Readonly<{ items: CslItem[]; findings: Finding[] }>> {
   const pause = createPause(signal);
   const items: CslItem[] = [];
@@ -48,7 +48,7 @@ export async function exportBibliography(
   archive: Archive,
   scope: ExportScope,
   kind: FileKind,
-  watch: CitationWatch = {}
+  watch: Partial<Controls> = {}
 ): Promise<PreparedExport> {
   const captures = await capturesIn(archive, scope, NO_LIMIT);
   const ids = captures.map((capture) => capture.id);

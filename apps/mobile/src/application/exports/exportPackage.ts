@@ -26,7 +26,7 @@ import { utf8 } from '../../support/bytes';
 import type { AppPath } from '../../support/files';
 import { createPause } from '../../support/pacing';
 import { singleLine } from '../../validation/annotations';
-import type { Archive } from '../archive';
+import type { Archive, Controls } from '../archive';
 
 export type PackageOptions = Disclosure &
   Readonly<{
@@ -34,11 +34,6 @@ export type PackageOptions = Disclosure &
     /** Further sections of the report, which follow its index. */
     sections?: readonly Markup[];
   }>;
-
-export type PackageControls = Readonly<{
-  signal: AbortSignal;
-  onProgress(done: number): void;
-}>;
 
 /** The captures that a package would hold. Throws at once if they are too many or too large. */
 export async function planPackage(
@@ -62,12 +57,12 @@ async function addExhibit(bag: BagWriter, exhibit: Exhibit, source: PackageSourc
   await bag.add(paths.text, { bytes: text });
 }
 
-/** Streams an evidence package to disk, one capture at a time. */
+/** Streams an evidence package to disk, one capture at a time, and reports how many are done. */
 export function exportPackage(
   archive: Archive,
   captures: readonly Capture[],
   { collectedBy, sections = [], ...disclose }: PackageOptions,
-  { signal, onProgress }: PackageControls
+  { signal, onProgress }: Controls<number>
 ): Promise<PreparedExport> {
   const ids = captures.map((capture) => capture.id);
   const madeAt = Date.now();

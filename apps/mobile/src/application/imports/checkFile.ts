@@ -9,9 +9,7 @@ import type { BagKind } from '../../domain/formats/bag';
 import { OWN_FILES } from '../../domain/formats/bagLayout';
 import { createPause } from '../../support/pacing';
 import type { RangeReader } from '../../support/ranges';
-import type { Archive, Progress } from '../archive';
-
-export type Controls = Readonly<{ signal: AbortSignal; onProgress(progress: Progress): void }>;
+import type { Archive, Controls } from '../archive';
 
 export type CheckedCapture = Pick<
   Capture,

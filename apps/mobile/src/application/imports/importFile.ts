@@ -1,6 +1,6 @@
 import { validTags } from './arrivals';
 import { captureFolders } from './captureFolders';
-import { type Controls, emptyTally, type FileCheck, type Tally } from './checkFile';
+import { emptyTally, type FileCheck, type Tally } from './checkFile';
 import { openBag } from './openBag';
 import { eachBatch, joinable, type Step } from './steps';
 import type { Details } from '../../domain/capture/details';
@@ -9,7 +9,7 @@ import { messageOf } from '../../support/errors';
 import { Cancelled, createPause } from '../../support/pacing';
 import { createQueue } from '../../support/queue';
 import type { RangeReader } from '../../support/ranges';
-import type { Archive } from '../archive';
+import type { Archive, Controls } from '../archive';
 import { beginRestore } from '../backups/backupStatus';
 import { addCaptures, type Arrival } from '../storage/addCaptures';
 import { editDetails } from '../storage/editDetails';

@@ -3,14 +3,8 @@ import { shortCaution } from '../../domain/capture/cautions';
 import { type CslItem, toCslItem } from '../../domain/citation/cslItem';
 import { batches } from '../../support/batches';
 import { createPause } from '../../support/pacing';
-import type { Archive } from '../archive';
+import type { Archive, Controls } from '../archive';
 import { ensureContent } from '../storage/deriveContent';
-
-export type CitationProgress = Readonly<{ done: number; total: number }>;
-export type CitationWatch = Readonly<{
-  signal?: AbortSignal;
-  onProgress?: (progress: CitationProgress) => void;
-}>;
 
 export type Citations = Readonly<{
   items: readonly CslItem[];
@@ -24,7 +18,7 @@ const AT_ONCE = 100;
 export async function loadCitations(
   archive: Archive,
   ids: readonly string[],
-  { signal, onProgress }: CitationWatch
+  { signal, onProgress }: Partial<Controls>
 ): Promise<Citations> {
   const pause = createPause(signal);
   const items: CslItem[] = [];

@@ -1,6 +1,6 @@
 import { writeLists } from '../../domain/formats/listFile';
 import type { CaptureList, Outcome, Row } from '../../domain/lists/captureList';
-import { createQueue } from '../../support/queue';
+import { createRerunner } from '../../support/queue';
 import { removeState, writeState } from '../storage/stateFiles';
 import { explainingFullDisk } from '../storage/storageSpace';
 
@@ -9,8 +9,6 @@ export const LISTS_STATE = 'capture-lists';
 /** The lists in memory, oldest first, for screens to watch and for `save` to put on disk. */
 export class ListStore {
   private readonly listeners = new Set<() => void>();
-  private readonly inTurn = createQueue();
-  private nextSave: Promise<void> | null = null;
 
   constructor(private lists: readonly CaptureList[]) {}
 
@@ -44,16 +42,11 @@ export class ListStore {
   }
 
   /** Settles once the lists, as they are now or later, are on disk. Callers share a write that waits. */
-  save(): Promise<void> {
-    return (this.nextSave ??= this.inTurn(() => {
-      this.nextSave = null;
-      return this.lists.length === 0
-        ? removeState(LISTS_STATE)
-        : explainingFullDisk('keep this list', () =>
-            writeState(LISTS_STATE, writeLists(this.lists))
-          );
-    }));
-  }
+  readonly save = createRerunner(() =>
+    this.lists.length === 0
+      ? removeState(LISTS_STATE)
+      : explainingFullDisk('keep this list', () => writeState(LISTS_STATE, writeLists(this.lists)))
+  );
 
   /** For a change that the next save, or the next launch, would make good if this write failed. */
   async saveIfPossible(): Promise<void> {

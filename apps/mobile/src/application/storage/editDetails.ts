@@ -4,7 +4,7 @@ import { type Details, stampUserEdit } from '../../domain/capture/details';
 import { batches } from '../../support/batches';
 import { createPause } from '../../support/pacing';
 import type { Statement } from '../../support/sql';
-import type { Archive, Progress } from '../archive';
+import type { Archive, Controls } from '../archive';
 import { mirrorSome } from './mirror';
 import { markers } from './pageFiles';
 import { explainingFullDisk } from './storageSpace';
@@ -13,10 +13,7 @@ import { explainingFullDisk } from './storageSpace';
 export type Edit = (details: Details) => Details;
 
 /** For an edit of many captures. Cancelling it changes none of them. */
-export type EditControls = Readonly<{
-  signal?: AbortSignal;
-  onProgress?(progress: Progress): void;
-}>;
+export type EditControls = Partial<Controls>;
 
 type Commit = (store: Store, writes: readonly Statement[]) => Promise<void>;
 

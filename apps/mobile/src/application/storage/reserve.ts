@@ -1,12 +1,11 @@
 import { CATALOGUE, databasePath } from './databaseFiles';
 import { isFullDisk } from './storageSpace';
 import { files } from '../../device/files';
+import { MB } from '../../support/bytes';
 import { type AppPath, writeFile } from '../../support/files';
 
 /** Space that is held back, since SQLite needs room for its journal even to delete. */
 export const RESERVE: AppPath = 'documents/reserve';
-
-const MB = 1024 * 1024;
 
 /** Enough for a copy of the catalogue and a few blocks of text. */
 async function wantedBytes(): Promise<number> {

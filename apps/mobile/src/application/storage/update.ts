@@ -22,13 +22,13 @@ import { toArrival } from './earlierCapture';
 import { records } from './pageFiles';
 import { syncWithFiles } from './reconcile';
 import { isFullDisk, NotEnoughStorage } from './storageSpace';
+import { MB } from '../../support/bytes';
 
 /** Formats 1 and 2 kept everything but the pages here. */
 const EARLIER = 'archive.db';
 /** They wrote a page here, committed its rows, and then moved it into place. */
 const INCOMING: AppPath = 'documents/incoming';
 
-const MB = 1024 * 1024;
 /** Two small files, each of which takes a whole block of the disk, and a row. */
 const BYTES_PER_CAPTURE = 10 * 1024;
 const CAPTURES_AT_ONCE = 32;

@@ -11,7 +11,7 @@ import { unreadable } from '../storage/pageFiles';
 import { reconcile } from '../storage/reconcile';
 import { explainingFullDisk } from '../storage/storageSpace';
 
-export type Outcome = CheckResult | 'unreadable';
+type Outcome = CheckResult | 'unreadable';
 export type Tally = Readonly<Record<Outcome, number>>;
 
 /** `check` is null where a file could not be read, which is neither missing nor altered. */

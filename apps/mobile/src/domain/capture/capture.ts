@@ -1,4 +1,5 @@
-import { readableAddress } from '../../support/urls';
+import { localTime } from '../../support/display';
+import { readableAddress, readableHost } from '../../support/urls';
 
 export const CHECK_RESULTS = ['intact', 'altered', 'missing'] as const;
 export const INTEGRITIES = [...CHECK_RESULTS, 'unreadable', 'unverified'] as const;
@@ -76,3 +77,7 @@ export function displayTitle(capture: Pick<Capture, 'title' | 'requestedUrl'>): 
 /** For the screens. An export names an untitled capture by its exact address. */
 export const readableTitle = (capture: Pick<Capture, 'title' | 'requestedUrl'>): string =>
   capture.title ?? readableAddress(capture.requestedUrl);
+
+/** The line under a title that tells one capture of a page from another. */
+export const hostAndTime = (capture: Pick<Capture, 'domain' | 'capturedAt'>): string =>
+  `${readableHost(capture.domain)} · ${localTime(capture.capturedAt)}`;

@@ -16,3 +16,7 @@ export function clip(text: string, limit: number): string {
   if (text.length <= limit) return text;
   return text.slice(0, splitsPair(text, limit) ? limit - 1 : limit).trimEnd();
 }
+
+/** Like `clip`, with an ellipsis where something is left out. */
+export const abridge = (text: string, limit: number): string =>
+  text.length > limit ? `${clip(text, limit)}…` : text;

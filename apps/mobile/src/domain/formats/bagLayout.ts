@@ -12,6 +12,7 @@ import {
 } from './bag';
 import { MAX_PACKAGE_BYTES } from './packageLimits';
 import type { ZipFile } from './zip/zipReader';
+import { MB } from '../../support/bytes';
 import { shortSize } from '../../support/display';
 import { clip } from '../extraction/strings';
 import { MAX_PAGE_BYTES } from '../http/body';
@@ -54,7 +55,6 @@ const FIXED_NAMES = new Map(
 const CAPTURE_FILE = /^(data\/\d+)\/([^/]+)$/;
 const DATED_NAME = /-\d{8}-\d{6}\.(?:(provenance\.json)|[a-z0-9]+)$/;
 
-const MB = 1024 * 1024;
 const MAX_JSON_BYTES = 8 * MB;
 const MAX_TEXT_BYTES = 64 * MB;
 

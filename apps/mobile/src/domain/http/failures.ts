@@ -1,3 +1,5 @@
+import { abridge } from '../extraction/strings';
+
 const MESSAGES = {
   offline: "You're offline — capture needs a connection.",
   tooLarge: 'Page too large (limit 25 MB).',
@@ -60,7 +62,7 @@ export class CaptureFailure extends Error {
   /** The same failure, naming the address to which a redirect had led. */
   afterRedirectTo(url: string): CaptureFailure {
     if (this.redirectedTo || NOT_OF_A_HOP.includes(this.kind)) return this;
-    const quoted = url.length > MAX_QUOTED_ADDRESS ? `${url.slice(0, MAX_QUOTED_ADDRESS)}…` : url;
+    const quoted = abridge(url, MAX_QUOTED_ADDRESS);
     const reason = AFTER_A_REDIRECT[this.kind] ?? this.message;
     return new CaptureFailure(this.kind, `The site redirected to ${quoted}\n${reason}`, url);
   }

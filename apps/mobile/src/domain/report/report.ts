@@ -4,19 +4,18 @@ import { address, code, markup, type Markup, quoted, row } from './html';
 import { originsOf, type Remark } from './origins';
 import { stylesheet } from './stylesheet';
 import { type Bytes, joinBytes, utf8 } from '../../support/bytes';
-import { countOf, groupDigits, utcTime } from '../../support/display';
+import { countOf, groupDigits, outOf, utcTime } from '../../support/display';
 import { displayTitle } from '../capture/capture';
 import { faultsOf } from '../capture/description';
 import type { CslItem } from '../citation/cslItem';
-import { clip } from '../extraction/strings';
+import { abridge } from '../extraction/strings';
 import type { Exhibit, PackageFacts } from '../formats/bag';
 
 const LONGEST_IN_INDEX = 160;
 const LONGEST_NAMED_WHOLE = 10;
 
 /** The index only points to a capture, whose own section has its title and address in full. */
-const shortened = (text: string): string =>
-  text.length > LONGEST_IN_INDEX ? `${clip(text, LONGEST_IN_INDEX)}…` : text;
+const shortened = (text: string): string => abridge(text, LONGEST_IN_INDEX);
 
 /** Builds `report.html` a capture at a time, holding only finished text. */
 export class Report {
@@ -65,8 +64,7 @@ export class Report {
   private headline(): string {
     const [total, failed] = [this.sections.length, this.faults.length];
     if (failed > 0) {
-      const which =
-        total === 1 ? 'The capture' : `${groupDigits(failed)} of ${groupDigits(total)} captures`;
+      const which = total === 1 ? 'The capture' : `${outOf(failed, total)} captures`;
       return `${which} failed the check made at export.`;
     }
     const all = total === 2 ? 'Both' : `All ${groupDigits(total)}`;

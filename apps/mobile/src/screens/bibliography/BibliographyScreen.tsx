@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { EntryRow } from './EntryRow';
 import { useBibliography } from './useBibliography';
+import type { Progress as Counted } from '../../application/archive';
 import { exportBibliography } from '../../application/exports/exportBibliography';
-import type { CitationProgress } from '../../application/library/loadCitations';
 import { CITATION_STYLE } from '../../application/preferences';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import { Rows } from '../../components/Rows';
 import type { FileKind } from '../../domain/citation/bibliography';
 import type { CitationStyle } from '../../domain/citation/styles';
 import type { StackProps } from '../../navigation/routes';
-import { countOf, groupDigits } from '../../support/display';
+import { countOf, outOf } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { ManagerExports } from '../cite/ManagerExports';
 import { StyleChips } from '../cite/StyleChips';
@@ -38,7 +38,7 @@ export function BibliographyScreen({
 }: StackProps<'Bibliography'>): ReactElement {
   const { scope } = route.params;
   const archive = useArchive();
-  const job = useExport<CitationProgress>();
+  const job = useExport<Counted>();
   const [style = CITATION_STYLE.initial, setStyle] = usePreference<CitationStyle>(CITATION_STYLE);
   const { citations, list, isCurrent, progress: loading } = useBibliography(scope, style);
   const { data, error, refetch } = citations;
@@ -78,7 +78,7 @@ export function BibliographyScreen({
       <Footer>
         {progress && (
           <Progress
-            label={`Read ${groupDigits(progress.done)} of ${groupDigits(progress.total)}`}
+            label={`Read ${outOf(progress.done, progress.total)}`}
             fraction={progress.done / progress.total}
             onCancel={job.running ? job.cancel : navigation.goBack}
             cancelTestID="bibliography-cancel"

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { Progress } from '../../application/archive';
 import { previewBibliography } from '../../application/exports/exportBibliography';
 import type { ExportScope } from '../../application/exports/exportScope';
-import type { CitationProgress, Citations } from '../../application/library/loadCitations';
+import type { Citations } from '../../application/library/loadCitations';
 import { formatList, type ListEntry, listHtml } from '../../domain/citation/referenceList';
 import type { CitationStyle } from '../../domain/citation/styles';
 import { createPause } from '../../support/pacing';
@@ -17,12 +18,12 @@ export type Bibliography = Readonly<{
   /** After a correction or a change of style, the old list stays until the new one is made. */
   isCurrent: boolean;
   /** Of the first reading of a long list. */
-  progress: CitationProgress | null;
+  progress: Progress | null;
 }>;
 
 /** The captures are read once, and only the formatting is done again for another style. */
 export function useBibliography(scope: ExportScope, style: CitationStyle): Bibliography {
-  const [progress, setProgress] = useState<CitationProgress | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const citations = useRead([LIVE, 'citations', scope], (archive, signal) =>
     previewBibliography(archive, scope, {
       signal,

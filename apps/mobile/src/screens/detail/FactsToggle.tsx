@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, readableTitle } from '../../domain/capture/capture';
-import { localTime } from '../../support/display';
-import { readableHost } from '../../support/urls';
+import { type Capture, hostAndTime, readableTitle } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
 
 type Props = Readonly<{ capture: Capture; open: boolean; onPress: () => void }>;
@@ -25,7 +23,7 @@ export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
           {readableTitle(capture)}
         </AppText>
         <AppText kind="detail" colour="muted" numberOfLines={1}>
-          {`${readableHost(capture.domain)} · ${localTime(capture.capturedAt)}`}
+          {hostAndTime(capture)}
         </AppText>
       </View>
       <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="muted" />

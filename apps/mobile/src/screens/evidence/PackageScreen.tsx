@@ -13,7 +13,7 @@ import { Loading, Empty } from '../../components/States';
 import type { Capture } from '../../domain/capture/capture';
 import { comparisonSection } from '../../domain/report/comparisonSection';
 import type { StackProps } from '../../navigation/routes';
-import { groupDigits } from '../../support/display';
+import { outOf } from '../../support/display';
 import { isBlank } from '../../validation/annotations';
 import { CaptureSummary } from '../library/CaptureSummary';
 import { useArchive } from '../shared/archiveContext';
@@ -76,7 +76,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
       <Footer>
         {job.running && (
           <Progress
-            label={`Packed ${groupDigits(done)} of ${groupDigits(captures.length)}`}
+            label={`Packed ${outOf(done, captures.length)}`}
             fraction={done / captures.length}
             onCancel={job.cancel}
             cancelTestID="package-cancel"

@@ -12,13 +12,13 @@ import { Frame, Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import type { StackProps } from '../../navigation/routes';
-import { groupDigits } from '../../support/display';
+import { outOf } from '../../support/display';
 import { layout } from '../../theme/metrics';
 
 type StepsProps = Readonly<{ verb: string; progress: Counted | null; onCancel: () => void }>;
 
 function Steps({ verb, progress, onCancel }: StepsProps): ReactElement {
-  const count = progress && `: ${groupDigits(progress.done)} of ${groupDigits(progress.total)}`;
+  const count = progress && `: ${outOf(progress.done, progress.total)}`;
   return (
     <Progress
       label={`${verb}${count ?? '…'}`}

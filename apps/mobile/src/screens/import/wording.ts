@@ -1,5 +1,5 @@
 import type { FileCheck, Tally } from '../../application/imports/checkFile';
-import { countOf, groupDigits, localTime } from '../../support/display';
+import { countOf, localTime, outOf } from '../../support/display';
 
 type Sentences = Readonly<Record<keyof Tally, (captures: string) => string>>;
 
@@ -38,6 +38,6 @@ export function describeFile({ kind, label, captures, tally }: FileCheck): strin
   const { part, partCount, madeAt } = label;
   const made = localTime(Date.parse(madeAt));
   return partCount > 1
-    ? `Part ${groupDigits(part)} of ${groupDigits(partCount)} of a backup made ${made}, with ${holding}.`
+    ? `Part ${outOf(part, partCount)} of a backup made ${made}, with ${holding}.`
     : `A backup of ${holding}, made ${made}.`;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Repair } from '../../application/archive';
 import { Progress } from '../../components/Progress';
 import { Empty } from '../../components/States';
-import { groupDigits } from '../../support/display';
+import { outOf } from '../../support/display';
 
 const WORDS = {
   update: [
@@ -22,7 +22,7 @@ export function Repairing({ task, done, total }: Repair): ReactElement {
   return (
     <Empty icon="database-sync-outline" title={title} text={text}>
       <View style={styles.progress}>
-        <Progress label={`${groupDigits(done)} of ${groupDigits(total)}`} fraction={done / total} />
+        <Progress label={outOf(done, total)} fraction={done / total} />
       </View>
     </Empty>
   );

@@ -6,9 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, readableTitle } from '../../domain/capture/capture';
-import { localTime } from '../../support/display';
-import { readableHost } from '../../support/urls';
+import { type Capture, hostAndTime, readableTitle } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
 import { LIVE, useRead } from '../shared/reads';
 import { useRecord } from '../shared/useRecord';
@@ -25,7 +23,7 @@ function CaptureName({ capture }: Readonly<{ capture: Capture }>): ReactElement 
         {readableTitle(capture)}
       </AppText>
       <AppText kind="detail" colour="muted" numberOfLines={1}>
-        {readableHost(capture.domain)} · {localTime(capture.capturedAt)}
+        {hostAndTime(capture)}
       </AppText>
     </>
   );

@@ -8,11 +8,9 @@ import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { type Span, SpannedText } from '../../components/SpannedText';
 import { Tappable } from '../../components/Tappable';
-import { readableTitle } from '../../domain/capture/capture';
+import { hostAndTime, readableTitle } from '../../domain/capture/capture';
 import type { MarkedText } from '../../domain/quotation/finding';
 import { type Source, warningsOf } from '../../domain/quotation/verdict';
-import { localTime } from '../../support/display';
-import { readableHost } from '../../support/urls';
 import { layout } from '../../theme/metrics';
 
 type Props = Readonly<{ source: Source; onOpen: () => void }>;
@@ -55,7 +53,7 @@ export function SourceCard({ source, onOpen }: Props): ReactElement {
               {readableTitle(capture)}
             </AppText>
             <AppText kind="detail" colour="muted">
-              {readableHost(capture.domain)} · {localTime(capture.capturedAt)}
+              {hostAndTime(capture)}
             </AppText>
             <IntegrityBadge integrity={capture.integrity} />
           </View>

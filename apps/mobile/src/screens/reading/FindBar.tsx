@@ -5,7 +5,7 @@ import type { Find } from './useFind';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Field, verbatim } from '../../components/Field';
-import { groupDigits } from '../../support/display';
+import { outOf } from '../../support/display';
 import { messageOf } from '../../support/errors';
 import { layout } from '../../theme/metrics';
 
@@ -14,7 +14,7 @@ type Props = Readonly<{ find: Find; onShowWhole: () => void }>;
 function countText({ matches, index, isCut }: Find): string {
   if (!matches) return '';
   if (matches.length === 0) return 'No matches';
-  return `${groupDigits(index + 1)} of ${groupDigits(matches.length)}${isCut ? '+' : ''}`;
+  return `${outOf(index + 1, matches.length)}${isCut ? '+' : ''}`;
 }
 
 export function FindBar({ find, onShowWhole }: Props): ReactElement {

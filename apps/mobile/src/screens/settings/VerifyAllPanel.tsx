@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Panel } from '../../components/Panel';
 import { Progress } from '../../components/Progress';
-import { countOf, groupDigits, localTime } from '../../support/display';
+import { countOf, localTime, outOf } from '../../support/display';
 import { layout } from '../../theme/metrics';
 import { useArchive } from '../shared/archiveContext';
 import { LIVE, useRead } from '../shared/reads';
@@ -56,7 +56,7 @@ export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number
       </AppText>
       {job.running ? (
         <Progress
-          label={`Verified ${groupDigits(done)} of ${groupDigits(total)}`}
+          label={`Verified ${outOf(done, total)}`}
           fraction={done / Math.max(total, 1)}
           onCancel={job.cancel}
           cancelTestID="verify-cancel"

@@ -10,15 +10,13 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import type { Capture } from '../../domain/capture/capture';
 import { contentCautions } from '../../domain/capture/cautions';
+import { abridge } from '../../domain/extraction/strings';
 import type { StackNavigation } from '../../navigation/routes';
 import { readableAddress } from '../../support/urls';
 
 const LONGEST_ADDRESS = 200;
 
-function destinationLine(url: string): string {
-  const address = readableAddress(url);
-  return address.length > LONGEST_ADDRESS ? `${address.slice(0, LONGEST_ADDRESS)}…` : address;
-}
+const destinationLine = (url: string): string => abridge(readableAddress(url), LONGEST_ADDRESS);
 
 /** Says why a capture may not be the page, however intact it is, until the user dismisses that. */
 export function Cautions({ capture }: Readonly<{ capture: Capture }>): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Progress as Count } from '../../application/archive';
 import { Footer } from '../../components/Footer';
 import { Progress } from '../../components/Progress';
-import { groupDigits } from '../../support/display';
+import { outOf } from '../../support/display';
 import type { Job } from '../shared/useJob';
 
 /** All the captures change together at the end, and that last step cannot be cancelled. */
@@ -14,7 +14,7 @@ export function TagProgress({ job }: Readonly<{ job: Job<Count> }>): ReactElemen
   return (
     <Footer>
       <Progress
-        label={isSaving ? 'Saving…' : `Updating ${groupDigits(done)} of ${groupDigits(total)}`}
+        label={isSaving ? 'Saving…' : `Updating ${outOf(done, total)}`}
         fraction={done / total}
         onCancel={isSaving ? undefined : job.cancel}
         cancelTestID="tag-cancel"

@@ -7,7 +7,7 @@ import { type ChangeRow, changeRows } from './changeRows';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { Section } from '../../domain/comparison/sections';
-import { countOf, groupDigits } from '../../support/display';
+import { countOf, outOf } from '../../support/display';
 import { layout, MARGIN } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
@@ -70,9 +70,7 @@ export function ChangeList({ sections, header }: Props): ReactElement {
       {stops.length > 0 && (
         <View style={[layout.row, styles.bar, { borderTopColor: rule }]}>
           <AppText kind="strong" role="status" style={layout.fill} testID="change-count">
-            {current === null
-              ? countOf(stops.length, 'change')
-              : `${groupDigits(current + 1)} of ${groupDigits(stops.length)}`}
+            {current === null ? countOf(stops.length, 'change') : outOf(current + 1, stops.length)}
           </AppText>
           <Button
             label="Previous change"

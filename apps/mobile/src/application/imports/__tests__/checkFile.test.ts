@@ -4,6 +4,7 @@ import { basename } from 'node:path';
 import * as fc from 'fast-check';
 
 import { lookUpFingerprints } from '../../../domain/imports/sentFingerprints';
+import { MB } from '../../../support/bytes';
 import { makePackage } from '../../../test-utils/exports';
 import {
   backUp,
@@ -25,7 +26,6 @@ import { craftZip } from '../../../test-utils/zips';
 
 const server = withPhoneAndServer();
 const PAGE = /^data\/001\/.*\d\.html$/;
-const MB = 1024 * 1024;
 
 let archive;
 const made = {};

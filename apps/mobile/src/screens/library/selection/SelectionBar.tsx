@@ -12,7 +12,7 @@ import { TapGuard } from '../../../components/TapGuard';
 import { Tappable } from '../../../components/Tappable';
 import type { Sort } from '../../../domain/search/listing';
 import type { HomeProps } from '../../../navigation/routes';
-import { groupDigits } from '../../../support/display';
+import { outOf } from '../../../support/display';
 import { layout } from '../../../theme/metrics';
 import { ExportMenu } from '../ExportMenu';
 
@@ -48,7 +48,7 @@ export function SelectionBar({ selection, sort }: Props): ReactElement {
     return (
       <Footer>
         <Progress
-          label={`${running.verb} ${groupDigits(done)} of ${groupDigits(total)}`}
+          label={`${running.verb} ${outOf(done, total)}`}
           fraction={done / total}
           onCancel={running.job.cancel}
           cancelTestID="selection-cancel"

@@ -2,6 +2,7 @@ import { deflateRawSync } from 'node:zlib';
 
 import * as fc from 'fast-check';
 
+import { MB } from '../../../../support/bytes';
 import { seeded } from '../../../../test-utils/outside';
 import { craftZip, noPause, rangesIn, zip64End } from '../../../../test-utils/zips';
 import { listZip, unpackEach } from '../zipReader';
@@ -14,7 +15,6 @@ async function unzip(bytes, zip = rangesIn(bytes)) {
   return found;
 }
 
-const MB = 1024 * 1024;
 const SOUND = craftZip([
   ['a/one.txt', 'one '.repeat(100)],
   ['a/two.txt', 'two', { method: 0 }],
