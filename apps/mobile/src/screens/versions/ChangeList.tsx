@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '../../components/ListCell';
 import { ChangedLine } from './ChangedLine';
 import { type ChangeRow, changeRows } from './changeRows';
 import { AppText } from '../../components/AppText';
@@ -55,6 +56,7 @@ export function ChangeList({ sections, header }: Props): ReactElement {
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={rows}
         extraData={current}
