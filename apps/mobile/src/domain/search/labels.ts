@@ -18,8 +18,9 @@ function writtenHost(host: string): string {
 /** What a capture is found by apart from its text and annotations. */
 export function labelsOf({ title, domain, requestedUrl, finalUrl }: Labelled): string[] {
   const addresses = [requestedUrl, finalUrl];
-  const written = [...addresses.map(readableAddress), writtenHost(domain)];
-  return [...new Set([title ?? '', ...written, ...addresses, domain])];
+  const readable = addresses.map(readableAddress);
+  const written = readable.map((address) => address.replace(/xn--[a-z\d-]+/g, writtenHost));
+  return [...new Set([title ?? '', ...readable, ...written, ...addresses, domain])];
 }
 
 /** No term holds a line feed, so none can match across two labels. */

@@ -2,11 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListCell } from '../../components/ListCell';
 import { ChangedLine } from './ChangedLine';
 import { type ChangeRow, changeRows } from './changeRows';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ListCell } from '../../components/ListCell';
 import type { Section } from '../../domain/comparison/sections';
 import { countOf, outOf } from '../../support/display';
 import { layout, MARGIN } from '../../theme/metrics';

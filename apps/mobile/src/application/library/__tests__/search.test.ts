@@ -2,7 +2,12 @@ import { readFileSync, rmSync } from 'node:fs';
 
 import { databasePath, idsFound, inspectIn, relaunch } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
-import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  closeDatabases,
+  saveWithoutRequest,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { editDetails } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
@@ -161,7 +166,9 @@ test('an address is found whole, in part and as it is written, at either end of 
   server.serve('/wiki/K%C3%BCste?page=2', 'Sand');
   const moved = await capture(archive, 'https://pages.test/old-path#top');
   const books = await page('Paper', 'bücher.test');
+  const lookalike = await saveWithoutRequest(archive, 'https://xn--80aa2cbv.test/cane', 'Sugar');
   const expected = {
+    'https://сахар.test/cane': [lookalike],
     'https://pages.test/old-path#top': [moved],
     'wiki/Küste?page=2': [moved],
     'K%C3%BCste': [moved],
