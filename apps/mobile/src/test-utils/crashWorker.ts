@@ -14,7 +14,7 @@ import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 import { openOutsideFile } from '../device/pickFile';
 
-const { task, url, id, dieAt, announceAt, copiesIn, catchesUp, ...settings } = JSON.parse(
+const { task, url, id, dieAt, announceAt, copiesIn, copiesEveryStep, catchesUp, ...settings } = JSON.parse(
   process.argv[2]
 );
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
@@ -27,7 +27,7 @@ function countSteps() {
     if (['read', 'digest'].includes(step) || /^\s*(SELECT|PRAGMA)/.test(subject)) return;
     if (++steps === dieAt) process.kill(process.pid, 'SIGKILL');
     if (steps === announceAt) report('now');
-    if (!copiesIn) return;
+    if (!copiesEveryStep) return;
     cpSync(phone.root, join(copiesIn, String(steps)), { recursive: true });
     report('copied', steps);
   };

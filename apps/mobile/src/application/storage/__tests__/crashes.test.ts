@@ -89,22 +89,23 @@ async function inLanes(work) {
   }
 }
 
-/**
- * Gives the states that a kill before each step of a task leaves. A kill leaves the files just as they
- * are, journals included, so one run that copies them before every step stands for all those kills.
- */
-async function killAtEveryStep(orders, check) {
-  closeDatabases();
-  const copiesIn = mkdtempSync(join(worker.folder, 'phones-'));
-  const { reports } = await worker.run({ ...orders, url, root: phone.root, copiesIn });
+/** Runs a worker, and checks each copy of its phone against what it had reported by then. */
+async function checkCopies(orders, check) {
+  const copiesIn = mkdtempSync(join(worker.folder, 'copies-'));
+  const { reports } = await worker.run({ ...orders, url, copiesIn });
   const states = new Set();
   for (const [index, line] of reports.entries()) {
-    const [event, step] = line.split(' ');
-    if (event !== 'copied') continue;
-    states.add(await check(join(copiesIn, step), reports.slice(0, index)));
-    rmSync(join(copiesIn, step), { recursive: true });
+    const [event, name] = line.split(' ');
+    if (event === 'copied') states.add(await check(join(copiesIn, name), reports.slice(0, index)));
   }
-  return [...states];
+  rmSync(copiesIn, { recursive: true });
+  return { reports, states: [...states] };
+}
+
+/** Gives the states that a kill before each step of a task leaves. */
+async function killAtEveryStep(orders, check) {
+  closeDatabases();
+  return (await checkCopies({ ...orders, root: phone.root, copiesEveryStep: true }, check)).states;
 }
 
 describe('killed before each step', () => {
@@ -160,17 +161,17 @@ describe('killed before each step', () => {
 test(
   'killed at 200 random moments, on libraries that live on from one crash to the next',
   async () => {
-    const moment = fc.record({
+    const fiveMoments = fc.record({
       announceAt: fc.integer({ min: 1, max: 250 }),
-      delay: fc.integer({ min: 0, max: 5 }),
+      delays: fc.array(fc.integer({ min: 0, max: 30 }), { minLength: 5, maxLength: 5 }),
     });
-    const moments = await fc.sample(moment, { ...seeded(200), unbiased: true });
+    const moments = await fc.sample(fiveMoments, { ...seeded(40), unbiased: true });
     const events = new Set();
     await inLanes(async (lane) => {
       const root = mkdtempSync(join(worker.folder, 'phone-'));
       const reports = [];
       for (const each of moments.filter((_, index) => index % LANES.length === lane)) {
-        const run = await worker.run({ task: 'everything', url, root, ...each });
+        const run = await checkCopies({ task: 'everything', root, ...each }, (copy, latest) => restartAndCheck(copy, [...reports, ...latest]));
         reports.push(...run.reports);
         await restartAndCheck(root, reports);
         // Keeps the library small, and so every run alike in length.
@@ -183,7 +184,7 @@ test(
       }
       for (const line of reports) events.add(line.split(' ')[0]);
     });
-    expect([...events].sort()).toEqual(['deleted', 'deleting', 'noted', 'saved']);
+    expect([...events].sort()).toEqual(['copied', 'deleted', 'deleting', 'noted', 'saved']);
   },
   TIME_LIMIT
 );
