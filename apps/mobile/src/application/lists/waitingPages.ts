@@ -8,7 +8,7 @@ import type { AcceptedPage } from '../capture/savePage';
 import { writeAndReadBack, writeText } from '../storage/pageFiles';
 import { explainingFullDisk } from '../storage/storageSpace';
 
-const WAITING: AppPath = 'documents/waiting';
+export const WAITING: AppPath = 'documents/waiting';
 
 type Head = Omit<AcceptedPage, 'body'> & Readonly<{ headers: [string, string][]; sha256: string }>;
 

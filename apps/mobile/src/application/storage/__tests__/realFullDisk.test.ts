@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { appendFileSync, mkdtempSync, readFileSync, rmSync, statfsSync } from 'node:fs';
+import { appendFileSync, mkdirSync, mkdtempSync, readFileSync, rmSync, statfsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -25,6 +25,7 @@ import {
 import { saveNotes } from '../../annotations/annotate';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../openArchive';
+import { measureSpace } from '../spaceUsed';
 
 const server = withPhoneAndServer();
 
@@ -105,6 +106,20 @@ describeWith(['root', 'mount'], 'on a disk that is really full', () => {
     }
     await deleteCaptures(archive, ids.slice(10));
     expect(await expectConsistent(archive)).toEqual([]);
+  });
+
+  test('the space that Settings shows is what the disk has given', async () => {
+    await fullLibrary();
+    rmSync(join(disk, 'photos'));
+    mkdirSync(documentsPath('waiting'));
+    appendFileSync(documentsPath('waiting', 'response'), Buffer.alloc(500_000));
+    const uses = Object.values(await measureSpace(await relaunch()));
+
+    const taken = statfsSync(disk).blocks * statfsSync(disk).bsize - freeBytes();
+    const unshown = taken - uses.reduce((sum, bytes) => sum + bytes);
+    // All that is left out is the unused end of each page's last block.
+    expect(unshown).toBeGreaterThanOrEqual(0);
+    expect(unshown).toBeLessThan(40 * 4096);
   });
 
   test('an update says how much space it lacks, and leaves the old library as it was', async () => {
