@@ -4,11 +4,15 @@ import { markLeftovers, unmarkLeftover } from './leftovers';
 import { cutIntoParts, foldedTextOf, insertPart, type Part } from './parts';
 import type { Content } from '../../domain/capture/content';
 import { TextFilter } from '../../domain/search/textFilter';
+import { batches } from '../../support/batches';
 import type { Pause } from '../../support/pacing';
 import type { SqlConnection, Statement } from '../../support/sql';
 
 /** Each commit waits for the disk, and what is not yet committed takes memory. */
 const PARTS_PER_TRANSACTION = 8;
+
+/** The reserve grows with the catalogue, and this many rows outweigh the journal of one shelf. */
+const CAPTURES_PER_SHELF_OF_RESERVE = 1000;
 
 /** `labels` are folded. */
 export type NewContent = Readonly<{
@@ -39,17 +43,22 @@ async function vacating(
   ];
 }
 
-/** One shelf at a time, which bounds the journal. */
+/** As many shelves at a time as the space that is held back for the journal allows. */
 export async function vacate(
   db: SqlConnection,
   directory: Directory,
   ids: readonly string[]
 ): Promise<void> {
   const slots = ids.flatMap((id) => directory.slotOf(id) ?? []);
-  for (const shelf of new Set(slots.map(shelfOf))) {
-    const onShelf = slots.filter((slot) => shelfOf(slot) === shelf);
-    await db.transact(await vacating(db, directory, shelf, onShelf));
-    for (const slot of onShelf) directory.set(slot, null);
+  const slotsOn = (shelf: number): number[] => slots.filter((slot) => shelfOf(slot) === shelf);
+  const atOnce = Math.ceil(directory.size / CAPTURES_PER_SHELF_OF_RESERVE);
+  for (const [shelves] of batches(new Set(slots.map(shelfOf)), atOnce)) {
+    const statements: Statement[] = [];
+    for (const shelf of shelves) {
+      statements.push(...(await vacating(db, directory, shelf, slotsOn(shelf))));
+    }
+    await db.transact(statements);
+    for (const slot of shelves.flatMap(slotsOn)) directory.set(slot, null);
   }
 }
 
