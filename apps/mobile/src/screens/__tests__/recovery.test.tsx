@@ -1,6 +1,6 @@
 import { appendFileSync, existsSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FORMAT_VERSION } from '../../db/catalogue/openCatalogue';
 import {
@@ -41,6 +41,16 @@ test('with its databases removed, the Library comes back and names what is damag
   );
   await tap('recovery-dismiss');
   await count('recovery', 0);
+});
+
+test('Detail blames a damaged receipt, and not the page', async () => {
+  appendFileSync(documentsPath('records', `${idOf('Weirs')}.receipt.json`), ' ');
+  await launch();
+  await fireEvent.press(await screen.findByText('Weirs of the Łódź plain'));
+
+  await see(/receipt does not match the fingerprint/);
+  await shows('detail-integrity', /Altered/);
+  expect(screen.queryByText(/stored file no longer matches/)).toBeNull();
 });
 
 test('a library from a newer version gives a clear screen, and can be tried again', async () => {

@@ -5,6 +5,7 @@ import { CaptureFacts } from './CaptureFacts';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/States';
 import type { Capture, Integrity } from '../../domain/capture/capture';
+import type { CaptureRecord } from '../../domain/capture/captureRecord';
 import { layout } from '../../theme/metrics';
 import { useRecord } from '../shared/useRecord';
 
@@ -17,10 +18,20 @@ const FAULTS: Readonly<Partial<Record<Integrity, string>>> = {
     'The stored file could not be read. Restart the device and verify it again, or restore it from a backup.',
 };
 
+function faultsToShow(integrity: Integrity, record: CaptureRecord | undefined): string[] {
+  const { capture, trustedReceipt, history = [], discrepancies = [] } = record ?? {};
+  // A damaged receipt makes a capture altered too, and its page may then be as it was.
+  const isReceiptAlone =
+    integrity === 'altered' &&
+    trustedReceipt === null &&
+    history.at(-1)?.foundSha256 === capture?.sha256;
+  return [isReceiptAlone ? [] : (FAULTS[integrity] ?? []), discrepancies].flat();
+}
+
 /** What stands above the text and scrolls away with it: any fault, and the facts while open. */
 export function CaptureHeader({ capture, open }: Props): ReactElement | null {
   const read = useRecord(capture.id);
-  const faults = [FAULTS[capture.integrity] ?? [], read.data?.discrepancies ?? []].flat();
+  const faults = faultsToShow(capture.integrity, read.data);
   if (!open && faults.length === 0) return null;
   return (
     <View style={[layout.stack, styles.header]}>
