@@ -14,9 +14,8 @@ import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 import { openOutsideFile } from '../device/pickFile';
 
-const { task, url, id, dieAt, announceAt, copiesIn, copiesEveryStep, catchesUp, ...settings } = JSON.parse(
-  process.argv[2]
-);
+const { task, url, id, dieAt, announceAt, copiesIn, copiesEveryStep, catchesUp, ...settings } =
+  JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
 const controls = { signal: new AbortController().signal, onProgress: () => {} };
 

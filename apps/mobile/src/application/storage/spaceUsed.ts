@@ -1,11 +1,11 @@
+import { DATABASES } from './databaseFiles';
+import { RESERVE } from './reserve';
+import { STATE } from './stateFiles';
 import { files } from '../../device/files';
 import { CAPTURES, RECORDS, SET_ASIDE } from '../../records/paths';
 import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
 import { WAITING } from '../lists/waitingPages';
-import { DATABASES } from './databaseFiles';
-import { RESERVE } from './reserve';
-import { STATE } from './stateFiles';
 
 const USES = {
   pages: [CAPTURES],

@@ -171,7 +171,9 @@ test(
       const root = mkdtempSync(join(worker.folder, 'phone-'));
       const reports = [];
       for (const each of moments.filter((_, index) => index % LANES.length === lane)) {
-        const run = await checkCopies({ task: 'everything', root, ...each }, (copy, latest) => restartAndCheck(copy, [...reports, ...latest]));
+        const run = await checkCopies({ task: 'everything', root, ...each }, (copy, latest) =>
+          restartAndCheck(copy, [...reports, ...latest])
+        );
         reports.push(...run.reports);
         await restartAndCheck(root, reports);
         // Keeps the library small, and so every run alike in length.

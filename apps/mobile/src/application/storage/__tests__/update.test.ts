@@ -7,12 +7,14 @@ import {
   truncateSync,
   writeFileSync,
 } from 'node:fs';
+import { DatabaseSync } from 'node:sqlite';
 
 import {
   allCaptures,
   allText,
   databasePath,
   failureOf,
+  filesHolding,
   filesOnPhone,
   idsFound,
   inspectIn,
@@ -103,6 +105,19 @@ describe.each([1, 2])('the update from format %d', (version) => {
     expect(await idsFound(archive)).toHaveLength(5);
     expect((await recordOf(archive, first)).notes).toContain('draft ch2');
     for (const id of [first, fourth]) expect(await verifyCapture(archive, id)).toBe('altered');
+  });
+
+  test('brings what a killed app left in its write-ahead log, and removes the log', async () => {
+    const running = new DatabaseSync(databasePath('archive.db'));
+    running.exec("PRAGMA journal_mode = WAL; UPDATE notes SET text = 'Only in the log'");
+    const paths = ['archive.db', 'archive.db-wal'].map((name) => databasePath(name));
+    const [id, left] = [idAt(1), paths.map((path) => readFileSync(path))];
+    running.close();
+    paths.forEach((path, index) => writeFileSync(path, left[index]));
+    expect(filesHolding('Only in the log')).toEqual(['documents/SQLite/archive.db-wal']);
+
+    expect((await recordOf(await openArchive(), id)).notes).toBe('Only in the log');
+    expect(paths.filter(existsSync)).toEqual([]);
   });
 
   test('is not stopped by a damaged index', async () => {
