@@ -3,7 +3,7 @@ import { isUnspaced } from '../alignment/tokens';
 import { fold } from '../search/fold';
 
 /** Each term is a pass over every capture's filter. The longest are the rarest, and tell most. */
-const MOST_TERMS = 16;
+const MOST_TERMS = 12;
 
 /**
  * What to ask the search index for: words, and pairs of words with no punctuation between them.
