@@ -40,6 +40,8 @@ export type Archive = ArchiveListener &
     exclusively: Queue;
     /** The captures whose text has yet to be read from their pages. */
     unread: Set<string>;
+    /** The ids of files that were found without a receipt. A new capture must not inherit those. */
+    looseIds: Set<string>;
     /** The captures whose text is being read and stored now. */
     reading: Map<string, Promise<unknown>>;
     /** Starts the background work, unless it is running, and waits until there is none left. */

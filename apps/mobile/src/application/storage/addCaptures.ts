@@ -31,9 +31,12 @@ export async function writeFiles(arrival: Arrival): Promise<void> {
   await writeAndReadBack(receiptPath(details.id), receipt);
 }
 
-/** An id that another capture or a loose page has is never used again. */
-async function withFreeIds(arrivals: readonly Arrival[]): Promise<Arrival[]> {
-  const taken = new Set(await markers.unfinishedIds());
+/** An id that another capture or a loose file has is never used again. */
+async function withFreeIds(
+  { looseIds }: Archive,
+  arrivals: readonly Arrival[]
+): Promise<Arrival[]> {
+  const taken = new Set([...looseIds, ...(await markers.unfinishedIds())]);
   const result: Arrival[] = [];
   for (const arrival of arrivals) {
     const { id } = arrival.details;
@@ -70,7 +73,7 @@ async function store(archive: Archive, arrivals: readonly Arrival[]): Promise<vo
  */
 export function addCaptures(archive: Archive, arrivals: readonly Arrival[]): Promise<string[]> {
   return archive.exclusively(async () => {
-    const placed = await withFreeIds(arrivals);
+    const placed = await withFreeIds(archive, arrivals);
     const ids = placed.map(({ details }) => details.id);
     try {
       // A full disk has to be recognised before the partial files give their space back.

@@ -44,6 +44,7 @@ export async function openArchive(listener: Partial<ArchiveListener> = {}): Prom
     // On a full disk reconciling can fail, and Delete must still run. The next job tries again.
     exclusively: (job) => queue(() => reconcileOnce().catch(ignore).then(job)),
     unread: new Set(),
+    looseIds: new Set(),
     reading: new Map(),
     catchUp: createRerunner(() => doUpkeep(archive).catch(ignore)),
     exports: new Map(),

@@ -29,6 +29,7 @@ async function syncContent(
 export async function syncWithFiles(archive: Archive, store: Store): Promise<Recovery> {
   try {
     const scan = await scanFolders(files);
+    for (const { id, hasReceipt } of scan.values()) if (!hasReceipt) archive.looseIds.add(id);
     const recovery = await syncCatalogue(store, scan, archive);
     await syncContent(archive, store, scan);
     return recovery;
