@@ -11,6 +11,7 @@ const branchFloors = {
   db: 85,
   device: 75,
   domain: 90,
+  records: 80,
   screens: 75,
   support: 85,
   validation: 90,

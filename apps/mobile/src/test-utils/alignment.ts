@@ -1,7 +1,7 @@
 import { compareTexts } from '../domain/comparison/compareTexts';
 import { findQuotation, seek } from '../domain/quotation/findQuotation';
+import { noPause } from './unwatched';
 
-export const noPause = async () => {};
 
 const MARK = /\[\d+\]|\[(deleted|inserted): [^\]]*\]/g;
 

@@ -5,6 +5,7 @@ import { programPath, readTestJson, testDataPath } from './outside';
 import { toCslItem } from '../domain/citation/cslItem';
 import { prefillCitation } from '../domain/citation/prefill';
 import { extractPage } from '../domain/extraction/extractPage';
+import { noPause } from './unwatched';
 
 export const person = (family, given) => ({ family, given });
 export const people = (stem, count) =>
@@ -72,7 +73,7 @@ export async function prefillRealPages() {
   for (const expected of readTestJson('pages/expected.json')) {
     const url = `https://pages.test/${expected.file}`;
     const bytes = readFileSync(testDataPath(`pages/${expected.file}`));
-    const content = await extractPage(bytes, expected.contentType, url, async () => {});
+    const content = await extractPage(bytes, expected.contentType, url, noPause);
     pages.push({ ...expected, content, fields: prefillCitation(content, url) });
   }
   return pages;

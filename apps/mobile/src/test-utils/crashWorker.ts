@@ -13,11 +13,11 @@ import { deleteCaptures } from '../application/library/deleteCaptures';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 import { openOutsideFile } from '../device/pickFile';
+import { UNWATCHED } from './unwatched';
 
 const { task, url, id, dieAt, announceAt, copiesIn, copiesEveryStep, catchesUp, ...settings } =
   JSON.parse(process.argv[2]);
 const report = (...words) => writeSync(1, `${words.join(' ')}\n`);
-const controls = { signal: new AbortController().signal, onProgress: () => {} };
 
 function countSteps() {
   let steps = 0;
@@ -50,11 +50,11 @@ const TASKS = {
   async export(archive, which = id) {
     await exportCapture(archive, which, 'both', true);
     const captures = await planPackage(archive, { id: which });
-    await exportPackage(archive, captures, { notes: true, tags: true, collectedBy: '' }, controls);
+    await exportPackage(archive, captures, { notes: true, tags: true, collectedBy: '' }, UNWATCHED);
   },
   async import(archive) {
     const zip = await openOutsideFile({ uri: url, isCopy: false });
-    await importFile(archive, zip, await checkFile(archive, zip, controls), controls);
+    await importFile(archive, zip, await checkFile(archive, zip, UNWATCHED), UNWATCHED);
   },
   async everything(archive) {
     for (;;) {
@@ -62,7 +62,7 @@ const TASKS = {
       await saveNotes(archive, saved, `Note on ${saved}`);
       report('noted', saved);
       await TASKS.export(archive, saved);
-      await verifyAll(archive, controls.signal, controls.onProgress);
+      await verifyAll(archive, UNWATCHED.signal, UNWATCHED.onProgress);
       const [oldest, , third] = await archive.withStore(({ listings }) =>
         listings.ids({ sort: 'oldest' })
       );

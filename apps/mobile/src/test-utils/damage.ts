@@ -1,6 +1,5 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
-import { recordOf } from './library';
 import { article } from './server';
 import { everythingShown } from './storedLibraries';
 import { capture, closeDatabases, documentsPath, pagePath } from './testPhone';
@@ -8,6 +7,8 @@ import { addTag, saveCitation, saveNotes } from '../application/annotations/anno
 import { listLooseFiles } from '../application/storage/looseFiles';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
+import { loadRecord } from '../application/library/loadRecords';
+import { NEVER } from './unwatched';
 
 export const removeDatabases = () => rmSync(documentsPath('SQLite'), { recursive: true });
 
@@ -44,9 +45,9 @@ export async function libraryToDamage(server) {
   const ford = await capture(archive, page('Ford'));
   await saveNotes(archive, culvert, 'A long note. '.repeat(1000));
   await addTag(archive, [culvert, weir], 'law');
-  await saveCitation(archive, weir, { ...(await recordOf(archive, weir)).citation, doi: '10.1/a' });
+  await saveCitation(archive, weir, { ...(await loadRecord(archive, weir)).citation, doi: '10.1/a' });
   rmSync(pagePath(ford));
-  await verifyAll(archive, new AbortController().signal, () => {});
+  await verifyAll(archive, NEVER, () => {});
   const before = await everythingShown(archive);
   server.reset();
   return { archive, culvert, weir, ford, before };

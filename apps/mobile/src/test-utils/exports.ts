@@ -11,6 +11,7 @@ import { phone } from './phone/state';
 import { filesUnder } from './testPhone';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
+import { UNWATCHED } from './unwatched';
 
 export const EVERYTHING = { listing: { sort: 'oldest' } };
 export const ALL_PASS = 'Check 1: OK\nCheck 2: OK\nCheck 3: OK\n';
@@ -34,7 +35,7 @@ export async function startPackage(archive, scope, options = {}, controls = {}) 
     archive,
     await planPackage(archive, scope),
     { notes: false, tags: false, collectedBy: '', ...options },
-    { signal: new AbortController().signal, onProgress: () => {}, ...controls }
+    { ...UNWATCHED, ...controls }
   );
 }
 

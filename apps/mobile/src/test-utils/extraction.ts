@@ -1,9 +1,10 @@
 import { plainText } from '../domain/extraction/blocks';
 import { extractPage } from '../domain/extraction/extractPage';
+import { noPause } from './unwatched';
 
 /** A page's content, with its lists as arrays, and all its text as one string. */
 export async function extracted(bytes, contentType, finalUrl) {
-  const page = await extractPage(bytes, contentType, finalUrl, async () => {});
+  const page = await extractPage(bytes, contentType, finalUrl, noPause);
   const text = [...plainText(page.blocks)].join('');
   return { ...page, text, blocks: [...page.blocks], links: [...page.links] };
 }

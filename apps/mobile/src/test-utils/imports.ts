@@ -13,8 +13,8 @@ import { checkFile } from '../application/imports/checkFile';
 import { importFile } from '../application/imports/importFile';
 import { openArchive } from '../application/storage/openArchive';
 import { pagePath, receiptPath } from '../records/paths';
+import { UNWATCHED } from './unwatched';
 
-export const NO_CONTROLS = { signal: new AbortController().signal, onProgress: () => {} };
 export const NOTHING = { add: 0, repair: 0, join: 0, skip: 0, unusable: 0 };
 
 export const fixture = (name) => readFileSync(join(repoRoot, 'apps/mobile/fixtures', name));
@@ -28,17 +28,17 @@ export async function newPhone(archive) {
 
 /** The bytes of each part of a new backup. */
 export async function backUp(archive) {
-  await shareBackup(archive, NO_CONTROLS, async () => true);
+  await shareBackup(archive, UNWATCHED, async () => true);
   return phone.shareSheets.at(-1).map((path) => readFileSync(path));
 }
 
-export const check = (archive, zip) => checkFile(archive, rangesIn(zip), NO_CONTROLS);
+export const check = (archive, zip) => checkFile(archive, rangesIn(zip), UNWATCHED);
 
 /** Checks and imports, and waits for the background to read the pages. */
 export async function importZip(archive, zip, controls = {}) {
   const checked = await check(archive, zip);
   const summary = await importFile(archive, rangesIn(zip), checked, {
-    ...NO_CONTROLS,
+    ...UNWATCHED,
     ...controls,
   });
   await archive.catchUp();

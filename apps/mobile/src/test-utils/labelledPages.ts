@@ -5,6 +5,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { extractPage } from '../domain/extraction/extractPage';
 import type { PageContent } from '../domain/extraction/page';
+import { noPause } from './unwatched';
 
 /** An entry of a folder's `labels.json`. A page counts only towards the labels that it has. */
 export type Labels = Readonly<{
@@ -29,7 +30,7 @@ export async function* labelledPages(folder: string): AsyncGenerator<LabelledPag
   for (const labels of JSON.parse(readFileSync(join(folder, LABELS_FILE), 'utf8')) as Labels[]) {
     const stored = readFileSync(join(folder, labels.file));
     const bytes = labels.file.endsWith('.gz') ? gunzipSync(stored) : stored;
-    const content = await extractPage(bytes, labels.contentType, labels.url, async () => undefined);
+    const content = await extractPage(bytes, labels.contentType, labels.url, noPause);
     yield { labels, bytes, content };
   }
 }

@@ -91,7 +91,6 @@ export const failureOf = (work) =>
     (error) => error.message
   );
 
-export const recordOf = loadRecord;
 export const allRecords = async (archive) =>
   Promise.all((await idsFound(archive)).map((id) => loadRecord(archive, id)));
 export const receiptText = ({ receipt }) => Buffer.from(receipt.bytes).toString();

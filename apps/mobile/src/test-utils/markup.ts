@@ -1,5 +1,6 @@
 import type { RawLink } from '../domain/extraction/anchors';
 import { type ScannedMarkup, scanMarkup } from '../domain/extraction/scanMarkup';
+import { noPause } from './unwatched';
 
 type WholeScan = ScannedMarkup & Readonly<{ rawLinks: RawLink[] }>;
 
@@ -8,6 +9,6 @@ export async function scanWhole(slices: Iterable<string>, isXhtml = false): Prom
   const rawLinks: RawLink[] = [];
   const takeLinks = async (links: readonly RawLink[]): Promise<void> =>
     void rawLinks.push(...links);
-  const scanned = await scanMarkup(slices, async () => undefined, takeLinks, isXhtml);
+  const scanned = await scanMarkup(slices, noPause, takeLinks, isXhtml);
   return { ...scanned, rawLinks };
 }

@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import { phone } from './phone/state';
 import { startServer } from './server';
 import { capturePage } from '../application/capture/capturePage';
-import { savePage } from '../application/capture/savePage';
+import { UNWATCHED } from './unwatched';
 
 // Jest's preset gives the system no version, and a receipt needs one.
 Object.assign(Platform.constants ?? {}, { osVersion: '26.0' });
@@ -17,6 +17,7 @@ export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('he
 
 export const documentsPath = (...names) => join(phone.root, 'documents', ...names);
 export const pagePath = (id) => documentsPath('captures', `${id}.html`);
+export const receiptPath = (id) => documentsPath('records', `${id}.receipt.json`);
 
 /** Every file under a folder, as absolute paths. */
 export const filesUnder = (folder) =>
@@ -66,30 +67,7 @@ export function withPhoneAndServer() {
 /** Captures through the use case, accepting any warning unless `controls` says otherwise. */
 export const capture = (archive, url, controls = {}) =>
   capturePage(archive, url, {
-    signal: new AbortController().signal,
-    onProgress: () => {},
+    ...UNWATCHED,
     acceptWarnings: async () => true,
     ...controls,
   });
-
-/** The capture use case from the point at which a plain response has arrived. */
-export function saveWithoutRequest(archive, url, body) {
-  const exchange = {
-    startedAt: Date.now(),
-    completedAt: Date.now(),
-    requestHeaders: {},
-    finalUrl: url,
-    redirects: [],
-    status: 200,
-    headers: new Map([['content-type', 'text/html']]),
-    unpacked: 'no',
-    lengthChecked: false,
-  };
-  const page = {
-    body: new Uint8Array(Buffer.from(body)),
-    exchange,
-    requestedUrl: url,
-    acceptedWarnings: [],
-  };
-  return savePage(archive, page, new AbortController().signal);
-}

@@ -1,6 +1,5 @@
 import { crc32, deflateRawSync } from 'node:zlib';
 
-export const noPause = async () => {};
 
 export const rangesIn = (bytes) => ({
   size: bytes.length,

@@ -6,7 +6,7 @@ import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
 import { explainingFullDisk } from '../storage/storageSpace';
 
-const EXPORTS: AppPath = 'cache/exports';
+export const EXPORTS: AppPath = 'cache/exports';
 
 /** What is wrong with one capture in an export. */
 export type Finding = Readonly<{ id: string; title: string; faults: readonly string[] }>;

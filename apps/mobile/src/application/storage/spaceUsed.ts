@@ -6,13 +6,14 @@ import { CAPTURES, RECORDS, SET_ASIDE } from '../../records/paths';
 import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
 import { WAITING } from '../lists/waitingPages';
+import { EXPORTS } from '../exports/exportFolders';
 
 const USES = {
   pages: [CAPTURES],
   records: [RECORDS],
   databases: [DATABASES],
   reserve: [RESERVE],
-  other: [SET_ASIDE, STATE, WAITING, 'cache/exports'],
+  other: [SET_ASIDE, STATE, WAITING, EXPORTS],
 } as const satisfies Record<string, readonly AppPath[]>;
 
 export type SpaceUse = keyof typeof USES;

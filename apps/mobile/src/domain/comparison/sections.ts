@@ -3,7 +3,7 @@ import { MAX_BLOCK_LENGTH } from '../extraction/blocks';
 import { splitsPair } from '../extraction/strings';
 
 /** Neighbouring lines that all changed, or of which none did. */
-export type Group = Readonly<{ isChanged: boolean; lines: readonly ComparedLine[] }>;
+type Group = Readonly<{ isChanged: boolean; lines: readonly ComparedLine[] }>;
 
 export type SectionName = 'article' | 'rest' | 'hidden';
 

@@ -19,7 +19,7 @@ export type Versions = Readonly<Record<'earlier' | 'later', Capture>>;
 
 export type Comparison = Versions & Readonly<{ verdict: Verdict; sections: readonly Section[] }>;
 
-export const SIDES = ['earlier', 'later'] as const;
+const SIDES = ['earlier', 'later'] as const;
 
 const FAULTS: Readonly<Partial<Record<Capture['integrity'], string>>> = {
   altered: 'is altered: it no longer matches what was recorded at capture',

@@ -22,13 +22,8 @@ import {
 } from '../../test-utils/app';
 import { databasePath } from '../../test-utils/library';
 import { article } from '../../test-utils/server';
-import {
-  capture,
-  closeDatabases,
-  pagePath,
-  saveWithoutRequest,
-  withPhoneAndServer,
-} from '../../test-utils/testPhone';
+import { capture, closeDatabases, pagePath, withPhoneAndServer } from '../../test-utils/testPhone';
+import { saveWithoutRequest } from '../../test-utils/saveWithoutRequest';
 
 const server = withPhoneAndServer();
 

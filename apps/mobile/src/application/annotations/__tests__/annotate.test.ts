@@ -7,7 +7,7 @@ import {
   relaunch,
 } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
-import { capture, saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { loadPreference, savePreference, SORT, TEXT_SIZE } from '../../preferences';
 import { EDITED_AT_ONCE } from '../../storage/editDetails';
@@ -22,6 +22,7 @@ import {
   renameTag,
   saveNotes,
 } from '../annotate';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 const server = withPhoneAndServer();
 

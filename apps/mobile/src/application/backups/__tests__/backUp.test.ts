@@ -12,18 +12,7 @@ import * as fc from 'fast-check';
 
 import * as backupFormat from '../../../domain/formats/backup';
 import { cachedFiles, changeOneByte, run, schemaErrors, unpack } from '../../../test-utils/exports';
-import {
-  allDetails,
-  backUp,
-  check,
-  everything,
-  filesOf,
-  fixture,
-  importZip,
-  newPhone,
-  NO_CONTROLS,
-  NOTHING,
-} from '../../../test-utils/imports';
+import { allDetails, backUp, check, everything, filesOf, fixture, importZip, newPhone, NOTHING } from '../../../test-utils/imports';
 import { describeWith, seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
@@ -34,6 +23,7 @@ import { editDetails } from '../../storage/editDetails';
 import { verifyCapture } from '../../verify/verify';
 import { saveBackup, shareBackup } from '../backUp';
 import { loadBackupStatus } from '../backupStatus';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 
@@ -175,7 +165,7 @@ describe('saving to a folder', () => {
   });
 
   test('makes no second copy, and is recorded', async () => {
-    const { fileNames } = await saveBackup(archive, NO_CONTROLS);
+    const { fileNames } = await saveBackup(archive, UNWATCHED);
     expect(fileNames).toEqual([expect.stringMatching(/^backup-\d{8}-\d{6}\.zip$/)]);
     expect((await check(archive, readFileSync(join(folder, fileNames[0])))).faults).toEqual([]);
     expect(cachedFiles()).toEqual([]);
@@ -184,13 +174,13 @@ describe('saving to a folder', () => {
 
   test("reads back through a cloud provider's pipe", async () => {
     phone.pickedFolder = `content://pipe${encodeURI(folder)}`;
-    const { fileNames } = await saveBackup(archive, NO_CONTROLS);
+    const { fileNames } = await saveBackup(archive, UNWATCHED);
     expect([readdirSync(folder), cachedFiles()]).toEqual([fileNames, []]);
   });
 
   test('does nothing if the user picks no folder', async () => {
     phone.pickedFolder = undefined;
-    expect(await saveBackup(archive, NO_CONTROLS)).toBeNull();
+    expect(await saveBackup(archive, UNWATCHED)).toBeNull();
     expect((await loadBackupStatus(archive)).lastBackupAt).toBeNull();
   });
 
@@ -218,7 +208,7 @@ describe('saving to a folder', () => {
       phone.beforeStep = () => {};
       fault(path, controller);
     };
-    const controls = { ...NO_CONTROLS, signal: controller.signal };
+    const controls = { ...UNWATCHED, signal: controller.signal };
     await expect(saveBackup(archive, controls)).rejects.toThrow(message);
     expect(readdirSync(folder)).toEqual([]);
     expect((await loadBackupStatus(archive)).lastBackupAt).toBeNull();
@@ -230,7 +220,7 @@ test('a page that cannot be read is named, and the rest is backed up', async () 
   await captureTitled('Weirs');
   rmSync(pagePath(id));
   mkdirSync(pagePath(id));
-  expect((await shareBackup(archive, NO_CONTROLS, async () => true)).findings).toEqual([
+  expect((await shareBackup(archive, UNWATCHED, async () => true)).findings).toEqual([
     { id, title: 'Tides', faults: ['Its page could not be read, and is left out.'] },
   ]);
   const { captures } = await check(archive, readFileSync(phone.shareSheets[0][0]));
@@ -243,7 +233,7 @@ test('a note that imports have made enormous is named, and does not stop the bac
     ...details,
     notes: '\u0001'.repeat(1_500_000),
   }));
-  expect((await shareBackup(archive, NO_CONTROLS, async () => true)).findings).toEqual([
+  expect((await shareBackup(archive, UNWATCHED, async () => true)).findings).toEqual([
     { id, title: 'Tides', faults: [expect.stringMatching(/^Its notes.* are too long/)] },
   ]);
   expect((await check(archive, readFileSync(phone.shareSheets[0][0]))).captures).toHaveLength(1);

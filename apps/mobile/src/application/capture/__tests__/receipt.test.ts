@@ -3,17 +3,18 @@ import { gzipSync } from 'node:zlib';
 import { Platform } from 'react-native';
 
 import { version } from '../../../../../../package.json';
-import { filesHolding, onBothPlatforms, receiptText, recordOf } from '../../../test-utils/library';
+import { filesHolding, onBothPlatforms, receiptText } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
+import { loadRecord } from '../../library/loadRecords';
 
 const server = withPhoneAndServer();
 const PAGE = article('Lock keeper');
 
 async function captureRecord(url) {
   const archive = await openArchive();
-  const record = await recordOf(archive, await capture(archive, url));
+  const record = await loadRecord(archive, await capture(archive, url));
   return { ...record, facts: JSON.parse(receiptText(record)) };
 }
 

@@ -15,13 +15,7 @@ import { inspect } from '../../../test-utils/library';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import {
-  capture,
-  documentsPath,
-  pagePath,
-  sha256Of,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { capture, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';
@@ -39,7 +33,6 @@ const EXPORTED_AT = '2031-04-01T00:00:00.000Z';
 const setClock = (time) => jest.spyOn(Date, 'now').mockReturnValue(Date.parse(time));
 const names = ({ files }) => files.map((file) => basename(file.path));
 const storedState = () => inspect('SELECT * FROM captures');
-const receiptFile = () => documentsPath('records', `${id}.receipt.json`);
 
 let archive, id;
 beforeEach(async () => {
@@ -226,9 +219,9 @@ describe('an edit behind the app', () => {
   });
 
   test.each([
-    ['changed', () => changeOneByte(receiptFile())],
-    ['replaced', () => writeFileSync(receiptFile(), 'x')],
-    ['removed', () => rmSync(receiptFile())],
+    ['changed', () => changeOneByte(receiptPath(id))],
+    ['replaced', () => writeFileSync(receiptPath(id), 'x')],
+    ['removed', () => rmSync(receiptPath(id))],
   ])('that has %s the receipt is reported', async (_, spoil) => {
     spoil();
     expect(await faults()).toEqual([expect.stringMatching(/receipt does not match/)]);

@@ -19,6 +19,7 @@ import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { discardExport, shareExport } from '../exportFolders';
 import { exportPackage, planPackage } from '../exportPackage';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const LARGE = `<!--${'x'.repeat(1_500_000)}-->`;
@@ -160,8 +161,7 @@ describe('no file is left', () => {
     const planned = await planPackage(archive, EVERYTHING);
     await deleteCaptures(archive, [id]);
     const options = { notes: false, tags: false, collectedBy: '' };
-    const controls = { signal: new AbortController().signal, onProgress: () => {} };
-    await expect(exportPackage(archive, planned, options, controls)).rejects.toThrow(/deleted/);
+    await expect(exportPackage(archive, planned, options, UNWATCHED)).rejects.toThrow(/deleted/);
     await expect(exportCapture(archive, id, 'both', true)).rejects.toThrow(/deleted/);
     expect(cachedFiles()).toEqual([]);
   });

@@ -14,17 +14,9 @@ import {
 } from '../../../test-utils/exports';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
-import {
-  capture,
-  filesUnder,
-  documentsPath,
-  pagePath,
-  sha256Of,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { capture, filesUnder, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
 
-const receiptFile = (id) => documentsPath('records', `${id}.receipt.json`);
 const server = withPhoneAndServer();
 const CHECKERS = ['unzip', '7zz', 'bagit.py', 'sha256sum', 'shasum'];
 
@@ -59,8 +51,8 @@ describeWith(CHECKERS, 'a package, in programs that the project did not write', 
   test.each([
     ['an altered page', (id) => changeOneByte(pagePath(id)), /001\/pages.*html: FAILED\n$/],
     ['a missing page', (id) => rmSync(pagePath(id)), /001\/pages.*html: FAILED open or read\n$/],
-    ['an edited receipt', (id) => changeOneByte(receiptFile(id)), /001\/receipt.json: FAILED\n$/],
-    ['a lost receipt', (id) => rmSync(receiptFile(id)), /receipt.json: FAILED\n$/],
+    ['an edited receipt', (id) => changeOneByte(receiptPath(id)), /001\/receipt.json: FAILED\n$/],
+    ['a lost receipt', (id) => rmSync(receiptPath(id)), /receipt.json: FAILED\n$/],
   ])('with %s is a valid bag that fails the third check', async (_, damage, failure) => {
     damage(await captureTides());
     const printed = check(await makePackage(archive));

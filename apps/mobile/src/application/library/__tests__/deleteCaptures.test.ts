@@ -2,27 +2,11 @@ import { readFileSync, rmSync, statSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import {
-  allLinks,
-  allText,
-  recordOf,
-  relaunch,
-  expectConsistent,
-  expectNothingStored,
-  filesHolding,
-  filesOnPhone,
-  idsFound,
-} from '../../../test-utils/library';
+import { allLinks, allText, expectConsistent, expectNothingStored, filesHolding, filesOnPhone, idsFound, relaunch } from '../../../test-utils/library';
 import { seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import {
-  capture,
-  filesUnder,
-  pagePath,
-  saveWithoutRequest,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { capture, filesUnder, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, listTags, saveCitation, saveNotes } from '../../annotations/annotate';
 import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
@@ -31,6 +15,9 @@ import { openArchive } from '../../storage/openArchive';
 import { verifyCapture } from '../../verify/verify';
 import { deleteCaptures } from '../deleteCaptures';
 import { openCapture } from '../openCapture';
+import { loadRecord } from '../loadRecords';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const EVERYTHING = { listing: { sort: 'newest' } };
@@ -51,7 +38,7 @@ async function captureAbout(word, paragraphs = 1) {
   await saveNotes(archive, id, `First thoughts on the ${word}`);
   await saveNotes(archive, id, `Second thoughts on the ${word}`);
   await addTag(archive, [id], 'birds');
-  const { citation } = await recordOf(archive, id);
+  const { citation } = await loadRecord(archive, id);
   await saveCitation(archive, id, { ...citation, container: `The ${word} review` });
   await verifyCapture(archive, id);
   return id;
@@ -62,7 +49,7 @@ function withoutWaitingForDisk() {
 }
 
 const everythingAbout = (id) =>
-  Promise.all([recordOf(archive, id), allText(archive, id), allLinks(archive, id)]);
+  Promise.all([loadRecord(archive, id), allText(archive, id), allLinks(archive, id)]);
 
 test('nothing of a deleted capture is left in any file, and the others are unharmed', async () => {
   const before = await captureAbout('heron');
@@ -74,8 +61,7 @@ test('nothing of a deleted capture is left in any file, and the others are unhar
   await exportCapture(archive, id, 'both', true);
   await exportBibliography(archive, EVERYTHING, 'ris');
   const options = { notes: true, tags: true, collectedBy: '' };
-  const controls = { signal: new AbortController().signal, onProgress: () => {} };
-  await exportPackage(archive, await planPackage(archive, EVERYTHING), options, controls);
+  await exportPackage(archive, await planPackage(archive, EVERYTHING), options, UNWATCHED);
   expect(filesHolding('/old/zqx').filter((path) => path.startsWith('cache'))).toHaveLength(3);
 
   await deleteCaptures(archive, [id]);

@@ -1,5 +1,5 @@
 import { allBlocks, allLinks, relaunch } from '../../../test-utils/library';
-import { saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { openArchive } from '../../storage/openArchive';
 import { listCaptures } from '../browse';
@@ -7,6 +7,8 @@ import { deleteCaptures } from '../deleteCaptures';
 import { findInPage, locateHit, MAX_MATCHES } from '../findInPage';
 import { countLinks } from '../readLinks';
 import { loadPlace, loadSummary, readBlocks, savePlace } from '../readText';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
+import { noPause } from '../../../test-utils/unwatched';
 
 withPhoneAndServer();
 
@@ -24,7 +26,7 @@ async function captureOf({ blocks = [], links = [], title = 'Tides' }) {
       await catalogue.get(id),
       replaced,
       content.versions().get(id),
-      async () => {}
+      noPause
     );
   });
   return id;

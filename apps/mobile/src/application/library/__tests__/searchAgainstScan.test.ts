@@ -8,7 +8,7 @@ import { parseQuery } from '../../../domain/search/query';
 import { allText } from '../../../test-utils/library';
 import { seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
-import { saveWithoutRequest, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { withPhoneAndServer } from '../../../test-utils/testPhone';
 import {
   addTag,
   deleteTag,
@@ -21,6 +21,7 @@ import {
 import { openArchive } from '../../storage/openArchive';
 import { listCaptures, listIds } from '../browse';
 import { deleteCaptures } from '../deleteCaptures';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 withPhoneAndServer();
 

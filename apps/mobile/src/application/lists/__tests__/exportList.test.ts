@@ -10,12 +10,7 @@ import { allCaptures } from '../../../test-utils/library';
 import { ended, paste } from '../../../test-utils/lists';
 import { describeWith, programPath } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
-import {
-  documentsPath,
-  pagePath,
-  sha256Of,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
 import { exportList } from '../exportList';
 
@@ -68,7 +63,7 @@ describeWith(['ssconvert'], "a list's CSV in a spreadsheet", () => {
       '',
       expect.stringMatching(/^[\d.]+$/),
       sha256Of(readFileSync(pagePath(moved.id))),
-      sha256Of(readFileSync(documentsPath('records', `${moved.id}.receipt.json`))),
+      sha256Of(readFileSync(receiptPath(moved.id))),
     ]);
     // A spreadsheet holds a time as the days since the end of 1899.
     expect(Date.UTC(1899, 11, 30) + note('31')[4] * 86_400_000).toBeCloseTo(moved.capturedAt, 0);

@@ -5,22 +5,18 @@ import { quotationVerdict, warningsOf } from '../../../domain/quotation/verdict'
 import { Cancelled } from '../../../support/pacing';
 import { exportedRecord, makePackage } from '../../../test-utils/exports';
 import { backUp, importZip, newPhone } from '../../../test-utils/imports';
-import { filesHolding, idsFound, recordOf, relaunch } from '../../../test-utils/library';
+import { filesHolding, idsFound, relaunch } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
-import {
-  closeDatabases,
-  documentsPath,
-  pagePath,
-  saveWithoutRequest,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { closeDatabases, documentsPath, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import { checkQuotation } from '../checkQuotation';
 import { loadQuotable, locateQuotations, removeQuotation, saveQuotation } from '../savedQuotations';
+import { loadRecord } from '../../library/loadRecords';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
+import { NEVER } from '../../../test-utils/unwatched';
 
 withPhoneAndServer();
-const NEVER = new AbortController().signal;
 const SENTENCE = 'The ferry will not sail after 31 October, the harbour master said.';
 
 let archive, id;
@@ -103,7 +99,7 @@ describe('a saved quotation', () => {
 
   test('outlasts a launch, is placed and searched, and can be edited and removed', async () => {
     archive = await relaunch();
-    const { quotations } = await recordOf(archive, id);
+    const { quotations } = await loadRecord(archive, id);
     expect(quotations).toMatchObject([{ text: 'ferry will not sail', comment: COMMENT }]);
     expect(await locateQuotations(archive, id, quotations, NEVER)).toEqual([
       { block: 0, start: 4, endBlock: 0, end: 23 },
@@ -111,10 +107,10 @@ describe('a saved quotation', () => {
     expect(await idsFound(archive, 'zebedee')).toEqual([id]);
 
     await saveQuotation(archive, id, { ...quotation, comment: '' });
-    expect((await recordOf(archive, id)).quotations).toHaveLength(1);
+    expect((await loadRecord(archive, id)).quotations).toHaveLength(1);
     expect(await idsFound(archive, 'zebedee')).toEqual([]);
     await removeQuotation(archive, id, 'q1');
-    expect((await recordOf(archive, id)).quotations).toEqual([]);
+    expect((await loadRecord(archive, id)).quotations).toEqual([]);
   });
 
   test('comes through a backup and the loss of both databases', async () => {
@@ -126,7 +122,7 @@ describe('a saved quotation', () => {
     archive = await relaunch();
     await archive.catchUp();
 
-    expect((await recordOf(archive, id)).quotations).toEqual([quotation]);
+    expect((await loadRecord(archive, id)).quotations).toEqual([quotation]);
     expect(await locateQuotations(archive, id, [quotation], NEVER)).toMatchObject([{ start: 4 }]);
     expect(await idsFound(archive, 'zebedee')).toEqual([id]);
   });

@@ -12,10 +12,10 @@ import { loadTotals } from '../../library/browse';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { verifyAll } from '../../verify/verify';
 import { openArchive } from '../openArchive';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const PAGE = article('Estuary');
-const controls = { signal: new AbortController().signal, onProgress: () => {} };
 const WITH_NOTES = { notes: true, tags: true, collectedBy: '' };
 
 const times = (count, work) =>
@@ -36,14 +36,14 @@ test('capture, Verify all, search, export, notes and delete, all at once', async
     while (busy);
   }
   const watching = meanwhile(async () => {
-    const { intact, ...faults } = await verifyAll(archive, controls.signal, () => {});
+    const { intact, ...faults } = await verifyAll(archive, UNWATCHED.signal, () => {});
     expect(faults).toEqual({ altered: 0, missing: 0, unreadable: 0 });
     expect(intact).toBeGreaterThanOrEqual(kept.length);
     expect(await idsFound(archive, 'estuary')).toEqual(expect.arrayContaining(kept));
   });
   const working = Promise.all([
     times(15, () => capture(archive, url)),
-    exportPackage(archive, planned, WITH_NOTES, controls),
+    exportPackage(archive, planned, WITH_NOTES, UNWATCHED),
     times(5, (index) => exportCapture(archive, kept[index], 'html', true)),
     times(10, (index) => deleteCaptures(archive, [doomed[index]])),
     times(40, async (index) => {
@@ -71,7 +71,7 @@ test.each([
   [
     'a package',
     async (archive, id) =>
-      exportPackage(archive, await planPackage(archive, { id }), WITH_NOTES, controls),
+      exportPackage(archive, await planPackage(archive, { id }), WITH_NOTES, UNWATCHED),
   ],
 ])('a Delete at any step of %s leaves no copy behind', async (_, makeExport) => {
   const archive = await openArchive();

@@ -9,20 +9,7 @@ import {
   removeDatabases,
   restart,
 } from '../../../test-utils/damage';
-import {
-  allCaptures,
-  databasePath,
-  expectConsistent,
-  failureOf,
-  filedDetails,
-  filesHolding,
-  filesOnPhone,
-  idsFound,
-  inspect,
-  inspectIn,
-  recordOf,
-  relaunch,
-} from '../../../test-utils/library';
+import { allCaptures, databasePath, expectConsistent, failureOf, filedDetails, filesHolding, filesOnPhone, idsFound, inspect, inspectIn, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown } from '../../../test-utils/storedLibraries';
@@ -35,6 +22,7 @@ import {
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../openArchive';
+import { loadRecord } from '../../library/loadRecords';
 
 const server = withPhoneAndServer();
 const DATABASES = ['catalogue.db', 'content.db'];
@@ -168,7 +156,7 @@ describe('an edit that is not yet in its details file', () => {
 
     await allCaptures(archive);
     await expectConsistent(archive);
-    expect((await recordOf(archive, weir)).notes).toBe('Only in the catalogue');
+    expect((await loadRecord(archive, weir)).notes).toBe('Only in the catalogue');
   });
 
   test('is said to be lost with a catalogue that is gone', async () => {

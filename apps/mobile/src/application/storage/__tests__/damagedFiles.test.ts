@@ -8,15 +8,7 @@ import {
   removeDatabases,
   restart,
 } from '../../../test-utils/damage';
-import {
-  allText,
-  expectConsistent,
-  filedDetails,
-  filesHolding,
-  idsFound,
-  recordOf,
-  relaunch,
-} from '../../../test-utils/library';
+import { allText, expectConsistent, filedDetails, filesHolding, idsFound, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown } from '../../../test-utils/storedLibraries';
@@ -30,9 +22,10 @@ import { deleteCaptures } from '../../library/deleteCaptures';
 import { verifyAll, verifyCapture } from '../../verify/verify';
 import { deleteLooseFile, exportLooseFile, listLooseFiles } from '../looseFiles';
 import { repairCapture } from '../repairCapture';
+import { loadRecord } from '../../library/loadRecords';
+import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
-const NEVER = new AbortController().signal;
 
 const recordPath = (id, kind) =>
   filesUnder(documentsPath('records')).find((path) => path.includes(`${id}.${kind}`));
@@ -47,7 +40,7 @@ test('text is never derived from an altered page, and is again once the page is 
   writeFileSync(pagePath(weir), article('Forged', 'Nothing happened.'));
   archive = await restart(removeDatabases);
   expect(await allText(archive, weir)).toBe('');
-  expect(await recordOf(archive, weir)).toMatchObject({
+  expect(await loadRecord(archive, weir)).toMatchObject({
     capture: { integrity: 'altered' },
     history: before.records[1].history,
   });
@@ -101,7 +94,7 @@ describe('a damaged record', () => {
 
     await others(culvert);
     expect(faults()).toEqual([expect.stringMatching(/details of “.*Culvert” are damaged/)]);
-    expect(await recordOf(archive, culvert)).toMatchObject({
+    expect(await loadRecord(archive, culvert)).toMatchObject({
       capture: {
         title: 'Culvert',
         integrity: 'unverified',
@@ -122,7 +115,7 @@ describe('a damaged record', () => {
 
     await others(culvert);
     expect(faults()).toEqual(['The receipt of “Culvert” is damaged.']);
-    expect(await recordOf(archive, culvert)).toMatchObject({
+    expect(await loadRecord(archive, culvert)).toMatchObject({
       notes: before.records[0].notes,
       capture: { integrity: 'altered' },
     });
@@ -140,7 +133,7 @@ describe('a damaged record', () => {
     archive = await restart(failToRead(`${culvert}.receipt`));
 
     expect(faults()).toEqual(['The receipt of “Culvert” could not be read.']);
-    expect((await recordOf(archive, culvert)).capture.integrity).toBe('unreadable');
+    expect((await loadRecord(archive, culvert)).capture.integrity).toBe('unreadable');
   });
 
   test('files that cannot be read at one launch are all there at the next', async () => {

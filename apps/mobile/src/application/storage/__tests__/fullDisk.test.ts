@@ -1,16 +1,6 @@
 import { rmSync } from 'node:fs';
 
-import {
-  allCaptures,
-  allRecords,
-  recordOf,
-  expectConsistent,
-  failureOf,
-  filesHolding,
-  filesOnPhone,
-  idsFound,
-  relaunch,
-} from '../../../test-utils/library';
+import { allCaptures, allRecords, expectConsistent, failureOf, filesHolding, filesOnPhone, idsFound, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
@@ -38,9 +28,10 @@ import { deleteCaptures } from '../../library/deleteCaptures';
 import { openCapture } from '../../library/openCapture';
 import { verifyAll, verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
+import { loadRecord } from '../../library/loadRecords';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const NO_ROOM_FOR_CAPTURE = 'Not enough storage to save this capture.';
-const controls = { signal: new AbortController().signal, onProgress: () => {} };
 
 const server = withPhoneAndServer();
 
@@ -137,11 +128,11 @@ const exportAsPackage = async () =>
     archive,
     await planPackage(archive, { id }),
     { notes: true, tags: true, collectedBy: '' },
-    controls
+    UNWATCHED
   );
 const editCitation = async () =>
   saveCitation(archive, id, {
-    ...(await recordOf(archive, id)).citation,
+    ...(await loadRecord(archive, id)).citation,
     doi: '10.1/a',
   });
 
@@ -153,7 +144,7 @@ test.each([
   ['deleting a tag', 'save this change', () => deleteTag(archive, tag.id)],
   ['a citation', 'save this change', editCitation],
   ['Verify', 'record the result', () => verifyCapture(archive, id)],
-  ['Verify all', 'record the result', () => verifyAll(archive, controls.signal, () => {})],
+  ['Verify all', 'record the result', () => verifyAll(archive, UNWATCHED.signal, () => {})],
   ['Export both', 'make this export', () => exportCapture(archive, id, 'both', true)],
   ['a bibliography', 'make this export', () => exportBibliography(archive, { id }, 'ris')],
   ['a package', 'make this export', exportAsPackage],

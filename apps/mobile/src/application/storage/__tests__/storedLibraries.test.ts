@@ -17,6 +17,7 @@ import { deleteCaptures } from '../../library/deleteCaptures';
 import { loadTimesCaptured } from '../../library/readLinks';
 import { verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);
@@ -104,7 +105,7 @@ describe.each(VERSIONS)('a library stored at format version %d', (version) => {
       archive,
       await planPackage(archive, { listing: { sort: 'oldest' } }),
       { notes: true, tags: true, collectedBy: '' },
-      { signal: new AbortController().signal, onProgress: () => {} }
+      UNWATCHED
     );
     expect(findings.map(({ id, faults }) => [id, faults.length])).toEqual([
       [ferries.id, 1],

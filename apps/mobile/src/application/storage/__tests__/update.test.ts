@@ -9,18 +9,7 @@ import {
 } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
-import {
-  allCaptures,
-  allText,
-  databasePath,
-  failureOf,
-  filesHolding,
-  filesOnPhone,
-  idsFound,
-  inspectIn,
-  recordOf,
-  relaunch,
-} from '../../../test-utils/library';
+import { allCaptures, allText, databasePath, failureOf, filesHolding, filesOnPhone, idsFound, inspectIn, relaunch } from '../../../test-utils/library';
 import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
 import {
   documentsPath,
@@ -32,6 +21,7 @@ import { listTags } from '../../annotations/annotate';
 import { verifyCapture } from '../../verify/verify';
 import { listLooseFiles } from '../looseFiles';
 import { openArchive } from '../openArchive';
+import { loadRecord } from '../../library/loadRecords';
 
 withPhoneAndServer();
 
@@ -103,7 +93,7 @@ describe.each([1, 2])('the update from format %d', (version) => {
     const archive = await openArchive();
 
     expect(await idsFound(archive)).toHaveLength(5);
-    expect((await recordOf(archive, first)).notes).toContain('draft ch2');
+    expect((await loadRecord(archive, first)).notes).toContain('draft ch2');
     for (const id of [first, fourth]) expect(await verifyCapture(archive, id)).toBe('altered');
   });
 
@@ -116,7 +106,7 @@ describe.each([1, 2])('the update from format %d', (version) => {
     paths.forEach((path, index) => writeFileSync(path, left[index]));
     expect(filesHolding('Only in the log')).toEqual(['documents/SQLite/archive.db-wal']);
 
-    expect((await recordOf(await openArchive(), id)).notes).toBe('Only in the log');
+    expect((await loadRecord(await openArchive(), id)).notes).toBe('Only in the log');
     expect(paths.filter(existsSync)).toEqual([]);
   });
 

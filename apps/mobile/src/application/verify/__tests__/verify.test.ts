@@ -1,22 +1,18 @@
 import { appendFileSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { allCaptures, inspect, recordOf, relaunch } from '../../../test-utils/library';
+import { allCaptures, inspect, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import {
-  capture,
-  documentsPath,
-  pagePath,
-  sha256Of,
-  withPhoneAndServer,
-} from '../../../test-utils/testPhone';
+import { capture, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag } from '../../annotations/annotate';
 import { exportCapture } from '../../exports/exportCapture';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../../storage/openArchive';
 import { loadStates, verifyAll, verifyCapture } from '../verify';
+import { loadRecord } from '../../library/loadRecords';
+import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const PAGE = article('Ford');
@@ -29,8 +25,7 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-const record = () => recordOf(archive, id);
-const receiptPath = () => documentsPath('records', `${id}.receipt.json`);
+const record = () => loadRecord(archive, id);
 
 function makeUnreadable(which) {
   rmSync(pagePath(which));
@@ -96,9 +91,9 @@ describe('Intact is by the receipt, not by the row', () => {
   });
 
   test('and so it is with the receipt and the fingerprint in the row changed to match', async () => {
-    const receipt = readFileSync(receiptPath(), 'utf8').replace(sha256Of(PAGE), sha256Of(FORGED));
+    const receipt = readFileSync(receiptPath(id), 'utf8').replace(sha256Of(PAGE), sha256Of(FORGED));
     writeFileSync(pagePath(id), FORGED);
-    writeFileSync(receiptPath(), receipt);
+    writeFileSync(receiptPath(id), receipt);
     inspect('UPDATE captures SET sha256 = ?, fingerprint = ?', sha256Of(FORGED), sha256Of(receipt));
     // An edit writes the details file again, which must not take the row's hashes.
     await addTag(archive, [id], 'law');
@@ -108,14 +103,14 @@ describe('Intact is by the receipt, not by the row', () => {
   });
 
   test('a damaged receipt makes an unchanged page altered', async () => {
-    appendFileSync(receiptPath(), ' ');
+    appendFileSync(receiptPath(id), ' ');
 
     expect(await exported()).toMatchObject({ integrity: 'altered' });
     expect(await verifyCapture(archive, id)).toBe('altered');
   });
 
   test.each([
-    ['a damaged receipt', () => appendFileSync(receiptPath(), ' ')],
+    ['a damaged receipt', () => appendFileSync(receiptPath(id), ' ')],
     [
       'a page that was changed along with its row',
       () => {
@@ -177,7 +172,7 @@ describe('Verify all', () => {
     for (const index of [31, 39]) appendFileSync(pagePath(ids[index]), '!');
     const progress = [];
 
-    const tally = await verifyAll(archive, new AbortController().signal, (p) => progress.push(p));
+    const tally = await verifyAll(archive, NEVER, (p) => progress.push(p));
     expect(tally).toEqual({ intact: 36, altered: 2, missing: 1, unreadable: 1 });
     expect(progress[0]).toEqual({ done: 0, total: 40 });
     const faulty = (await allCaptures(archive)).filter((row) => row.integrity !== 'intact');

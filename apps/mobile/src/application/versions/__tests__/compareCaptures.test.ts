@@ -4,7 +4,6 @@ import { gunzipSync } from 'node:zlib';
 import { verdictSentence } from '../../../domain/comparison/verdict';
 import { Cancelled } from '../../../support/pacing';
 import { textsOf } from '../../../test-utils/alignment';
-import { recordOf } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
@@ -13,9 +12,10 @@ import { editDetails } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
 import { compareCaptures, verifyAndCompare } from '../compareCaptures';
 import { listVersions } from '../listVersions';
+import { loadRecord } from '../../library/loadRecords';
+import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
-const NEVER = new AbortController().signal;
 const PAGE = article('Ford', '<p>The toll is 5 pence.</p>');
 const EDITED = PAGE.replace('5 pence', '6 pence');
 
@@ -51,10 +51,10 @@ test.each([
   const { verdict, sections } = await compareCaptures(archive, pair, NEVER);
   expect(verdictSentence(verdict)).toMatch(`Not compared. The later capture is ${state}`);
   expect(sections).toEqual([]);
-  expect((await recordOf(archive, pair.laterId)).capture.integrity).toBe('intact');
+  expect((await loadRecord(archive, pair.laterId)).capture.integrity).toBe('intact');
 
   await verifyAndCompare(archive, pair, NEVER);
-  expect((await recordOf(archive, pair.laterId)).capture.integrity).toBe(state);
+  expect((await loadRecord(archive, pair.laterId)).capture.integrity).toBe(state);
 });
 
 test('does not pass an error page off as a change to the article', async () => {

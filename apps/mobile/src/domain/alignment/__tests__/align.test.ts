@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { Cancelled, createPause } from '../../../support/pacing';
-import { noPause } from '../../../test-utils/alignment';
 import { seeded } from '../../../test-utils/outside';
 import { align } from '../align';
 import { eachToken } from '../tokens';
+import { noPause } from '../../../test-utils/unwatched';
 
 function applied(earlier, later, stretches) {
   let done = 0;

@@ -11,8 +11,8 @@ import {
 import { describeWith, seeded } from '../../../test-utils/outside';
 import { bibliographyFile } from '../bibliography';
 import { formatList } from '../referenceList';
+import { noPause } from '../../../test-utils/unwatched';
 
-const noPause = async () => {};
 const work = (title, published, authors = [person('Doe', 'Jane')]) =>
   pageFields({ title, published, authors, container: '', url: '' });
 const listed = async (works, style) =>

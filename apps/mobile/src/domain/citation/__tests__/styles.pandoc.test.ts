@@ -13,6 +13,7 @@ import { describeWith, testDataPath } from '../../../test-utils/outside';
 import { BIBLIOGRAPHY_FORMATS } from '../bibliography';
 import { formatList } from '../referenceList';
 import { formatReference } from '../styles';
+import { noPause } from '../../../test-utils/unwatched';
 
 const STYLE_FILES = {
   apa: 'apa.csl',
@@ -128,7 +129,7 @@ describeWith(['testdata', 'pandoc'], 'references beside pandoc', () => {
 
     test('a finished list has the same order, letters and dashes', async () => {
       const items = itemsOf(OVERLAPPING_REFERENCES);
-      const list = await formatList(items, style, async () => {});
+      const list = await formatList(items, style, noPause);
       const theirs = Object.values(pandocEntries(items, style)).map((entry) => entry.trim());
       expect(list.map(({ runs }) => starred(runs))).toEqual(theirs);
     });

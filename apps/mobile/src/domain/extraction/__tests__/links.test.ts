@@ -1,6 +1,7 @@
 import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { LinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
+import { noPause } from '../../../test-utils/unwatched';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 
@@ -88,7 +89,7 @@ describeWith(['testdata'], 'WPT URLs as links', () => {
     const inputs = [];
     for (const { input, base, href, failure } of cases) {
       const unlisted = failure || /^\s*(#|$)/.test(input) || /^(javascript|mailto|tel):/.test(href);
-      const resolver = new LinkResolver(null, base ?? 'about:blank', 'UTF-8', async () => {});
+      const resolver = new LinkResolver(null, base ?? 'about:blank', 'UTF-8', noPause);
       await resolver.add([{ href: input, text: '', alt: '', origin: null }]);
       const [link] = resolver.finish(() => false);
       if (link?.url !== (unlisted ? undefined : href)) inputs.push(input);

@@ -1,7 +1,8 @@
-import { block, noPause } from '../../../test-utils/alignment';
+import { block } from '../../../test-utils/alignment';
 import { passageLink } from '../passageLink';
 import { placeQuotations } from '../savedQuotations';
 import { anchorOf, brokenAtCuts, quotableOf } from '../selection';
+import { noPause } from '../../../test-utils/unwatched';
 
 const wordsOf = (text) => {
   const quotable = quotableOf(block(text));

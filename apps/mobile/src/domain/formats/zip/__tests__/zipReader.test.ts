@@ -4,8 +4,9 @@ import * as fc from 'fast-check';
 
 import { MB } from '../../../../support/bytes';
 import { seeded } from '../../../../test-utils/outside';
-import { craftZip, noPause, rangesIn, zip64End } from '../../../../test-utils/zips';
+import { craftZip, rangesIn, zip64End } from '../../../../test-utils/zips';
 import { listZip, unpackEach } from '../zipReader';
+import { noPause } from '../../../../test-utils/unwatched';
 
 async function unzip(bytes, zip = rangesIn(bytes)) {
   const found = [];

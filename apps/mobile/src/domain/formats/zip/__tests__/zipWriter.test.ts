@@ -9,6 +9,7 @@ import { unzipSync } from 'fflate';
 import { run } from '../../../../test-utils/exports';
 import { describeWith, seeded } from '../../../../test-utils/outside';
 import { ZipWriter } from '../zipWriter';
+import { noPause } from '../../../../test-utils/unwatched';
 
 const KB = 1024;
 const EDGES = [32 * KB, 64 * KB - 1, 96 * KB, 128 * KB - 2, 1024 * KB];
@@ -32,7 +33,7 @@ async function writeZip(contents, madeAt = Date.now()) {
       busy = false;
     },
   };
-  const zip = new ZipWriter(file, madeAt, async () => {});
+  const zip = new ZipWriter(file, madeAt, noPause);
   for (const [index, bytes] of contents.entries()) await zip.add(`bag/${index}`, bytes);
   await zip.finish();
   return { bytes: Buffer.concat(writes), writes };
