@@ -4,16 +4,14 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { files } from './files';
 import { newId } from './hashing';
-import { uriOf } from './nativePaths';
+import { COPIES, uriOf } from './nativePaths';
 import type { Incoming, OutsideFile } from './types';
 import { createQueue } from '../support/queue';
-
-const SHARED = 'cache/shared';
 
 /** Clearing a share deletes iOS's copy of its file, so that is moved out first. */
 async function keep(uri: string): Promise<OutsideFile> {
   if (Platform.OS !== 'ios') return { uri, isCopy: false };
-  const kept = new File(uriOf(`${SHARED}/${newId()}.zip`));
+  const kept = new File(uriOf(`${COPIES}/${newId()}.zip`));
   kept.parentDirectory.create({ intermediates: true, idempotent: true });
   // If the move fails, so does opening the file, on a screen that can say so.
   await new File(uri).move(kept).catch(() => undefined);
@@ -48,7 +46,7 @@ export function watchIncoming(onIncoming: (incoming: Incoming) => void): () => v
   };
 
   // An earlier launch may have ended before it opened a file.
-  void inTurn(() => files.remove(SHARED));
+  void inTurn(() => files.remove(COPIES));
   void Linking.getInitialURL().then(takeLink);
   const subscriptions = [
     Linking.addEventListener('url', ({ url }) => takeLink(url)),

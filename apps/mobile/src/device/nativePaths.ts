@@ -2,6 +2,9 @@ import { cacheDirectory, documentDirectory } from 'expo-file-system/legacy';
 
 import type { AppPath } from '../support/files';
 
+/** Holds copies of files from outside the app. Each launch clears it, since a kill can leave one. */
+export const COPIES = 'cache/incoming';
+
 /** `Paths.document` and `Paths.join` each parse a URL in JavaScript, too slow for every file. */
 export function uriOf(path: AppPath): string {
   const [area, ...names] = path.split('/');

@@ -2,12 +2,12 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { files } from './files';
-import { uriOf } from './nativePaths';
+import { COPIES, uriOf } from './nativePaths';
 import { rangesOf } from './ranges';
 import type { OutsideFile } from './types';
 import type { RangeReader } from '../support/ranges';
 
-const PIPED_COPY = 'cache/picked.zip';
+const PIPED_COPY = `${COPIES}/piped.zip` as const;
 
 /** Null if the user cancels. Any type is offered, since mail apps label a ZIP in many ways. */
 export async function pickFile(): Promise<OutsideFile | null> {
@@ -34,7 +34,7 @@ export async function openOutsideFile({ uri, isCopy }: OutsideFile): Promise<Ran
   // It may be a pipe, which can only be read from start to end.
   await reader.close();
   const copy = new File(uriOf(PIPED_COPY));
-  copy.parentDirectory.create({ idempotent: true });
+  copy.parentDirectory.create({ intermediates: true, idempotent: true });
   await file.copy(copy, { overwrite: true }).catch(async (error: unknown) => {
     // Half a copy would keep the phone as full as it has just made it.
     await files.remove(PIPED_COPY);

@@ -1,7 +1,6 @@
+import { noPause } from './unwatched';
 import { compareTexts } from '../domain/comparison/compareTexts';
 import { findQuotation, seek } from '../domain/quotation/findQuotation';
-import { noPause } from './unwatched';
-
 
 const MARK = /\[\d+\]|\[(deleted|inserted): [^\]]*\]/g;
 

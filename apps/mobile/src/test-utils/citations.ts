@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { programPath, readTestJson, testDataPath } from './outside';
+import { noPause } from './unwatched';
 import { toCslItem } from '../domain/citation/cslItem';
 import { prefillCitation } from '../domain/citation/prefill';
 import { extractPage } from '../domain/extraction/extractPage';
-import { noPause } from './unwatched';
 
 export const person = (family, given) => ({ family, given });
 export const people = (stem, count) =>

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { phone } from './phone/state';
 import { capture } from './testPhone';
+import { UNWATCHED } from './unwatched';
 import { saveNotes } from '../application/annotations/annotate';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
@@ -13,7 +14,6 @@ import { deleteCaptures } from '../application/library/deleteCaptures';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
 import { openOutsideFile } from '../device/pickFile';
-import { UNWATCHED } from './unwatched';
 
 const { task, url, id, dieAt, announceAt, copiesIn, copiesEveryStep, catchesUp, ...settings } =
   JSON.parse(process.argv[2]);

@@ -3,12 +3,12 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { article } from './server';
 import { everythingShown } from './storedLibraries';
 import { capture, closeDatabases, documentsPath, pagePath } from './testPhone';
+import { NEVER } from './unwatched';
 import { addTag, saveCitation, saveNotes } from '../application/annotations/annotate';
+import { loadRecord } from '../application/library/loadRecords';
 import { listLooseFiles } from '../application/storage/looseFiles';
 import { openArchive } from '../application/storage/openArchive';
 import { verifyAll } from '../application/verify/verify';
-import { loadRecord } from '../application/library/loadRecords';
-import { NEVER } from './unwatched';
 
 export const removeDatabases = () => rmSync(documentsPath('SQLite'), { recursive: true });
 
@@ -45,7 +45,10 @@ export async function libraryToDamage(server) {
   const ford = await capture(archive, page('Ford'));
   await saveNotes(archive, culvert, 'A long note. '.repeat(1000));
   await addTag(archive, [culvert, weir], 'law');
-  await saveCitation(archive, weir, { ...(await loadRecord(archive, weir)).citation, doi: '10.1/a' });
+  await saveCitation(archive, weir, {
+    ...(await loadRecord(archive, weir)).citation,
+    doi: '10.1/a',
+  });
   rmSync(pagePath(ford));
   await verifyAll(archive, NEVER, () => {});
   const before = await everythingShown(archive);

@@ -9,9 +9,9 @@ import { parse } from 'parse5';
 import { programPath, repoRoot } from './outside';
 import { phone } from './phone/state';
 import { filesUnder } from './testPhone';
+import { UNWATCHED } from './unwatched';
 import { exportCapture } from '../application/exports/exportCapture';
 import { exportPackage, planPackage } from '../application/exports/exportPackage';
-import { UNWATCHED } from './unwatched';
 
 export const EVERYTHING = { listing: { sort: 'oldest' } };
 export const ALL_PASS = 'Check 1: OK\nCheck 2: OK\nCheck 3: OK\n';

@@ -1,6 +1,6 @@
+import { noPause } from './unwatched';
 import { plainText } from '../domain/extraction/blocks';
 import { extractPage } from '../domain/extraction/extractPage';
-import { noPause } from './unwatched';
 
 /** A page's content, with its lists as arrays, and all its text as one string. */
 export async function extracted(bytes, contentType, finalUrl) {

@@ -6,6 +6,7 @@ import { unzipSync } from 'fflate';
 import { repoRoot } from './outside';
 import { phone } from './phone/state';
 import { filesUnder, resetPhone, sha256Of } from './testPhone';
+import { UNWATCHED } from './unwatched';
 import { craftZip, rangesIn } from './zips';
 import { listTags } from '../application/annotations/annotate';
 import { shareBackup } from '../application/backups/backUp';
@@ -13,7 +14,6 @@ import { checkFile } from '../application/imports/checkFile';
 import { importFile } from '../application/imports/importFile';
 import { openArchive } from '../application/storage/openArchive';
 import { pagePath, receiptPath } from '../records/paths';
-import { UNWATCHED } from './unwatched';
 
 export const NOTHING = { add: 0, repair: 0, join: 0, skip: 0, unusable: 0 };
 

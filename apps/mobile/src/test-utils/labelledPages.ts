@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
+import { noPause } from './unwatched';
 import { extractPage } from '../domain/extraction/extractPage';
 import type { PageContent } from '../domain/extraction/page';
-import { noPause } from './unwatched';
 
 /** An entry of a folder's `labels.json`. A page counts only towards the labels that it has. */
 export type Labels = Readonly<{

@@ -1,6 +1,6 @@
+import { noPause } from './unwatched';
 import type { RawLink } from '../domain/extraction/anchors';
 import { type ScannedMarkup, scanMarkup } from '../domain/extraction/scanMarkup';
-import { noPause } from './unwatched';
 
 type WholeScan = ScannedMarkup & Readonly<{ rawLinks: RawLink[] }>;
 

@@ -4,7 +4,11 @@ import { savePage } from '../application/capture/savePage';
 import type { Exchange } from '../domain/http/exchange';
 
 /** The capture use case from the point at which a plain response has arrived. */
-export function saveWithoutRequest(archive: Archive, url: string, page: string | Uint8Array): Promise<string> {
+export function saveWithoutRequest(
+  archive: Archive,
+  url: string,
+  page: string | Uint8Array
+): Promise<string> {
   const exchange: Exchange = {
     startedAt: Date.now(),
     completedAt: Date.now(),

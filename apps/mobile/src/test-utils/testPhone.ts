@@ -7,8 +7,8 @@ import { Platform } from 'react-native';
 
 import { phone } from './phone/state';
 import { startServer } from './server';
-import { capturePage } from '../application/capture/capturePage';
 import { UNWATCHED } from './unwatched';
+import { capturePage } from '../application/capture/capturePage';
 
 // Jest's preset gives the system no version, and a receipt needs one.
 Object.assign(Platform.constants ?? {}, { osVersion: '26.0' });

@@ -1,6 +1,5 @@
 import { crc32, deflateRawSync } from 'node:zlib';
 
-
 export const rangesIn = (bytes) => ({
   size: bytes.length,
   read: async (start, length) => new Uint8Array(bytes.subarray(start, start + length)),

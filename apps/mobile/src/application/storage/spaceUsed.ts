@@ -5,8 +5,8 @@ import { files } from '../../device/files';
 import { CAPTURES, RECORDS, SET_ASIDE } from '../../records/paths';
 import type { AppPath } from '../../support/files';
 import type { Archive } from '../archive';
-import { WAITING } from '../lists/waitingPages';
 import { EXPORTS } from '../exports/exportFolders';
+import { WAITING } from '../lists/waitingPages';
 
 const USES = {
   pages: [CAPTURES],

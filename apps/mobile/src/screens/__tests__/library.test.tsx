@@ -21,9 +21,9 @@ import {
   type,
 } from '../../test-utils/app';
 import { databasePath } from '../../test-utils/library';
+import { saveWithoutRequest } from '../../test-utils/saveWithoutRequest';
 import { article } from '../../test-utils/server';
 import { capture, closeDatabases, pagePath, withPhoneAndServer } from '../../test-utils/testPhone';
-import { saveWithoutRequest } from '../../test-utils/saveWithoutRequest';
 
 const server = withPhoneAndServer();
 

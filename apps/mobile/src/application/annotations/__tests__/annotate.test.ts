@@ -6,6 +6,7 @@ import {
   idsFound,
   relaunch,
 } from '../../../test-utils/library';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { article } from '../../../test-utils/server';
 import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { deleteCaptures } from '../../library/deleteCaptures';
@@ -22,7 +23,6 @@ import {
   renameTag,
   saveNotes,
 } from '../annotate';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 const server = withPhoneAndServer();
 

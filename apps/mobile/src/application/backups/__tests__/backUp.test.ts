@@ -12,18 +12,28 @@ import * as fc from 'fast-check';
 
 import * as backupFormat from '../../../domain/formats/backup';
 import { cachedFiles, changeOneByte, run, schemaErrors, unpack } from '../../../test-utils/exports';
-import { allDetails, backUp, check, everything, filesOf, fixture, importZip, newPhone, NOTHING } from '../../../test-utils/imports';
+import {
+  allDetails,
+  backUp,
+  check,
+  everything,
+  filesOf,
+  fixture,
+  importZip,
+  newPhone,
+  NOTHING,
+} from '../../../test-utils/imports';
 import { describeWith, seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import { addTag, removeTag, saveCitation, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { editDetails } from '../../storage/editDetails';
 import { verifyCapture } from '../../verify/verify';
 import { saveBackup, shareBackup } from '../backUp';
 import { loadBackupStatus } from '../backupStatus';
-import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 

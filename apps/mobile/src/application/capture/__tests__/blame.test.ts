@@ -4,14 +4,13 @@ import { phone } from '../../../test-utils/phone/state';
 import { CUT_SHORT, sendAndReset } from '../../../test-utils/responses';
 import { article } from '../../../test-utils/server';
 import { withPhoneAndServer } from '../../../test-utils/testPhone';
-import { requestPage } from '../capturePage';
 import { NEVER } from '../../../test-utils/unwatched';
+import { requestPage } from '../capturePage';
 
 const server = withPhoneAndServer();
 const system = withLifecycle();
 
-const request = (url, controls) =>
-  requestPage(url, { signal: NEVER, ...controls });
+const request = (url, controls) => requestPage(url, { signal: NEVER, ...controls });
 const redirectTo = (Location) => server.serve('/start', '', { Location }, 302);
 
 /** Serves the start of a page, lets `happen` happen, and then resets the connection. */

@@ -6,8 +6,8 @@ import { version } from '../../../../../../package.json';
 import { filesHolding, onBothPlatforms, receiptText } from '../../../test-utils/library';
 import { article } from '../../../test-utils/server';
 import { capture, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
-import { openArchive } from '../../storage/openArchive';
 import { loadRecord } from '../../library/loadRecords';
+import { openArchive } from '../../storage/openArchive';
 
 const server = withPhoneAndServer();
 const PAGE = article('Lock keeper');

@@ -1,9 +1,9 @@
 import { EVERYTHING, makePackage } from '../../../test-utils/exports';
 import { inAndroidBackground } from '../../../test-utils/phone/timers';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { article } from '../../../test-utils/server';
 import { withPhoneAndServer } from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 withPhoneAndServer();
 afterEach(() => jest.restoreAllMocks());

@@ -15,7 +15,13 @@ import { inspect } from '../../../test-utils/library';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { capture, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  pagePath,
+  receiptPath,
+  sha256Of,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';

@@ -13,13 +13,13 @@ import { inspect } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { openArchive } from '../../storage/openArchive';
 import { exportBibliography } from '../exportBibliography';
 import { exportCapture } from '../exportCapture';
 import { discardExport, shareExport } from '../exportFolders';
 import { exportPackage, planPackage } from '../exportPackage';
-import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const LARGE = `<!--${'x'.repeat(1_500_000)}-->`;

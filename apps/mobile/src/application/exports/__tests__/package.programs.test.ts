@@ -14,7 +14,14 @@ import {
 } from '../../../test-utils/exports';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
-import { capture, filesUnder, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  filesUnder,
+  pagePath,
+  receiptPath,
+  sha256Of,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { openArchive } from '../../storage/openArchive';
 
 const server = withPhoneAndServer();

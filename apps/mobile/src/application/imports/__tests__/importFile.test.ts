@@ -21,7 +21,14 @@ import {
 import { idsFound } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { capture, documentsPath, filesUnder, pagePath, receiptPath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  documentsPath,
+  filesUnder,
+  pagePath,
+  receiptPath,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { loadRecord } from '../../library/loadRecords';
 import { verifyCapture } from '../../verify/verify';
@@ -135,11 +142,7 @@ describe('a capture that is already here', () => {
   test.each([
     ['altered page', (id) => appendFileSync(pagePath(id), 'Graffiti'), 1],
     ['missing page', (id) => rmSync(pagePath(id)), 0],
-    [
-      'altered receipt',
-      (id) => appendFileSync(receiptPath(id), 'Graffiti'),
-      1,
-    ],
+    ['altered receipt', (id) => appendFileSync(receiptPath(id), 'Graffiti'), 1],
   ])('has its %s repaired, though no check had found it', async (_, spoil, looseCount) => {
     const id = await captureTitled('Tides');
     const [zip] = await backUp(archive);

@@ -2,11 +2,22 @@ import { readFileSync, rmSync, statSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { allLinks, allText, expectConsistent, expectNothingStored, filesHolding, filesOnPhone, idsFound, relaunch } from '../../../test-utils/library';
+import {
+  allLinks,
+  allText,
+  expectConsistent,
+  expectNothingStored,
+  filesHolding,
+  filesOnPhone,
+  idsFound,
+  relaunch,
+} from '../../../test-utils/library';
 import { seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { article } from '../../../test-utils/server';
 import { capture, filesUnder, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import { addTag, listTags, saveCitation, saveNotes } from '../../annotations/annotate';
 import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
@@ -14,10 +25,8 @@ import { exportPackage, planPackage } from '../../exports/exportPackage';
 import { openArchive } from '../../storage/openArchive';
 import { verifyCapture } from '../../verify/verify';
 import { deleteCaptures } from '../deleteCaptures';
-import { openCapture } from '../openCapture';
 import { loadRecord } from '../loadRecords';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
-import { UNWATCHED } from '../../../test-utils/unwatched';
+import { openCapture } from '../openCapture';
 
 const server = withPhoneAndServer();
 const EVERYTHING = { listing: { sort: 'newest' } };

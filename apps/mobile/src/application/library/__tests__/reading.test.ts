@@ -1,5 +1,7 @@
 import { allBlocks, allLinks, relaunch } from '../../../test-utils/library';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { withPhoneAndServer } from '../../../test-utils/testPhone';
+import { noPause } from '../../../test-utils/unwatched';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { openArchive } from '../../storage/openArchive';
 import { listCaptures } from '../browse';
@@ -7,8 +9,6 @@ import { deleteCaptures } from '../deleteCaptures';
 import { findInPage, locateHit, MAX_MATCHES } from '../findInPage';
 import { countLinks } from '../readLinks';
 import { loadPlace, loadSummary, readBlocks, savePlace } from '../readText';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
-import { noPause } from '../../../test-utils/unwatched';
 
 withPhoneAndServer();
 
@@ -22,12 +22,7 @@ async function captureOf({ blocks = [], links = [], title = 'Tides' }) {
   const id = await saveWithoutRequest(archive, 'https://pages.test/', `<title>${title}</title>`);
   await archive.withStore(async ({ catalogue, content }) => {
     const replaced = { ...(await content.read(id)), blocks, links };
-    await content.put(
-      await catalogue.get(id),
-      replaced,
-      content.versions().get(id),
-      noPause
-    );
+    await content.put(await catalogue.get(id), replaced, content.versions().get(id), noPause);
   });
   return id;
 }

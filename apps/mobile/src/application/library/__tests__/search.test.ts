@@ -2,12 +2,12 @@ import { readFileSync, rmSync } from 'node:fs';
 
 import { databasePath, idsFound, inspectIn, relaunch } from '../../../test-utils/library';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { capture, closeDatabases, withPhoneAndServer } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { editDetails } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
 import { candidatesFor, listCaptures } from '../browse';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 const server = withPhoneAndServer();
 

@@ -8,6 +8,7 @@ import { parseQuery } from '../../../domain/search/query';
 import { allText } from '../../../test-utils/library';
 import { seeded } from '../../../test-utils/outside';
 import { phone } from '../../../test-utils/phone/state';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { withPhoneAndServer } from '../../../test-utils/testPhone';
 import {
   addTag,
@@ -21,7 +22,6 @@ import {
 import { openArchive } from '../../storage/openArchive';
 import { listCaptures, listIds } from '../browse';
 import { deleteCaptures } from '../deleteCaptures';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 
 withPhoneAndServer();
 

@@ -6,15 +6,20 @@ import { Cancelled } from '../../../support/pacing';
 import { exportedRecord, makePackage } from '../../../test-utils/exports';
 import { backUp, importZip, newPhone } from '../../../test-utils/imports';
 import { filesHolding, idsFound, relaunch } from '../../../test-utils/library';
+import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
 import { article } from '../../../test-utils/server';
-import { closeDatabases, documentsPath, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  closeDatabases,
+  documentsPath,
+  pagePath,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
+import { NEVER } from '../../../test-utils/unwatched';
 import { deleteCaptures } from '../../library/deleteCaptures';
+import { loadRecord } from '../../library/loadRecords';
 import { openArchive } from '../../storage/openArchive';
 import { checkQuotation } from '../checkQuotation';
 import { loadQuotable, locateQuotations, removeQuotation, saveQuotation } from '../savedQuotations';
-import { loadRecord } from '../../library/loadRecords';
-import { saveWithoutRequest } from '../../../test-utils/saveWithoutRequest';
-import { NEVER } from '../../../test-utils/unwatched';
 
 withPhoneAndServer();
 const SENTENCE = 'The ferry will not sail after 31 October, the harbour master said.';

@@ -5,6 +5,7 @@ import { expectConsistent, filesHolding, idsFound, relaunch } from '../../../tes
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { capture, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import { addTag, listTags, loadAnnotations, saveNotes } from '../../annotations/annotate';
 import { exportCapture } from '../../exports/exportCapture';
 import { exportPackage, planPackage } from '../../exports/exportPackage';
@@ -12,7 +13,6 @@ import { loadTotals } from '../../library/browse';
 import { deleteCaptures } from '../../library/deleteCaptures';
 import { verifyAll } from '../../verify/verify';
 import { openArchive } from '../openArchive';
-import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const PAGE = article('Estuary');

@@ -9,7 +9,19 @@ import {
   removeDatabases,
   restart,
 } from '../../../test-utils/damage';
-import { allCaptures, databasePath, expectConsistent, failureOf, filedDetails, filesHolding, filesOnPhone, idsFound, inspect, inspectIn, relaunch } from '../../../test-utils/library';
+import {
+  allCaptures,
+  databasePath,
+  expectConsistent,
+  failureOf,
+  filedDetails,
+  filesHolding,
+  filesOnPhone,
+  idsFound,
+  inspect,
+  inspectIn,
+  relaunch,
+} from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown } from '../../../test-utils/storedLibraries';
@@ -21,8 +33,8 @@ import {
 } from '../../../test-utils/testPhone';
 import { addTag, saveNotes } from '../../annotations/annotate';
 import { deleteCaptures } from '../../library/deleteCaptures';
-import { openArchive } from '../openArchive';
 import { loadRecord } from '../../library/loadRecords';
+import { openArchive } from '../openArchive';
 
 const server = withPhoneAndServer();
 const DATABASES = ['catalogue.db', 'content.db'];

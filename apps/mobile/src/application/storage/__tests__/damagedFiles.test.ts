@@ -8,7 +8,14 @@ import {
   removeDatabases,
   restart,
 } from '../../../test-utils/damage';
-import { allText, expectConsistent, filedDetails, filesHolding, idsFound, relaunch } from '../../../test-utils/library';
+import {
+  allText,
+  expectConsistent,
+  filedDetails,
+  filesHolding,
+  idsFound,
+  relaunch,
+} from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown } from '../../../test-utils/storedLibraries';
@@ -18,12 +25,12 @@ import {
   pagePath,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
+import { NEVER } from '../../../test-utils/unwatched';
 import { deleteCaptures } from '../../library/deleteCaptures';
+import { loadRecord } from '../../library/loadRecords';
 import { verifyAll, verifyCapture } from '../../verify/verify';
 import { deleteLooseFile, exportLooseFile, listLooseFiles } from '../looseFiles';
 import { repairCapture } from '../repairCapture';
-import { loadRecord } from '../../library/loadRecords';
-import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 

@@ -1,6 +1,15 @@
 import { rmSync } from 'node:fs';
 
-import { allCaptures, allRecords, expectConsistent, failureOf, filesHolding, filesOnPhone, idsFound, relaunch } from '../../../test-utils/library';
+import {
+  allCaptures,
+  allRecords,
+  expectConsistent,
+  failureOf,
+  filesHolding,
+  filesOnPhone,
+  idsFound,
+  relaunch,
+} from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
@@ -12,6 +21,7 @@ import {
   resetPhone,
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import {
   addTag,
   deleteTag,
@@ -25,11 +35,10 @@ import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
 import { exportPackage, planPackage } from '../../exports/exportPackage';
 import { deleteCaptures } from '../../library/deleteCaptures';
+import { loadRecord } from '../../library/loadRecords';
 import { openCapture } from '../../library/openCapture';
 import { verifyAll, verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
-import { loadRecord } from '../../library/loadRecords';
-import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const NO_ROOM_FOR_CAPTURE = 'Not enough storage to save this capture.';
 

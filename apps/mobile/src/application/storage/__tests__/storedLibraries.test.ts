@@ -9,6 +9,7 @@ import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
 import { installLibrary } from '../../../test-utils/storedLibraries';
 import { capture, resetPhone, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { UNWATCHED } from '../../../test-utils/unwatched';
 import { listTags, loadAnnotations } from '../../annotations/annotate';
 import { exportBibliography } from '../../exports/exportBibliography';
 import { exportCapture } from '../../exports/exportCapture';
@@ -17,7 +18,6 @@ import { deleteCaptures } from '../../library/deleteCaptures';
 import { loadTimesCaptured } from '../../library/readLinks';
 import { verifyCapture } from '../../verify/verify';
 import { openArchive } from '../openArchive';
-import { UNWATCHED } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);

@@ -9,7 +9,17 @@ import {
 } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
-import { allCaptures, allText, databasePath, failureOf, filesHolding, filesOnPhone, idsFound, inspectIn, relaunch } from '../../../test-utils/library';
+import {
+  allCaptures,
+  allText,
+  databasePath,
+  failureOf,
+  filesHolding,
+  filesOnPhone,
+  idsFound,
+  inspectIn,
+  relaunch,
+} from '../../../test-utils/library';
 import { everythingShown, installLibrary } from '../../../test-utils/storedLibraries';
 import {
   documentsPath,
@@ -18,10 +28,10 @@ import {
   withPhoneAndServer,
 } from '../../../test-utils/testPhone';
 import { listTags } from '../../annotations/annotate';
+import { loadRecord } from '../../library/loadRecords';
 import { verifyCapture } from '../../verify/verify';
 import { listLooseFiles } from '../looseFiles';
 import { openArchive } from '../openArchive';
-import { loadRecord } from '../../library/loadRecords';
 
 withPhoneAndServer();
 

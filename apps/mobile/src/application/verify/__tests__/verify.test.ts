@@ -4,15 +4,21 @@ import { join } from 'node:path';
 import { allCaptures, inspect, relaunch } from '../../../test-utils/library';
 import { phone } from '../../../test-utils/phone/state';
 import { article } from '../../../test-utils/server';
-import { capture, pagePath, receiptPath, sha256Of, withPhoneAndServer } from '../../../test-utils/testPhone';
+import {
+  capture,
+  pagePath,
+  receiptPath,
+  sha256Of,
+  withPhoneAndServer,
+} from '../../../test-utils/testPhone';
+import { NEVER } from '../../../test-utils/unwatched';
 import { addTag } from '../../annotations/annotate';
 import { exportCapture } from '../../exports/exportCapture';
 import { deleteCaptures } from '../../library/deleteCaptures';
+import { loadRecord } from '../../library/loadRecords';
 import { openCapture } from '../../library/openCapture';
 import { openArchive } from '../../storage/openArchive';
 import { loadStates, verifyAll, verifyCapture } from '../verify';
-import { loadRecord } from '../../library/loadRecords';
-import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const PAGE = article('Ford');

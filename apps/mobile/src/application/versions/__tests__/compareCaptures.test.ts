@@ -7,13 +7,13 @@ import { textsOf } from '../../../test-utils/alignment';
 import { describeWith, readTestJson, testDataPath } from '../../../test-utils/outside';
 import { article } from '../../../test-utils/server';
 import { capture, pagePath, withPhoneAndServer } from '../../../test-utils/testPhone';
+import { NEVER } from '../../../test-utils/unwatched';
+import { loadRecord } from '../../library/loadRecords';
 import { markUnread } from '../../storage/deriveContent';
 import { editDetails } from '../../storage/editDetails';
 import { openArchive } from '../../storage/openArchive';
 import { compareCaptures, verifyAndCompare } from '../compareCaptures';
 import { listVersions } from '../listVersions';
-import { loadRecord } from '../../library/loadRecords';
-import { NEVER } from '../../../test-utils/unwatched';
 
 const server = withPhoneAndServer();
 const PAGE = article('Ford', '<p>The toll is 5 pence.</p>');

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { Cancelled, createPause } from '../../../support/pacing';
 import { seeded } from '../../../test-utils/outside';
+import { noPause } from '../../../test-utils/unwatched';
 import { align } from '../align';
 import { eachToken } from '../tokens';
-import { noPause } from '../../../test-utils/unwatched';
 
 function applied(earlier, later, stretches) {
   let done = 0;

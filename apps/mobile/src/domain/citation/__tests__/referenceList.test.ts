@@ -9,9 +9,9 @@ import {
   starred,
 } from '../../../test-utils/citations';
 import { describeWith, seeded } from '../../../test-utils/outside';
+import { noPause } from '../../../test-utils/unwatched';
 import { bibliographyFile } from '../bibliography';
 import { formatList } from '../referenceList';
-import { noPause } from '../../../test-utils/unwatched';
 
 const work = (title, published, authors = [person('Doe', 'Jane')]) =>
   pageFields({ title, published, authors, container: '', url: '' });

@@ -10,10 +10,10 @@ import {
   VARIED_REFERENCES,
 } from '../../../test-utils/citations';
 import { describeWith, testDataPath } from '../../../test-utils/outside';
+import { noPause } from '../../../test-utils/unwatched';
 import { BIBLIOGRAPHY_FORMATS } from '../bibliography';
 import { formatList } from '../referenceList';
 import { formatReference } from '../styles';
-import { noPause } from '../../../test-utils/unwatched';
 
 const STYLE_FILES = {
   apa: 'apa.csl',

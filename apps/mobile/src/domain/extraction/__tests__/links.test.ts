@@ -1,7 +1,7 @@
 import { extracted } from '../../../test-utils/extraction';
 import { describeWith, readTestJson } from '../../../test-utils/outside';
-import { LinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
 import { noPause } from '../../../test-utils/unwatched';
+import { LinkResolver, MAX_HREF_LENGTH, MAX_LINKS, MAX_LINKS_LENGTH } from '../links';
 
 const FINAL_URL = 'https://pages.test/dir/page?q';
 

@@ -1,8 +1,8 @@
 import { block } from '../../../test-utils/alignment';
+import { noPause } from '../../../test-utils/unwatched';
 import { passageLink } from '../passageLink';
 import { placeQuotations } from '../savedQuotations';
 import { anchorOf, brokenAtCuts, quotableOf } from '../selection';
-import { noPause } from '../../../test-utils/unwatched';
 
 const wordsOf = (text) => {
   const quotable = quotableOf(block(text));

@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 
 import { MB } from '../../../../support/bytes';
 import { seeded } from '../../../../test-utils/outside';
+import { noPause } from '../../../../test-utils/unwatched';
 import { craftZip, rangesIn, zip64End } from '../../../../test-utils/zips';
 import { listZip, unpackEach } from '../zipReader';
-import { noPause } from '../../../../test-utils/unwatched';
 
 async function unzip(bytes, zip = rangesIn(bytes)) {
   const found = [];

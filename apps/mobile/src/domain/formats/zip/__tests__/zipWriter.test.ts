@@ -8,8 +8,8 @@ import { unzipSync } from 'fflate';
 
 import { run } from '../../../../test-utils/exports';
 import { describeWith, seeded } from '../../../../test-utils/outside';
-import { ZipWriter } from '../zipWriter';
 import { noPause } from '../../../../test-utils/unwatched';
+import { ZipWriter } from '../zipWriter';
 
 const KB = 1024;
 const EDGES = [32 * KB, 64 * KB - 1, 96 * KB, 128 * KB - 2, 1024 * KB];
