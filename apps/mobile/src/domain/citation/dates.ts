@@ -5,6 +5,7 @@ export type DateParts = readonly [year: number, month?: number, day?: number];
 /** A date as CSL-JSON gives it: one, or the two ends of a range. */
 export type CslDate = Readonly<{
   'date-parts': readonly [start: DateParts, end?: DateParts];
+  /** One, or two as in "Spring/Summer". */
   season?: string;
 }>;
 
@@ -13,7 +14,7 @@ export type DateReading =
   | Readonly<{ problem: 'unreadable' | 'ambiguous' | 'year' | 'month' | 'day' }>;
 
 /** CSL's number for each. A journal's own word for autumn is kept. */
-export const SEASONS: ReadonlyMap<string, number> = new Map(
+const SEASONS: ReadonlyMap<string, number> = new Map(
   Object.entries({ Spring: 1, Summer: 2, Autumn: 3, Fall: 3, Winter: 4 })
 );
 
@@ -44,12 +45,20 @@ export function readDate(line: string): DateReading {
   return readSeason(words) ?? readMonths(words) ?? readDay(words);
 }
 
+/** "Spring 2020", "Spring/Summer 2020", "Winter 2019-2020" or "Winter 2019-20". */
 function readSeason(words: readonly string[]): DateReading | null {
-  const season = [...SEASONS.keys()].find((name) => words.includes(name.toLowerCase()));
-  const year = words.find((word) => YEAR.test(word));
-  if (!season || !year || words.length > 2) return null;
+  const names = [...SEASONS.keys()];
+  const seasons = words.flatMap((word) => names.filter((name) => name.toLowerCase() === word));
+  const numbers = words.filter((word) => /^\d+$/.test(word));
+  const [year = '', lastYear] = numbers;
+  if (seasons.length === 0 || seasons.length > 2 || numbers.length > 2) return null;
+  if (!YEAR.test(year) || words.length !== seasons.length + numbers.length) return null;
+
+  const nextYear = String(Number(year) + 1);
+  if (lastYear && lastYear !== nextYear && lastYear !== nextYear.slice(2)) return null;
   const reading = checkDate([Number(year)]);
-  return 'date' in reading ? { date: `${season} ${year}` } : reading;
+  const years = lastYear ? `${year}/${nextYear}` : year;
+  return 'date' in reading ? { date: `${seasons.join('/')} ${years}` } : reading;
 }
 
 /** "Jan-Feb 2020", "2020 Jan-Feb" or "Dec 2019-Jan 2020". */
@@ -105,8 +114,8 @@ export function isoDate(parts: DateParts): string {
 
 /** Takes apart a date that is in its stored form. */
 export function toCslDate(stored: string): CslDate {
-  const [season = '', year] = stored.split(' ');
-  if (year) return { 'date-parts': [[Number(year)]], season };
+  const [season = '', years] = stored.split(' ');
+  if (years) return { ...toCslDate(years), season };
   const [start = '', end] = stored.split('/');
   return { 'date-parts': end ? [partsIn(start), partsIn(end)] : [partsIn(start)] };
 }
@@ -114,6 +123,11 @@ export function toCslDate(stored: string): CslDate {
 function partsIn(iso: string): DateParts {
   const [year = 0, ...rest] = iso.split('-').map(Number);
   return [year, ...(rest as [number?, number?])];
+}
+
+/** CSL's number for each season that a date names. */
+export function seasonNumbers(season = ''): number[] {
+  return season.split('/').flatMap((name) => SEASONS.get(name) ?? []);
 }
 
 export function startOf(date: CslDate): DateParts {

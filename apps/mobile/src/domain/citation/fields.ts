@@ -25,7 +25,7 @@ export const CITATION_KINDS = [
 ] as const;
 
 const STORED_DATE =
-  /^(?:\d{4}(?:-\d\d){0,2}|\d{4}-\d\d\/\d{4}-\d\d|(?:Spring|Summer|Autumn|Fall|Winter) \d{4})?$/;
+  /^(?:\d{4}(?:-\d\d){0,2}|\d{4}-\d\d\/\d{4}-\d\d|(?:Spring|Summer|Autumn|Fall|Winter)(?:\/(?:Spring|Summer|Autumn|Fall|Winter))? \d{4}(?:\/\d{4})?)?$/;
 
 const text = (limit: number): v.GenericSchema<string> => v.pipe(v.string(), v.maxLength(limit));
 const NAME = text(CITATION_LIMITS.name);
@@ -45,8 +45,8 @@ export const CITATION_FIELDS = v.object({
   container: text(CITATION_LIMITS.container),
   publisher: v.optional(text(CITATION_LIMITS.publisher)),
   /**
-   * Empty, 2020, 2020-09, 2020-09-01, the months 2020-01/2020-02, or Spring 2020. For a wiki it is
-   * the revision's date.
+   * Empty, 2020, 2020-09, 2020-09-01, the months 2020-01/2020-02, Spring 2020, Spring/Summer 2020
+   * or Winter 2019/2020. For a wiki it is the revision's date.
    */
   published: v.pipe(v.string(), v.regex(STORED_DATE)),
   doi: text(CITATION_LIMITS.doi),

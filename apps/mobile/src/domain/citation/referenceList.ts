@@ -1,5 +1,5 @@
 import { type CslItem, type CslName, isCitable, isOnASite } from './cslItem';
-import { isoDate, SEASONS, startOf } from './dates';
+import { isoDate, seasonNumbers, startOf } from './dates';
 import { type CitationStyle, formatReference, referenceHtml, referenceText } from './styles';
 import { initials } from './templates/nameForms';
 import type { ListPlace } from './templates/parts';
@@ -76,7 +76,7 @@ function nameKey(name: CslName, style: CitationStyle): string {
 function dateKey(item: CslItem): string {
   if (!item.issued) return '';
   const [year, month, day] = startOf(item.issued);
-  const season = SEASONS.get(item.issued.season ?? '');
+  const [season] = seasonNumbers(item.issued.season);
   return isoDate(isOnASite(item) ? [year, season ? season * 3 : month, day] : [year]);
 }
 

@@ -1,5 +1,5 @@
 import type { CslItem, CslName } from '../cslItem';
-import { type CslDate, isoDate, SEASONS, startOf } from '../dates';
+import { type CslDate, isoDate, seasonNumbers, startOf } from '../dates';
 import type { CitationKind } from '../fields';
 import { singleRange } from '../pageRanges';
 import { joinPresent, withoutCommas } from '../text';
@@ -64,10 +64,11 @@ function entry(item: CslItem, key: string): string {
 }
 
 /** As in ISO 8601-2, where the seasons are months 21 to 24. */
-function date({ 'date-parts': [start, end], season = '' }: CslDate): string {
-  const seasonNumber = SEASONS.get(season);
-  if (seasonNumber) return `${start[0]}-2${seasonNumber}`;
-  return joinPresent([isoDate(start), end && isoDate(end)], '/');
+function date({ 'date-parts': [start, end], season }: CslDate): string {
+  const [first, last = first] = seasonNumbers(season);
+  if (!first) return joinPresent([isoDate(start), end && isoDate(end)], '/');
+  const [from, to] = [`${start[0]}-2${first}`, `${(end ?? start)[0]}-2${last}`];
+  return from === to ? from : `${from}/${to}`;
 }
 
 function bracesBalance(text: string): boolean {

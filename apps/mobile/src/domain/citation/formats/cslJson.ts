@@ -1,5 +1,5 @@
 import type { CslItem } from '../cslItem';
-import { SEASONS } from '../dates';
+import { seasonNumbers } from '../dates';
 
 const CLOSING_TAG = /<(?=\/(?:i|b|sc|sup|sub|span)>)/g;
 
@@ -13,7 +13,10 @@ function keepAsText(text: string): string {
 
 function written(key: string, value: unknown): unknown {
   if (typeof value !== 'string' || key === 'URL' || key === 'DOI') return value;
-  return key === 'season' ? SEASONS.get(value) : keepAsText(value);
+  if (key !== 'season') return keepAsText(value);
+  // A pair of seasons has no number, so it stays in words.
+  const [first, second] = seasonNumbers(value);
+  return second ? value : first;
 }
 
 export function writeCslJson(items: readonly CslItem[]): string {

@@ -61,6 +61,6 @@ function name(author: CslName): string {
 /** The place after the day is for a season or a range, in words. */
 function date(value: CslDate): string {
   const [year, month = '', day = ''] = isoDate(startOf(value)).split('-');
-  const other = value.season ?? (value['date-parts'][1] ? monthFirst(value) : '');
+  const other = value['date-parts'][1] ? monthFirst(value) : (value.season ?? '');
   return `${year}/${month}/${day}/${other}`;
 }

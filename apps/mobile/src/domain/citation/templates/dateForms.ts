@@ -8,11 +8,12 @@ type Spelling = (year: string, month: string, day: string) => string;
 
 /** Months of one year share it, as in "January–February 2020". */
 function spell(date: CslDate, months: readonly string[], spelling: Spelling): string {
+  if (date.season) return spelling(yearsOf(date), date.season, '');
   const [start, end] = date['date-parts'];
   const nameOf = ([, month]: DateParts): string => (month ? (months[month - 1] ?? '') : '');
   const whole = (parts: DateParts, month = nameOf(parts)): string =>
     spelling(String(parts[0]), month, String(parts[2] ?? ''));
-  if (!end) return whole(start, date.season);
+  if (!end) return whole(start);
   return start[0] === end[0]
     ? whole(start, `${nameOf(start)}–${nameOf(end)}`)
     : `${whole(start)}–${whole(end)}`;
@@ -35,7 +36,7 @@ export function dayFirst(date: CslDate): string {
 /** "2020, September 1", or with a letter, "2020a, September 1". */
 export function yearFirst(date: CslDate, letter: string): string {
   return spell(date, MONTHS, (year, month, day) => {
-    const lettered = Number(year) === startOf(date)[0] ? year + letter : year;
+    const lettered = year.startsWith(String(startOf(date)[0])) ? year + letter : year;
     return joinPresent([lettered, joinPresent([month, day], ' ')], ', ');
   });
 }
@@ -45,7 +46,7 @@ export function withoutDay(date: CslDate): CslDate {
   return { ...date, 'date-parts': [[year, month], end] };
 }
 
-/** "2020", or for months that cross a new year, "2019–2020". */
+/** "2020", or for a date that crosses a new year, "2019–2020". */
 export function yearsOf(date: CslDate): string {
   const [[first], end] = date['date-parts'];
   return end && end[0] !== first ? `${first}–${end[0]}` : String(first);
