@@ -56,15 +56,16 @@ export async function readPage(
     // A page that extraction cannot read is still saved.
     error instanceof Cancelled ? Promise.reject(error) : NO_CONTENT
   );
-  const fileName =
-    fileType(bytes, contentType) === 'text/html' ? null : servedFileName(finalUrl, disposition);
+  const type = fileType(bytes, contentType);
+  const fileName = type === 'text/html' ? null : servedFileName(finalUrl, disposition);
   const page = { ...extracted, title: extracted.title ?? fileName };
   return {
     content: contentOf(page, facts),
     summary: {
       title: page.title,
       textByteCount: await countTextBytes(page, pause),
-      caution: detectCaution(page, facts),
+      // A PDF that the server called HTML has no text, and is no empty page for that.
+      caution: detectCaution(page, type === 'text/html' ? facts : { ...facts, contentType: type }),
       crc32: await crc32(bytes, pause),
     },
   };

@@ -56,6 +56,7 @@ test('a PDF that its server calls HTML is still named, exported and opened as a 
   await tap('back');
   await captureOnScreen(server.serve('/tides.pdf', '%PDF-1.7'));
   await shows('detail-title', 'tides.pdf');
+  expect(screen.queryByTestId('detail-caution')).toBeNull();
   await tap('detail-menu');
   await see('Export file');
   phone.viewed = [];
