@@ -5,26 +5,17 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
-import { layout, MARGIN } from '../theme/metrics';
+import { MenuEntry, type MenuItem } from './MenuEntry';
+import { MARGIN } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-
-export type MenuItem = Readonly<{
-  label: string;
-  icon: IconName;
-  testID: string;
-  destructive?: boolean;
-  /** Draws a rule above the item, to set it apart from those before it. */
-  startsGroup?: boolean;
-  run: () => void;
-}>;
 
 type Props = Readonly<{
   title: string;
   items: readonly MenuItem[];
+  /** Choices of one kind, set two abreast above the items to keep a long menu short. */
+  tiles?: readonly MenuItem[];
   onClosed: () => void;
-  /** Shown above the items. */
+  /** Shown between the tiles and the items. */
   children?: ReactNode;
 }>;
 
@@ -32,7 +23,7 @@ type Props = Readonly<{
 const ANDROID_SHEET_WIDTH = 640;
 
 /** An action sheet, open while it is mounted. */
-export function Menu({ title, items, onClosed, children }: Props): ReactElement {
+export function Menu({ title, items, tiles, onClosed, children }: Props): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
   const [open, setOpen] = useState(true);
@@ -61,31 +52,16 @@ export function Menu({ title, items, onClosed, children }: Props): ReactElement 
           <AppText kind="heading" role="heading" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
+          {tiles && (
+            <View style={styles.tiles}>
+              {tiles.map((item) => (
+                <MenuEntry key={item.testID} item={item} shape="tile" onPress={() => close(item)} />
+              ))}
+            </View>
+          )}
           {children}
-          {items.map((item, index) => (
-            <Tappable
-              key={item.testID}
-              aria-label={item.label}
-              testID={item.testID}
-              onPress={() => close(item)}
-              style={[
-                layout.row,
-                styles.item,
-                (item.startsGroup || index === 0) && {
-                  borderTopWidth: 1,
-                  borderTopColor: palette.rule,
-                },
-              ]}
-            >
-              <Icon name={item.icon} size={22} colour={item.destructive ? 'alarm' : 'ink'} />
-              <AppText
-                kind="strong"
-                colour={item.destructive ? 'alarm' : 'ink'}
-                style={layout.fill}
-              >
-                {item.label}
-              </AppText>
-            </Tappable>
+          {items.map((item) => (
+            <MenuEntry key={item.testID} item={item} shape="row" onPress={() => close(item)} />
           ))}
           <View style={styles.cancel}>
             <Button label="Cancel" look="outline" onPress={() => close()} testID="menu-cancel" />
@@ -106,5 +82,5 @@ const styles = StyleSheet.create({
   },
   title: { textAlign: 'center', paddingBottom: 12 },
   cancel: { marginTop: 8 },
-  item: { minHeight: 48, gap: 14 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: 8 },
 });

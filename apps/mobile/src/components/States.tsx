@@ -39,7 +39,7 @@ export function Loading({ read }: Readonly<{ read: Read }>): ReactElement {
       title="This could not be loaded"
       text={messageOf(read.error)}
     >
-      <Button label="Try again" look="outline" onPress={() => read.refetch()} />
+      <Button label="Retry" look="outline" onPress={() => read.refetch()} />
     </Empty>
   );
 }

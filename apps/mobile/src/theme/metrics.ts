@@ -10,7 +10,7 @@ export const MAX_WIDTH = 720;
 export const FONTS = { JetBrainsMono_400Regular, ...MaterialCommunityIcons.font };
 
 export const typeStyles = StyleSheet.create({
-  title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  title: { fontSize: 28, lineHeight: 38, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 23, fontWeight: '700' },
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21 },
@@ -31,6 +31,8 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
+  /** A chip's touch target is taller than the chip, which is gap enough between rows. */
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   tight: { gap: 2 },
   stack: { gap: 12 },
   padded: { padding: MARGIN },

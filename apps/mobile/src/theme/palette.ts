@@ -20,6 +20,8 @@ const light = {
 
 export type Palette = Readonly<typeof light>;
 export type Colour = keyof Palette;
+/** The colours that have a wash to stand on. */
+export type Tone = 'brand' | 'caution' | 'alarm';
 
 const dark: Palette = {
   ground: '#131312',

@@ -59,7 +59,7 @@ test('a library from a newer version gives a clear screen, and can be tried agai
   await see('Your archive could not be opened');
 
   inspect(`PRAGMA user_version = ${FORMAT_VERSION}`);
-  await press('Try again');
+  await press('Retry');
   await count('capture-row', 5);
 });
 

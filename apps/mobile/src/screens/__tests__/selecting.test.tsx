@@ -72,7 +72,7 @@ describe('with Alder and Birch selected, and Cedar not', () => {
   test('only they are verified', async () => {
     for (const id of ids.slice(0, 2)) appendFileSync(pagePath(id), 'x');
     await tap('selection-verify');
-    await see('2 captures checked');
+    await see('Verified 2 captures');
     await see('1 intact, 1 altered');
     await tap('dialog-cancel');
     await see('Altered');

@@ -9,7 +9,7 @@ import { Fact } from '../../components/Fact';
 import { Footer } from '../../components/Footer';
 import { Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
-import { Panel } from '../../components/Panel';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { TapGuard } from '../../components/TapGuard';
 import { countOf } from '../../support/display';
 import { describeFindings } from '../shared/findings';
@@ -20,17 +20,15 @@ export function BackupDone({ made }: Readonly<{ made: MadeBackup }>): ReactEleme
   return (
     <>
       <Scrolling>
-        <Panel
-          heading={`Backed up ${countOf(captureCount, 'capture')}`}
-          aria-live="polite"
+        <VerdictPanel
+          icon="check-circle-outline"
+          colour="brand"
+          label={`Backed up ${countOf(captureCount, 'capture')}`}
+          detail="The backup was read back and checked."
           testID="backup-done"
         >
           <Fact label={fileNames.length > 1 ? 'Files' : 'File'} text={fileNames.join('\n')} />
-          <AppText colour="muted">
-            It was read back and checked. See that a copy reaches somewhere other than this device.
-            To restore it, choose “Open a backup or package” in Settings.
-          </AppText>
-        </Panel>
+        </VerdictPanel>
         {findings.length > 0 && (
           <Notice
             tone="caution"
@@ -38,6 +36,10 @@ export function BackupDone({ made }: Readonly<{ made: MadeBackup }>): ReactEleme
             testID="backup-findings"
           />
         )}
+        <AppText colour="muted">
+          Keep a copy somewhere other than this device. To restore it, choose “Open a backup or
+          package” in Settings.
+        </AppText>
       </Scrolling>
       <Footer>
         <TapGuard>

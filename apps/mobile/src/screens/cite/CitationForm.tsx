@@ -59,7 +59,7 @@ export function CitationForm({ capture, draft }: Props): ReactElement {
           Check what the page says about itself. Edits save as you type, and change only the
           citation.
         </AppText>
-        <View role="radiogroup" aria-label="Kind of source" style={layout.wrap}>
+        <View role="radiogroup" aria-label="Kind of source" style={layout.chips}>
           {CITATION_KINDS.map((choice) => (
             <Chip
               key={choice}
@@ -95,7 +95,7 @@ export function CitationForm({ capture, draft }: Props): ReactElement {
       {kindHas(kind, 'issue') && field('issue', { label: 'Issue' })}
       {kindHas(kind, 'pages') && field('pages', { label: 'Pages' })}
       {field('doi', { label: 'DOI', inputMode: 'url', ...verbatim })}
-      {field('url', { label: 'URL', inputMode: 'url', ...verbatim })}
+      {field('url', { label: 'Address', inputMode: 'url', ...verbatim })}
       {wasRedirected(capture) && (
         <AddressSwitch
           capture={capture}

@@ -16,7 +16,7 @@ export function ManagerExports({ onExport }: Props): ReactElement {
       <AppText kind="label" colour="muted">
         Export for a reference manager
       </AppText>
-      <View style={layout.wrap}>
+      <View style={layout.chips}>
         {FORMATS.map((format) => (
           <Chip
             key={format}

@@ -27,7 +27,7 @@ export function NameFields({ role, name, index, count, list, onBlur }: Props): R
   const isNew = index === count - 1 && wholeName(name) === '';
   const title = `${TITLES[role]} ${index + 1}`;
   const which = `${role} ${index + 1}`;
-  const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'Keep it whole';
+  const joinLabel = list.wasInAList(index) ? 'Undo the split' : 'Keep the name whole';
   const part = (
     label: string,
     value: string,

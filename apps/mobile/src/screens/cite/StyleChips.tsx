@@ -10,7 +10,7 @@ type Props = Readonly<{ chosen: CitationStyle; onChoose: (style: CitationStyle) 
 
 export function StyleChips({ chosen, onChoose }: Props): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Citation style" style={layout.wrap}>
+    <View role="radiogroup" aria-label="Citation style" style={layout.chips}>
       {CITATION_STYLE.choices.map((choice) => (
         <Chip
           key={choice}

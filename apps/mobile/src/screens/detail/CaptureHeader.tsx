@@ -6,7 +6,8 @@ import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/States';
 import type { Capture, Integrity } from '../../domain/capture/capture';
 import type { CaptureRecord } from '../../domain/capture/captureRecord';
-import { layout } from '../../theme/metrics';
+import { layout, MARGIN } from '../../theme/metrics';
+import { PAGE_MARGIN } from '../../theme/reading';
 import { useRecord } from '../shared/useRecord';
 
 type Props = Readonly<{ capture: Capture; open: boolean }>;
@@ -43,4 +44,7 @@ export function CaptureHeader({ capture, open }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: 12 } });
+const styles = StyleSheet.create({
+  // Cards keep the margin that they have on every screen, though the text stands further in.
+  header: { paddingTop: 12, marginHorizontal: MARGIN - PAGE_MARGIN },
+});

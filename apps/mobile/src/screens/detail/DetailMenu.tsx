@@ -7,7 +7,8 @@ import { useCaptureExports } from './useCaptureExports';
 import { useIsWebPage } from './useIsWebPage';
 import { hasAnnotations, INCLUDE_ANNOTATIONS } from '../../application/exports/disclosure';
 import { Button } from '../../components/Button';
-import { Menu, type MenuItem } from '../../components/Menu';
+import { Menu } from '../../components/Menu';
+import type { MenuItem } from '../../components/MenuEntry';
 import { Toggle } from '../../components/Toggle';
 import { type Capture, readableTitle } from '../../domain/capture/capture';
 import type { StackNavigation } from '../../navigation/routes';
@@ -42,11 +43,10 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
   };
   const canOpen = !isWebPage && capture.integrity !== 'missing';
   const items: MenuItem[] = [
-    ...exports.items,
-    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', startsGroup: true, run: cite },
+    { label: 'Cite', icon: 'format-quote-close', testID: 'cite', run: cite },
     {
       label: 'Check a quotation',
-      icon: 'text-search',
+      icon: 'comment-quote-outline',
       testID: 'check-here',
       run: () => navigation.push('CheckQuotation', { id }),
     },
@@ -80,7 +80,12 @@ export function DetailMenu({ capture, noteEditor, onDelete }: Props): ReactEleme
         testID="detail-menu"
       />
       {open && (
-        <Menu title={readableTitle(capture)} items={items} onClosed={() => setOpen(false)}>
+        <Menu
+          title={readableTitle(capture)}
+          tiles={exports.items}
+          items={items}
+          onClosed={() => setOpen(false)}
+        >
           {showedSwitch && (
             <Toggle
               label="Include notes and tags"

@@ -26,7 +26,7 @@ export function LinkRow({ link, timesCaptured }: Props): ReactElement {
             {anchorText}
           </AppText>
         )}
-        <AppText kind="detail" colour="muted" selectable numberOfLines={4}>
+        <AppText kind="detail" colour="muted" selectable numberOfLines={2}>
           {readableAddress(url)}
         </AppText>
         {timesCaptured > 0 && (

@@ -61,16 +61,16 @@ export function LinksTab({ id }: Readonly<{ id: string }>): ReactElement {
             {total > 0 && (
               <View role="radiogroup" aria-label="Links shown" style={layout.row}>
                 <Chip
-                  label="All"
-                  selected={!articleOnly}
-                  onPress={() => setArticleOnly(false)}
-                  testID="links-all"
-                />
-                <Chip
                   label="Article"
                   selected={articleOnly}
                   onPress={() => setArticleOnly(true)}
                   testID="links-article"
+                />
+                <Chip
+                  label="Whole page"
+                  selected={!articleOnly}
+                  onPress={() => setArticleOnly(false)}
+                  testID="links-all"
                 />
               </View>
             )}

@@ -61,4 +61,4 @@ export function NotesTab(props: Props): ReactElement {
   return read.data ? <Editors {...props} stored={read.data} /> : <Loading read={read} />;
 }
 
-const styles = StyleSheet.create({ notes: { height: 180, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ notes: { height: 140, textAlignVertical: 'top' } });

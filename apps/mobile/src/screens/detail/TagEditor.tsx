@@ -45,7 +45,7 @@ export function TagEditor({ entry, tags }: Props): ReactElement {
           except={tags.map(({ name }) => name)}
           onChoose={entry.add}
         />
-        <View style={layout.wrap}>
+        <View style={layout.chips}>
           {tags.map((tag) => (
             <Chip
               key={tag.id}

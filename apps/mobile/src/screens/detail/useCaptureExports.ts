@@ -5,7 +5,7 @@ import { disclosesAnnotations } from '../../application/exports/disclosure';
 import { exportCapture, type ExportKind } from '../../application/exports/exportCapture';
 import { openExport } from '../../application/exports/openExport';
 import { useAsk } from '../../components/Dialogs';
-import type { MenuItem } from '../../components/Menu';
+import type { MenuItem } from '../../components/MenuEntry';
 import type { StackNavigation } from '../../navigation/routes';
 import { useArchive } from '../shared/archiveContext';
 import { useExport } from '../shared/useExport';

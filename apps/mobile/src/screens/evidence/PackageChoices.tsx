@@ -28,6 +28,9 @@ export function PackageChoices(props: Props): ReactElement {
   const size = shortSize(estimatePackageBytes(captures));
   return (
     <View style={[layout.stack, styles.choices]}>
+      <AppText kind="heading" role="heading" testID="package-summary">
+        {countOf(captures.length, 'capture')}, about {size}
+      </AppText>
       <View>
         <Toggle
           label="Include notes"
@@ -64,17 +67,14 @@ export function PackageChoices(props: Props): ReactElement {
           testID="collected-by"
         />
       )}
-      <Panel heading="What the reader always gets">
+      <Panel heading="What a package discloses">
         <AppText colour="muted">
-          One ZIP file with a printable report. For each capture it discloses the page and its text,
-          its addresses, times and hashes, the server&apos;s main headers, its verification history
-          and its citation. It also shows this device&apos;s language and system version.
+          One ZIP file with a printable report. For each capture it always holds the page and its
+          text, its addresses, times and hashes, the server&apos;s main headers, its verification
+          history and its citation. It also shows this device&apos;s language and system version.
           {isComparison && ' The report also prints every change between the two captures.'}
         </AppText>
       </Panel>
-      <AppText kind="heading" role="heading" testID="package-summary">
-        {countOf(captures.length, 'capture')}, about {size}
-      </AppText>
     </View>
   );
 }

@@ -69,7 +69,7 @@ export function PackageScreen({ route }: StackProps<'Package'>): ReactElement {
         keyExtractor={(capture) => capture.id}
         renderRow={(capture) => (
           <View style={styles.capture}>
-            <CaptureSummary capture={capture} />
+            <CaptureSummary capture={choices.tags ? capture : { ...capture, tags: [] }} />
           </View>
         )}
       />

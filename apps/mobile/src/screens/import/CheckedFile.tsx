@@ -18,16 +18,19 @@ const ORIGINS = {
 
 export function CheckedFile({ check }: Readonly<{ check: FileCheck }>): ReactElement {
   const { kind, captures, tally } = check;
+  // A package is opened to be checked, and a backup to be restored, so each leads with that.
+  const fingerprint = <FingerprintCheck captures={captures} kind={kind} />;
   const header = (
     <View style={layout.stack}>
       <Verdict check={check} />
-      <FingerprintCheck captures={captures} kind={kind} />
+      {kind === 'package' && fingerprint}
       <Panel heading="An import would">
         <AppText testID="import-plan">{describePlan(tally)}</AppText>
         <AppText kind="detail" colour="muted">
           Nothing is stored until you import. {tally.add > 0 && ORIGINS[kind]}
         </AppText>
       </Panel>
+      {kind === 'backup' && fingerprint}
     </View>
   );
   return (

@@ -57,7 +57,7 @@ export function FingerprintCheck({ captures, kind }: Props): ReactElement {
       <Field
         label="Fingerprint sent earlier"
         placeholder="Paste it here"
-        hint={`A sound ${kind} shows only that its parts agree. A fingerprint that was sent earlier shows that a capture has not changed since.`}
+        hint={`An intact ${kind} shows only that its parts agree. A fingerprint that was sent earlier shows that a capture has not changed since.`}
         error={isUnusable ? 'A fingerprint is 64 digits and letters from a to f.' : null}
         value={pasted}
         onChangeText={setPasted}

@@ -9,8 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Scrolling } from '../../components/Frame';
-import { Notice } from '../../components/Notice';
-import { Panel } from '../../components/Panel';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { TapGuard } from '../../components/TapGuard';
 import type { StackNavigation } from '../../navigation/routes';
 
@@ -23,19 +22,18 @@ export function ImportDone({ check, summary, onRetry }: Props): ReactElement {
   return (
     <>
       <Scrolling>
-        <Panel
-          heading={stopped ? 'Import stopped' : 'Import finished'}
-          aria-live="polite"
+        <VerdictPanel
+          icon={stopped ? 'alert-outline' : 'check-circle-outline'}
+          colour={stopped ? 'caution' : 'brand'}
+          label={stopped ? 'Import stopped' : 'Import finished'}
+          detail={describeOutcome(tally)}
           testID="import-done"
         >
-          <AppText>{describeOutcome(tally)}</AppText>
-          {stopped !== null && (
-            <Notice tone="caution" text={`${stopped} Import again to finish.`} />
-          )}
+          {stopped !== null && <AppText>{stopped} Import again to finish.</AppText>}
           {partCount > 1 && (
-            <AppText colour="muted">This backup has {partCount} parts. Open each of them.</AppText>
+            <AppText>This backup has {partCount} parts. Open each of them.</AppText>
           )}
-        </Panel>
+        </VerdictPanel>
       </Scrolling>
       <Footer>
         <TapGuard>
@@ -46,7 +44,7 @@ export function ImportDone({ check, summary, onRetry }: Props): ReactElement {
             <OpenFileButton label="Open another part" replaces testID="import-another" />
           )}
           <Button
-            label="Go to the Library"
+            label="Done"
             look="brand"
             onPress={() =>
               navigation.popTo('Home', { screen: 'Library', params: { visit: Date.now() } })

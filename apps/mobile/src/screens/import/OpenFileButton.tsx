@@ -9,11 +9,13 @@ type Props = Readonly<{
   label?: string;
   /** On the screen that shows a file, the next file takes its place. */
   replaces?: boolean;
+  /** Leaves off the outline, beside an action that matters more. */
+  quiet?: boolean;
   testID: string;
 }>;
 
 export function OpenFileButton(props: Props): ReactElement {
-  const { label = 'Open a backup or package', replaces, testID } = props;
+  const { label = 'Open a backup or package', replaces, quiet, testID } = props;
   const navigation = useNavigation<StackNavigation>();
   function open(file: OutsideFile | null): void {
     if (!file) return;
@@ -23,7 +25,7 @@ export function OpenFileButton(props: Props): ReactElement {
   return (
     <Button
       label={label}
-      look="outline"
+      look={quiet ? undefined : 'outline'}
       onPress={() => void chooseFile().then(open)}
       testID={testID}
     />

@@ -13,7 +13,7 @@ export function NotOpened({ reason, onRetry }: Props): ReactElement {
       <AppText style={layout.centred}>
         Your saved pages have not been touched. Removing the app would delete them.
       </AppText>
-      <Button label="Try again" look="outline" onPress={onRetry} />
+      <Button label="Retry" look="outline" onPress={onRetry} />
     </Empty>
   );
 }

@@ -31,14 +31,14 @@ export function NoCaptures({ filter }: Readonly<{ filter: Filter }>): ReactEleme
     <Empty
       icon="archive-outline"
       title="No captures yet"
-      text="Keep your own copy of a page that you cite, and check later that it has not changed."
+      text="Keep your own copy of a page that you cite, and verify later that the copy has not changed."
     >
       <Button
         label="Capture a page"
         look="brand"
         onPress={() => navigation.navigate('NewCapture')}
       />
-      <OpenFileButton testID="library-import" />
+      <OpenFileButton quiet testID="library-import" />
     </Empty>
   );
 }

@@ -44,7 +44,7 @@ export function AddressField({ text, onChange, onSubmit, error, ...input }: Prop
   return (
     <Field
       label="Page address"
-      placeholder="https://example.org/article"
+      placeholder="example.org/article"
       hint={isEmpty ? 'Or a DOI, or text with many addresses, such as footnotes.' : undefined}
       value={text}
       onChangeText={onChange}

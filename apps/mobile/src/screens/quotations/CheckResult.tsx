@@ -12,9 +12,9 @@ import {
   type Source,
 } from '../../domain/quotation/verdict';
 import type { StackNavigation } from '../../navigation/routes';
-import type { Colour } from '../../theme/palette';
+import type { Tone } from '../../theme/palette';
 
-const LOOKS: Readonly<Record<QuotationVerdict['label'], readonly [IconName, Colour]>> = {
+const LOOKS: Readonly<Record<QuotationVerdict['label'], readonly [IconName, Tone]>> = {
   Found: ['check-circle-outline', 'brand'],
   Differs: ['not-equal-variant', 'alarm'],
   'Not found': ['close-circle-outline', 'caution'],

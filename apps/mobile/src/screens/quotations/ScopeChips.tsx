@@ -73,7 +73,7 @@ export function ScopeChips({ id, onChoose }: Props): ReactElement {
   }
   return (
     <View>
-      <View role="radiogroup" aria-label="Check against" style={layout.wrap}>
+      <View role="radiogroup" aria-label="Check against" style={layout.chips}>
         <Chip
           label="All captures"
           selected={id === undefined}

@@ -24,9 +24,9 @@ export function SettingsScreen(): ReactElement {
       <Scrolling>
         {totals.data ? (
           <>
-            <StoragePanel {...totals.data} />
-            <BackupPanel captureCount={totals.data.captureCount} />
             <VerifyAllPanel captureCount={totals.data.captureCount} />
+            <BackupPanel captureCount={totals.data.captureCount} />
+            <StoragePanel {...totals.data} />
           </>
         ) : (
           <Loading read={totals} />

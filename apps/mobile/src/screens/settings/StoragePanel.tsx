@@ -17,7 +17,7 @@ const USES: Readonly<Record<SpaceUse, string>> = {
   pages: 'Pages',
   records: 'Receipts, notes and history',
   databases: 'Text, lists and search',
-  reserve: 'Held back, to delete on a full phone',
+  reserve: 'Reserve for a full device',
   other: 'Exports and other files',
 };
 
@@ -35,12 +35,11 @@ export function StoragePanel({ captureCount, byteCount }: Props): ReactElement {
   const uses = space ? (Object.entries(space) as [SpaceUse, number][]) : [];
   const total = uses.reduce((sum, [, bytes]) => sum + bytes, 0);
   return (
-    <Panel heading="Your archive">
+    <Panel heading="Storage">
       <View style={[layout.wrap, styles.totals]}>
         <Fact label="Captures" text={groupDigits(captureCount)} testID="total-captures" />
-        <Fact label="Pages stored" text={exactSize(byteCount)} testID="total-bytes" />
+        {space && <Fact label="Space used" text={shortSize(total)} testID="storage-total" />}
       </View>
-      {space && <Fact label="Space used" text={shortSize(total)} testID="storage-total" />}
       <View style={layout.tight}>
         {uses.map(
           ([use, bytes]) =>
@@ -56,6 +55,7 @@ export function StoragePanel({ captureCount, byteCount }: Props): ReactElement {
             )
         )}
       </View>
+      <Fact label="Size of all pages" text={exactSize(byteCount)} testID="total-bytes" />
       {loose.length > 0 && (
         <Button
           label={countOf(loose.length, 'loose file')}

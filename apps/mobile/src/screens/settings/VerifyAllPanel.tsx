@@ -52,7 +52,9 @@ export function VerifyAllPanel({ captureCount }: Readonly<{ captureCount: number
     <Panel heading="Integrity">
       <AppText colour="muted">
         Hash every page and receipt again, and compare each with the hash made at capture.
-        {checkedSince && !lastRun ? ` All have been checked since ${localTime(checkedSince)}.` : ''}
+        {checkedSince && !lastRun
+          ? ` All have been verified since ${localTime(checkedSince)}.`
+          : ''}
       </AppText>
       {job.running ? (
         <Progress

@@ -20,7 +20,7 @@ export function TagSuggestions({ typed, except = [], onChoose }: Props): ReactEl
   const names = suggestTags(tags, typed, except);
   if (names.length === 0) return null;
   return (
-    <View style={layout.wrap}>
+    <View style={layout.chips}>
       {names.map((name) => (
         <Chip
           key={name}

@@ -33,7 +33,7 @@ export function useExport<Progress = never>(
   async function askAboutFaults({ findings }: PreparedExport): Promise<Answer> {
     if (findings.length === 0) return 'confirm';
     return ask({
-      title: `${countOf(findings.length, 'capture')} failed the check`,
+      title: `${countOf(findings.length, 'capture')} failed verification`,
       message: describeFindings(findings),
       confirm: 'Share anyway',
       alternative: 'Verify now',

@@ -36,7 +36,7 @@ export function TagsScreen({ navigation }: HomeProps<'Tags'>): ReactElement {
     const answer = await ask({
       title: `Delete the tag “${name}”?`,
       message: `It will be removed from ${countOf(captureCount, 'capture')}. No capture is deleted.`,
-      confirm: 'Delete tag',
+      confirm: 'Delete',
       destructive: true,
     });
     if (answer === 'confirm') await deleteTag(archive, id, controls);

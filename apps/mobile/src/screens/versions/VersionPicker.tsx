@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IntegrityBadge } from '../../components/IntegrityBadge';
-import { Menu, type MenuItem } from '../../components/Menu';
+import { Menu } from '../../components/Menu';
+import type { MenuItem } from '../../components/MenuEntry';
 import { Tappable } from '../../components/Tappable';
 import type { Capture } from '../../domain/capture/capture';
 import { localSecond } from '../../support/display';
@@ -30,21 +31,23 @@ export function VersionPicker({ label, chosen, choices, onChoose }: Props): Reac
     <>
       <Tappable
         onPress={() => setOpen(true)}
-        style={layout.row}
+        style={[layout.row, styles.side]}
         testID={`compare-${label.toLowerCase()}`}
       >
-        <AppText kind="label" colour="muted" style={styles.label}>
-          {label}
-        </AppText>
-        <AppText style={layout.shrink}>{localSecond(chosen.capturedAt)}</AppText>
-        <Icon name="menu-down" colour="muted" />
-        <View style={styles.badge}>
-          <IntegrityBadge integrity={chosen.integrity} />
+        <View style={layout.fill}>
+          <AppText kind="label" colour="muted">
+            {label}
+          </AppText>
+          <View style={layout.row}>
+            <AppText style={layout.shrink}>{localSecond(chosen.capturedAt)}</AppText>
+            <Icon name="menu-down" colour="muted" />
+          </View>
         </View>
+        <IntegrityBadge integrity={chosen.integrity} />
       </Tappable>
       {open && <Menu title="Choose a capture" items={items} onClosed={() => setOpen(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ label: { minWidth: 46 }, badge: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ side: { paddingVertical: 4 } });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useVersions } from './useVersions';
-import type { MenuItem } from '../../components/Menu';
+import type { MenuItem } from '../../components/MenuEntry';
 import type { Capture } from '../../domain/capture/capture';
 import type { StackNavigation } from '../../navigation/routes';
 

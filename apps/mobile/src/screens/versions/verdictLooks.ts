@@ -1,8 +1,8 @@
 import type { IconName } from '../../components/Icon';
 import type { Verdict } from '../../domain/comparison/verdict';
-import type { Colour } from '../../theme/palette';
+import type { Tone } from '../../theme/palette';
 
-export const VERDICT_LOOKS: Readonly<Record<Verdict['kind'], readonly [IconName, Colour]>> = {
+export const VERDICT_LOOKS: Readonly<Record<Verdict['kind'], readonly [IconName, Tone]>> = {
   sameBytes: ['equal', 'brand'],
   sameText: ['equal', 'brand'],
   sameArticle: ['approximately-equal', 'brand'],

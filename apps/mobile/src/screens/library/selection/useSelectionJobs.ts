@@ -24,7 +24,7 @@ function describe(tally: Tally): Readonly<{ title: string; message: string }> {
   const found = Object.entries(tally).filter(([, count]) => count > 0);
   const total = found.reduce((sum, [, count]) => sum + count, 0);
   return {
-    title: `${countOf(total, 'capture')} checked`,
+    title: `Verified ${countOf(total, 'capture')}`,
     message: found.map(([outcome, count]) => `${groupDigits(count)} ${outcome}`).join(', '),
   };
 }
@@ -32,7 +32,7 @@ function describe(tally: Tally): Readonly<{ title: string; message: string }> {
 export function useSelectionJobs(selection: Selection): SelectionJobs {
   const archive = useArchive();
   const ask = useAsk();
-  const verifying = useJob<Progress>('The check did not finish');
+  const verifying = useJob<Progress>('Verification stopped');
   const deleting = useJob<Progress>('The delete did not finish');
 
   async function verify(signal: AbortSignal, report: Report): Promise<void> {
@@ -68,7 +68,7 @@ export function useSelectionJobs(selection: Selection): SelectionJobs {
     running: deleting.running
       ? { verb: 'Deleted', job: deleting }
       : verifying.running
-        ? { verb: 'Checked', job: verifying }
+        ? { verb: 'Verified', job: verifying }
         : null,
     verify: () => start(verifying, verify),
     askToDelete: () => void askToDelete(),
