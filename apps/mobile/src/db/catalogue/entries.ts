@@ -3,6 +3,7 @@ import { type CaptureRow, toCapture } from './rows';
 import { lastCheckTime, type Verification } from '../../domain/capture/capture';
 import { shortCaution } from '../../domain/capture/cautions';
 import type { Details } from '../../domain/capture/details';
+import { sortDomain } from '../../domain/capture/sortDomain';
 import { sortTitle } from '../../domain/capture/sortTitle';
 import { caselessName } from '../../domain/capture/tags';
 import { fold } from '../../domain/search/fold';
@@ -71,14 +72,16 @@ function searchable({ notes, tags, quotations, citation, title }: Details): stri
 /** The values in the order of the table's columns, after `seq`. */
 function valuesOf({ details, revision, mirrored }: Entry): unknown[] {
   const address = withoutFragment(details.requestedUrl);
+  const domain = hostOf(details.finalUrl);
   return [
     details.id,
     address,
     details.requestedUrl.slice(address.length),
     details.finalUrl === address ? null : details.finalUrl,
-    hostOf(details.finalUrl),
+    domain,
     details.title,
     sortTitle(details),
+    sortDomain(domain),
     details.capturedAt,
     details.utcOffsetMinutes,
     details.httpStatus,
@@ -125,7 +128,7 @@ export function putEntries(entries: readonly Entry[]): Statement[] {
           value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11, value ->> 12,
           value ->> 13, value ->> 14, value ->> 15, value ->> 16, value ->> 17, value ->> 18,
           value ->> 19, value ->> 20, value ->> 21, value ->> 22, value ->> 23, value ->> 24,
-          value ->> 25, value ->> 26
+          value ->> 25, value ->> 26, value ->> 27
         FROM json_each(?)`,
       params: [JSON.stringify(entries.map(valuesOf))],
     },

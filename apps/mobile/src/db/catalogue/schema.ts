@@ -15,7 +15,7 @@ export const CATALOGUE_SCHEMA: readonly string[] = [
     domain TEXT NOT NULL,
     title TEXT,
     sort_title TEXT NOT NULL,
-    sort_domain TEXT AS (iif(domain GLOB 'www.*', substr(domain, 5), domain)),
+    sort_domain TEXT NOT NULL,
     captured_at INTEGER NOT NULL,
     utc_offset_minutes INTEGER NOT NULL,
     http_status INTEGER NOT NULL,

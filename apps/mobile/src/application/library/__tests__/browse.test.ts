@@ -21,7 +21,8 @@ beforeEach(async () => {
 test('each sort pages through every capture once, ties included', async () => {
   const [titles, hosts] = [
     ['apple', 'Éclair', 'Fig'],
-    ['other.test', 'pages.test'],
+    // The first is shown as bücher.test.
+    ['xn--bcher-kva.test', 'pages.test'],
   ];
   const made = [];
   for (let n = 0; n < 104; n++) {
