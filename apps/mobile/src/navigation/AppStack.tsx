@@ -8,7 +8,6 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
@@ -30,12 +29,12 @@ import { AddTagScreen } from '../screens/tags/AddTagScreen';
 import { RenameTagScreen } from '../screens/tags/RenameTagScreen';
 import { CompareScreen } from '../screens/versions/CompareScreen';
 import { TimelineScreen } from '../screens/versions/TimelineScreen';
-import { usePalette } from '../theme/palette';
+import { useIsDark, usePalette } from '../theme/palette';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
 function useNavigationTheme(): Theme {
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   const { brand, ground, panel, ink, rule } = usePalette();
   const colors = { primary: brand, background: ground, card: panel, text: ink, border: rule };
   return { ...base, colors: { ...base.colors, ...colors } };

@@ -40,12 +40,16 @@ const dark: Palette = {
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
-const current = (): Palette => (Appearance.getColorScheme() === 'dark' ? dark : light);
+// Chromium drops the event for a change if the scheme is read just before it, as `useColorScheme`
+// does at every drawing. So the scheme is read once, and then taken only from the events.
+let isDark = Appearance.getColorScheme() === 'dark';
+Appearance.addChangeListener(({ colorScheme }) => (isDark = colorScheme === 'dark'));
 
 function watchScheme(onChange: () => void): () => void {
   const subscription = Appearance.addChangeListener(onChange);
   return () => subscription.remove();
 }
 
-/** In a browser, `useColorScheme` misses a change that comes just after a screen is drawn. */
-export const usePalette = (): Palette => useSyncExternalStore(watchScheme, current);
+export const useIsDark = (): boolean => useSyncExternalStore(watchScheme, () => isDark);
+
+export const usePalette = (): Palette => (useIsDark() ? dark : light);
