@@ -22,7 +22,6 @@ export function ManagerExports({ onExport }: Props): ReactElement {
             key={format}
             label={BIBLIOGRAPHY_FORMATS[format].name}
             aria-label={`Export ${BIBLIOGRAPHY_FORMATS[format].name}`}
-            icon="export-variant"
             onPress={() => onExport(format)}
             testID={`export-${format}`}
           />

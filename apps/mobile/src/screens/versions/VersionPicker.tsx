@@ -43,7 +43,9 @@ export function VersionPicker({ label, chosen, choices, onChoose }: Props): Reac
             <Icon name="menu-down" colour="muted" />
           </View>
         </View>
-        <IntegrityBadge integrity={chosen.integrity} />
+        <View>
+          <IntegrityBadge integrity={chosen.integrity} />
+        </View>
       </Tappable>
       {open && <Menu title="Choose a capture" items={items} onClosed={() => setOpen(false)} />}
     </>
