@@ -90,6 +90,11 @@ export function userOn(page) {
       const read = async (d) => [d.suggestedFilename(), readFileSync(await d.path())];
       return Object.fromEntries(await Promise.all(downloads.map(read)));
     },
+    /** Taps, and answers the file picker. */
+    async choose(testID, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), user.tap(testID)]);
+      await chooser.setFiles(file);
+    },
     /** Airplane mode. Playwright's own would also cut the page off from the preview process. */
     goOffline: () =>
       page.evaluate(() => Object.defineProperty(navigator, 'onLine', { value: false })),

@@ -9,8 +9,8 @@ import { Fact } from '../../components/Fact';
 import { Footer } from '../../components/Footer';
 import { Scrolling } from '../../components/Frame';
 import { Notice } from '../../components/Notice';
-import { VerdictPanel } from '../../components/VerdictPanel';
 import { TapGuard } from '../../components/TapGuard';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import { countOf } from '../../support/display';
 import { describeFindings } from '../shared/findings';
 

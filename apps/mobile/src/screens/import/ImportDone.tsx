@@ -9,8 +9,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Scrolling } from '../../components/Frame';
-import { VerdictPanel } from '../../components/VerdictPanel';
 import { TapGuard } from '../../components/TapGuard';
+import { VerdictPanel } from '../../components/VerdictPanel';
 import type { StackNavigation } from '../../navigation/routes';
 
 type Props = Readonly<{ check: FileCheck; summary: ImportSummary; onRetry: () => void }>;
