@@ -15,7 +15,7 @@ const POINT = String.raw`(?<![^\s(=<>$€£¥\-–−])\.(?=\d)`;
 export const APOSTROPHE = "['’‘ʼ´`′]";
 /** In French, what follows "l’" or "qu’" is a word of its own. */
 const ELISION = String.raw`(?<!\p{L})(?:[CDJLMSTcdjlmst]|[Qq]u)`;
-const JOINER = String.raw`(?<=\p{Nd})[.,:/．](?=\p{Nd})|(?<!${ELISION})${APOSTROPHE}(?=\p{L})`;
+const JOINER = String.raw`(?<=\p{Nd})[.,:/．·٫٬](?=\p{Nd})|(?<!${ELISION})${APOSTROPHE}(?=\p{L})`;
 /** Any other character. A flag or an emoji of several parts is one too. */
 const OTHER = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}|\S(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d\p{So}){0,100}`;
 

@@ -1,7 +1,7 @@
 import { isNegation } from './gaps';
 import type { Part } from './parts';
 import type { Placement, Range } from './placement';
-import type { Term } from './terms';
+import { agreeButForGrouping, spellingOf, type Term } from './terms';
 
 const withSmallInitial = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
 
@@ -12,8 +12,6 @@ export const agreeButForInitial = (a: string, b: string): boolean =>
 /** What an author puts between two lines, such as a list's items, to quote them as one. */
 const isJoin = (sign: string, next: Term): boolean =>
   next.opensLine && '.,;:/¶'.includes(sign) && !next.key.startsWith(sign);
-
-const spellingOf = (terms: readonly Term[]): string => terms.map(({ key }) => key).join('');
 
 /** Says where a part ends if it starts at a term of the source, and -1 if it is not there. */
 export function partMatcher(part: Part, source: readonly Term[]): (start: number) => number {
@@ -29,7 +27,8 @@ export function partMatcher(part: Part, source: readonly Term[]): (start: number
       const isCut = part.openEnd && typed.length < term.key.length && !isNegation(term.text);
       const key = isCut ? term.key.slice(0, typed.length) : term.key;
       const mayChangeCase = matched === 0 || term.opensSentence;
-      if (typed !== key && !(mayChangeCase && agreeButForInitial(typed, key))) return -1;
+      const agrees = typed === key || agreeButForGrouping(typed, key);
+      if (!agrees && !(mayChangeCase && agreeButForInitial(typed, key))) return -1;
       matched += term.key.length;
     }
     return at;

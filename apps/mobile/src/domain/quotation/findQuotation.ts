@@ -3,7 +3,7 @@ import { describePlacement, type Finding } from './finding';
 import { withMisusesMarked } from './gaps';
 import { extentOf, likelyExcerpts, outlineOfTerms, seedsOf } from './likelyExcerpts';
 import { placeNearest } from './nearestPlacement';
-import { asOnePart, type Part, partsOf } from './parts';
+import { ALL_GAPS, asOnePart, ELLIPSES, type Part, partsOf } from './parts';
 import { PLAIN_READING } from './readings';
 import { SourceText } from './sourceText';
 import type { Pause } from '../../support/pacing';
@@ -15,15 +15,14 @@ type Form = Readonly<{ parts: readonly Part[]; outlines: readonly string[]; exte
 /** A quotation made ready to be looked for in many pages. */
 export type SoughtQuotation = Readonly<{
   typed: string;
-  /** Taken literally, and then with its ellipses and brackets as gaps if it has any. */
+  /** Taken literally, then with any ellipses as gaps, and then with any brackets as gaps too. */
   forms: readonly Form[];
   seeds: readonly string[];
 }>;
 
 export function seek(typed: string): SoughtQuotation {
-  const [literal, withGaps] = [asOnePart(typed), partsOf(typed)];
-  const hasGaps = JSON.stringify(literal) !== JSON.stringify(withGaps);
-  const forms = (hasGaps ? [literal, withGaps] : [literal])
+  const cuts = [asOnePart(typed), partsOf(typed, ELLIPSES), partsOf(typed, ALL_GAPS)];
+  const forms = [...new Map(cuts.map((parts) => [JSON.stringify(parts), parts])).values()]
     .filter((parts) => parts.length > 0)
     .map((parts) => ({
       parts,
@@ -47,13 +46,14 @@ async function findParts(
     for (const excerpt of source.excerptsAround(outlines[0] ?? '', extent)) {
       const placement = placeExactly(parts, excerpt.terms);
       if (placement) {
-        const checked = withMisusesMarked(placement, typed, parts, excerpt.terms);
+        const checked = withMisusesMarked(placement, typed, parts, excerpt);
         const finding = { ...describePlacement(typed, excerpt, checked), reliesOn };
         if (finding.isExact) return finding;
         misquoted ??= finding;
       }
       await pause();
     }
+    if (misquoted) break;
   }
   return misquoted;
 }

@@ -61,11 +61,11 @@ export function describePlacement(
     terms[end - 1]?.end ?? 0,
   ];
   const range = inText([spans[0]?.[0] ?? 0, spans.at(-1)?.[1] ?? 0]);
-  // An omission that is itself a difference is marked as one.
+  // An omission that holds a difference is marked as that.
   const omissions = spans
     .map((_, index) => omissionAfter(index, spans, terms))
     .filter((omission) => omission !== null)
-    .filter(([start]) => !sourceDifferences.some((difference) => difference[0] === start));
+    .filter(([start, end]) => !sourceDifferences.some(([at]) => at >= start && at < end));
   const omitted = omissions.flatMap((omission) => terms.slice(...omission));
   const [before, after] = contextOf(excerpt, range);
   return {

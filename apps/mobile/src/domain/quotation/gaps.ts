@@ -1,5 +1,7 @@
+import { addsToFigure, droppedAtEdge, droppedBesideOwnMarks } from './ownMarks';
 import type { Part } from './parts';
 import type { Placement, Range } from './placement';
+import type { Excerpt } from './sourceText';
 import { type Term, termsOf } from './terms';
 
 /** In English, and the commonest in French, German, Spanish, Italian, Dutch, Russian and Chinese. */
@@ -12,7 +14,7 @@ const CLOSENESS_WHEN_MISUSED = 0.9999;
 export const isNegation = (word: string): boolean => NEGATION.test(word);
 
 const wordsOf = (terms: readonly Term[]): string[] =>
-  terms.filter(({ isWord }) => isWord).map(({ text }) => text.toLowerCase());
+  terms.filter(({ isWord }) => isWord).map(({ text }) => text.toLowerCase().replace(/\s/g, ''));
 
 /** The terms between a span and the next, from their first word to their last. */
 export function omissionAfter(
@@ -35,19 +37,36 @@ function isMisuse(omitted: readonly string[], put: readonly string[]): boolean {
   return areFigures && put.length === 1 && put[0] !== omitted[0];
 }
 
+type Misuse = Readonly<Record<'omission' | 'inTyped', Range | null>>;
+
 /** Makes a difference of each ellipsis or bracket that is misused in an exact placement. */
 export function withMisusesMarked(
   placement: Placement,
   typed: string,
   parts: readonly Part[],
-  source: readonly Term[]
+  excerpt: Excerpt
 ): Placement {
-  const misuses = parts.slice(1).flatMap((part, index) => {
-    const start = parts[index]?.terms.at(-1)?.end ?? 0;
-    const gap = typed.slice(start, part.terms[0]?.start);
-    const omission = omissionAfter(index, placement.spans, source);
-    const omitted = wordsOf(omission ? source.slice(...omission) : []);
+  const { spans } = placement;
+  const { text, terms } = excerpt;
+  // There is a gap before each part, and one after the last.
+  const misuses = [...parts, undefined].flatMap((part, index): Misuse[] => {
+    const start = parts[index - 1]?.terms.at(-1)?.end ?? 0;
+    const end = part?.terms[0]?.start ?? typed.length;
+    const gap = typed.slice(start, end);
     const inTyped: Range = [start + gap.search(/\S|$/), start + gap.trimEnd().length];
+    const [from, to] = [spans[index - 1]?.[1] ?? 0, spans[index]?.[0] ?? terms.length];
+    const inSource: Range = [terms[from - 1]?.end ?? 0, terms[to]?.start ?? text.length];
+    if (addsToFigure(typed, [start, end], text.slice(...inSource))) {
+      return [{ omission: null, inTyped }];
+    }
+    const isEdge = index === 0 || !part;
+    const dropped = isEdge
+      ? droppedAtEdge(gap, excerpt, inSource, index === 0)
+      : droppedBesideOwnMarks(gap, excerpt, inSource);
+    if (dropped.length > 0) return dropped.map((omission) => ({ omission, inTyped: null }));
+    if (isEdge) return [];
+    const omission = omissionAfter(index - 1, spans, terms);
+    const omitted = wordsOf(omission ? terms.slice(...omission) : []);
     return isMisuse(omitted, wordsOf(termsOf(gap))) ? [{ omission, inTyped }] : [];
   });
   if (misuses.length === 0) return placement;
@@ -55,7 +74,7 @@ export function withMisusesMarked(
     isExact: false,
     spans: placement.spans,
     sourceDifferences: misuses.flatMap(({ omission }) => (omission ? [omission] : [])),
-    typedDifferences: misuses.map(({ inTyped }) => inTyped),
+    typedDifferences: misuses.flatMap(({ inTyped }) => (inTyped ? [inTyped] : [])),
     closeness: CLOSENESS_WHEN_MISUSED,
   };
 }

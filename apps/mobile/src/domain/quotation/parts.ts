@@ -16,14 +16,18 @@ const ELLIPSIS_REACH = { long: 500, short: 25 };
 const FEW_WORDS = 2;
 const BRACKET_REACH = 12;
 
-const ELLIPSIS = String.raw`(?:…+|⋯+|\.(?:\s?\.){2,})`;
+export const ELLIPSIS = String.raw`(?:…+|⋯+|\.(?:\s?\.){2,})`;
 const OMISSION = String.raw`[\[(]\s*(?:${ELLIPSIS}|[a-z ]{1,60} omitted)\s*[\])]|${ELLIPSIS}`;
 const EDITORIAL = String.raw`sic!?|(?:my |our )?(?:emphasis|italics)[a-z ]*|cleaned up`;
 /** These stand for no words of the source. After a space, "[5]" may stand for "five". */
 const REMARK = String.raw`[\[(](?:${EDITORIAL})\.?[\])]|(?! )${NOTE_MARK}`;
 const BRACKET_WITHIN_WORD = String.raw`(?<=\p{L})\[\p{L}*\]\p{sc=Latin}+`;
-const BRACKET = String.raw`\[[^\[\]]*\]`;
-const GAP = new RegExp(`(${OMISSION})|(${REMARK})|${BRACKET_WITHIN_WORD}|${BRACKET}`, 'giu');
+export const BRACKET = String.raw`\[[^\[\]]*\]`;
+export const ELLIPSES = new RegExp(`(${OMISSION})`, 'giu');
+export const ALL_GAPS = new RegExp(
+  `(${OMISSION})|(${REMARK})|${BRACKET_WITHIN_WORD}|${BRACKET}`,
+  'giu'
+);
 
 /** An author ends and joins the parts with punctuation of their own. */
 const isEdgePunctuation = ({ text }: Term): boolean => /^(?![%‰])\p{P}$/u.test(text);
@@ -55,8 +59,8 @@ function withInitial([first, ...rest]: readonly Term[], letters: string): Term[]
   return [{ ...first, text: letters + first.text, key: letters + first.key, start }, ...rest];
 }
 
-/** Cuts a quotation at its ellipses and square brackets. Empty if no word is left. */
-export function partsOf(typed: string): Part[] {
+/** Cuts a quotation at its ellipses, or at its square brackets too. Empty if no word is left. */
+export function partsOf(typed: string, gaps: RegExp): Part[] {
   const parts: Part[] = [];
   let [start, reach, initial] = [0, 0, ''];
 
@@ -69,7 +73,7 @@ export function partsOf(typed: string): Part[] {
     reach = 0;
   }
 
-  for (const { 0: gap, 1: omission, 2: remark, index } of typed.matchAll(GAP)) {
+  for (const { 0: gap, 1: omission, 2: remark, index } of typed.matchAll(gaps)) {
     const letters = remark ? undefined : /^\[(\p{L}*)\]/u.exec(gap)?.[1];
     const endsWord = letters !== undefined && isLetter(typed[index - 1]);
     addPart(index, endsWord);

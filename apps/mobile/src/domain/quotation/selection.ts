@@ -1,6 +1,7 @@
 import type { Range } from './placement';
 import { PLAIN_READING, textAsRead } from './readings';
 import { type Anchor, CONTEXT_LENGTH } from './savedQuotations';
+import { termsOf } from './terms';
 import { eachToken, isUnspaced, isWord } from '../alignment/tokens';
 import type { Block } from '../extraction/blocks';
 
@@ -25,14 +26,19 @@ const textWithCuts = (block?: Block): string =>
 function wordsOf(text: string): Range[] {
   const words: [number, number][] = [];
   let lastWord = '';
+  // A part of "1 000 000" could not be placed again, so it is one word.
+  const termEnds = new Map(termsOf(text).map(({ start, end }) => [start, end]));
+  let termEnd = 0;
   for (const token of eachToken(text)) {
     const last = words.at(-1);
+    const isWithinTerm = token.start < termEnd;
+    termEnd = termEnds.get(token.start) ?? termEnd;
     const stands = (word: string): boolean => isUnspaced(word) || LONG_DASH.test(word);
     const startsWord =
       lastWord !== '' &&
       (isWord(token.text) || OPENS.test(token.text)) &&
       (stands(lastWord) || isUnspaced(token.text));
-    if (last?.[1] === token.start && !startsWord) last[1] = token.end;
+    if (last && (isWithinTerm || (last[1] === token.start && !startsWord))) last[1] = token.end;
     else {
       words.push([token.start, token.end]);
       lastWord = '';

@@ -1,4 +1,7 @@
-import { checked, textsOf, verdictOf } from '../../../test-utils/alignment';
+import { block, checked, textsOf, verdictOf } from '../../../test-utils/alignment';
+import { seek } from '../findQuotation';
+import { indexTermsOf } from '../indexTerms';
+import { quotableOf } from '../selection';
 
 const PAGE = [
   '~Home',
@@ -107,6 +110,22 @@ test.each([
     [`It rose fast [${'a note '.repeat(9)}] and then it … fell`],
   ],
   ['They lost five ships last year.', ['They lost [5] ships [in 1805]']],
+  [
+    'Some 10\u202f000 came',
+    ['Some 10000 came', 'Some 10 000 came', 'Some 10\n000 came', 'Some [10000] came'],
+  ],
+  ['From 5000–10000 came', ['From 5 000–10 000 came']],
+  ['Ships\t10 000\t200', ['Ships 10 000 200', 'Ships 10000']],
+  ['By 2019[3] it was 25. Few knew', ['By 2019[3] it was', 'By 2019[,] it was 25.[4] Few knew']],
+  [
+    `It rose [as the ${'very '.repeat(20)}long report says] and then fell`,
+    ['It rose [as the … report says] and then fell'],
+  ],
+  ['They was [sic] here for a week in May', ['They was [sic] here … in May']],
+  [
+    'He paused… Then he went home. Later he slept',
+    ['He paused… Later he slept', 'He paused… […] he went home'],
+  ],
 ])('finds honest quotations of "%s"', async (source, quotations) => {
   for (const typed of quotations) {
     expect([typed, verdictOf(await checked(typed, [source]))]).toEqual([typed, 'Found']);
@@ -120,12 +139,47 @@ test.each([
   ['Rents rose twenty-five per cent in May', 'five per cent in May', 'twenty-five'],
   ['Rents rose 3–4 per cent in May', '4 per cent in May', '3–4'],
   ['The plot is 40 metres² in all', 'plot is 40 metres in all', 'metres²'],
+  ['The town spent 1 000 000 on it', 'The town spent 1 000', '1 000 000'],
+  ['It is 2’500’000 francs in all', '500’000 francs in all', '2’500’000'],
+  ['Risk rose 1·5 times in all', '5 times in all', '1·5'],
+  ['It takes 10–200 days in all', 'It takes 10200 days in all', '10–200'],
+  ['It takes 1500 days in all', 'It takes 1-500 days in all', '1500'],
+  ['We waited... almost all of us left', 'We waited… all of us left', 'almost'],
+  ['He said [the board] rarely met in May', 'He said [the board] met in May', 'rarely'],
+  ['He said [the board] rarely met in May', '[the board] met in May', 'rarely'],
+  ['They voted against [the plan] in May', 'They voted [the plan].', 'against'],
+  ['They hardly [ever] went to town', 'They [ever] went to town', 'hardly'],
+  ['So it[3] rarely met in May', 'So it[3] met in May', 'rarely'],
+  ['It rose [we do not know why] in May', 'It rose [we do … know why] in May', 'not'],
   ['物価は３．５％増えた', '５％増えた', '３．５'],
   ['Él llegó a Bogotá después', 'El llego a Bogota despues', 'llegó'],
 ])('"%s" is not "%s"', async (source, typed, word) => {
   const finding = await checked(typed, [source]);
   expect(verdictOf(finding)).toBe('Differs');
   expect(textsOf(finding.source, 'differs')).toContain(word);
+});
+
+test.each([
+  ['It costs $5[0] a day', '[0]'],
+  ['It costs $5[0]', '[0]'],
+  ['It costs $5[,000] a day', '[,000]'],
+  ['It costs $5[m] a day', '[m]'],
+  ['It costs $5.[5] a day', '.[5]'],
+  ['It costs $[1]5 a day', '[1]'],
+  ['[-]5 a day', '[-]'],
+])('a bracket cannot add to a figure: %s', async (typed, mark) => {
+  const finding = await checked(typed, ['It costs $5 a day']);
+  expect(verdictOf(finding)).toBe('Differs');
+  expect(textsOf(finding.quotation, 'differs')).toEqual([mark]);
+});
+
+test.each(['10000', '10 000'])('asks the index for %s with and without its space', (typed) => {
+  expect(indexTermsOf(seek(typed))).toEqual(['10 000', '10000']);
+});
+
+test('offers a spaced figure as one word to quote', () => {
+  const { text, words } = quotableOf(block('In 2019 100 paid $1 000 000.'));
+  expect(words.map((word) => text.slice(...word)).join('|')).toBe('In|2019|100|paid|$1 000 000.');
 });
 
 test.each(['Shut the gate; dogs stay out', '1. Shut the gate 2. Dogs stay out'])(
