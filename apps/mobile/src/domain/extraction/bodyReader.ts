@@ -10,8 +10,9 @@ import { Flows } from './text/flows';
 import type { Label } from './text/label';
 import { BULLET } from './text/listMarkers';
 import { isNotation, type Notation } from './text/notations';
+import { pictureText } from './text/pictures';
 import { PLAIN, type Setting } from './text/setting';
-import { asStyled, isHiding, styleInside } from './text/styles';
+import { asStyled, isHiding, keepsItsPlace, styleInside } from './text/styles';
 
 /** An open element's setting, and what has to be finished when it ends. */
 type State = Setting & {
@@ -46,6 +47,7 @@ export class BodyReader {
   private lastClasses: string | undefined;
 
   open(element: Element, attributes: Attributes): void {
+    if (element.role === 'image') return this.openPicture(element, attributes);
     if (element.role !== 'inline') return this.elements.open(element, attributes);
     // Word processors cut a number into like spans. Unlike ones hold different numbers.
     if (attributes.class && attributes.class !== this.lastClasses) {
@@ -76,6 +78,13 @@ export class BodyReader {
     this.elements.closeAll();
     const blocks = this.flows.finish();
     return { blocks, clues: this.clues.finish(blocks.drafts.length) };
+  }
+
+  private openPicture(element: Element, attributes: Attributes): void {
+    const text = this.isAfterFormula ? '' : pictureText(attributes);
+    // Its class and style say nothing of the text around it.
+    this.elements.open(element, { alt: attributes.alt });
+    if (text !== '' && !isHiding(element, attributes)) this.text(text);
   }
 
   /**
@@ -140,6 +149,13 @@ export class BodyReader {
       case 'link':
         flow.noteLink();
         this.anchors.close();
+        break;
+      case 'cell':
+        if (state.style.isHidden && !outer.style.isHidden && keepsItsPlace(attributes)) {
+          const { tables } = this.flows.of(outer);
+          tables.enter(element, attributes, state.region);
+          tables.leave(element);
+        }
         break;
       case 'table':
         this.anchors.tableDepth++;

@@ -68,8 +68,27 @@ describe.each([
     ],
   ],
   [
+    'a picture',
+    [
+      ['<table><td>a<td><img alt="✓"><tr><td>b<td><img alt="Red X"></table>', 'a\t✓\nb\tRed X'],
+      ['Backups<img alt="Not included">', 'Backups Not included'],
+      ['I <img alt="❤️"> it <img class="wp-smiley" alt=";)">', 'I ❤️ it ;)'],
+      ['Let <img class=latex alt="n"> be <img alt="{\\displaystyle 2^{k}}">.', 'Let n be 2^{k}.'],
+      ['So <img alt="E = mc^2">.', 'So E = mc^2.'],
+      [`<span hidden><math>${THIRD}</math></span><img alt="\\frac{1}{3}"> cup`, '1/3 cup'],
+      ['a <img alt="✓" style="display:none"><img alt="✗">', 'a ✗'],
+      ['a <img alt="A cross on a hill"><img class=formula-1 alt=Car><img alt="»"> b', 'a b'],
+      ['<table><td><img alt="Ann Lee"><td>a<td>1<tr><td>b</table>', '\ta\t1\nb'],
+    ],
+  ],
+  [
     'a table',
     [
+      [
+        '<table><td>a<td>b<td>c<tr><td colspan=2 style="visibility:hidden">1<td>2</table>',
+        'a\tb\tc\n\t\t2',
+      ],
+      ['<table><td>a<td>b<tr><td style="visibility:hidden;display:none">1<td>2</table>', 'a\tb\n2'],
       ['<table><td>a<td>1<br>2<p>3<tr><td>b<td>4</table>', 'a\t1;2;3\nb\t4'],
       ['<table><td><h3>Free</h3><td><h3>Pro</h3><tr><td><td>yes</table>', 'Free\tPro\n\tyes'],
       [

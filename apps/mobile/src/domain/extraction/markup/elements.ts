@@ -87,7 +87,7 @@ const OWN_ATTRIBUTES = new Map(
     form: 'action',
     html: 'lang xml:lang',
     iframe: 'src',
-    img: 'alt',
+    img: 'alt class hidden style',
     input: 'type',
     li: 'value',
     math: 'display',

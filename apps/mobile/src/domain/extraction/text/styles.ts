@@ -4,6 +4,7 @@ import type { Attributes, Element } from '../markup/elements';
 
 const HIDING_STYLE =
   /(?:^|;)\s*(?:display\s*:\s*none|visibility\s*:\s*(?:hidden|collapse))\s*(?:!|;|$)/i;
+const WITHOUT_BOX = /display\s*:\s*none/i;
 
 /** What a `<span>` stands for, by an inline style or by a class that is named after its effect. */
 const STAND_INS: readonly (readonly [RegExp, Partial<Element>])[] = [
@@ -38,6 +39,10 @@ export function isHiding({ name, role }: Element, { hidden, style, open }: Attri
     (name === 'dialog' && open === undefined)
   );
 }
+
+/** Of an element that is hiding: `visibility` leaves a blank where it stands. */
+export const keepsItsPlace = ({ hidden, style = '' }: Attributes): boolean =>
+  hidden === undefined && !WITHOUT_BOX.test(style);
 
 /** The style of the text inside an element, whether it is hidden aside. */
 export function styleInside(element: Element, attributes: Attributes, outer: Style): Style {
