@@ -1,5 +1,6 @@
 import type { Line } from './lines';
 import type { Match } from './matchLines';
+import { openingMatcher } from './overlookedOpening';
 import { overlookedProse } from './overlookedProse';
 
 /** Whether both versions, neither or only one put an unchanged line in the article. */
@@ -65,6 +66,7 @@ export function placeInArticle(matches: readonly Match[]): boolean[] {
   const laterLines = matches.flatMap(({ later }) => later ?? []);
   // When a sidebar moves past the article, it may be the article that is aligned as moved.
   const isSameArticle = articleText(earlierLines) === articleText(laterLines);
+  const changesOpening = openingMatcher([earlierLines, laterLines]);
   const overlooked = new Set([earlierLines, laterLines].flatMap(overlookedProse));
   const isOverlooked = matches.map(({ earlier, later }) =>
     [earlier, later].every((line) => !line || overlooked.has(line))
@@ -72,6 +74,7 @@ export function placeInArticle(matches: readonly Match[]): boolean[] {
 
   return matches.map((match, index) => {
     if (places[index]) return places[index] !== 'outside' || isOverlooked[index] === true;
+    if (changesOpening(match)) return true;
     if (!isSameArticle && isFoundInArticle(match, [before[index], after[index]])) return true;
     if (!isOverlooked[index]) return false;
     // Adverts and teasers are swapped whole. A text is corrected, or grows beside its other parts.

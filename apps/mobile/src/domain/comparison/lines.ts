@@ -4,7 +4,7 @@ import { isOutOfSight, itemNumberOf } from '../alignment/asSeen';
 import type { Block } from '../extraction/blocks';
 
 /** A paragraph, a row of a table, or what lies between two line breaks. */
-export type Line = Readonly<{ text: string; inArticle: boolean }>;
+export type Line = Readonly<{ text: string; inArticle: boolean; role?: 'title' | 'headline' }>;
 
 export type PageLines = Readonly<Record<'visible' | 'hidden', Line[]>>;
 
@@ -14,7 +14,7 @@ const BLOCKS_PER_PAUSE = 256;
 const SHORTEST_HEADLINE = 12;
 
 /** The reader shows the title in place of the headline, but a new headline changes the article. */
-function isHeadline({ kind, level, text, hidden }: Block, title: string | null): boolean {
+function looksLikeHeadline({ kind, level, text, hidden }: Block, title: string | null): boolean {
   if (kind !== 'heading' || hidden) return false;
   return level === 1 || (text.length >= SHORTEST_HEADLINE && Boolean(title?.includes(text)));
 }
@@ -22,17 +22,18 @@ function isHeadline({ kind, level, text, hidden }: Block, title: string | null):
 /** Cuts a page at its own line breaks, since the cuts in a long block shift with every edit. */
 export async function linesOf({ title, blocks }: PageText, pause: Pause): Promise<PageLines> {
   const page: PageLines = { visible: [], hidden: [] };
-  if (title) page.visible.push({ text: `Page title: ${title}`, inArticle: false });
+  if (title) page.visible.push({ text: `Page title: ${title}`, inArticle: false, role: 'title' });
   const articleEnd = blocks.findLastIndex(({ inArticle }) => inArticle);
   for (const [position, block] of blocks.entries()) {
     // A tab is too faint to show which column a value is in.
     const text = block.kind === 'table' ? block.text.replaceAll('\t', ' | ') : block.text;
-    const inArticle = block.inArticle || (position < articleEnd && isHeadline(block, title));
+    const isHeadline = position < articleEnd && looksLikeHeadline(block, title);
+    const inArticle = block.inArticle || isHeadline;
     const lines = isOutOfSight(block) ? page.hidden : page.visible;
     let opening = itemNumberOf(block);
     if (block.continues) opening = lines.pop()?.text ?? '';
     for (const line of text.split('\n')) {
-      lines.push({ text: opening + line, inArticle });
+      lines.push({ text: opening + line, inArticle, role: isHeadline ? 'headline' : undefined });
       opening = '';
     }
     refuseIfTooLong(lines.length);

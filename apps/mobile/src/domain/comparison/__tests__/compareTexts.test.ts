@@ -165,6 +165,32 @@ test.each([
   expect(changes.some(({ inArticle }) => inArticle)).toBe(expected);
 });
 
+test.each([
+  ['Fares rise by 5%', 'Fares rise by 8%', true],
+  ['The sea wall will hold, say engineers', 'Town told to pack up and leave', true],
+  ['1 August, 2024', '13 July 2026', true],
+  ['Stand: 01.08.2024', 'Stand: 13.07.2026', true],
+  ['2024年8月1日', '2026年7月13日', true],
+  ['12 comments', '2019 comments', false],
+  ['By Ann Lee, 3 hours ago', 'By Ann Lee, 2 days ago', false],
+  ['Buy boots', 'Sail away', false],
+])('whether "%s" under the headline is the article’s', async (earlier, later, expected) => {
+  const page = (line) => ['~Home', headline('Tides'), `~${line}`, '~Share', TIDES];
+  const changes = await changesOf(page(earlier), page(later));
+  expect(new Set(changes.map(({ inArticle }) => inArticle))).toEqual(new Set([expected]));
+});
+
+test.each([
+  ['Effective May 2024', [headline('Terms')], true],
+  ['Monday 6 May 2024', [headline('Terms')], false],
+  ['The wall stood until 2024', [], true],
+  ['Updated May 2024', ['~a', '~b', '~c', '~d', headline('Terms')], false],
+])('whether "%s" above the article is its own', async (line, between, expected) => {
+  const page = (text) => [`~${text}`, ...between, TIDES];
+  const changes = await changesOf(page(line), page(line.replace('2024', '2025')));
+  expect(changes.map(({ inArticle }) => inArticle)).toEqual([expected]);
+});
+
 test('refuses texts that differ beyond the limit, and names it', async () => {
   const page = (name) => Array.from({ length: 300 }, (_, n) => `${name}${n} `.repeat(800));
   const comparing = compared(page('a'), page('b'));
