@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, hostAndTime, readableTitle } from '../../domain/capture/capture';
+import type { Capture } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
+import { CaptureName } from '../shared/CaptureName';
 
 type Props = Readonly<{ capture: Capture; open: boolean; onPress: () => void }>;
 
@@ -19,12 +19,7 @@ export function FactsToggle({ capture, open, onPress }: Props): ReactElement {
       testID="facts-toggle"
     >
       <View style={layout.shrink}>
-        <AppText kind="strong" numberOfLines={1} testID="detail-title">
-          {readableTitle(capture)}
-        </AppText>
-        <AppText kind="detail" colour="muted" numberOfLines={1}>
-          {hostAndTime(capture)}
-        </AppText>
+        <CaptureName capture={capture} titleTestID="detail-title" />
       </View>
       <Icon name={open ? 'chevron-up' : 'chevron-down'} colour="muted" />
     </Tappable>

@@ -2,12 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listCaptures } from '../../application/library/browse';
-import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Field, verbatim } from '../../components/Field';
 import { Tappable } from '../../components/Tappable';
-import { type Capture, hostAndTime, readableTitle } from '../../domain/capture/capture';
 import { layout } from '../../theme/metrics';
+import { CaptureName } from '../shared/CaptureName';
 import { LIVE, useRead } from '../shared/reads';
 import { useRecord } from '../shared/useRecord';
 import { useSearchText } from '../shared/useSearchText';
@@ -15,19 +14,6 @@ import { useSearchText } from '../shared/useSearchText';
 type Props = Readonly<{ id: string | undefined; onChoose: (id: string | undefined) => void }>;
 
 const CHOICES_SHOWN = 5;
-
-function CaptureName({ capture }: Readonly<{ capture: Capture }>): ReactElement {
-  return (
-    <>
-      <AppText kind="strong" numberOfLines={1}>
-        {readableTitle(capture)}
-      </AppText>
-      <AppText kind="detail" colour="muted" numberOfLines={1}>
-        {hostAndTime(capture)}
-      </AppText>
-    </>
-  );
-}
 
 function Chosen({ id }: Readonly<{ id: string }>): ReactElement {
   const { data } = useRecord(id);
