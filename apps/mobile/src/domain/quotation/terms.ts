@@ -48,7 +48,7 @@ export function agreeButForGrouping(a: string, b: string): boolean {
 /** A term's key, ready to have the next word's added. Null if that word is a term of its own. */
 function keyToGoOnFrom({ text, key }: Term, gap: string, next: string): string | null {
   if (text.length > LONGEST_TO_GO_ON) return null;
-  if (/^\d{3}(?!\d)/.test(next) && GROUP_GAP.test(gap)) {
+  if (key.endsWith('\0') && /^\d{3}(?!\d)/.test(next) && GROUP_GAP.test(gap)) {
     return /(?<![\d.,:/])\d{1,3}$/.test(text) ? key.slice(0, -1) + SPACED : null;
   }
   return gap !== ' ' && gap !== '' && COMPOUND.test(text + gap + next) ? key : null;
