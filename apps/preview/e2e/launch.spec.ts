@@ -1,5 +1,6 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DatabaseSync } from 'node:sqlite';
 
 import { expectAccessible, SMALL_PHONE } from './support/accessibility';
 import { expect, root, test, userOn } from './support/fixtures';
@@ -53,6 +54,16 @@ test('a 0.1.0 library is updated, takes a capture, and comes back whole without 
     await user.id('search-input').fill(search);
     await expect(user.id('capture-row')).toHaveText([title]);
   }
+});
+
+test('a library from a newer version is refused, with the reason', async ({ page, preview }) => {
+  storeLibrary(preview, 'library-v3');
+  const catalogue = new DatabaseSync(join(preview.archiveDir, 'SQLite', 'catalogue.db'));
+  catalogue.exec('PRAGMA user_version = 99');
+  catalogue.close();
+  await page.goto(preview.address);
+  await expect(page.getByText('saved by a newer version')).toBeVisible();
+  await expectAccessible(page, 'Not opened');
 });
 
 test('Settings shows the space in use, the counts of Verify all and loose files', async ({
