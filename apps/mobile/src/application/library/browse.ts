@@ -6,6 +6,8 @@ import type { Archive } from '../archive';
 export type Page<Row, Cursor> = Readonly<{ rows: readonly Row[]; next: Cursor | null }>;
 
 const CAPTURES_PER_PAGE = 50;
+/** Four screens of them. Each has to be read to be confirmed, and again for its snippet. */
+const HITS_PER_PAGE = 20;
 /** Six bits of each filter among 10,000 captures, and more among fewer. */
 const EFFORT_PER_TERM = 1800;
 
@@ -14,10 +16,9 @@ export async function listCaptures(
   listing: Listing,
   after: ListPosition | null = null
 ): Promise<Page<ListedCapture, ListPosition>> {
-  const rows = await archive.withStore(({ listings }) =>
-    listings.page(listing, after, CAPTURES_PER_PAGE)
-  );
-  const last = rows[CAPTURES_PER_PAGE - 1];
+  const size = listing.search ? HITS_PER_PAGE : CAPTURES_PER_PAGE;
+  const rows = await archive.withStore(({ listings }) => listings.page(listing, after, size));
+  const last = rows[size - 1];
   if (!last) return { rows, next: null };
   return { rows, next: { seq: last.seq, sortKey: last.sortKey, capturedAt: last.capturedAt } };
 }

@@ -174,7 +174,7 @@ async function compare(questions) {
     }
     expect([listing, found.map(({ id }) => id)]).toEqual([listing, expected]);
     const { rows } = await listCaptures(archive, listing);
-    expect(rows.map(({ id }) => id)).toEqual(expected.slice(0, 50));
+    expect(rows.map(({ id }) => id)).toEqual(expected.slice(0, search ? 20 : 50));
     expect(await listIds(archive, listing)).toEqual(expected);
     const hasTerms = parseQuery(search).terms.length > 0;
     const unmarked = rows.filter(
