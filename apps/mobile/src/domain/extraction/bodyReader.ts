@@ -47,7 +47,6 @@ export class BodyReader {
   private lastClasses: string | undefined;
 
   open(element: Element, attributes: Attributes): void {
-    if (element.role === 'image') return this.openPicture(element, attributes);
     if (element.role !== 'inline') return this.elements.open(element, attributes);
     // Word processors cut a number into like spans. Unlike ones hold different numbers.
     if (attributes.class && attributes.class !== this.lastClasses) {
@@ -80,11 +79,15 @@ export class BodyReader {
     return { blocks, clues: this.clues.finish(blocks.drafts.length) };
   }
 
-  private openPicture(element: Element, attributes: Attributes): void {
+  /** A picture has no content, so it needs no state of its own. */
+  private passPicture(element: Element, attributes: Attributes, outer: State): State {
     const text = this.isAfterFormula ? '' : pictureText(attributes);
-    // Its class and style say nothing of the text around it.
-    this.elements.open(element, { alt: attributes.alt });
-    if (text !== '' && !isHiding(element, attributes)) this.text(text);
+    this.isAfterFormula = false;
+    this.flows.endNumber(outer);
+    this.flows.of(outer).writer.origin.picture = outer.blockRegion;
+    this.anchors.addPicture(attributes);
+    if (text !== '' && !isHiding(element, attributes)) this.flows.write(text, outer);
+    return outer;
   }
 
   /**
@@ -100,6 +103,7 @@ export class BodyReader {
 
   private enter(element: Element, attributes: Attributes, outer: State): State {
     const { isBlock, role } = element;
+    if (role === 'image') return this.passPicture(element, attributes, outer);
     // In code, a class such as "comment" is for colouring.
     const isMute = outer.style.kind === 'preformatted' || this.regions.isFull;
     const hints = isMute ? 0 : this.readHints(element, attributes);
@@ -136,9 +140,6 @@ export class BodyReader {
     switch (element.role) {
       case 'break':
         return flow.breakLine(state);
-      case 'image':
-        flow.writer.origin.picture = state.blockRegion;
-        return this.anchors.addPicture(attributes);
       case 'readingBracket':
         this.inReadingBracket = true;
         return;
