@@ -1,4 +1,4 @@
-import { putEntries } from '../../db/catalogue/entries';
+import { putChecks, putEntries } from '../../db/catalogue/entries';
 import type { Store } from '../../db/store';
 import { type Details, stampUserEdit } from '../../domain/capture/details';
 import { batches } from '../../support/batches';
@@ -23,6 +23,11 @@ const write: Commit = async ({ catalogue }, writes) => {
   if (writes.length > 0) await catalogue.commit(writes);
 };
 
+const differOnlyInChecks = (before: Details, after: Details): boolean =>
+  (Object.keys(after) as (keyof Details)[]).every(
+    (name) => before[name] === after[name] || name === 'checks' || name === 'integrity'
+  );
+
 /** Commits edits to the catalogue alone, in one transaction. Its caller holds `exclusively`. */
 export function commitEdits(
   archive: Archive,
@@ -37,12 +42,15 @@ export function commitEdits(
     for (const [batch, start] of batches(ids, EDITED_AT_ONCE)) {
       await pause();
       const entries = await store.catalogue.load(batch);
+      let onlyChecks = true;
       const edited = entries.flatMap(({ details, revision, mirrored }) => {
         const next = edit(details);
         if (next === details) return [];
+        onlyChecks &&= differOnlyInChecks(details, next);
         return { details: stampUserEdit(details, next), revision: revision + 1, mirrored };
       });
-      if (edited.length > 0) writes.push(...putEntries(edited));
+      if (edited.length > 0)
+        writes.push(...(onlyChecks ? [putChecks(edited)] : putEntries(edited)));
       onProgress?.({ done: start + batch.length, total: ids.length });
     }
     if (writes.length > 0) await markers.markUnmirrored();

@@ -5,7 +5,7 @@ import type { Archive, Progress } from '../archive';
 import { captureDeleted } from '../library/loadRecords';
 import { checkFiles } from '../storage/checkFiles';
 import { deriveContent, markUnread } from '../storage/deriveContent';
-import { commitEdits, publishEdits } from '../storage/editDetails';
+import { commitEdits, EDITED_AT_ONCE, publishEdits } from '../storage/editDetails';
 import { loadStored } from '../storage/loadStored';
 import { unreadable } from '../storage/pageFiles';
 import { reconcile } from '../storage/reconcile';
@@ -17,7 +17,6 @@ export type Tally = Readonly<Record<Outcome, number>>;
 /** `check` is null where a file could not be read, which is neither missing nor altered. */
 type Checked = Readonly<{ details: Details; check: Verification | null }>;
 
-const CAPTURES_AT_ONCE = 32;
 const NONE: Tally = { intact: 0, altered: 0, missing: 0, unreadable: 0 };
 
 const outcomeOf = ({ check }: Checked): Outcome => check?.result ?? 'unreadable';
@@ -59,7 +58,7 @@ export async function verifyCaptures(
 ): Promise<Tally> {
   const tally = { ...NONE };
   try {
-    for (const [batch, done] of batches(ids, CAPTURES_AT_ONCE)) {
+    for (const [batch, done] of batches(ids, EDITED_AT_ONCE)) {
       onProgress?.({ done, total: ids.length });
       if (signal?.aborted) break;
       for (const outcome of await verifyBatch(archive, batch)) tally[outcome]++;

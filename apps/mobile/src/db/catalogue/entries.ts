@@ -148,3 +148,20 @@ export function putEntries(entries: readonly Entry[]): Statement[] {
     },
   ];
 }
+
+/** For entries in which nothing else has changed. It spares Verify all the rewriting of whole rows. */
+export function putChecks(entries: readonly Entry[]): Statement {
+  const values = entries.map(({ details, revision }) => [
+    details.id,
+    details.integrity,
+    lastCheckTime(details.checks),
+    revision,
+    JSON.stringify(restOf(details)),
+  ]);
+  return {
+    sql: `UPDATE captures SET integrity = value ->> 1, last_verified_at = value ->> 2,
+        revision = value ->> 3, rest = value ->> 4
+      FROM json_each(?) WHERE captures.id = value ->> 0`,
+    params: [JSON.stringify(values)],
+  };
+}

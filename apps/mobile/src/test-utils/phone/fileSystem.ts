@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { basename, dirname } from 'node:path';
+import { setImmediate } from 'node:timers';
 import { promisify } from 'node:util';
 
 import { phone } from './state';
@@ -10,6 +11,15 @@ const SCHEME = /^(file:\/\/|content:\/\/(provider|pipe))/;
 
 export const pathOf = (uri) => decodeURIComponent(uri.replace(SCHEME, ''));
 export const uriOf = (path) => `file://${encodeURI(path)}`;
+
+/**
+ * A phone reads or hashes a file in one native call, and answers in a later task. Node's promises
+ * for files are mostly JavaScript, which a benchmark without a JIT would charge to the app.
+ */
+const nativeTurn = () => new Promise((resolve) => setImmediate(resolve));
+
+/** Like the native code, hashing reads through one buffer and so leaves no garbage. */
+const digestBuffer = Buffer.allocUnsafe(256 * 1024);
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
@@ -106,22 +116,22 @@ export class File extends Entry {
 
   async bytes() {
     phone.beforeStep('read', this.path);
-    const bytes = await fs.promises.readFile(this.path);
+    await nativeTurn();
+    const bytes = fs.readFileSync(this.path);
     return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   }
 
   async digest(algorithm) {
     phone.beforeStep('digest', this.path);
+    await nativeTurn();
     const hash = createHash(algorithm.replace('-', ''));
-    // Like the native code, it reads through one buffer and so leaves no garbage.
-    const buffer = Buffer.allocUnsafe(256 * 1024);
-    const file = await fs.promises.open(this.path);
+    const descriptor = fs.openSync(this.path);
     try {
-      for (let read; (read = await file.read(buffer)).bytesRead > 0;) {
-        hash.update(buffer.subarray(0, read.bytesRead));
+      for (let read; (read = fs.readSync(descriptor, digestBuffer)) > 0;) {
+        hash.update(digestBuffer.subarray(0, read));
       }
     } finally {
-      await file.close();
+      fs.closeSync(descriptor);
     }
     return hash.digest('hex');
   }
