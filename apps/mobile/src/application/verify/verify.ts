@@ -27,13 +27,17 @@ function withOutcome(row: Details, { details, check }: Checked): Details {
   return check ? withCheck(mended, check) : { ...mended, integrity: 'unreadable' };
 }
 
-/** Checks those of the captures that still exist, and records the outcomes. */
-async function verifyBatch(archive: Archive, ids: readonly string[]): Promise<Outcome[]> {
+/** Checks those of the captures that still exist, until it is cancelled, and records the outcomes. */
+async function verifyBatch(
+  archive: Archive,
+  ids: readonly string[],
+  signal?: AbortSignal
+): Promise<Outcome[]> {
   const all = await archive.exclusively(async () => {
-    const checked = await mapInBatches(await loadStored(archive, ids), async (stored) => ({
-      details: stored.details,
-      check: await checkFiles(stored),
-    }));
+    const reached = await mapInBatches(await loadStored(archive, ids), async (stored) =>
+      signal?.aborted ? [] : [{ details: stored.details, check: await checkFiles(stored) }]
+    );
+    const checked = reached.flat();
     const byId = new Map(checked.map((each) => [each.details.id, each]));
     await explainingFullDisk('record the result', () =>
       commitEdits(archive, [...byId.keys()], (row) => withOutcome(row, byId.get(row.id) as Checked))
@@ -61,7 +65,7 @@ export async function verifyCaptures(
     for (const [batch, done] of batches(ids, EDITED_AT_ONCE)) {
       onProgress?.({ done, total: ids.length });
       if (signal?.aborted) break;
-      for (const outcome of await verifyBatch(archive, batch)) tally[outcome]++;
+      for (const outcome of await verifyBatch(archive, batch, signal)) tally[outcome]++;
     }
   } finally {
     await publishEdits(archive);

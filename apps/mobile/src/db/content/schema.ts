@@ -57,8 +57,6 @@ export function parseStored<Value>(json: string): Value {
 /** It keeps SQLite's rollback journal, since a write-ahead log cannot be opened on a full disk. */
 export async function prepareSchema(db: SqlConnection): Promise<void> {
   await db.query('PRAGMA secure_delete = ON');
-  // One wait for the disk fewer at each commit. Were a power cut to damage it, it is rebuilt.
-  await db.query('PRAGMA synchronous = NORMAL');
   await db.query('PRAGMA fullfsync = ON');
   const [row] = await db.query<{ user_version: number }>('PRAGMA user_version');
   if (row?.user_version === VERSION) return;

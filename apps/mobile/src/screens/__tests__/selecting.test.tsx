@@ -8,13 +8,9 @@ import { openArchive } from '../../application/storage/openArchive';
 import { Cancelled } from '../../support/pacing';
 import { count, eventually, find, launch, pageFiles, see, tap, type } from '../../test-utils/app';
 import { filedDetails } from '../../test-utils/library';
+import { saveWithoutRequest } from '../../test-utils/saveWithoutRequest';
 import { article } from '../../test-utils/server';
-import {
-  closeDatabases,
-  pagePath,
-  saveWithoutRequest,
-  withPhoneAndServer,
-} from '../../test-utils/testPhone';
+import { closeDatabases, pagePath, withPhoneAndServer } from '../../test-utils/testPhone';
 
 withPhoneAndServer();
 
