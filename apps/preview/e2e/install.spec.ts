@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { expect, launchPreview, root, test, userOn } from './support/fixtures';
+import { version } from '../../../package.json';
 import { article } from '../../mobile/src/test-utils/server';
 
 test('the packed command, installed outside the checkout, captures a page', async ({
@@ -23,6 +24,8 @@ test('the packed command, installed outside the checkout, captures a page', asyn
     await page.goto(preview.address);
     await userOn(page).capture(site.serve('/a', article('Installed')));
     expect(preview.pageFiles()).toHaveLength(1);
+    await userOn(page).tap('back', 'tab-settings');
+    await expect(userOn(page).text(`Page Archive ${version}`)).toBeVisible();
   } finally {
     await preview.stop();
     rmSync(folder, { recursive: true });

@@ -1,12 +1,13 @@
-import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 
+// Not from expo-constants, whose copy in a web build can be an earlier release's, out of a cache.
+import { version } from '../../../../package.json';
 import type { Named } from '../domain/formats/receipt';
 
 export function appIdentity(): Named & Readonly<{ version: string }> {
-  return { name: 'PageArchive', version: Constants.expoConfig?.version ?? 'unknown' };
+  return { name: 'PageArchive', version };
 }
 
 export function operatingSystem(): Named {

@@ -3,7 +3,6 @@ import { statSync } from 'node:fs';
 
 import { pathOf } from './fileSystem';
 import { phone } from './state';
-import { version } from '../../../../../package.json';
 
 /** expo-crypto */
 export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
@@ -34,8 +33,6 @@ export default {
     openShareSheet(urls);
     if (failOnCancel) throw new Error('User did not share');
   },
-  /** expo-constants */
-  expoConfig: { version },
   /** @react-native-async-storage/async-storage */
   getItem: async (key) => phone.preferences.get(key) ?? null,
   setItem: async (key, value) => void phone.preferences.set(key, value),
