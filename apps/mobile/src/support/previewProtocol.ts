@@ -2,7 +2,7 @@
 
 import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
 
-import type { Bytes } from './bytes';
+import { type Bytes, fromUtf8, utf8 } from './bytes';
 import type { AppPath, FileStore } from './files';
 import type { Statement } from './sql';
 
@@ -41,8 +41,22 @@ extensionCodec.register({
   decode: (bytes) => new Uint8Array(bytes),
 });
 
+// The library drops a U+FEFF from the start of a long string, so such a string travels boxed.
+extensionCodec.register({
+  type: 1,
+  encode: (value) => (value instanceof String ? utf8(value.valueOf()) : null),
+  decode: (bytes) => fromUtf8(bytes as Bytes),
+});
+
+function boxed(value: unknown): unknown {
+  if (typeof value === 'string') return value.startsWith('\ufeff') ? Object(value) : value;
+  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
+  if (Array.isArray(value)) return value.map(boxed);
+  return Object.fromEntries(Object.entries(value).map(([name, item]) => [name, boxed(item)]));
+}
+
 export const pack = (message: Question | Answer): Bytes =>
-  encode(message, { extensionCodec, ignoreUndefined: true });
+  encode(boxed(message), { extensionCodec, ignoreUndefined: true });
 
 export const unpack = <Message extends Question | Answer>(
   packed: ArrayBuffer | Uint8Array

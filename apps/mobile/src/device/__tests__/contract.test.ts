@@ -124,6 +124,12 @@ describe.each([
       expect(await db.query('SELECT ?2 AS b, ?1 AS a', ['a', 'b'])).toEqual([{ a: 'a', b: 'b' }]);
     });
 
+    test('a long text keeps a U+FEFF at its start, on the way in and out', async () => {
+      const note = `\ufeff${'Pasted from a file. '.repeat(20)}`;
+      await db.transact([insert(note)]);
+      expect(await values()).toEqual([note]);
+    });
+
     test('a transaction that fails leaves nothing', async () => {
       await expect(db.transact([insert(1), insert(1)])).rejects.toThrow('UNIQUE');
       await db.transact([insert(3)]);
