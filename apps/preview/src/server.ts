@@ -81,7 +81,8 @@ export async function startPreview({ archiveDir, webDir, port }: PreviewSettings
   const server = createServer((request, response) => {
     respond(request, response).catch((error: unknown) => fail(response, error));
   });
-  const sockets = new WebSocketServer({ noServer: true });
+  // An edit of a whole library is one message, which can pass the default limit of 100 MB.
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: 0 });
   server.on('upgrade', (request, stream, head) => {
     try {
       const { pathname, searchParams } = checkCaller(request, token);

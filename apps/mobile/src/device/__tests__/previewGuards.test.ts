@@ -200,3 +200,10 @@ test('a hop is HTTPS only, and a malformed call does not stop the preview', asyn
   const db = await ask('openDatabase', 'guarded.db');
   expect(await ask('query', db, { sql: 'SELECT 1 AS one' })).toEqual([{ one: 1 }]);
 });
+
+test('a call of more than 100 MB is answered', async () => {
+  const db = await ask('openDatabase', 'guarded.db');
+  const bytes = new Uint8Array(101 * 1024 * 1024);
+  const rows = await ask('query', db, { sql: 'SELECT length(?) AS size', params: [bytes] });
+  expect(rows).toEqual([{ size: bytes.length }]);
+});
