@@ -16,7 +16,7 @@ test("the README's screenshots", async ({ page, user, site }) => {
     await user.annotate('', tag);
     await user.tap('back');
   }
-  const report = (facts) => serve('review', '/2026/sea-wall', floodReport(facts));
+  const report = (facts) => serve('news', '/2026/sea-wall', floodReport(facts));
 
   await capture(report({ homes: '1,900', promise: 'will' }), 'chapter 2');
   for (const { host, html, tag } of OTHER_PAGES) await capture(serve(host, `/${host}`, html), tag);

@@ -194,7 +194,7 @@ describe('fuzz', () => {
         const slices = html.match(new RegExp(`[^]{1,${length}}`, 'gu')) ?? [];
         expect(await scan(slices, isXhtml)).toEqual(await scan([html], isXhtml));
       }),
-      seeded(300)
+      { ...seeded(300), examples: [[`<${'x'.repeat(99)}><rt></${'x'.repeat(9000)}>a`, 60, false]] }
     );
   });
 

@@ -38,7 +38,7 @@ const letters = (text) => text.normalize('NFKD').replace(/[^\p{L}\p{N}]/gu, '');
 function lettersIn(blocks, hidden) {
   const text = [...plainText(blocks.filter((block) => Boolean(block.hidden) === hidden))].join('');
   return letters(
-    Object.values(REVISION_LABELS).reduce((rest, label) => rest.replaceAll(label, ''), text)
+    Object.values(REVISION_LABELS).reduce((rest, label) => rest.replaceAll(label.trim(), ''), text)
   );
 }
 

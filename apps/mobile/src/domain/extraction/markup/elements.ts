@@ -141,7 +141,8 @@ export const familyOf = (name: string): number => (ELEMENTS.get(name) ?? UNKNOWN
 
 /** Finds elements by their names in one page, which may make up names of its own. */
 export function createElementFinder(): (name: string) => Element {
-  const known = new Map(ELEMENTS);
+  // A name that is too long to be kept from one slice to the next arrives empty.
+  const known = new Map(ELEMENTS).set('', UNKNOWN);
   return (written) => {
     const usual = known.get(written);
     if (usual) return usual;
