@@ -13,7 +13,6 @@ import {
 import { createPause } from '../../support/pacing';
 import type { Archive } from '../archive';
 import { readAllBlocks } from '../library/readAllBlocks';
-import { ensureContent } from '../storage/deriveContent';
 import { loadWithCurrentState } from '../verify/currentState';
 import { verifyCaptures } from '../verify/verify';
 
@@ -26,12 +25,9 @@ export async function compareCaptures(
   signal: AbortSignal
 ): Promise<Comparison> {
   const pause = createPause(signal);
-  // Reading a page may be what finds it to be a wall, or too large.
-  for (const id of [earlierId, laterId]) {
-    await pause();
-    await ensureContent(archive, id);
-  }
+  await pause();
   const earlier = await loadWithCurrentState(archive, earlierId);
+  await pause();
   const later = await loadWithCurrentState(archive, laterId);
   const versions = { earlier, later };
   const verdict = verdictOnFiles(versions) ?? verdictOnPages(versions);

@@ -21,11 +21,16 @@ export type CaptureRecord = Pick<Audited, 'trustedReceipt' | 'discrepancies'> &
     prefilledCitation: CitationFields;
   }>;
 
+export function captureOf(details: Details): Capture {
+  const { crc32, checks, events, notes, citation, quotations, ...listed } = details;
+  return { ...listed, domain: hostOf(listed.finalUrl), lastVerifiedAt: lastCheckTime(checks) };
+}
+
 export function toRecord(audited: Audited, prefilledCitation: CitationFields): CaptureRecord {
   const { details, receipt, trustedReceipt, discrepancies } = audited;
-  const { crc32, checks, events, notes, citation, quotations, ...listed } = details;
+  const { crc32, checks, events, notes, citation, quotations } = details;
   return {
-    capture: { ...listed, domain: hostOf(listed.finalUrl), lastVerifiedAt: lastCheckTime(checks) },
+    capture: captureOf(details),
     receipt: { bytes: receipt.bytes, fingerprint: details.fingerprint },
     foundFingerprint: receipt.foundFingerprint,
     trustedReceipt,
