@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 // These walk a folder off the JS thread. `Directory` would freeze a large library for seconds.
 import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
-import { uriOf } from './nativePaths';
+import { inItsFolder, uriOf } from './nativePaths';
 import type { AppPath, FileStore } from '../support/files';
 
 const fileAt = (path: AppPath): File => new File(uriOf(path));
@@ -13,12 +13,6 @@ function entryAt(path: AppPath): File | Directory | null {
   const found = Paths.info(uri);
   if (!found.exists) return null;
   return found.isDirectory ? new Directory(uri) : new File(uri);
-}
-
-function inItsFolder(path: AppPath): File {
-  const file = fileAt(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
-  return file;
 }
 
 async function unlessAbsent<Result>(

@@ -4,15 +4,14 @@ import { AppState, Linking, Platform } from 'react-native';
 
 import { files } from './files';
 import { newId } from './hashing';
-import { COPIES, uriOf } from './nativePaths';
+import { COPIES, inItsFolder } from './nativePaths';
 import type { Incoming, OutsideFile } from './types';
 import { createQueue } from '../support/queue';
 
 /** Clearing a share deletes iOS's copy of its file, so that is moved out first. */
 async function keep(uri: string): Promise<OutsideFile> {
   if (Platform.OS !== 'ios') return { uri, isCopy: false };
-  const kept = new File(uriOf(`${COPIES}/${newId()}.zip`));
-  kept.parentDirectory.create({ intermediates: true, idempotent: true });
+  const kept = inItsFolder(`${COPIES}/${newId()}.zip`);
   // If the move fails, so does opening the file, on a screen that can say so.
   await new File(uri).move(kept).catch(() => undefined);
   return { uri: kept.uri, isCopy: true };

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { files } from './files';
-import { COPIES, uriOf } from './nativePaths';
+import { COPIES, inItsFolder } from './nativePaths';
 import { rangesOf } from './ranges';
 import type { OutsideFile } from './types';
 import type { RangeReader } from '../support/ranges';
@@ -33,8 +33,7 @@ export async function openOutsideFile({ uri, isCopy }: OutsideFile): Promise<Ran
 
   // It may be a pipe, which can only be read from start to end.
   await reader.close();
-  const copy = new File(uriOf(PIPED_COPY));
-  copy.parentDirectory.create({ intermediates: true, idempotent: true });
+  const copy = inItsFolder(PIPED_COPY);
   await file.copy(copy, { overwrite: true }).catch(async (error: unknown) => {
     // Half a copy would keep the phone as full as it has just made it.
     await files.remove(PIPED_COPY);
