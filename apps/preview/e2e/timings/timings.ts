@@ -30,7 +30,7 @@ async function readSomeWords(user) {
   return { passage: words.join(' '), word: plain.toSorted((a, b) => b.length - a.length)[0] };
 }
 
-async function timeReading({ user, time }, site, url, round) {
+async function timeReading({ user, time }, url, round) {
   await user.tap('new-capture');
   await user.id('url-input').fill(url);
   await time('Capture, to its text', () => user.tap('capture-submit'), { testID: 'text-part' });
@@ -114,7 +114,7 @@ for (const size of LIBRARY ? ['10', '10,000'] : ['10']) {
       for (let round = 0; round < ROUNDS; round++) {
         const edited = pageAt(round).toString('latin1').replaceAll(' in ', ' within ');
         site.serve(`/first/${round}`, Buffer.from(edited, 'latin1'));
-        await timeReading({ user, time }, site, urls[round], round);
+        await timeReading({ user, time }, urls[round], round);
       }
       await timeMoving({ page, user, time }, site);
 

@@ -38,7 +38,7 @@ export class Catalogue {
     return this.commit(putEntries(entries));
   }
 
-  /** Runs what `putEntries` prepared. */
+  /** Runs what `putEntries` or `putChecks` prepared. */
   commit(writes: readonly Statement[]): Promise<void> {
     return this.db.transact(writes);
   }
